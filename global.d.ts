@@ -1,0 +1,9 @@
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.otf' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,38 @@
+const SHIPPED_AS_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@howincodes',
+  '@hookform',
+  'react-error-boundary',
+  'pretendard'
+];
+
+const createProject = (platform, testMatch) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/tests', '<rootDir>/src', '<rootDir>/app'],
+  testMatch,
+  resolver: '<rootDir>/tests/support/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/'
+  ],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts']
+});
+
+const ON_BOTH = '<rootDir>/tests/{device,operations,screens}/**/*.test.{ts,tsx}';
+// Pure rules cannot differ by platform, so they run once.
+const RULES = '<rootDir>/tests/rules/**/*.test.ts';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [createProject('ios', [ON_BOTH, RULES]), createProject('android', [ON_BOTH])]
+};
