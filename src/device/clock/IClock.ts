@@ -1,0 +1,5 @@
+import type { IMoment } from '@/lib/types/IMoment';
+
+export interface IClock {
+  getMoment: () => IMoment;
+}

@@ -1,0 +1,8 @@
+import { getCalendars } from 'expo-localization';
+
+import type { IClock } from './IClock';
+
+export const clock: IClock = {
+  // The zone is read natively: Hermes keeps the one that it started with.
+  getMoment: () => ({ instant: Date.now(), zone: getCalendars()[0].timeZone ?? 'system' })
+};

@@ -1,0 +1,6 @@
+export interface IHaptics {
+  /** A ball landing. */
+  tap: () => void;
+  /** A scrubber passing a mark. */
+  tick: () => void;
+}

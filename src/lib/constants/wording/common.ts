@@ -1,0 +1,42 @@
+export const common = {
+  appName: 'Lucky Diary',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  goHome: 'Go to This Week',
+  openSettings: 'Open settings',
+  ball: (ball: number): string => `ball ${ball}`,
+  draw: (drawNo: number): string => `Draw ${drawNo}`,
+  missingPhoto: 'This photo’s file is missing',
+  tabs: { ThisWeek: 'This Week', Calendar: 'Calendar', Stats: 'Stats', Settings: 'Settings' },
+
+  // Names come from here because Hermes can return none.
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+  months: [
+    'January',
+    'February',
+    'March',
+    'April',
+    'May',
+    'June',
+    'July',
+    'August',
+    'September',
+    'October',
+    'November',
+    'December'
+  ],
+  compass: { north: 'N', south: 'S', east: 'E', west: 'W' },
+
+  diskFull: 'This device is out of space. Free some and try again. Nothing was lost.',
+  failedBecause: (cause: string): string => `That did not work: ${cause}`,
+  crashTitle: 'This screen stopped working',
+  crashNote: 'Your diary is safe.',
+  cannotOpenTitle: 'The diary could not be opened',
+  cannotOpenNote: 'It has been left exactly as it was.',
+  newerDatabase: 'This diary was saved by a newer version of the app. Update the app to open it.',
+  openElsewhere: 'The diary is open in another tab. Close that tab, then try again.'
+};

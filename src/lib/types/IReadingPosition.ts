@@ -1,0 +1,8 @@
+/** A place in the diary that means the same in both reading modes and at any size. */
+export interface IReadingPosition {
+  date: string;
+  /** The entry's photos in time order, then the paragraphs of its writing. */
+  block: number;
+  /** How far into the block, from 0 to 1. */
+  fraction: number;
+}

@@ -1,0 +1,1 @@
+export type TReadMode = 'swipe' | 'scroll';

@@ -1,0 +1,66 @@
+/** Step N takes the database to version N + 1. Add steps; never change a released one. */
+export const MIGRATIONS: string[] = [
+  `
+  CREATE TABLE entries (
+    id TEXT PRIMARY KEY NOT NULL,
+    date TEXT NOT NULL UNIQUE,
+    weekId TEXT NOT NULL,
+    ball INTEGER NOT NULL CHECK (ball BETWEEN 1 AND 45),
+    ballIndex INTEGER NOT NULL CHECK (ballIndex BETWEEN 0 AND 6),
+    readMode TEXT NOT NULL CHECK (readMode IN ('swipe', 'scroll')),
+    writtenAt TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    body TEXT NOT NULL,
+    UNIQUE (weekId, ball)
+  );
+
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY NOT NULL,
+    entryId TEXT NOT NULL REFERENCES entries (id) ON DELETE CASCADE,
+    fileUri TEXT NOT NULL,
+    takenAt TEXT NOT NULL,
+    lat REAL,
+    lng REAL,
+    isCover INTEGER NOT NULL CHECK (isCover IN (0, 1)),
+    cropRect TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    caption TEXT NOT NULL
+  );
+  CREATE INDEX photosByEntry ON photos (entryId);
+  CREATE INDEX photosByFile ON photos (fileUri);
+  CREATE UNIQUE INDEX oneCoverForEachEntry ON photos (entryId) WHERE isCover = 1;
+
+  CREATE TABLE drafts (
+    date TEXT PRIMARY KEY NOT NULL,
+    photos TEXT NOT NULL,
+    body TEXT NOT NULL
+  );
+
+  CREATE TABLE weeks (
+    id TEXT PRIMARY KEY NOT NULL,
+    deliveredAt TEXT NOT NULL,
+    isOpened INTEGER NOT NULL DEFAULT 0
+  );
+
+  CREATE TABLE drawResults (
+    weekId TEXT PRIMARY KEY NOT NULL,
+    drawNo INTEGER NOT NULL,
+    winning TEXT NOT NULL,
+    winningBonus INTEGER NOT NULL,
+    matchedMain TEXT NOT NULL,
+    bonusMatched INTEGER NOT NULL,
+    rank INTEGER CHECK (rank BETWEEN 1 AND 5),
+    checkedAt TEXT NOT NULL
+  );
+
+  CREATE TABLE purchases (
+    weekId TEXT PRIMARY KEY NOT NULL,
+    bought INTEGER NOT NULL,
+    tickets INTEGER NOT NULL CHECK (tickets BETWEEN 0 AND 100),
+    spent INTEGER NOT NULL CHECK (spent >= 0),
+    won INTEGER NOT NULL CHECK (won >= 0)
+  );
+  `
+];

@@ -1,0 +1,72 @@
+import type { IEntryPhoto, IPhoto } from '@/lib/types/diary/IPhoto';
+import { sortByTime } from '@/utils/photoUtils';
+
+import type { TSql } from './database';
+import { insertRows } from './insertRows';
+
+const COLUMNS = [
+  'id',
+  'entryId',
+  'fileUri',
+  'takenAt',
+  'lat',
+  'lng',
+  'isCover',
+  'cropRect',
+  'width',
+  'height',
+  'caption'
+] as const;
+
+type TPhotoRow = Omit<IEntryPhoto, 'isCover' | 'cropRect'> & { isCover: number; cropRect: string };
+
+// Save
+
+export const saveNewPhotos = (sql: TSql, photos: IEntryPhoto[]): Promise<void> =>
+  insertRows(sql, 'photos', COLUMNS, photos);
+
+/** Makes these the entry's only photos. */
+export const saveEntryPhotos = async (
+  sql: TSql,
+  entryId: string,
+  photos: IPhoto[]
+): Promise<void> => {
+  await sql.runAsync('DELETE FROM photos WHERE entryId = ?', entryId);
+  await saveNewPhotos(
+    sql,
+    photos.map((photo) => ({ ...photo, entryId }))
+  );
+};
+
+// Read
+
+/** The photos of a range of days, by entry id and in time order. */
+export const getPhotosBetween = async (
+  sql: TSql,
+  from: string,
+  to: string
+): Promise<Map<string, IPhoto[]>> => {
+  const rows = await sql.getAllAsync<TPhotoRow>(
+    `SELECT photos.* FROM entries JOIN photos ON entryId = entries.id
+     WHERE date BETWEEN ? AND ? ORDER BY photos.rowid`,
+    from,
+    to
+  );
+  const byEntry = new Map<string, IPhoto[]>();
+  for (const { entryId, isCover, cropRect, ...rest } of sortByTime(rows)) {
+    const photo = { ...rest, isCover: isCover === 1, cropRect: JSON.parse(cropRect) };
+    byEntry.set(entryId, [...(byEntry.get(entryId) ?? []), photo]);
+  }
+  return byEntry;
+};
+
+/** Those of the files that no entry and no draft refers to. */
+export const getUnusedFileUris = async (sql: TSql, fileUris: string[]): Promise<string[]> => {
+  const rows = await sql.getAllAsync<{ value: string }>(
+    `SELECT value FROM json_each(?)
+     WHERE value NOT IN (SELECT fileUri FROM photos)
+       AND value NOT IN (SELECT photo.value ->> 'fileUri' FROM drafts, json_each(drafts.photos) AS photo)`,
+    JSON.stringify(fileUris)
+  );
+  return rows.map((row) => row.value);
+};

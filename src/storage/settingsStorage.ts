@@ -1,0 +1,33 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import type { ISettings } from '@/lib/types/ISettings';
+
+const DEFAULTS: ISettings = {
+  theme: 'retail',
+  reminderOn: false,
+  disclaimerAccepted: false,
+  lastReadMode: 'swipe',
+  readingPosition: null
+};
+
+const store = createMMKV({ id: 'settings' });
+
+// Save
+
+export const saveSetting = <TKey extends keyof ISettings>(
+  key: TKey,
+  value: ISettings[TKey]
+): void => store.set(key, JSON.stringify(value));
+
+// Read
+
+export const getSetting = <TKey extends keyof ISettings>(key: TKey): ISettings[TKey] => {
+  const stored = store.getString(key);
+  return stored === undefined ? DEFAULTS[key] : JSON.parse(stored);
+};
+
+/** Returns the function that stops watching. */
+export const watchSetting = (key: keyof ISettings, onChange: () => void): (() => void) => {
+  const listener = store.addOnValueChangedListener((changed) => changed === key && onChange());
+  return () => listener.remove();
+};

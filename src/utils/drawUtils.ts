@@ -1,0 +1,29 @@
+import { FIRST_DRAW_DATE, SALES_CLOSE_TIME } from '@/lib/constants/lottery';
+import type { IDrawScore } from '@/lib/types/diary/IDrawResult';
+
+import { getCalendarDay, getSaturday } from './dateUtils';
+
+const RANK_BY_MATCHES: Record<number, number> = { 6: 1, 5: 3, 4: 4, 3: 5 };
+
+/** There has been one draw every Saturday since the first. */
+export const getDrawNumber = (weekId: string): number =>
+  getCalendarDay(getSaturday(weekId)).diff(getCalendarDay(FIRST_DRAW_DATE), 'weeks').weeks + 1;
+
+export const getSalesCloseInstant = (weekId: string): number =>
+  Date.parse(getSaturday(weekId) + SALES_CLOSE_TIME);
+
+/** Only the six main numbers play: a real ticket has no seventh. */
+export const getDrawScore = (
+  mainNumbers: number[],
+  winning: number[],
+  winningBonus: number
+): IDrawScore => {
+  const matchedMain = mainNumbers.filter((ball) => winning.includes(ball));
+  const bonusMatched = mainNumbers.includes(winningBonus);
+  const isSecond = matchedMain.length === 5 && bonusMatched;
+  return {
+    matchedMain,
+    bonusMatched,
+    rank: isSecond ? 2 : (RANK_BY_MATCHES[matchedMain.length] ?? null)
+  };
+};

@@ -1,0 +1,25 @@
+import type { IPhoto } from '@/lib/types/diary/IPhoto';
+
+export interface ISize {
+  width: number;
+  height: number;
+}
+
+/** Earliest first. Photos of the same instant keep their order. */
+export const sortByTime = <TPhoto extends Pick<IPhoto, 'takenAt'>>(photos: TPhoto[]): TPhoto[] =>
+  [...photos].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+
+/** The largest size of the same proportions that fits a box. */
+export const getFittedSize = (size: ISize, box: ISize): ISize => {
+  const scale = Math.min(box.width / size.width, box.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+};
+
+/** In whole pixels, with the long edge at most `edge`, and never enlarged. */
+export const getReducedSize = ({ width, height }: ISize, edge: number): ISize => {
+  const scale = Math.min(1, edge / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale))
+  };
+};

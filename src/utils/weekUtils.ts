@@ -1,0 +1,58 @@
+import { DAYS_IN_WEEK, EVENING_HOUR, MAIN_COUNT, SATURDAY } from '@/lib/constants/lottery';
+import type { IWeekWithBalls, TWeekStatus } from '@/lib/types/diary/IWeek';
+import type { IMoment } from '@/lib/types/IMoment';
+
+import { getInstantAt, getLocalDate, getSaturday, getWeekdayIndex, getWeekId } from './dateUtils';
+
+/** Whether an unwritten day can issue a ball: `empty` is today, and the last two are locked. */
+export type TDayAccess = 'empty' | 'backfillable' | 'future' | 'closed';
+
+export const getDayAccess = (date: string, today: string): TDayAccess => {
+  if (date === today) return 'empty';
+  if (date > today) return 'future';
+  const isInWindow = getWeekId(date) === getWeekId(today) && getWeekdayIndex(today) !== SATURDAY;
+  return isInWindow ? 'backfillable' : 'closed';
+};
+
+export const isFillable = (access: TDayAccess): access is 'empty' | 'backfillable' =>
+  access === 'empty' || access === 'backfillable';
+
+export const getEnvelopeInstant = (weekId: string, zone: string): number =>
+  getInstantAt(getSaturday(weekId), EVENING_HOUR, zone);
+
+export const getIssuedBalls = (balls: (number | null)[]): number[] =>
+  balls.filter((ball) => ball !== null);
+
+/** Sunday to Friday's balls, ascending, or nothing while one of those days is unwritten. */
+export const getSixNumbers = (balls: (number | null)[]): number[] => {
+  const issued = getIssuedBalls(balls.slice(0, MAIN_COUNT));
+  return issued.length === MAIN_COUNT ? issued.sort((a, b) => a - b) : [];
+};
+
+const getWeekStatus = (
+  weekId: string,
+  isWhole: boolean,
+  deliveredAt: string | null,
+  moment: IMoment
+): TWeekStatus => {
+  if (!isWhole) return getLocalDate(moment) > getSaturday(weekId) ? 'incomplete' : 'open';
+  const isDue = deliveredAt !== null || moment.instant >= getEnvelopeInstant(weekId, moment.zone);
+  return isDue ? 'delivered' : 'complete';
+};
+
+export const createWeek = (
+  id: string,
+  balls: (number | null)[],
+  deliveredAt: string | null,
+  moment: IMoment
+): IWeekWithBalls => {
+  const isWhole = getIssuedBalls(balls).length === DAYS_IN_WEEK;
+  return {
+    id,
+    balls,
+    status: getWeekStatus(id, isWhole, deliveredAt, moment),
+    mainNumbers: isWhole ? getSixNumbers(balls) : [],
+    bonus: isWhole ? (balls[SATURDAY] ?? null) : null,
+    deliveredAt
+  };
+};
