@@ -1,0 +1,73 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Provider as AtomProvider, useAtomValue } from 'jotai';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { themeNameAtom } from '@/atoms/settingAtoms';
+import TextButton from '@/components/buttons/TextButton';
+import Column from '@/components/views/Column';
+import FailureView from '@/components/views/FailureView';
+import ScreenBoundary from '@/components/views/ScreenBoundary';
+import ThemeScope from '@/components/views/ThemeScope';
+import { device as realDevice, type TDevice } from '@/device/device';
+import useLaunch from '@/hooks/useLaunch';
+import { THEMES } from '@/lib/constants/themes';
+import { WORDING } from '@/lib/constants/wording';
+import ClockProvider from '@/providers/ClockProvider';
+import ServicesProvider from '@/providers/ServicesProvider';
+
+import Navigation from './Navigation';
+
+const { common } = WORDING;
+
+void preventAutoHideAsync();
+
+const Diary = ({ device }: { device: TDevice }): ReactElement => {
+  const { services, error, handleRetry } = useLaunch(device);
+  const theme = THEMES[useAtomValue(themeNameAtom)];
+
+  // The window shows behind the keyboard and between screens.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.ground);
+  }, [theme]);
+
+  return (
+    <ThemeScope theme={theme} className="flex-1 bg-ground">
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <Column>
+        {error !== undefined && (
+          <FailureView title={common.cannotOpenTitle} note={common.cannotOpenNote} error={error}>
+            <TextButton label={common.tryAgain} onPress={handleRetry} />
+          </FailureView>
+        )}
+        {services && (
+          <ServicesProvider services={services}>
+            <ClockProvider>
+              <ScreenBoundary>
+                <Navigation />
+              </ScreenBoundary>
+            </ClockProvider>
+          </ServicesProvider>
+        )}
+      </Column>
+    </ThemeScope>
+  );
+};
+
+const App = ({ device = realDevice }: { device?: TDevice }): ReactElement => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <AtomProvider>
+          <Diary device={device} />
+        </AtomProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+export default App;

@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useState } from 'react';
+
+import { disclaimerAcceptedAtom } from '@/atoms/settingAtoms';
+import { WORDING } from '@/lib/constants/wording';
+import { useTheme } from '@/providers/ThemeContext';
+
+import { LINKING } from './linking';
+import WelcomePage from './pages/WelcomePage';
+import RootStack from './RootStack';
+
+const Navigation = (): ReactElement => {
+  const { colors, isDark } = useTheme();
+  const [isWelcomed, setIsWelcomed] = useState(useAtomValue(disclaimerAcceptedAtom));
+
+  if (!isWelcomed) return <WelcomePage onDone={() => setIsWelcomed(true)} />;
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      documentTitle={{ formatter: () => WORDING.common.appName }}
+      theme={{
+        dark: isDark,
+        fonts: DefaultTheme.fonts,
+        colors: {
+          primary: colors.accent,
+          notification: colors.accent,
+          background: colors.ground,
+          card: colors.surface,
+          text: colors.ink,
+          border: colors.line
+        }
+      }}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+};
+
+export default Navigation;

@@ -1,0 +1,46 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+
+import type { TRoutes } from '@/lib/types/TRoutes';
+import { isDate, isWeekId } from '@/utils/dateUtils';
+
+type TGetState = typeof getStateFromPath;
+
+const isWellFormed = ({ params }: { params?: object }): boolean => {
+  const { date, weekId } = { ...params } as { date?: unknown; weekId?: unknown };
+  return (
+    (date === undefined || isDate(String(date))) &&
+    (weekId === undefined || isWeekId(String(weekId)))
+  );
+};
+
+const getWellFormedState: TGetState = (path, options) => {
+  try {
+    const state = getStateFromPath(path, options);
+    if (state?.routes.every(isWellFormed)) return state;
+  } catch {
+    // A broken percent escape is one more malformed address.
+  }
+  return getStateFromPath('/', options);
+};
+
+/** The addresses of the screens. A malformed one leads home. */
+export const LINKING: LinkingOptions<TRoutes> = {
+  prefixes: [],
+  getStateFromPath: getWellFormedState,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { ThisWeek: '', Calendar: 'calendar', Stats: 'stats', Settings: 'settings' }
+      },
+      Editor: 'write/:date',
+      Reader: 'read/:date',
+      DayMap: 'map/:date',
+      Envelope: 'envelope/:weekId',
+      Result: 'result/:weekId',
+      Purchase: 'purchase/:weekId',
+      ShareDay: 'share/day/:date',
+      ShareWeek: 'share/week/:weekId'
+    }
+  }
+};

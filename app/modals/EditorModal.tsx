@@ -1,0 +1,3 @@
+const EditorModal = (): null => null;
+
+export default EditorModal;

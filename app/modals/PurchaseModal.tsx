@@ -1,0 +1,3 @@
+const PurchaseModal = (): null => null;
+
+export default PurchaseModal;

@@ -1,0 +1,3 @@
+const DayMapPage = (): null => null;
+
+export default DayMapPage;

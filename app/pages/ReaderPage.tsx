@@ -1,0 +1,3 @@
+const ReaderPage = (): null => null;
+
+export default ReaderPage;

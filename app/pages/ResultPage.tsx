@@ -1,0 +1,3 @@
+const ResultPage = (): null => null;
+
+export default ResultPage;

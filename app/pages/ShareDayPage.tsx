@@ -1,0 +1,3 @@
+const ShareDayPage = (): null => null;
+
+export default ShareDayPage;

@@ -1,0 +1,3 @@
+const ShareWeekPage = (): null => null;
+
+export default ShareWeekPage;

@@ -1,0 +1,3 @@
+const CalendarTab = (): null => null;
+
+export default CalendarTab;

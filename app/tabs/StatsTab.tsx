@@ -1,0 +1,3 @@
+const StatsTab = (): null => null;
+
+export default StatsTab;

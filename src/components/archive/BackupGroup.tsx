@@ -1,0 +1,3 @@
+const BackupGroup = (): null => null;
+
+export default BackupGroup;

@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import Glyph from '@/components/icons/Glyph';
+import usePhotoUri from '@/hooks/usePhotoUri';
+
+interface IThumbnailProps extends ViewProps {
+  fileUri: string | null;
+}
+
+/** A stored photo's thumbnail, filling the size that its class or style gives. It is decoration. */
+const Thumbnail = ({ fileUri, className = '', ...rest }: IThumbnailProps): ReactElement => {
+  const uri = usePhotoUri(fileUri, 'thumbnail');
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden bg-line ${className}`}
+      {...rest}
+    >
+      {uri === null && <Glyph name="missingPhoto" color="soft" size={18} />}
+      {!!uri && (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+};
+
+export default Thumbnail;

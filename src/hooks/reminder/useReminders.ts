@@ -1,0 +1,3 @@
+const useReminders = (): void => undefined;
+
+export default useReminders;

@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+
+import { useServices } from '@/providers/ServicesProvider';
+import type { TSql } from '@/storage/database';
+
+/**
+ * Reads the database, and again after each `useDiaryMutation`. Undefined while it loads.
+ * A failure goes to the screen's error boundary.
+ */
+const useDiaryQuery = <TData>(
+  key: readonly unknown[],
+  read: (sql: TSql) => Promise<TData>,
+  options?: Pick<UseQueryOptions<TData>, 'enabled' | 'gcTime' | 'placeholderData'>
+): TData | undefined => {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['diary', ...key],
+    queryFn: () => database.read(read),
+    throwOnError: true,
+    ...options
+  }).data;
+};
+
+export default useDiaryQuery;

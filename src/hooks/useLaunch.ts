@@ -1,0 +1,54 @@
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import type { TDevice } from '@/device/device';
+import { logFailure } from '@/device/log';
+import { BALL_FONT, ICON_FONT } from '@/lib/constants/fonts';
+import { THEMES } from '@/lib/constants/themes';
+import { sweepPhotoFiles } from '@/operations/photoStore';
+import { type IServices, openServices } from '@/operations/services';
+import { getSetting } from '@/storage/settingsStorage';
+
+// After the first screen is up, so that launch does not grow with the diary.
+const SWEEP_DELAY_MS = 3000;
+
+interface ILaunch {
+  services?: IServices;
+  error?: unknown;
+}
+
+const launch = async (device: TDevice): Promise<ILaunch> => {
+  const fontsLoaded = device.fonts
+    .load([...Object.values(THEMES[getSetting('theme')].fonts), BALL_FONT, ICON_FONT])
+    .catch((error) => logFailure('Loading fonts', error));
+  const outcome = await openServices(device).then(
+    (services) => ({ services }),
+    (error) => ({ error })
+  );
+  await fontsLoaded;
+  return outcome;
+};
+
+/** Opens the diary and loads the fonts, behind the splash screen. */
+const useLaunch = (device: TDevice): ILaunch & { handleRetry: () => void } => {
+  const [outcome, setOutcome] = useState<ILaunch | null>(null);
+
+  useEffect(() => {
+    if (!outcome) {
+      void launch(device).then(setOutcome);
+      return;
+    }
+    void hideAsync();
+    const { services } = outcome;
+    if (!services) return;
+    const timer = setTimeout(
+      () => sweepPhotoFiles(services).catch((error) => logFailure('Sweeping photos', error)),
+      SWEEP_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [device, outcome]);
+
+  return { ...outcome, handleRetry: () => setOutcome(null) };
+};
+
+export default useLaunch;
