@@ -1,0 +1,1 @@
+export const loadAsync = jest.fn(async () => undefined);

@@ -1,0 +1,1 @@
+export const getCalendars = jest.fn(() => [{ timeZone: 'Asia/Seoul' }]);

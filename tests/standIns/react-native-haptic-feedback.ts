@@ -1,0 +1,4 @@
+import { onPhoneReset } from '../support/phone';
+
+export const trigger = jest.fn();
+onPhoneReset(() => trigger.mockClear());

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import sharp from 'sharp';
+
+import { onPhoneReset, phone } from './phone';
+
+/** Native objects that the app has been handed and has not released. */
+export const heldReferences = new Set();
+onPhoneReset(() => heldReferences.clear());
+
+export class SharedObject {
+  hold() {
+    heldReferences.add(this);
+    return this;
+  }
+  release() {
+    heldReferences.delete(this);
+  }
+}
+
+/** A decoded, upright image, as expo-image and the manipulator pass them. */
+export class NativeImage extends SharedObject {
+  scale = 1;
+
+  static async from(pipeline) {
+    const { data, info } = await pipeline
+      .png({ compressionLevel: 0 })
+      .toBuffer({ resolveWithObject: true });
+    return Object.assign(new NativeImage(), { data, width: info.width, height: info.height });
+  }
+  static async load(uri, width, height) {
+    const pipeline = sharp(fileURLToPath(uri)).autoOrient();
+    return (
+      await NativeImage.from(
+        pipeline.resize(width, height, { fit: 'inside', withoutEnlargement: true })
+      )
+    ).hold();
+  }
+  change(step) {
+    return NativeImage.from(step(sharp(this.data)));
+  }
+  async saveAsync({ format = 'jpeg' } = {}) {
+    if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
+    const path = join(phone.root, 'cache', `${randomUUID()}.${format}`);
+    await sharp(this.data).toFormat(format).toFile(path);
+    return { uri: pathToFileURL(path).href, width: this.width, height: this.height };
+  }
+}
