@@ -5,12 +5,14 @@ import { getUnusedFileUris } from '@/storage/photosStorage';
 
 import type { IServices } from './services';
 
+export const createFileUri = (): string => `${PHOTO_FOLDER}/${createId()}.jpg`;
+
 /** Keeps a temporary JPEG under a fresh name, and returns that `fileUri`. */
 export const savePhotoFile = async (
   { device, freshFiles }: IServices,
-  temporaryUri: string
+  temporaryUri: string,
+  fileUri: string = createFileUri()
 ): Promise<string> => {
-  const fileUri = `${PHOTO_FOLDER}/${createId()}.jpg`;
   freshFiles.add(fileUri);
   await device.photoFiles.save(fileUri, temporaryUri);
   return fileUri;

@@ -1,0 +1,121 @@
+import type { IZipInProgress } from '@/device/archiveFiles/IArchiveFiles';
+import { ARCHIVE_FORMAT, RECORDS_FILE, SCHEMA_VERSION } from '@/lib/constants/archive';
+import { WORDING } from '@/lib/constants/wording';
+import { DiaryError } from '@/lib/DiaryError';
+import type { IDiarySummary } from '@/lib/types/diary/IDiaryRecords';
+import type { IMoment } from '@/lib/types/IMoment';
+import type { IZipItem } from '@/lib/types/IZipItem';
+import { getWholeDiary, type IStoredDiary } from '@/storage/diaryStorage';
+import { getSetting } from '@/storage/settingsStorage';
+import type { TArchive } from '@/utils/archive/archiveSchema';
+import {
+  getArchivePaths,
+  getBallsByWeek,
+  getPhotosByFile,
+  getSummary,
+  type IDatedPhoto,
+  renameFiles
+} from '@/utils/archive/diaryRecords';
+import { checkArchive } from '@/utils/archive/parseArchive';
+import { checkSpace, getTotalBytes, getZipLayout } from '@/utils/archive/zipLayout';
+import { getLocalTime, getUtcStamp } from '@/utils/dateUtils';
+import { createWeek } from '@/utils/weekUtils';
+
+import type { IServices } from '../services';
+import { forEachFile, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
+
+/** A photo's headers in the zip and its row in `files`, with room to spare. */
+const BYTES_BESIDE_A_PHOTO = 512;
+
+export interface IExport extends Pick<IZipInProgress, 'deliver' | 'close'> {
+  fileName: string;
+  bytes: number;
+  summary: IDiarySummary;
+  missingPhotos: IDatedPhoto[];
+}
+
+const createWeeks = (diary: IStoredDiary, moment: IMoment): TArchive['weeks'] => {
+  const ballsByWeek = getBallsByWeek(diary.entries);
+  const deliveries = new Map(diary.deliveries.map((delivery) => [delivery.id, delivery]));
+  const named = [...diary.entries, ...diary.drawResults, ...diary.purchases];
+  return [...new Set(named.map(({ weekId }) => weekId))].sort().map((id) => {
+    const { deliveredAt = null, isOpened = false } = deliveries.get(id) ?? {};
+    return { ...createWeek(id, ballsByWeek.get(id) ?? [], deliveredAt, moment), isOpened };
+  });
+};
+
+/** Put through the import's own checks, so that the app writes nothing that it cannot read. */
+const createRecords = (diary: IStoredDiary, moment: IMoment): TArchive =>
+  checkArchive({
+    ...diary,
+    format: ARCHIVE_FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt: getUtcStamp(moment.instant),
+    weeks: createWeeks(diary, moment),
+    settings: {
+      theme: getSetting('theme'),
+      reminderOn: getSetting('reminderOn'),
+      disclaimerAccepted: getSetting('disclaimerAccepted')
+    },
+    files: {}
+  });
+
+const encode = (records: TArchive): Uint8Array<ArrayBuffer> =>
+  new TextEncoder().encode(JSON.stringify(records));
+
+const checkWritten = (written: IZipItem[], expected: IZipItem[]): void => {
+  const { items } = getZipLayout(written);
+  if (expected.some(({ name, bytes }) => items.get(name)?.bytes !== bytes)) {
+    throw new DiaryError(WORDING.archive.incomplete);
+  }
+};
+
+/** Writes the whole diary to a temporary zip, which the caller delivers and then closes. */
+export const exportDiary = async (
+  { database, device: { archiveFiles, clock } }: IServices,
+  task: ITask
+): Promise<IExport> => {
+  task.onProgress({ stage: 'reading' });
+  await tidyUp(archiveFiles.sweep);
+  const moment = clock.getMoment();
+  // Photo files are never rewritten, so one reading of the records is a whole snapshot.
+  const diary = await database.read(getWholeDiary);
+  const paths = getArchivePaths(diary);
+  const records = createRecords(renameFiles(diary, paths), moment);
+
+  const sizes = await archiveFiles.getPhotoSizes([...paths.keys()]);
+  const photos = [...paths].flatMap(([fileUri, name], index) => {
+    const bytes = sizes[index];
+    return bytes ? { fileUri, name, bytes } : [];
+  });
+  const bytes =
+    getTotalBytes(photos) + photos.length * BYTES_BESIDE_A_PHOTO + encode(records).length;
+  checkSpace(bytes * archiveFiles.copiesWhileZipping, await archiveFiles.getFreeBytes());
+
+  const fileName = `lucky-diary-${getLocalTime(moment).toFormat('yyyy-MM-dd-HHmmss')}.zip`;
+  const zip = await archiveFiles.create(fileName);
+  try {
+    await forEachFile(task, 'copying', photos, async ({ name, fileUri }) => {
+      records.files[name] = await getFileFacts(await zip.addPhoto(name, fileUri));
+    });
+    task.onProgress({ stage: 'packing' });
+    const json = encode(records);
+    await zip.addBytes(RECORDS_FILE, json);
+    const written = await zip.finish((fraction) => task.onProgress({ stage: 'packing', fraction }));
+    checkWritten(written, [...photos, { name: RECORDS_FILE, bytes: json.length }]);
+    throwIfStopped(task);
+    return {
+      fileName,
+      bytes: getTotalBytes(written),
+      summary: getSummary(records.entries),
+      missingPhotos: [...getPhotosByFile(records).values()].filter(
+        ({ fileUri }) => !records.files[fileUri]
+      ),
+      deliver: zip.deliver,
+      close: () => tidyUp(zip.close)
+    };
+  } catch (error) {
+    await tidyUp(zip.close);
+    throw error;
+  }
+};

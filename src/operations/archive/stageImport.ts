@@ -1,0 +1,124 @@
+import type { IPickedZip } from '@/device/archiveFiles/IArchiveFiles';
+import { ARCHIVE_FOLDERS, RECORDS_FILE } from '@/lib/constants/archive';
+import { WORDING } from '@/lib/constants/wording';
+import { DiaryError } from '@/lib/DiaryError';
+import type { IDiarySummary } from '@/lib/types/diary/IDiaryRecords';
+import type { IZipItem } from '@/lib/types/IZipItem';
+import { getDiarySummary } from '@/storage/diaryStorage';
+import type { TArchive } from '@/utils/archive/archiveSchema';
+import { getPhotosByFile, type IDatedPhoto, renameFiles } from '@/utils/archive/diaryRecords';
+import { formatPhoto } from '@/utils/archive/formatArchive';
+import { parseArchive } from '@/utils/archive/parseArchive';
+import {
+  checkPhotoSize,
+  checkSpace,
+  getTotalBytes,
+  getZipLayout,
+  type IZipLayout
+} from '@/utils/archive/zipLayout';
+import { getErrorMessage } from '@/utils/errorUtils';
+
+import { createFileUri, deleteUnusedPhotoFiles, savePhotoFile } from '../photoStore';
+import type { IServices } from '../services';
+import { forEachFile, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
+
+const { causes } = WORDING.archive;
+
+/** A checked archive whose photos are in the store, where no record refers to them yet. */
+export interface IStagedImport {
+  /** Its `fileUri`s are the staged files' own. */
+  archive: TArchive;
+  missingPhotos: IDatedPhoto[];
+  present: IDiarySummary;
+}
+
+interface IListedPhoto extends IZipItem {
+  photo: IDatedPhoto;
+  sha256: string;
+}
+
+/** The zip libraries' own messages mean nothing to a diarist, unless the disk is full. */
+const blame =
+  (cause: string) =>
+  (error: unknown): never => {
+    throw getErrorMessage(error) === WORDING.common.diskFull ? error : new DiaryError(cause);
+  };
+
+const describe = (photo: IDatedPhoto): string => `${formatPhoto(photo)} (${photo.fileUri})`;
+
+const openLayout = async ({ device }: IServices, zip: IPickedZip): Promise<IZipLayout> => {
+  checkSpace(zip.loadBytes, await device.archiveFiles.getFreeBytes());
+  const beginsAsZip = String.fromCharCode(...(await zip.load())) === 'PK';
+  const items = await zip.list().catch(blame(beginsAsZip ? causes.cutShort : causes.notZip));
+  const layout = getZipLayout(items);
+  // The records take room twice: unpacked, and in the database.
+  checkSpace(getTotalBytes([...items, layout.records]), await device.archiveFiles.getFreeBytes());
+  return layout;
+};
+
+const readRecords = async (zip: IPickedZip, { root, records }: IZipLayout): Promise<TArchive> => {
+  await zip.unpack([root + RECORDS_FILE]).catch(blame(causes.cutShort));
+  return parseArchive(await zip.read(records.name).catch(blame(causes.cutShort)));
+};
+
+/** Each photo that the records say has a file, matched with that file in the zip's list. */
+const getListedPhotos = (
+  photos: IDatedPhoto[],
+  { files }: TArchive,
+  { items }: IZipLayout
+): IListedPhoto[] =>
+  photos.flatMap((photo) => {
+    const facts = files[photo.fileUri];
+    const item = items.get(photo.fileUri);
+    if (!facts) return [];
+    if (!item) throw new DiaryError(causes.missingPhoto(describe(photo)));
+    if (item.bytes !== facts.bytes) throw new DiaryError(causes.damagedPhoto(describe(photo)));
+    checkPhotoSize(item);
+    return { ...item, photo, sha256: facts.sha256 };
+  });
+
+/** Checks all of an archive and stages its photos under fresh names. The diary is not touched. */
+export const stageImport = async (
+  services: IServices,
+  zip: IPickedZip,
+  task: ITask
+): Promise<IStagedImport> => {
+  const names = new Map<string, string>();
+  try {
+    task.onProgress({ stage: 'opening' });
+    await tidyUp(services.device.archiveFiles.sweep);
+    const layout = await openLayout(services, zip);
+    const archive = await readRecords(zip, layout);
+    const photos = [...getPhotosByFile(archive).values()];
+    const listed = getListedPhotos(photos, archive, layout);
+    throwIfStopped(task);
+
+    if (listed.length > 0) {
+      const folders = Object.values(ARCHIVE_FOLDERS).map((folder) => layout.root + folder);
+      await zip
+        .unpack(folders, (fraction) => task.onProgress({ stage: 'unpacking', fraction }))
+        .catch(blame(causes.damagedFile));
+    }
+    for (const { fileUri } of photos) names.set(fileUri, createFileUri());
+    await forEachFile(task, 'checking', listed, async ({ name, photo, sha256 }) => {
+      const cause = (): string => causes.damagedPhoto(describe(photo));
+      const content = await zip.read(name).catch((error) => blame(cause())(error));
+      if ((await getFileFacts(content)).sha256 !== sha256) throw new DiaryError(cause());
+      await savePhotoFile(services, zip.getTemporaryUri(name, content), names.get(photo.fileUri));
+    });
+
+    return {
+      archive: renameFiles(archive, names),
+      missingPhotos: photos.filter(({ fileUri }) => !archive.files[fileUri]),
+      present: await services.database.read(getDiarySummary)
+    };
+  } catch (error) {
+    await deleteUnusedPhotoFiles(services, [...names.values()]);
+    throw error;
+  } finally {
+    await tidyUp(zip.close);
+  }
+};
+
+export const discardImport = (services: IServices, { archive }: IStagedImport): Promise<void> =>
+  deleteUnusedPhotoFiles(services, [...getPhotosByFile(archive).keys()]);

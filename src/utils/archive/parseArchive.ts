@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { SCHEMA_VERSION } from '@/lib/constants/archive';
+import { WORDING } from '@/lib/constants/wording';
+import { DiaryError } from '@/lib/DiaryError';
+
+import { archiveSchema, headerSchema, type TArchive } from './archiveSchema';
+import { findRecordFault } from './recordRules';
+
+const { causes, faults } = WORDING.archive;
+
+const parseJson = (bytes: Uint8Array): unknown => {
+  try {
+    // Strict, or text that was saved in another encoding would be imported garbled.
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw new DiaryError(causes.brokenRecords(faults.notJson));
+  }
+};
+
+/** Returns records that keep every rule, or throws the cause. */
+export const checkArchive = (records: unknown): TArchive => {
+  const header = headerSchema.safeParse(records);
+  if (!header.success) throw new DiaryError(causes.otherApp);
+  if (Number(header.data.schemaVersion) > SCHEMA_VERSION) throw new DiaryError(causes.newerVersion);
+
+  const { data, error } = archiveSchema.safeParse(records);
+  if (error) {
+    const [{ path, message }] = error.issues as [z.core.$ZodIssue];
+    throw new DiaryError(causes.brokenRecords(faults.field(z.core.toDotPath(path), message)));
+  }
+  const fault = findRecordFault(data);
+  if (fault) throw new DiaryError(causes.brokenRecords(fault));
+  return data;
+};
+
+export const parseArchive = (bytes: Uint8Array): TArchive => checkArchive(parseJson(bytes));
