@@ -2,15 +2,32 @@ import type { ReactElement } from 'react';
 
 import BackupGroup from '@/components/archive/BackupGroup';
 import TitleHeader from '@/components/headers/TitleHeader';
+import ReminderGroup from '@/components/settings/ReminderGroup';
+import Section from '@/components/settings/Section';
+import ThemeGroup from '@/components/settings/ThemeGroup';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
+import Disclaimer from '@/components/welcome/Disclaimer';
 import { WORDING } from '@/lib/constants/wording';
+
+const words = WORDING.settings;
 
 const SettingsTab = (): ReactElement => (
   <Screen isTab>
     <TitleHeader title={WORDING.common.tabs.Settings} />
     <ScrollBody>
-      <BackupGroup />
+      <Section title={words.theme}>
+        <ThemeGroup />
+      </Section>
+      <Section title={words.reminder}>
+        <ReminderGroup />
+      </Section>
+      <Section title={words.backup}>
+        <BackupGroup />
+      </Section>
+      <Section title={words.disclaimer}>
+        <Disclaimer />
+      </Section>
     </ScrollBody>
   </Screen>
 );

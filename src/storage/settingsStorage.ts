@@ -5,6 +5,7 @@ import type { ISettings } from '@/lib/types/ISettings';
 const DEFAULTS: ISettings = {
   theme: 'retail',
   reminderOn: false,
+  noticeLedger: { pending: [], shown: [] },
   disclaimerAccepted: false,
   lastReadMode: 'swipe',
   readingPosition: null

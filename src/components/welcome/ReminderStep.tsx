@@ -1,22 +1,21 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import Glyph from '@/components/icons/Glyph';
+import ReminderHint from '@/components/settings/ReminderHint';
 import AppText from '@/components/text/AppText';
-import ErrorNote from '@/components/text/ErrorNote';
 import useReminderToggle from '@/hooks/reminder/useReminderToggle';
 import { WORDING } from '@/lib/constants/wording';
 
 const words = WORDING.welcome;
 
 const ReminderStep = ({ onDone }: { onDone: () => void }): ReactElement => {
-  const { hint, handleToggle } = useReminderToggle();
-  const [wasRefused, setWasRefused] = useState(false);
+  const { isSupported, fault, handleToggle } = useReminderToggle();
+  const wasRefused = fault === 'denied';
 
   const handleEnable = async (): Promise<void> => {
     if (await handleToggle(true)) onDone();
-    else setWasRefused(true);
   };
 
   return (
@@ -27,15 +26,20 @@ const ReminderStep = ({ onDone }: { onDone: () => void }): ReactElement => {
           {words.reminderTitle}
         </AppText>
         <AppText>{words.reminderNote}</AppText>
-        <ErrorNote message={wasRefused ? hint : null} />
+        {!isSupported && <AppText variant="strong">{WORDING.reminder.browserNote}</AppText>}
+        <ReminderHint fault={fault} />
       </View>
       {!wasRefused && (
-        <TextButton testID="reminder-enable" label={words.reminderEnable} onPress={handleEnable} />
+        <TextButton
+          testID="reminder-enable"
+          label={isSupported ? words.reminderEnable : WORDING.reminder.browserEnable}
+          onPress={handleEnable}
+        />
       )}
       <TextButton
         testID="reminder-skip"
         kind={wasRefused ? 'primary' : 'secondary'}
-        label={wasRefused ? words.carryOn : words.reminderSkip}
+        label={fault ? words.carryOn : words.reminderSkip}
         onPress={onDone}
       />
     </>

@@ -1,1 +1,23 @@
-export const appIcon = {};
+import { getAppIcon, setAppIcon } from '@howincodes/expo-dynamic-app-icon';
+import pLimit from 'p-limit';
+import { Platform } from 'react-native';
+
+import type { TThemeName } from '@/lib/types/ITheme';
+
+import type { IAppIcon } from './IAppIcon';
+
+// iOS refuses a change while another is under way.
+const enqueue = pLimit(1);
+
+const change = async (theme: TThemeName): Promise<void> => {
+  const name = theme === 'retail' ? null : theme;
+  // iOS announces every call with an alert. Android needs every call, to drop a change that waits.
+  if (Platform.OS === 'ios' && (await getAppIcon()) === (name ?? 'DEFAULT')) return;
+  // With the default second argument, the library would call a private iOS method.
+  if ((await setAppIcon(name, false)) === false) throw new Error('The icon was not changed');
+};
+
+export const appIcon: IAppIcon = {
+  changes: Platform.OS === 'ios' ? 'now' : 'onLeaving',
+  show: (theme) => enqueue(change, theme)
+};

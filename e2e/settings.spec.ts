@@ -1,0 +1,77 @@
+import { THEME_NAMES, THEMES } from '../src/lib/constants/themes';
+import { expect, test } from './support/test';
+
+const toRgb = (hex) =>
+  `rgb(${hex
+    .match(/\w\w/g)
+    .map((part) => parseInt(part, 16))
+    .join(', ')})`;
+
+const expectGroundAndIcon = async (page, name) => {
+  await expect(page.locator('body')).toHaveCSS(
+    'background-color',
+    toRgb(THEMES[name].colors.ground)
+  );
+  await expect(page.locator('link[rel=icon]')).toHaveAttribute('href', `/icons/${name}.png`);
+};
+
+const expectTheme = async (page, name) => {
+  const { colors, fonts } = THEMES[name];
+  const title = page.getByRole('heading', { name: 'Settings' });
+  await expect(page.getByTestId(`theme-${name}`)).toBeChecked();
+  await expect(title).toHaveCSS('color', toRgb(colors.ink));
+  await expect(title).toHaveCSS('font-family', fonts.display);
+  await expectGroundAndIcon(page, name);
+};
+
+test('acceptance check 12: night changes the colours, fonts and icon at once', async ({
+  app,
+  page
+}) => {
+  await app.launch({ path: '/settings' });
+  await expectTheme(page, 'retail');
+
+  await page.getByTestId('theme-night').tap();
+  await expectTheme(page, 'night');
+  await page.waitForFunction(() =>
+    [...document.fonts].some(
+      (font) => font.family === 'GowunBatangBold' && font.status === 'loaded'
+    )
+  );
+  expect((await page.request.get('/icons/night.png')).headers()['content-type']).toBe('image/png');
+
+  await page.reload();
+  await expectTheme(page, 'night');
+});
+
+test('before any of the app has loaded, the page already has the saved theme', async ({
+  app,
+  page
+}) => {
+  await app.launch({ path: '/settings' });
+  for (const name of THEME_NAMES) {
+    await page.getByTestId(`theme-${name}`).tap();
+    await page.route('**/*.js', (route) => route.abort());
+    await page.reload();
+    await expect(page.locator('#root')).toBeEmpty();
+    await expectGroundAndIcon(page, name);
+    await page.unrouteAll();
+    await page.reload();
+  }
+});
+
+test('the first launch says that a browser cannot remind, and leads on in one tap', async ({
+  page
+}) => {
+  await page.goto('/');
+  await page.getByTestId('welcome-accept').tap();
+  await expect(page.getByText('A browser cannot remind you')).toBeVisible();
+  await page.getByTestId('reminder-enable').tap();
+  await expect(page.getByTestId(/^slot-/)).toHaveCount(7);
+
+  await page.getByTestId('tab-Settings').tap();
+  const toggle = page.getByRole('switch', { name: /A browser cannot remind you/ });
+  await expect(toggle).toBeChecked();
+  await toggle.tap();
+  await expect(toggle).not.toBeChecked();
+});
