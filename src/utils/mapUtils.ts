@@ -1,0 +1,105 @@
+import type { IPhoto } from '@/lib/types/diary/IPhoto';
+
+import type { ISize } from './photoUtils';
+
+export interface IPlace {
+  lat: number;
+  lng: number;
+}
+
+export interface IPlacedPhoto extends Omit<IPhoto, keyof IPlace>, IPlace {
+  /** Among all the day's photos, from 1. */
+  position: number;
+}
+
+/** In degrees, as a map view takes it. */
+export interface IRegion {
+  latitude: number;
+  longitude: number;
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+/** Photos that share a pin, in time order. The pin stands where the first was taken. */
+export type TPin = [IPlacedPhoto, ...IPlacedPhoto[]];
+
+interface IPlot {
+  metresPerPoint: number;
+  getPoint: (place: IPlace) => { x: number; y: number };
+}
+
+const METRES_PER_DEGREE = 111_195;
+/** About 200 m, so that a single spot does not zoom in without end. */
+const LEAST_SPAN = 0.002;
+
+/** Into −180 up to 180. */
+const wrapLongitude = (degrees: number): number => ((((degrees + 180) % 360) + 360) % 360) - 180;
+
+export const getPlacedPhotos = (photos: IPhoto[]): IPlacedPhoto[] =>
+  photos.flatMap(({ lat, lng, ...photo }, index) =>
+    lat === null || lng === null ? [] : [{ ...photo, lat, lng, position: index + 1 }]
+  );
+
+/** The smallest region around some places. It goes round the globe the short way. */
+export const getRegion = (places: IPlace[]): IRegion => {
+  const lats = places.map(({ lat }) => lat);
+  const lngs = places.map(({ lng }) => wrapLongitude(lng)).sort((a, b) => a - b);
+  // The western edge lies at the far side of the widest stretch without a place.
+  const gaps = lngs.map((lng, index) => lng - (lngs.at(index - 1) ?? 0) + (index === 0 ? 360 : 0));
+  const widestGap = Math.max(...gaps);
+  const west = lngs[gaps.indexOf(widestGap)] ?? 0;
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  return {
+    latitude: (south + north) / 2,
+    longitude: wrapLongitude(west + (360 - widestGap) / 2),
+    latitudeDelta: Math.max(north - south, LEAST_SPAN),
+    longitudeDelta: Math.max(360 - widestGap, LEAST_SPAN)
+  };
+};
+
+/** Never past a pole or more than once round the globe. */
+export const widenRegion = (region: IRegion, factor: number): IRegion => ({
+  ...region,
+  latitudeDelta: Math.min(region.latitudeDelta * factor, 180 - 2 * Math.abs(region.latitude)),
+  longitudeDelta: Math.min(region.longitudeDelta * factor, 360)
+});
+
+/** Fits a region into a box, north up, with one scale both ways at its middle latitude. */
+export const createPlot = (region: IRegion, box: ISize, margin: number): IPlot => {
+  const squeeze = Math.cos((region.latitude * Math.PI) / 180);
+  const pointsPerDegree = Math.min(
+    (box.width - 2 * margin) / (region.longitudeDelta * squeeze),
+    (box.height - 2 * margin) / region.latitudeDelta
+  );
+  return {
+    metresPerPoint: METRES_PER_DEGREE / pointsPerDegree,
+    getPoint: ({ lat, lng }) => ({
+      x: box.width / 2 + wrapLongitude(lng - region.longitude) * squeeze * pointsPerDegree,
+      y: box.height / 2 - (lat - region.latitude) * pointsPerDegree
+    })
+  };
+};
+
+/** The longest round distance, 1, 2 or 5 times a power of ten, that is at most `metres`. */
+export const getRoundDistance = (metres: number): number => {
+  const power = 10 ** Math.floor(Math.log10(metres));
+  return ([5, 2].find((step) => step * power <= metres) ?? 1) * power;
+};
+
+/** Gives photos one pin where their own would cover each other. */
+export const getPins = (
+  photos: IPlacedPhoto[],
+  areClose: (a: IPlace, b: IPlace) => boolean
+): TPin[] => {
+  const pins: TPin[] = [];
+  for (const photo of photos) {
+    const shared = pins.find(([first]) => areClose(first, photo));
+    if (shared) shared.push(photo);
+    else pins.push([photo]);
+  }
+  return pins;
+};
+
+/** What a tap on a pin shows: its first photo, then each of the others in turn. */
+export const getNextOnPin = (pin: TPin, shown: IPlacedPhoto): IPlacedPhoto =>
+  pin[pin.findIndex(({ id }) => id === shown.id) + 1] ?? pin[0];
