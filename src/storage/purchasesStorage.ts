@@ -28,3 +28,6 @@ export const getPurchasesBetween = async (
   );
   return rows.map((row) => ({ ...row, bought: row.bought === 1 }));
 };
+
+export const getPurchase = async (sql: TSql, weekId: string): Promise<IPurchase | null> =>
+  (await getPurchasesBetween(sql, weekId, weekId))[0] ?? null;

@@ -1,13 +1,19 @@
 import { FIRST_DRAW_DATE, SALES_CLOSE_TIME } from '@/lib/constants/lottery';
+import { WORDING } from '@/lib/constants/wording';
 import type { IDrawScore } from '@/lib/types/diary/IDrawResult';
 
 import { getCalendarDay, getSaturday } from './dateUtils';
+import { formatFullDate } from './formatUtils';
 
 const RANK_BY_MATCHES: Record<number, number> = { 6: 1, 5: 3, 4: 4, 3: 5 };
 
 /** There has been one draw every Saturday since the first. */
 export const getDrawNumber = (weekId: string): number =>
   getCalendarDay(getSaturday(weekId)).diff(getCalendarDay(FIRST_DRAW_DATE), 'weeks').weeks + 1;
+
+/** Draw 1258 · Jan 9, 2027 */
+export const formatDraw = (weekId: string): string =>
+  `${WORDING.common.draw(getDrawNumber(weekId))} · ${formatFullDate(getSaturday(weekId))}`;
 
 export const getSalesCloseInstant = (weekId: string): number =>
   Date.parse(getSaturday(weekId) + SALES_CLOSE_TIME);

@@ -1,1 +1,40 @@
-export const result = {};
+const RANKS = ['1st', '2nd', '3rd', '4th', '5th'];
+
+export const result = {
+  title: 'Result check',
+  intro: 'Type the numbers from the official announcement, in any order.',
+  drawNumber: 'Draw number',
+  winningNumbers: 'Winning numbers',
+  winningNumber: (position: number): string => `Winning number ${position}`,
+  typingHint: 'Two digits move on to the next box: type 07 for 7.',
+  bonusNumber: 'Bonus number',
+  save: 'Check and save',
+  correct: 'Correct the numbers',
+  logPurchase: 'Log purchase',
+
+  wrongDraw: (drawNo: number, day: string): string =>
+    `This week’s line belongs to draw ${drawNo}, on ${day}.`,
+  missingNumber: 'Type all six winning numbers.',
+  missingBonus: 'Type the bonus number.',
+  notABall: 'Each number must be a whole number from 1 to 45.',
+  repeated: (ball: number): string => `${ball} is there twice. All seven numbers must differ.`,
+
+  whyNot: {
+    open: 'A result can be checked once all seven days are written and the envelope has arrived.',
+    complete: 'A result can be checked once the envelope has arrived, on Saturday at 21:00.',
+    incomplete: 'This week has fewer than seven entries, so it has no line to check.'
+  },
+  withdrawn:
+    'An entry of this week was deleted, so its line is withdrawn. This is the result as it was checked.',
+
+  rank: (rank: number | null): string => (rank === null ? 'No prize' : `${RANKS[rank - 1]} prize`),
+  matches: (count: number): string => (count === 1 ? '1 match' : `${count} matches`),
+  andBonus: (matches: string): string => `${matches} and the bonus`,
+  yourLine: 'Your line',
+  winningLine: 'Winning line',
+  bonus: 'Bonus',
+  deletedDay: 'Deleted',
+  matched: 'matched',
+  saturdayNote:
+    'A real ticket has six numbers, so Saturday’s ball never affects the rank. The winning bonus counts only with five matches.'
+};

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/components/text/AppText';
+import ErrorNote from '@/components/text/ErrorNote';
+import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
+import useColumnWidth from '@/hooks/useColumnWidth';
+import useRouter from '@/hooks/useRouter';
+import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import { GUTTER, TOUCH_TARGET } from '@/lib/constants/layout';
+import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
+import { WORDING } from '@/lib/constants/wording';
+import { type IPeriod, isInPeriod } from '@/utils/calendarUtils';
+import { formatMonthDay, formatShortWeekday } from '@/utils/formatUtils';
+import { isFillable } from '@/utils/weekUtils';
+
+import PagedDays from './parts/PagedDays';
+
+interface IDaySheetProps {
+  place: ICalendarPlace;
+  period: IPeriod;
+  onTurnTo: (page: number) => void;
+}
+
+/** The border and padding at both sides together. */
+const FRAME = 6;
+
+/** The weekdays' names over the pages of days. */
+const DaySheet = ({ place, period, onTurnTo }: IDaySheetProps): ReactElement => {
+  const router = useRouter();
+  // On a narrow phone the margins give way before the days shrink below a thumb.
+  const width = Math.max(useColumnWidth() - 2 * GUTTER - FRAME, DAYS_IN_WEEK * TOUCH_TARGET);
+  const [locked, setLocked] = useState<{ date: string; why: string } | null>(null);
+
+  const handlePressDay = ({ date, entry, access, hasDraft }: IDaySlot): void => {
+    setLocked(null);
+    if (entry) router.navigate('Reader', { date });
+    else if (hasDraft || isFillable(access)) router.navigate('Editor', { date });
+    else setLocked({ date, why: WORDING.week.whyLocked[access](formatMonthDay(date)) });
+  };
+
+  return (
+    <View
+      className="self-center rounded-xl border border-line bg-surface p-0.5"
+      style={{ width: width + FRAME }}
+    >
+      <View aria-hidden className="flex-row py-1">
+        {WORDING.common.weekdays.map((name, index) => (
+          <AppText key={name} variant="label" className="flex-1 text-center">
+            {formatShortWeekday(index).toUpperCase()}
+          </AppText>
+        ))}
+      </View>
+      <PagedDays
+        key={`${place.view} ${place.origin}`}
+        {...place}
+        width={width}
+        onTurnTo={onTurnTo}
+        onPressDay={handlePressDay}
+      />
+      <ErrorNote
+        message={locked && isInPeriod(locked.date, period) ? locked.why : null}
+        className="p-3"
+      />
+    </View>
+  );
+};
+
+export default DaySheet;

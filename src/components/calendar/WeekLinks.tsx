@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import Glyph from '@/components/icons/Glyph';
+import EmptyLine from '@/components/views/EmptyLine';
+import Row from '@/components/views/Row';
+import RowGroup from '@/components/views/RowGroup';
+import useWeekRecords from '@/hooks/results/useWeekRecords';
+import useRouter from '@/hooks/useRouter';
+import useWeek from '@/hooks/useWeek';
+import { WORDING } from '@/lib/constants/wording';
+import type { IPurchase } from '@/lib/types/diary/IPurchase';
+import { useToday } from '@/providers/ClockProvider';
+import { formatMatches } from '@/utils/comparisonUtils';
+import { formatWon } from '@/utils/numberUtils';
+
+const words = WORDING.calendar;
+
+const formatPurchase = (purchase: IPurchase | null): string => {
+  if (!purchase) return words.notLogged;
+  return purchase.bought
+    ? words.bought(purchase.tickets, formatWon(purchase.spent))
+    : words.notBought;
+};
+
+/** The ways to a week's envelope, result and purchase, each with how it stands. */
+const WeekLinks = ({ weekId }: { weekId: string }): ReactElement | null => {
+  const router = useRouter();
+  const week = useWeek(weekId);
+  const records = useWeekRecords(weekId);
+  const hasStarted = weekId <= useToday();
+
+  if (!hasStarted) return <EmptyLine message={words.notStarted} />;
+  if (!week || !records) return null;
+
+  const { result, purchase } = records;
+  const links = [
+    {
+      screen: 'Envelope',
+      icon: 'envelope',
+      label: words.envelope,
+      note: words.envelopeStates[week.status]
+    },
+    {
+      screen: 'Result',
+      icon: 'trophy',
+      label: WORDING.result.title,
+      note: result
+        ? `${WORDING.result.rank(result.rank)} · ${formatMatches(result)}`
+        : words.notChecked
+    },
+    {
+      screen: 'Purchase',
+      icon: 'wallet',
+      label: WORDING.purchase.title,
+      note: formatPurchase(purchase)
+    }
+  ] as const;
+
+  return (
+    <RowGroup>
+      {links.map(({ screen, ...row }) => (
+        <Row
+          key={screen}
+          {...row}
+          testID={`calendar-${screen.toLowerCase()}`}
+          onPress={() => router.navigate(screen, { weekId })}
+        >
+          <Glyph name="next" color="soft" />
+        </Row>
+      ))}
+    </RowGroup>
+  );
+};
+
+export default WeekLinks;

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Ball from '@/components/balls/Ball';
+import Tappable from '@/components/buttons/Tappable';
+import Glyph from '@/components/icons/Glyph';
+import Thumbnail from '@/components/photos/Thumbnail';
+import AppText from '@/components/text/AppText';
+import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import { WORDING } from '@/lib/constants/wording';
+import { formatDay } from '@/utils/formatUtils';
+import { isFillable } from '@/utils/weekUtils';
+
+interface IDayCellProps {
+  slot: IDaySlot;
+  /** False on the pages to either side, which the keyboard must not reach. */
+  isInView: boolean;
+  onPress: (slot: IDaySlot) => void;
+}
+
+const { calendar, common, week } = WORDING;
+
+const DayCell = ({ slot, isInView, onPress }: IDayCellProps): ReactElement => {
+  const { date, entry, access, hasDraft } = slot;
+  const isToday = access === 'empty';
+  const isOpen = isFillable(access);
+  const state = entry ? common.ball(entry.ball) : week.slotState[access];
+  return (
+    <Tappable
+      testID={`calendar-day-${date}`}
+      aria-label={[formatDay(date), isToday && calendar.isToday, hasDraft && week.draft, state]
+        .filter(Boolean)
+        .join(', ')}
+      tabIndex={isInView ? 0 : -1}
+      className="flex-1 gap-0.5 p-0.5"
+      onPress={() => onPress(slot)}
+    >
+      <View
+        className={`min-w-6 items-center self-center rounded-full ${isToday ? 'bg-accent' : ''}`}
+      >
+        <AppText variant="label" color={isToday ? 'onAccent' : entry ? 'ink' : 'soft'}>
+          {Number(date.slice(-2))}
+        </AppText>
+      </View>
+      {entry && (
+        <View className="flex-1">
+          <Thumbnail fileUri={entry.coverFileUri} className="flex-1 rounded-lg" />
+          <View className="absolute bottom-0 right-0">
+            <Ball number={entry.ball} size={22} />
+          </View>
+        </View>
+      )}
+      {!entry && (isOpen || hasDraft) && (
+        <View
+          className={`flex-1 items-center justify-center rounded-lg border border-dashed ${isOpen ? 'border-accent' : 'border-soft'}`}
+        >
+          <Glyph name={hasDraft ? 'edit' : 'add'} color={isOpen ? 'accent' : 'soft'} size={18} />
+        </View>
+      )}
+    </Tappable>
+  );
+};
+
+export default DayCell;

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import useDaySlots from '@/hooks/calendar/useDaySlots';
+import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import { getPeriodWeekIds, type IPeriod, isInPeriod } from '@/utils/calendarUtils';
+import { getWeekDates } from '@/utils/dateUtils';
+
+import DayCell from './DayCell';
+
+interface IDayGridProps extends IPeriod {
+  isInView: boolean;
+  onPressDay: (slot: IDaySlot) => void;
+}
+
+/** One page of days, a week to a row. */
+const DayGrid = ({ from, to, isInView, onPressDay }: IDayGridProps): ReactElement | null => {
+  const getSlot = useDaySlots(from, to);
+  if (!getSlot) return null;
+
+  const rows = getPeriodWeekIds({ from, to }).map((weekId) =>
+    getWeekDates(weekId).map((date) => (isInPeriod(date, { from, to }) ? getSlot(date) : null))
+  );
+  return (
+    <View className="flex-1">
+      {rows.map((slots, row) => (
+        <View key={row} className="flex-1 flex-row">
+          {slots.map((slot, weekday) =>
+            slot ? (
+              <DayCell key={weekday} slot={slot} isInView={isInView} onPress={onPressDay} />
+            ) : (
+              <View key={weekday} className="flex-1 p-0.5" />
+            )
+          )}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default DayGrid;

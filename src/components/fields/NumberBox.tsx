@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+import { TextInput } from 'react-native';
+
+import useTextStyle from '@/hooks/useTextStyle';
+import { useTheme } from '@/providers/ThemeContext';
+
+export interface INumberBoxProps<TTexts extends FieldValues, TValues> extends Pick<
+  UseControllerProps<TTexts, UseControllerProps<TTexts>['name'], TValues>,
+  'control' | 'name'
+> {
+  label: string;
+  testID: string;
+  /** Takes the place of storing the text as it was typed. */
+  onType?: (text: string) => void;
+  /** Called by the keyboard's return key. */
+  onReturn: () => void;
+  isLast?: boolean;
+  /** It then shows zero, and keeps its text for later. */
+  isOff?: boolean;
+  className?: string;
+}
+
+/** One input of a form, with the number pad. */
+const NumberBox = <TTexts extends FieldValues, TValues>({
+  control,
+  name,
+  label,
+  testID,
+  onType,
+  onReturn,
+  isLast = false,
+  isOff = false,
+  className = ''
+}: INumberBoxProps<TTexts, TValues>): ReactElement => {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { invalid }
+  } = useController({ control, name });
+  const { colors, isDark } = useTheme();
+  const look = useTextStyle('strong', 'ink', 1.6);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const frame = invalid
+    ? 'border-2 border-danger'
+    : isFocused
+      ? 'border-2 border-ink'
+      : 'border border-soft';
+
+  return (
+    <TextInput
+      ref={ref}
+      testID={testID}
+      aria-label={label}
+      aria-invalid={invalid}
+      aria-disabled={isOff}
+      readOnly={isOff}
+      value={isOff ? '0' : value}
+      inputMode="numeric"
+      enterKeyHint={isLast ? 'done' : 'next'}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      autoComplete="off"
+      autoCorrect={false}
+      selectTextOnFocus
+      cursorColor={colors.accent}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      maxFontSizeMultiplier={look.maxFontSizeMultiplier}
+      className={`min-h-11 rounded-lg px-2 py-0 ${frame} ${isOff ? 'opacity-40' : ''} ${className}`}
+      // A line height would push the text off centre on iOS.
+      style={{ ...look.style, lineHeight: undefined, textAlign: 'center' }}
+      onChangeText={onType ?? onChange}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      onSubmitEditing={onReturn}
+    />
+  );
+};
+
+export default NumberBox;

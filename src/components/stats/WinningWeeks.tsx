@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+
+import Glyph from '@/components/icons/Glyph';
+import Row from '@/components/views/Row';
+import TitledGroup from '@/components/views/TitledGroup';
+import useRouter from '@/hooks/useRouter';
+import { WORDING } from '@/lib/constants/wording';
+import type { IWinningWeek } from '@/lib/types/diary/IStats';
+import { formatDraw } from '@/utils/drawUtils';
+import { formatWon } from '@/utils/numberUtils';
+
+const SHOWN_AT_FIRST = 3;
+
+const { stats, result } = WORDING;
+
+const WinningWeeks = ({ weeks }: { weeks: IWinningWeek[] }): ReactElement => {
+  const router = useRouter();
+  const [isWhole, setIsWhole] = useState(false);
+
+  const shown = isWhole ? weeks : weeks.slice(0, SHOWN_AT_FIRST);
+
+  return (
+    <TitledGroup title={stats.winningWeeks}>
+      {weeks.length === 0 && <Row color="soft" label={stats.noWins} />}
+      {shown.map(({ weekId, rank, won }) => (
+        <Row
+          key={weekId}
+          testID={`stats-win-${weekId}`}
+          icon="trophy"
+          label={result.rank(rank)}
+          note={`${formatDraw(weekId)}\n${won === null ? stats.noTicket : stats.wonAmount(formatWon(won))}`}
+          onPress={() => router.navigate('Result', { weekId })}
+        >
+          <Glyph name="next" color="soft" />
+        </Row>
+      ))}
+      {shown.length < weeks.length && (
+        <Row
+          testID="stats-all-wins"
+          color="accent"
+          label={stats.showAll(weeks.length)}
+          onPress={() => setIsWhole(true)}
+        />
+      )}
+    </TitledGroup>
+  );
+};
+
+export default WinningWeeks;

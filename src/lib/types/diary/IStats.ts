@@ -1,0 +1,25 @@
+export interface IStatTotals {
+  checkedWeeks: number;
+  loggedWeeks: number;
+  bestMatchCount: number | null;
+  highestRank: number | null;
+  spent: number;
+  won: number;
+}
+
+export interface IWeekMatches {
+  weekId: string;
+  matches: number;
+}
+
+export interface IBallTally {
+  ball: number;
+  times: number;
+}
+
+export interface IWinningWeek {
+  weekId: string;
+  rank: number;
+  /** Null where no ticket was bought. */
+  won: number | null;
+}

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+
+import { MAX_AMOUNT } from '@/lib/constants/purchases';
+import { formatWon, parseWon } from '@/utils/numberUtils';
+import { purchaseFormSchema } from '@/utils/purchaseForm';
+
+const check = (texts) =>
+  purchaseFormSchema.safeParse({ bought: true, tickets: '1', spent: '0', won: '0', ...texts });
+
+test.each([
+  '5000',
+  '5,000',
+  '₩5,000',
+  '5000원',
+  '５０００',
+  '￦５，０００',
+  ' ₩ 5,000 ',
+  '5,000 원',
+  '\\5000',
+  'KRW 5,000',
+  '05000'
+])('%j is ₩5,000', (spent) => {
+  expect(check({ spent }).data.spent).toBe(5000);
+});
+
+test.each([
+  ['-5000', /negative/],
+  ['₩−5,000', /negative/],
+  ['－５', /negative/],
+  ['50.5', /decimal point/],
+  ['5.000', /decimal point/],
+  ['1000000000000', /at most ₩999,999,999,999/],
+  ['9'.repeat(400), /at most/],
+  ...['', '원', '5,00', '5 000', '5천', '1e3', '0x10', '5²', '$5'].map((text) => [
+    text,
+    /in digits/
+  ])
+])('an amount of %j is refused at its field', (spent, message) => {
+  expect(check({ spent }).error.issues).toMatchObject([
+    { path: ['spent'], message: expect.stringMatching(message) }
+  ]);
+});
+
+test('tickets run from 0 to 100', () => {
+  expect(['0', '100'].map((tickets) => check({ tickets }).data.tickets)).toEqual([0, 100]);
+  for (const tickets of ['101', '-1', '1.5', '', 'two']) {
+    expect(check({ tickets }).error.issues).toMatchObject([
+      { path: ['tickets'], message: expect.stringContaining('0 to 100') }
+    ]);
+  }
+});
+
+test('winnings left blank are zero', () => {
+  expect(check({ won: ' ' }).data.won).toBe(0);
+});
+
+test('"not bought" is zeros, whatever the other fields hold', () => {
+  expect(check({ bought: false, tickets: 'x', spent: '5000', won: '-1' }).data).toEqual({
+    bought: false,
+    tickets: 0,
+    spent: 0,
+    won: 0
+  });
+});
+
+test('any amount reads back exactly as it is shown', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: MAX_AMOUNT }), (amount) => {
+      expect(parseWon(formatWon(amount))).toBe(amount);
+    })
+  );
+});
