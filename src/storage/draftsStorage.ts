@@ -1,6 +1,7 @@
 import type { IDraft } from '@/lib/types/diary/IDraft';
 
 import type { TSql } from './database';
+import { getJournal } from './draftJournal';
 import { insertRows } from './insertRows';
 
 // Save
@@ -10,13 +11,29 @@ export const saveDrafts = (sql: TSql, drafts: IDraft[]): Promise<void> =>
 
 // Read
 
+/** The journal is newer than the table, so its days take the place of their rows. */
+const applyJournal = <TRow extends { date: string }>(
+  rows: TRow[],
+  from: string,
+  to: string
+): (TRow | IDraft)[] => {
+  const journal = getJournal();
+  return [
+    ...rows.filter(({ date }) => !(date in journal)),
+    ...Object.values(journal).flatMap((draft) =>
+      draft && draft.date >= from && draft.date <= to ? [draft] : []
+    )
+  ].sort((a, b) => (a.date < b.date ? -1 : 1));
+};
+
 export const getDraftsBetween = async (sql: TSql, from: string, to: string): Promise<IDraft[]> => {
   const rows = await sql.getAllAsync<Record<keyof IDraft, string>>(
-    'SELECT * FROM drafts WHERE date BETWEEN ? AND ? ORDER BY date',
+    'SELECT * FROM drafts WHERE date BETWEEN ? AND ?',
     from,
     to
   );
-  return rows.map((row) => ({ ...row, photos: JSON.parse(row.photos) }));
+  const drafts = rows.map((row): IDraft => ({ ...row, photos: JSON.parse(row.photos) }));
+  return applyJournal(drafts, from, to);
 };
 
 export const getDraft = async (sql: TSql, date: string): Promise<IDraft | null> =>
@@ -28,7 +45,7 @@ export const getDraftDates = async (sql: TSql, from: string, to: string): Promis
     from,
     to
   );
-  return rows.map((row) => row.date);
+  return applyJournal(rows, from, to).map((row) => row.date);
 };
 
 // Delete

@@ -1,5 +1,7 @@
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
+export type TPlace = Pick<IPhoto, 'lat' | 'lng'>;
+
 export interface ISize {
   width: number;
   height: number;
@@ -23,3 +25,9 @@ export const getReducedSize = ({ width, height }: ISize, edge: number): ISize =>
     height: Math.max(1, Math.round(height * scale))
   };
 };
+
+/** Cameras without a fix write 0/0, and damaged files write anything. */
+export const getPlace = (lat: number = NaN, lng: number = NaN): TPlace =>
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
+    ? { lat, lng }
+    : { lat: null, lng: null };

@@ -4,6 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import sharp from 'sharp';
 
+import { getReadableAssets } from './gallery';
 import { onPhoneReset, phone } from './phone';
 
 /** Native objects that the app has been handed and has not released. */
@@ -31,7 +32,10 @@ export class NativeImage extends SharedObject {
     return Object.assign(new NativeImage(), { data, width: info.width, height: info.height });
   }
   static async load(uri, width, height) {
-    const pipeline = sharp(fileURLToPath(uri)).autoOrient();
+    const path = uri.startsWith('content:')
+      ? getReadableAssets().find((asset) => asset.id === uri)?.path
+      : fileURLToPath(uri);
+    const pipeline = sharp(path ?? 'unreachable').autoOrient();
     return (
       await NativeImage.from(
         pipeline.resize(width, height, { fit: 'inside', withoutEnlargement: true })

@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { THUMBNAIL_EDGE, THUMBNAIL_QUALITY } from '@/lib/constants/limits';
+import { createJpeg } from '@/device/jpeg/createJpeg';
+import { THUMBNAIL } from '@/device/jpeg/IJpegRecipe';
 
 import { createThumbnailQueue } from './createThumbnailQueue';
 import { type IPhotoFiles, PHOTO_FOLDER, type TPhotoSize } from './IPhotoFiles';
@@ -24,23 +23,8 @@ const peekUri: IPhotoFiles['peekUri'] = (fileUri, size) => {
 };
 
 const buildThumbnail = createThumbnailQueue(async (fileUri: string): Promise<void> => {
-  const held: { release: () => void }[] = [];
-  try {
-    // The manipulator alone would decode the photo at full size.
-    const reduced = await Image.loadAsync(getFile(fileUri, 'full').uri, {
-      maxWidth: THUMBNAIL_EDGE,
-      maxHeight: THUMBNAIL_EDGE
-    });
-    held.push(reduced);
-    const context = ImageManipulator.manipulate(reduced);
-    held.push(context);
-    const image = await context.renderAsync();
-    held.push(image);
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY });
-    await moveInto(uri, getFile(fileUri, 'thumbnail'));
-  } finally {
-    held.forEach((reference) => reference.release());
-  }
+  const { uri } = await createJpeg(getFile(fileUri, 'full').uri, THUMBNAIL);
+  await moveInto(uri, getFile(fileUri, 'thumbnail'));
 });
 
 export const photoFiles: IPhotoFiles = {

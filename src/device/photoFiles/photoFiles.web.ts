@@ -1,7 +1,7 @@
 import { createStore, delMany, get, keys, set, type UseStore } from 'idb-keyval';
 
-import { THUMBNAIL_EDGE, THUMBNAIL_QUALITY } from '@/lib/constants/limits';
-import { getReducedSize } from '@/utils/photoUtils';
+import { createJpegBlob } from '@/device/jpeg/createJpegBlob.web';
+import { THUMBNAIL } from '@/device/jpeg/IJpegRecipe';
 
 import { createThumbnailQueue } from './createThumbnailQueue';
 import type { IPhotoFiles, TPhotoSize } from './IPhotoFiles';
@@ -20,12 +20,7 @@ const ADDRESSES: Record<TPhotoSize, Map<string, string>> = {
 const buildThumbnail = createThumbnailQueue(async (fileUri: string): Promise<Blob | undefined> => {
   const photo = await get<Blob>(fileUri, STORES.full);
   if (!photo) return undefined;
-  const decoded = await createImageBitmap(photo);
-  const { width, height } = getReducedSize(decoded, THUMBNAIL_EDGE);
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(decoded, 0, 0, width, height);
-  decoded.close();
-  const thumbnail = await canvas.convertToBlob({ type: 'image/jpeg', quality: THUMBNAIL_QUALITY });
+  const { blob: thumbnail } = await createJpegBlob(photo, THUMBNAIL);
   await set(fileUri, thumbnail, STORES.thumbnail);
   return thumbnail;
 });

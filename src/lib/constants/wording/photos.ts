@@ -1,1 +1,36 @@
-export const photos = {};
+export const photos = {
+  title: 'Photos',
+  add: (count: number): string => (count > 0 ? `Add ${count}` : 'Add'),
+  browse: 'Choose from library',
+  sample: 'Sample',
+  photoAt: (time: string): string => `Photo taken at ${time}`,
+  sampleAt: (time: string): string => `Sample picture, ${time}`,
+  none: 'Your library has no photo from this day.',
+  noneShared: 'None of the photos that you have shared with this app is from this day.',
+  limited: 'The app sees only the photos that you have shared with it.',
+  shareMore: 'Share more photos',
+  denied:
+    'An entry needs a photo from its day, and the app may not see your photos. Allow access in the system settings. Your draft is kept.',
+
+  otherDay: (name: string, taken: string, wanted: string): string =>
+    `${name} is from ${taken}. Only photos from ${wanted} can be added.`,
+  notPicture: (name: string): string => `${name} is not a picture that can be opened.`,
+  noHeic: (name: string): string =>
+    `This browser cannot open HEIC pictures such as ${name}. Convert it to JPEG first.`,
+  moreRefused: (count: number): string => `${count} more could not be added.`,
+  unnamed: 'That photo',
+  cannotLoad:
+    'This photo could not be loaded. It may be damaged, or in the cloud while you are offline.',
+
+  cropTitle: 'Crop',
+  progress: (position: number, count: number): string => `${position} of ${count}`,
+  next: 'Next',
+  done: 'Done',
+  keepWhole: 'Keep the whole photo',
+  skip: 'Skip this photo',
+  shape: 'Shape',
+  original: 'Original',
+  cropArea: 'The photo. Drag to move it and pinch to zoom.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out'
+};

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import Ball from '@/components/balls/Ball';
+import GlyphButton from '@/components/buttons/GlyphButton';
+import BarHeader from '@/components/headers/BarHeader';
+import PhotoPicker from '@/components/photoPicker/PhotoPicker';
+import useEditor from '@/hooks/editor/useEditor';
+import type { IOpenedDay } from '@/hooks/editor/useOpenedDay';
+import useRouter from '@/hooks/useRouter';
+import { WORDING } from '@/lib/constants/wording';
+import { formatDay } from '@/utils/formatUtils';
+
+import BallArrival from './parts/BallArrival';
+import EditorFooter from './parts/EditorFooter';
+import EditorPage from './parts/EditorPage';
+import EditorQuestion from './parts/EditorQuestion';
+
+const words = WORDING.editor;
+
+const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
+  const router = useRouter();
+  const editor = useEditor(day);
+
+  const [isPicking, setIsPicking] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const { date } = day;
+  const { keptBall, issuedBall } = editor;
+
+  const handleAddPhotos = (): void => {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  };
+
+  if (issuedBall !== undefined) {
+    return (
+      <BallArrival
+        date={date}
+        ball={issuedBall}
+        onDone={() => router.popTo('Tabs', { screen: 'ThisWeek' })}
+      />
+    );
+  }
+  return (
+    <>
+      <BarHeader
+        title={formatDay(date)}
+        subtitle={words.status[editor.status]}
+        onLeave={router.goBack}
+      >
+        {editor.canDiscard && (
+          <GlyphButton
+            testID="editor-discard"
+            icon="delete"
+            label={(keptBall ? words.discardEdit : words.discardDraft).action}
+            onPress={editor.handleAskToDiscard}
+          />
+        )}
+        {keptBall !== undefined && (
+          <View className="pr-3">
+            <Ball number={keptBall} size={32} />
+          </View>
+        )}
+      </BarHeader>
+      <EditorPage editor={editor} footerHeight={footerHeight} onAddPhotos={handleAddPhotos} />
+      <EditorFooter editor={editor} onAddPhotos={handleAddPhotos} onHeight={setFooterHeight} />
+      {isPicking && (
+        <PhotoPicker
+          date={date}
+          photoCount={editor.draft.photos.length}
+          onAdd={editor.photos.handleAdd}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      {editor.question && (
+        <EditorQuestion question={editor.question} onAnswer={editor.handleAnswer} />
+      )}
+    </>
+  );
+};
+
+export default Editor;

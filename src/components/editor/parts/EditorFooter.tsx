@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Tappable from '@/components/buttons/Tappable';
+import TextButton from '@/components/buttons/TextButton';
+import AppText from '@/components/text/AppText';
+import ErrorNote from '@/components/text/ErrorNote';
+import type { IEditor } from '@/hooks/editor/useEditor';
+import { WORDING } from '@/lib/constants/wording';
+
+interface IEditorFooterProps {
+  editor: IEditor;
+  onAddPhotos: () => void;
+  onHeight: (height: number) => void;
+}
+
+const words = WORDING.editor;
+
+/** The editor's buttons and what there is to say about them. It rides on top of the keyboard. */
+const EditorFooter = ({ editor, onAddPhotos, onHeight }: IEditorFooterProps): ReactElement => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <View
+        className="gap-2 bg-ground px-4 py-2"
+        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      >
+        <ErrorNote message={editor.problem ?? (editor.locksSoon ? words.locksSoon : null)} />
+        {editor.photos.canUndo && (
+          <Tappable
+            testID="editor-undo"
+            className="min-h-11 flex-row items-center justify-between gap-2 rounded-xl border border-line bg-surface px-4"
+            onPress={editor.photos.handleUndo}
+          >
+            <AppText variant="subtitle" maxScale={1.4} className="shrink">
+              {words.removed}
+            </AppText>
+            <AppText variant="strong" color="accent" maxScale={1.4}>
+              {words.undo}
+            </AppText>
+          </Tappable>
+        )}
+        {!editor.lockReason && (
+          <View className="flex-row gap-2">
+            <TextButton
+              testID="editor-add-photos"
+              kind="secondary"
+              className="flex-1"
+              label={words.addPhotos}
+              onPress={onAddPhotos}
+            />
+            <TextButton
+              testID="editor-complete"
+              className="flex-1"
+              label={editor.keptBall ? WORDING.common.save : words.complete}
+              onPress={editor.handleFinish}
+            />
+          </View>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+};
+
+export default EditorFooter;

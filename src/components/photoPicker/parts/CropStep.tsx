@@ -1,0 +1,91 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import TextButton from '@/components/buttons/TextButton';
+import BarHeader from '@/components/headers/BarHeader';
+import ErrorNote from '@/components/text/ErrorNote';
+import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
+import useCropStep from '@/hooks/editor/useCropStep';
+import { WHOLE_PHOTO } from '@/lib/constants/cropping';
+import { WORDING } from '@/lib/constants/wording';
+import type { IPhoto } from '@/lib/types/diary/IPhoto';
+import type { ISize } from '@/utils/photoUtils';
+
+import ConfirmButton from './ConfirmButton';
+import CropStage, { type ICropStage } from './CropStage';
+import ShapeChoice from './ShapeChoice';
+import Spinner from './Spinner';
+
+interface ICropStepProps {
+  photo: ILibraryPhoto;
+  position: number;
+  count: number;
+  /** Without a photo, this one was skipped. */
+  onNext: (photo?: IPhoto) => void;
+  onClose: () => void;
+}
+
+const words = WORDING.photos;
+
+const CropStep = ({ photo, position, count, onNext, onClose }: ICropStepProps): ReactElement => {
+  const { opened, isBusy, problem, handleKeep, handleRetry } = useCropStep(photo, onNext);
+
+  const stage = useRef<ICropStage>(null);
+  const [frameShape, setFrameShape] = useState<ISize | null>(null);
+
+  return (
+    <>
+      <BarHeader
+        leave="close"
+        title={words.cropTitle}
+        subtitle={words.progress(position, count)}
+        onLeave={onClose}
+      >
+        <ConfirmButton
+          testID="crop-confirm"
+          label={position < count ? words.next : words.done}
+          disabled={isBusy || !opened}
+          onPress={() => handleKeep(stage.current?.getRect() ?? WHOLE_PHOTO)}
+        />
+      </BarHeader>
+      <View className="flex-1 bg-black">
+        {opened && (
+          <CropStage
+            ref={stage}
+            uri={opened.uri}
+            shape={opened.shape}
+            frameShape={frameShape ?? opened.shape}
+          />
+        )}
+        {isBusy && <Spinner />}
+      </View>
+      <View className="gap-2 px-4 py-2">
+        <ErrorNote message={problem} />
+        {problem && (
+          <TextButton
+            testID="crop-skip"
+            kind="secondary"
+            label={words.skip}
+            onPress={() => onNext()}
+          />
+        )}
+        {problem && !opened ? (
+          <TextButton kind="secondary" label={WORDING.common.tryAgain} onPress={handleRetry} />
+        ) : (
+          <>
+            <ShapeChoice shape={frameShape} onChoose={setFrameShape} />
+            <TextButton
+              testID="crop-whole"
+              kind="secondary"
+              label={words.keepWhole}
+              disabled={isBusy}
+              onPress={() => handleKeep(WHOLE_PHOTO)}
+            />
+          </>
+        )}
+      </View>
+    </>
+  );
+};
+
+export default CropStep;

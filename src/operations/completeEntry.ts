@@ -1,0 +1,74 @@
+import { createId, sha256 } from '@/device/crypto';
+import { WORDING } from '@/lib/constants/wording';
+import { DiaryError } from '@/lib/DiaryError';
+import type { IDraft } from '@/lib/types/diary/IDraft';
+import type { TSql } from '@/storage/database';
+import { deleteDraftRow } from '@/storage/draftsStorage';
+import { getWeekBalls, saveNewEntries } from '@/storage/entriesStorage';
+import { saveEntryPhotos } from '@/storage/photosStorage';
+import { getDrawResult, saveDrawResults } from '@/storage/resultsStorage';
+import { getSetting } from '@/storage/settingsStorage';
+import { createBall } from '@/utils/ballUtils';
+import { getLocalDate, getUtcStamp, getWeekdayIndex, getWeekId } from '@/utils/dateUtils';
+import { getFinishedDraft, getLockReason } from '@/utils/draftUtils';
+import { getDrawScore } from '@/utils/drawUtils';
+import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
+
+import type { IServices } from './services';
+
+const requirePhotoFiles = async ({ device }: IServices, { photos }: IDraft): Promise<void> => {
+  const uris = await Promise.all(
+    photos.map(({ fileUri }) => device.photoFiles.getUri(fileUri, 'full'))
+  );
+  if (uris.includes(null)) throw new DiaryError(WORDING.editor.fileMissing(uris.indexOf(null) + 1));
+};
+
+/** A result outlives a deleted day, so a line that is whole again is scored again. */
+const rescoreWeek = async (sql: TSql, weekId: string): Promise<void> => {
+  const result = await getDrawResult(sql, weekId);
+  if (!result) return;
+  const balls = await getWeekBalls(sql, weekId);
+  if (balls.includes(null)) return;
+  const score = getDrawScore(getSixNumbers(balls), result.winning, result.winningBonus);
+  await saveDrawResults(sql, [{ ...result, ...score }]);
+};
+
+/** Makes a draft its day's entry and returns the ball. Asked again, it returns the same ball. */
+export const completeEntry = async (services: IServices, draft: IDraft): Promise<number> => {
+  const moment = services.device.clock.getMoment();
+  const { date, body, photos } = getFinishedDraft(draft);
+  const weekId = getWeekId(date);
+  const ballIndex = getWeekdayIndex(date);
+  await requirePhotoFiles(services, draft);
+
+  return services.database.write(async (sql) => {
+    const balls = await getWeekBalls(sql, weekId);
+    const issued = balls[ballIndex];
+    if (issued) return issued;
+
+    const lockReason = getLockReason(date, getLocalDate(moment));
+    if (lockReason) throw new DiaryError(lockReason);
+
+    const id = createId();
+    const writtenAt = getUtcStamp(moment.instant);
+    const ball = await createBall({ body, writtenAt, date }, getIssuedBalls(balls), sha256);
+    await saveNewEntries(sql, [
+      {
+        id,
+        date,
+        weekId,
+        body,
+        ball,
+        ballIndex,
+        readMode: getSetting('lastReadMode'),
+        writtenAt,
+        createdAt: writtenAt,
+        updatedAt: writtenAt
+      }
+    ]);
+    await saveEntryPhotos(sql, id, photos);
+    await deleteDraftRow(sql, date);
+    await rescoreWeek(sql, weekId);
+    return ball;
+  });
+};

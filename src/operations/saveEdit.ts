@@ -1,0 +1,28 @@
+import { WORDING } from '@/lib/constants/wording';
+import { DiaryError } from '@/lib/DiaryError';
+import type { IDraft } from '@/lib/types/diary/IDraft';
+import { deleteDraftRow } from '@/storage/draftsStorage';
+import { getEntry, saveEntryBody } from '@/storage/entriesStorage';
+import { saveEntryPhotos } from '@/storage/photosStorage';
+import { getUtcStamp } from '@/utils/dateUtils';
+import { getFileUris, getFinishedDraft, isSameWriting } from '@/utils/draftUtils';
+
+import { deleteUnusedPhotoFiles } from './photoStore';
+import type { IServices } from './services';
+
+/** Gives a filled day the draft's writing and photos. Its ball and `writtenAt` stay. */
+export const saveEdit = async (services: IServices, draft: IDraft): Promise<void> => {
+  const edit = getFinishedDraft(draft);
+  const updatedAt = getUtcStamp(services.device.clock.getMoment().instant);
+  const before = await services.database.write(async (sql) => {
+    const entry = await getEntry(sql, edit.date);
+    if (!entry) throw new DiaryError(WORDING.editor.entryGone);
+    if (!isSameWriting(entry, edit)) {
+      await saveEntryBody(sql, entry.id, edit.body, updatedAt);
+      await saveEntryPhotos(sql, entry.id, edit.photos);
+    }
+    await deleteDraftRow(sql, edit.date);
+    return entry;
+  });
+  await deleteUnusedPhotoFiles(services, getFileUris(before.photos));
+};
