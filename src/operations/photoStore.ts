@@ -3,18 +3,21 @@ import { logFailure } from '@/device/log';
 import { PHOTO_FOLDER } from '@/device/photoFiles/IPhotoFiles';
 import { getUnusedFileUris } from '@/storage/photosStorage';
 
+import { applyImportedSettings } from './archive/applyImportedSettings';
+import { tidyUp } from './archive/task';
 import type { IServices } from './services';
 
-export const createFileUri = (): string => `${PHOTO_FOLDER}/${createId()}.jpg`;
+/** A fresh name in the photo store, which the sweep spares. */
+export const reserveFileUri = ({ freshFiles }: IServices): string => {
+  const fileUri = `${PHOTO_FOLDER}/${createId()}.jpg`;
+  freshFiles.add(fileUri);
+  return fileUri;
+};
 
 /** Keeps a temporary JPEG under a fresh name, and returns that `fileUri`. */
-export const savePhotoFile = async (
-  { device, freshFiles }: IServices,
-  temporaryUri: string,
-  fileUri: string = createFileUri()
-): Promise<string> => {
-  freshFiles.add(fileUri);
-  await device.photoFiles.save(fileUri, temporaryUri);
+export const savePhotoFile = async (services: IServices, temporaryUri: string): Promise<string> => {
+  const fileUri = reserveFileUri(services);
+  await services.device.photoFiles.save(fileUri, temporaryUri);
   return fileUri;
 };
 
@@ -33,6 +36,8 @@ export const deleteUnusedPhotoFiles = async (
 
 /** Clears what a kill or a failure left behind in an earlier run. */
 export const sweepPhotoFiles = async (services: IServices): Promise<void> => {
+  await applyImportedSettings(services.database);
+  await tidyUp(services.device.archiveFiles.sweep);
   const fileUris = await services.device.photoFiles.list();
   await deleteUnusedPhotoFiles(
     services,

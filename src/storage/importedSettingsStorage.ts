@@ -24,10 +24,12 @@ export const saveImportedSettings = async (
 // Read
 
 export const getImportedSettings = async (sql: TSql): Promise<TImportedSettings | null> => {
-  const row =
-    (await sql.getFirstAsync("SELECT 1 FROM sqlite_schema WHERE name = 'importedSettings'")) &&
-    (await sql.getFirstAsync<{ json: string }>('SELECT json FROM importedSettings'));
-  return row ? JSON.parse((row as { json: string }).json) : null;
+  const table = await sql.getFirstAsync(
+    "SELECT 1 FROM sqlite_schema WHERE name = 'importedSettings'"
+  );
+  if (!table) return null;
+  const row = await sql.getFirstAsync<{ json: string }>('SELECT json FROM importedSettings');
+  return row && JSON.parse(row.json);
 };
 
 // Delete

@@ -5,6 +5,12 @@ export type TDestination = 'share' | 'folder' | 'download';
 /** From 0 to 1. */
 export type TOnFraction = (fraction: number) => void;
 
+/** A photo's name in a zip, and in the photo store. */
+export interface IPhotoNames {
+  name: string;
+  fileUri: string;
+}
+
 /** A file that the diarist chose, which may turn out to be anything. */
 export interface IPickedZip {
   /** Free space that `load` takes. */
@@ -15,15 +21,18 @@ export interface IPickedZip {
   /** Makes these files, and all in these folders, readable. Success does not prove them whole. */
   unpack: (paths: string[], onFraction?: TOnFraction) => Promise<void>;
   read: (name: string) => Promise<TBytes>;
-  /** A temporary address of a file that was read, for the photo store to take over. */
-  getTemporaryUri: (name: string, bytes: TBytes) => string;
+  /** Puts files that were read into the photo store. */
+  storePhotos: (photos: (IPhotoNames & { content: TBytes })[]) => Promise<void>;
   /** Deletes the app's copies. The diarist's own file is never touched. */
   close: () => Promise<void>;
 }
 
 export interface IZipInProgress {
-  /** Copies a stored photo in, and returns what was copied. */
-  addPhoto: (name: string, fileUri: string) => Promise<TBytes>;
+  /** Copies stored photos in, and tells what each one held. */
+  addPhotos: (
+    photos: IPhotoNames[],
+    onCopied: (name: string, content: TBytes) => Promise<void>
+  ) => Promise<void>;
   addBytes: (name: string, bytes: TBytes) => Promise<void>;
   /** Ends the zip, and returns its list as read back from it. */
   finish: (onFraction: TOnFraction) => Promise<IZipItem[]>;

@@ -1,17 +1,18 @@
 import {
-  BlobReader,
   configure,
   type FileEntry,
   Uint8ArrayReader,
+  Uint8ArrayWriter,
   ZipReader,
   ZipWriter
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { createStore, getMany } from 'idb-keyval';
+import { createStore, getMany, setMany } from 'idb-keyval';
 
 import type { IZipItem } from '@/lib/types/IZipItem';
 
 import { createId } from '../crypto';
+import { createBlockWriter, ReadAheadReader } from './blockStreams.web';
 import type { IArchiveFiles, IPickedZip, IZipInProgress } from './IArchiveFiles';
 
 // The browser's own inflater does the work, so no worker or WebAssembly is fetched.
@@ -26,7 +27,7 @@ const getWorkFolder = async (): Promise<FileSystemDirectoryHandle> =>
 
 const getFileEntries = async (zip: Blob): Promise<FileEntry[]> => {
   // Names are judged by the same rule as on a phone.
-  const reader = new ZipReader(new BlobReader(zip), { filenameValidation: 'tolerant' });
+  const reader = new ZipReader(new ReadAheadReader(zip), { filenameValidation: 'tolerant' });
   return (await reader.getEntries()).filter((entry) => !entry.directory);
 };
 
@@ -49,9 +50,16 @@ const openPicked = (file: File): IPickedZip => {
     // Each file is read straight from the zip.
     unpack: async () => undefined,
     read: async (name) =>
-      new Uint8Array((await entries.get(name)?.arrayBuffer({ checkCrc32: true })) ?? []),
-    getTemporaryUri: (_name, bytes) =>
-      URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })),
+      (entries.get(name) as FileEntry).getData(new Uint8ArrayWriter(), { checkCrc32: true }),
+    // In one transaction: one for each photo makes ten years take many minutes.
+    storePhotos: (photos) =>
+      setMany(
+        photos.map(({ fileUri, content }) => [
+          fileUri,
+          new Blob([content], { type: 'image/jpeg' })
+        ]),
+        PHOTOS
+      ),
     close: async () => entries.clear()
   };
 };
@@ -63,7 +71,7 @@ const create = async (fileName: string): Promise<IZipInProgress> => {
   const folder = await getWorkFolder();
   const handle = await folder.getFileHandle(name, { create: true });
   const stream = await handle.createWritable();
-  const zip = new ZipWriter(stream, { level: 0 });
+  const zip = new ZipWriter(createBlockWriter(stream), { level: 0 });
   let downloadUri: string | undefined;
 
   const addBytes: IZipInProgress['addBytes'] = async (path, bytes) => {
@@ -72,11 +80,16 @@ const create = async (fileName: string): Promise<IZipInProgress> => {
 
   return {
     addBytes,
-    addPhoto: async (path, fileUri) => {
-      const [photo] = await getMany<Blob>([fileUri], PHOTOS);
-      const bytes = new Uint8Array(await (photo as Blob).arrayBuffer());
-      await addBytes(path, bytes);
-      return bytes;
+    addPhotos: async (photos, onCopied) => {
+      const stored = await getMany<Blob>(
+        photos.map(({ fileUri }) => fileUri),
+        PHOTOS
+      );
+      const contents = await Promise.all(stored.map((photo) => photo.arrayBuffer()));
+      for (const [index, { name }] of photos.entries()) {
+        const content = new Uint8Array(contents[index] ?? []);
+        await Promise.all([addBytes(name, content), onCopied(name, content)]);
+      }
     },
     finish: async () => {
       await zip.close();

@@ -26,10 +26,12 @@ export const createZip = async (fileName: string): Promise<IZipInProgress> => {
   };
 
   return {
-    addPhoto: async (name, fileUri) => {
-      const copy = prepareFile(name);
-      await getStoredPhoto(fileUri).copy(copy);
-      return copy.bytes();
+    addPhotos: async (photos, onCopied) => {
+      for (const { name, fileUri } of photos) {
+        const copy = prepareFile(name);
+        await getStoredPhoto(fileUri).copy(copy);
+        await onCopied(name, await copy.bytes());
+      }
     },
     addBytes: async (name, bytes) => prepareFile(name).write(bytes),
     finish: async (onFraction) => {

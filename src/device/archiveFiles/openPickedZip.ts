@@ -3,6 +3,7 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { unzip } from 'react-native-zip-archive';
 
+import { photoFiles } from '../photoFiles/photoFiles';
 import type { IPickedZip } from './IArchiveFiles';
 import { getLocalPath, listZip, watchZipProgress } from './nativeZip';
 import { deleteWorkFolder, openWorkFolder } from './workFolder';
@@ -35,7 +36,9 @@ export const openPickedZip = ({ uri, size = 0 }: DocumentPickerAsset): IPickedZi
         onFraction
       ),
     read: (name) => getFile(name).bytes(),
-    getTemporaryUri: (name) => getFile(name).uri,
+    storePhotos: async (photos) => {
+      for (const { name, fileUri } of photos) await photoFiles.save(fileUri, getFile(name).uri);
+    },
     close: async () => deleteWorkFolder(folder)
   };
 };

@@ -22,7 +22,7 @@ import { getLocalTime, getUtcStamp } from '@/utils/dateUtils';
 import { createWeek } from '@/utils/weekUtils';
 
 import type { IServices } from '../services';
-import { forEachFile, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
+import { forEachBatch, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
 
 /** A photo's headers in the zip and its row in `files`, with room to spare. */
 const BYTES_BESIDE_A_PHOTO = 512;
@@ -95,9 +95,11 @@ export const exportDiary = async (
   const fileName = `lucky-diary-${getLocalTime(moment).toFormat('yyyy-MM-dd-HHmmss')}.zip`;
   const zip = await archiveFiles.create(fileName);
   try {
-    await forEachFile(task, 'copying', photos, async ({ name, fileUri }) => {
-      records.files[name] = await getFileFacts(await zip.addPhoto(name, fileUri));
-    });
+    await forEachBatch(task, 'copying', photos, (batch) =>
+      zip.addPhotos(batch, async (name, content) => {
+        records.files[name] = await getFileFacts(content);
+      })
+    );
     task.onProgress({ stage: 'packing' });
     const json = encode(records);
     await zip.addBytes(RECORDS_FILE, json);

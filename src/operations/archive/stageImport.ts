@@ -1,4 +1,4 @@
-import type { IPickedZip } from '@/device/archiveFiles/IArchiveFiles';
+import type { IPickedZip, TBytes } from '@/device/archiveFiles/IArchiveFiles';
 import { ARCHIVE_FOLDERS, RECORDS_FILE } from '@/lib/constants/archive';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
@@ -18,9 +18,9 @@ import {
 } from '@/utils/archive/zipLayout';
 import { getErrorMessage } from '@/utils/errorUtils';
 
-import { createFileUri, deleteUnusedPhotoFiles, savePhotoFile } from '../photoStore';
+import { deleteUnusedPhotoFiles, reserveFileUri } from '../photoStore';
 import type { IServices } from '../services';
-import { forEachFile, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
+import { forEachBatch, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
 
 const { causes } = WORDING.archive;
 
@@ -77,6 +77,15 @@ const getListedPhotos = (
     return { ...item, photo, sha256: facts.sha256 };
   });
 
+const readPhoto = async (
+  zip: IPickedZip,
+  { name, photo, sha256 }: IListedPhoto
+): Promise<TBytes> => {
+  const content = await zip.read(name).catch(() => null);
+  if (content && (await getFileFacts(content)).sha256 === sha256) return content;
+  throw new DiaryError(causes.damagedPhoto(describe(photo)));
+};
+
 /** Checks all of an archive and stages its photos under fresh names. The diary is not touched. */
 export const stageImport = async (
   services: IServices,
@@ -91,6 +100,7 @@ export const stageImport = async (
     const archive = await readRecords(zip, layout);
     const photos = [...getPhotosByFile(archive).values()];
     const listed = getListedPhotos(photos, archive, layout);
+    for (const { fileUri } of photos) names.set(fileUri, reserveFileUri(services));
     throwIfStopped(task);
 
     if (listed.length > 0) {
@@ -99,13 +109,15 @@ export const stageImport = async (
         .unpack(folders, (fraction) => task.onProgress({ stage: 'unpacking', fraction }))
         .catch(blame(causes.damagedFile));
     }
-    for (const { fileUri } of photos) names.set(fileUri, createFileUri());
-    await forEachFile(task, 'checking', listed, async ({ name, photo, sha256 }) => {
-      const cause = (): string => causes.damagedPhoto(describe(photo));
-      const content = await zip.read(name).catch((error) => blame(cause())(error));
-      if ((await getFileFacts(content)).sha256 !== sha256) throw new DiaryError(cause());
-      await savePhotoFile(services, zip.getTemporaryUri(name, content), names.get(photo.fileUri));
+    await forEachBatch(task, 'checking', listed, async (batch) => {
+      const checked = [];
+      for (const item of batch) {
+        const fileUri = names.get(item.photo.fileUri) as string;
+        checked.push({ name: item.name, fileUri, content: await readPhoto(zip, item) });
+      }
+      await zip.storePhotos(checked);
     });
+    throwIfStopped(task);
 
     return {
       archive: renameFiles(archive, names),

@@ -6,7 +6,7 @@ import type { WORDING } from '@/lib/constants/wording';
 import type { TFileFacts } from '@/utils/archive/archiveSchema';
 
 // Enough at once to keep the disk busy; few enough that memory stays flat.
-const BATCH_FILES = 64;
+const BATCH_FILES = 200;
 const BATCH_BYTES = 8 * MEGABYTE;
 
 export interface IProgress {
@@ -25,24 +25,22 @@ export const throwIfStopped = ({ signal }: ITask): void => {
   if (signal.aborted) throw new Error('Stopped');
 };
 
-/** Works through files a few at a time. Nothing is still under way when it fails. */
-export const forEachFile = async <TFile extends { bytes: number }>(
+export const forEachBatch = async <TFile extends { bytes: number }>(
   task: ITask,
   stage: IProgress['stage'],
   files: TFile[],
-  work: (file: TFile) => Promise<void>
+  work: (batch: TFile[]) => Promise<void>
 ): Promise<void> => {
-  let batch: Promise<void>[] = [];
+  let start = 0;
   let bytes = 0;
   for (const [index, file] of files.entries()) {
-    batch.push(work(file));
+    const end = index + 1;
     bytes += file.bytes;
-    if (batch.length < BATCH_FILES && bytes < BATCH_BYTES && index < files.length - 1) continue;
-    await Promise.allSettled(batch);
-    await Promise.all(batch);
+    if (end - start < BATCH_FILES && bytes < BATCH_BYTES && end < files.length) continue;
     throwIfStopped(task);
-    task.onProgress({ stage, fraction: (index + 1) / files.length });
-    batch = [];
+    task.onProgress({ stage, fraction: start / files.length });
+    await work(files.slice(start, end));
+    start = end;
     bytes = 0;
   }
 };
