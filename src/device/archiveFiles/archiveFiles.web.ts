@@ -85,7 +85,7 @@ const create = async (fileName: string): Promise<IZipInProgress> => {
         photos.map(({ fileUri }) => fileUri),
         PHOTOS
       );
-      const contents = await Promise.all(stored.map((photo) => photo.arrayBuffer()));
+      const contents = await Promise.all(stored.map(async (photo) => photo?.arrayBuffer()));
       for (const [index, { name }] of photos.entries()) {
         const content = new Uint8Array(contents[index] ?? []);
         await Promise.all([addBytes(name, content), onCopied(name, content)]);
