@@ -15,8 +15,8 @@ import { formatFullWeekRange, formatShortDay } from '@/utils/formatUtils';
 
 interface IReceiptProps {
   week: IWeekWithBalls;
-  /** 1 keeps the system's text size out of a saved image. */
-  maxScale?: number;
+  /** For a saved image, which depends on neither the system's text size nor the hour. */
+  isCard?: boolean;
 }
 
 const TEETH = 24;
@@ -24,9 +24,10 @@ const TORN_EDGE = `M0 0${'l1 1l1 -1'.repeat(TEETH)}`;
 
 const { envelope, common } = WORDING;
 
-const Receipt = ({ week, maxScale }: IReceiptProps): ReactElement => {
+const Receipt = ({ week, isCard = false }: IReceiptProps): ReactElement => {
   const { colors } = useTheme();
   const areSalesOpen = useMoment().instant < getSalesCloseInstant(week.id);
+  const maxScale = isCard ? 1 : undefined;
 
   const rule = (
     <Svg width="100%" height={1}>
@@ -58,9 +59,11 @@ const Receipt = ({ week, maxScale }: IReceiptProps): ReactElement => {
           <AppText variant="subtitle" color="ink" maxScale={maxScale}>
             {`${common.draw(getDrawNumber(week.id))} · ${formatShortDay(getSaturday(week.id))}`}
           </AppText>
-          <AppText variant="note" maxScale={maxScale}>
-            {areSalesOpen ? envelope.salesOpen : envelope.salesClosed}
-          </AppText>
+          {!isCard && (
+            <AppText variant="note">
+              {areSalesOpen ? envelope.salesOpen : envelope.salesClosed}
+            </AppText>
+          )}
         </View>
         {rule}
         <AppText variant="chip" maxScale={maxScale} className="text-center">

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import type { TFontName } from '@/lib/constants/fonts';
+import { getFittedType, type ITypeRange } from '@/utils/cardUtils';
+
+import Box from './Box';
+import Lettering, { type ILetteringProps } from './Lettering';
+
+interface IPassageProps extends Pick<ILetteringProps, 'font' | 'color' | 'align' | 'leading'> {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+  sizes: ITypeRange['sizes'];
+  /** Where text that leaves room sits in the box. */
+  anchor?: keyof typeof ANCHORS;
+  children: string;
+}
+
+const ANCHORS = { top: 'flex-start', middle: 'center', bottom: 'flex-end' } as const;
+
+const getWidths = (font: TFontName): ITypeRange['widths'] =>
+  font === 'NanumPenScript' ? [0.38, 0.7] : [0.52, 1];
+
+/** The diarist's own words in a box: large if they are few, and cut short if they are many. */
+const Passage = ({
+  x,
+  y,
+  w,
+  h,
+  sizes,
+  anchor = 'top',
+  leading = 1.45,
+  ...lettering
+}: IPassageProps): ReactElement => {
+  const type = getFittedType(
+    lettering.children,
+    { width: w, height: h },
+    { sizes, leading, widths: getWidths(lettering.font) }
+  );
+  return (
+    <Box x={x} y={y} w={w} h={h} style={{ justifyContent: ANCHORS[anchor] }}>
+      <Lettering {...lettering} {...type} leading={leading} />
+    </Box>
+  );
+};
+
+export default Passage;

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import { CARD_COLORS } from '@/lib/constants/cards';
+import { WORDING } from '@/lib/constants/wording';
+import type { IStory } from '@/lib/types/share/IStory';
+import { getWeekdayIndex } from '@/utils/dateUtils';
+import { formatFullDate, formatMonth, formatWeekday } from '@/utils/formatUtils';
+
+import Backdrop from '../parts/Backdrop';
+import Barcode from '../parts/Barcode';
+import Box from '../parts/Box';
+import Label from '../parts/Label';
+import Passage from '../parts/Passage';
+
+const { white } = CARD_COLORS;
+const { print } = WORDING.share;
+
+/** A magazine cover, with the weekday as its title. */
+const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactElement => {
+  const title = formatWeekday(getWeekdayIndex(date));
+  const titleSize = Math.min(124, Math.floor(780 / title.length));
+  return (
+    <>
+      <Backdrop photos={photos} topShade={0.55} />
+      <Label x={36} y={132} font="PretendardBold" size={15} tracking={3} color={white}>
+        {print.issue(formatMonth(date)).toUpperCase()}
+      </Label>
+      <Label
+        x={36}
+        y={132}
+        font="PretendardBold"
+        size={15}
+        tracking={3}
+        color={white}
+        align="right"
+      >
+        {print.number(ball).toUpperCase()}
+      </Label>
+      <Box x={36} y={160} h={2} fill={white} />
+      <Label
+        x={10}
+        y={156}
+        font="GowunBatangBold"
+        size={titleSize}
+        tracking={-2}
+        color={white}
+        align="center"
+      >
+        {title}
+      </Label>
+      <Passage
+        x={36}
+        y={586}
+        w={420}
+        h={160}
+        font="GowunBatangBold"
+        sizes={[28, 52]}
+        leading={1.2}
+        color="#FFE58A"
+        anchor="bottom"
+      >
+        {headline}
+      </Passage>
+      <Passage
+        x={36}
+        y={758}
+        w={330}
+        h={74}
+        font="Pretendard"
+        sizes={[17, 19]}
+        color={white}
+        leading={1.4}
+      >
+        {rest}
+      </Passage>
+      <Box x={392} y={760} w={112} h={70} fill={white}>
+        <Barcode x={10} y={9} h={36} />
+        <Label y={48} font="NanumGothicCodingBold" size={13} align="center">
+          {formatFullDate(date)}
+        </Label>
+      </Box>
+      <Box x={14} y={14} style={{ borderWidth: 2, borderColor: white }} />
+    </>
+  );
+};
+
+export default MagazineStory;

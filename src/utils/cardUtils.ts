@@ -1,0 +1,89 @@
+import { MAX_CARD_CHARACTERS } from '@/lib/constants/cards';
+import type { IPhoto } from '@/lib/types/diary/IPhoto';
+import type { IStory, TCardPhoto } from '@/lib/types/share/IStory';
+
+import type { ISize } from './photoUtils';
+import { getOneLine } from './textUtils';
+
+// A full stop after a digit or a short capitalised word ("1.", "Dr.") ends no sentence.
+const SENTENCE_END = /(?<!\d|\b[A-Z][a-z]{0,2})\.+["'”’)]*(?=\s)|[!?…]+["'”’)]*(?=\s)|[。！？\r\n]/;
+const FIRST_WIDE_CHARACTER = 0x1100;
+// Lines that wrap between words are seldom full.
+const LINE_FILL = 0.84;
+
+/** One paragraph. A card cuts it to its own space, so the ellipsis here is seldom reached. */
+const getExcerpt = (text: string): string => {
+  const line = getOneLine(text);
+  if (line.length <= MAX_CARD_CHARACTERS) return line;
+  return `${line.slice(0, MAX_CARD_CHARACTERS).replace(/[\uD800-\uDBFF]$/, '')}…`;
+};
+
+export const getStoryText = (body: string): Pick<IStory, 'text' | 'headline' | 'rest'> => {
+  const writing = body.trim();
+  const end = SENTENCE_END.exec(writing);
+  const cut = end ? end.index + end[0].length : writing.length;
+  return {
+    text: getExcerpt(writing),
+    headline: getExcerpt(writing.slice(0, cut)),
+    rest: getExcerpt(writing.slice(cut))
+  };
+};
+
+/** All of a day's photos, best first: the cover, then enough to fill `count` at even steps. */
+export const rankPhotos = (photos: IPhoto[], count: number): TCardPhoto[] => {
+  const others = photos.filter((photo) => !photo.isCover);
+  const step = Math.max(1, Math.floor(others.length / Math.max(1, count - 1)));
+  return [
+    ...photos.filter((photo) => photo.isCover),
+    ...others.filter((_, index) => index % step === 0),
+    ...others.filter((_, index) => index % step !== 0)
+  ].map(({ fileUri, takenAt, caption, width, height }) => ({
+    fileUri,
+    takenAt,
+    caption: getExcerpt(caption),
+    width,
+    height
+  }));
+};
+
+/** The height that shows all of a photo at a width, kept within limits. */
+export const getFrameHeight = (
+  photo: ISize | undefined,
+  width: number,
+  [least, most]: [number, number]
+): number =>
+  Math.round(Math.min(most, Math.max(least, photo ? (width * photo.height) / photo.width : most)));
+
+export interface ITypeRange {
+  sizes: [least: number, most: number];
+  /** Line height, as a multiple of the size. */
+  leading: number;
+  /** The usual width of a Latin letter and of a Hangul syllable, in ems. */
+  widths: [narrow: number, wide: number];
+}
+
+/**
+ * The largest size at which a text is likely to fit a box, and the lines that the box then holds.
+ * It is an estimate, because a phone cannot measure text before drawing it.
+ */
+export const getFittedType = (
+  text: string,
+  box: ISize,
+  { sizes: [least, most], leading, widths: [narrow, wide] }: ITypeRange
+): { size: number; lines: number } => {
+  const measure = (part: string): number =>
+    [...part].reduce((ems, character) => {
+      if (character.length > 1) return ems + 1.3;
+      return ems + (character.charCodeAt(0) < FIRST_WIDE_CHARACTER ? narrow : wide);
+    }, 0);
+  const whole = measure(text);
+  const longestWord = Math.max(...text.split(' ').map(measure));
+  const countLines = (size: number): number =>
+    Math.max(1, Math.floor(box.height / Math.round(size * leading)));
+  const fits = (size: number): boolean =>
+    longestWord * size <= box.width && whole * size <= countLines(size) * box.width * LINE_FILL;
+
+  let size = most;
+  while (size > least && !fits(size)) size--;
+  return { size, lines: countLines(size) };
+};
