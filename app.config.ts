@@ -38,6 +38,8 @@ const config: ExpoConfig = {
   slug: 'lucky-diary-lottery',
   version: '1.0.0',
   orientation: 'portrait',
+  // The diarist chooses the theme, so the system's dark mode is not followed.
+  userInterfaceStyle: 'light',
   icon: getIcon('retail').ios,
   ios: { bundleIdentifier: APP_ID },
   android: {
@@ -65,7 +67,9 @@ const config: ExpoConfig = {
         photosPermission: READ_PHOTOS,
         savePhotosPermission: SAVE_PHOTOS,
         granularPermissions: ['photo'],
-        isAccessMediaLocationEnabled: true
+        isAccessMediaLocationEnabled: true,
+        // The photo sheet has its own button for sharing more.
+        preventAutomaticLimitedAccessAlert: true
       }
     ],
     [

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
+import AppText from '@/components/text/AppText';
 import Row from '@/components/views/Row';
 import RowGroup from '@/components/views/RowGroup';
 import useReminderToggle from '@/hooks/reminder/useReminderToggle';
@@ -23,7 +24,7 @@ const ReminderGroup = (): ReactElement => {
           aria-checked={isOn}
           onPress={() => void handleToggle(!isOn)}
         >
-          <Row icon="bell" label={words.label} note={isSupported ? words.note : words.browserNote}>
+          <Row icon="bell" label={words.label} note={words.note}>
             <View
               className={`w-12 rounded-full border-2 p-0.5 ${isOn ? 'items-end border-accent bg-accent' : 'border-soft'}`}
             >
@@ -32,6 +33,7 @@ const ReminderGroup = (): ReactElement => {
           </Row>
         </Tappable>
       </RowGroup>
+      {!isSupported && <AppText variant="note" className="px-4">{words.browserNote}</AppText>}
       <ReminderHint fault={fault} />
     </>
   );

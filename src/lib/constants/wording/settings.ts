@@ -9,7 +9,7 @@ export const settings = {
   iconNotes: {
     now: 'The app icon changes with the theme.',
     onLeaving: 'The app icon changes with the theme, when you leave the app.',
-    tabOnly: 'A browser has no app icon to change, so the tab’s icon follows the theme.'
+    tabOnly: 'A browser has no app icon to change, so the icon of the tab follows the theme.'
   },
   iconFailed: 'The phone would not change the app icon. The theme itself is saved.',
   reminder: 'Reminder',

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { basename, join } from 'node:path';
+import { before, describe, test } from 'node:test';
+
+import { createTemporaryFolder, readJson, readText, ROOT, runExpo } from './tools';
+
+const HERMES_MAGIC = 'c61fbc03c103191f';
+const BROWSER_LIBRARIES =
+  /node_modules\/(@zip\.js|modern-screenshot|idb-keyval|react-dom|react-native-web|expo-sqlite\/web)\//;
+const FONTS = readText(ROOT, 'src/lib/constants/fonts.ts').match(/[\w-]+\.[ot]tf/g);
+
+const output = createTemporaryFolder();
+
+before(() => {
+  // Left to itself, Metro takes only one of two cores.
+  const workers = Math.min(4, availableParallelism());
+  const options = `-p ios -p android --source-maps --dump-assetmap --max-workers ${workers}`;
+  runExpo(['export', ...options.split(' '), '--output-dir', output]);
+});
+
+for (const platform of ['ios', 'android']) {
+  describe(`the ${platform} bundle`, () => {
+    let bytecode, modules, assets;
+
+    before(() => {
+      const exported = readJson(output, 'metadata.json').fileMetadata[platform];
+      const hashes = exported.assets.map(({ path }) => basename(path));
+      bytecode = readFileSync(join(output, exported.bundle));
+      modules = readJson(output, `${exported.bundle}.map`).sources;
+      assets = Object.values(readJson(output, 'assetmap.json'))
+        .filter(({ fileHashes }) => fileHashes.some((hash) => hashes.includes(hash)))
+        .map(({ files }) => files[0]);
+    });
+
+    test("is Hermes bytecode, with the phone's own adapters", () => {
+      assert.equal(bytecode.subarray(0, 8).toString('hex'), HERMES_MAGIC);
+      assert.ok(modules.includes('/src/device/reminderScheduler/reminderScheduler.ts'));
+    });
+
+    test('holds no code for the browser, and none from tests or scripts', () => {
+      const own = modules.filter((path) => !/node_modules|^\0/.test(path));
+
+      assert.deepEqual(own.filter((path) => !/^\/(app\/|src\/|index\.ts|global\.css)/.test(path)), []);
+      assert.deepEqual(own.filter((path) => /\.web\.|sample/i.test(path)), []);
+      assert.deepEqual(modules.filter((path) => BROWSER_LIBRARIES.test(path)), []);
+    });
+
+    test('has the map library only on iOS, where it needs no key', () => {
+      assert.equal(modules.some((path) => path.includes('/react-native-maps/')), platform === 'ios');
+    });
+
+    test('has each font once, and no other', () => {
+      const fonts = assets.filter((path) => /\.[ot]tf$/.test(path)).map((path) => basename(path));
+
+      assert.deepEqual(fonts.sort(), [...FONTS].sort());
+    });
+
+    test("has no picture but the navigator's own glyphs", () => {
+      assert.deepEqual(assets.filter((path) => !/\.[ot]tf$|@react-navigation/.test(path)), []);
+    });
+  });
+}

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { createTemporaryFolder, getLinkedLibraries, readJson, ROOT, run } from './tools';
+
+const { dependencies } = readJson(ROOT, 'package.json');
+const NOT_LINKED = {
+  // These have no native code for the platform, or are the platform.
+  ios: ['react-native', 'expo-status-bar'],
+  android: ['react-native', 'expo-symbols', 'react-native-maps']
+};
+
+const readPackage = (name, file = 'package.json') => readJson(ROOT, 'node_modules', name, file);
+const getMinor = (version) => version.match(/\d+\.\d+/)[0];
+
+const hasNativeCode = (name) =>
+  ['ios', 'apple', 'android'].some((folder) => existsSync(join(ROOT, 'node_modules', name, folder)));
+
+for (const platform of ['ios', 'android']) {
+  test(`${platform}: every native library is linked, and none that it must do without`, () => {
+    const linked = getLinkedLibraries(platform);
+    const unlinked = Object.keys(dependencies).filter(
+      (name) => hasNativeCode(name) && !linked.includes(name)
+    );
+
+    assert.deepEqual(unlinked.filter((name) => !NOT_LINKED[platform].includes(name)), []);
+    assert.equal(linked.includes('react-native-maps'), platform === 'ios');
+  });
+}
+
+test('no native library is installed twice', () => {
+  const { duplicates } = JSON.parse(run('node_modules/expo/bin/autolinking', ['verify', '--json']));
+
+  assert.deepEqual(duplicates, []);
+});
+
+test('each library is of the release line that this Expo SDK was built with', () => {
+  const expected = readPackage('expo', 'bundledNativeModules.json');
+
+  for (const name of Object.keys(dependencies).filter((name) => name in expected)) {
+    assert.equal(getMinor(readPackage(name).version), getMinor(expected[name]), name);
+  }
+});
+
+test('MMKV gets the Nitro that its native code was generated for', () => {
+  assert.equal(
+    getMinor(readPackage('react-native-nitro-modules').version),
+    getMinor(readPackage('react-native-mmkv').devDependencies.nitrogen)
+  );
+});
+
+test("React Native's code generator accepts the native interface of every library", () => {
+  const output = createTemporaryFolder();
+  run('node_modules/react-native/scripts/generate-codegen-artifacts.js', ['-p', ROOT, '-t', 'ios', '-o', output]);
+  const generated = readdirSync(output, { recursive: true }).join('\n');
+
+  for (const name of Object.keys(dependencies).filter((name) => name !== 'react-native')) {
+    const { codegenConfig } = readPackage(name);
+    if (!codegenConfig || codegenConfig.includesGeneratedCode) continue;
+    assert.ok(generated.includes(codegenConfig.name), name);
+  }
+});

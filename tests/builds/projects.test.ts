@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { cpSync, existsSync, readdirSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { before, describe, test } from 'node:test';
+
+import { AndroidConfig, XML } from 'expo/config-plugins';
+import sharp from 'sharp';
+
+import { THEME_NAMES, THEMES } from '../../src/lib/constants/themes';
+import { createTemporaryFolder, getLinkedLibraries, readJson, readText, ROOT, runExpo } from './tools';
+
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'react-native.config.js', 'assets', 'plugins'];
+
+const project = createTemporaryFolder();
+const android = join(project, 'android/app/src');
+const ios = join(project, 'ios/LuckyDiary');
+
+const readManifest = async (...path) =>
+  (await AndroidConfig.Manifest.readAndroidManifestAsync(join(...path, 'AndroidManifest.xml'))).manifest;
+
+const readApplication = async () => (await readManifest(android, 'main')).application[0];
+
+/** The permissions that are left once the manifests are merged, as Gradle does it. */
+const getPermissions = async (variant) => {
+  const libraries = getLinkedLibraries('android').map((name) => join(ROOT, 'node_modules', name, 'android/src'));
+  const folders = [android, ...libraries]
+    .flatMap((source) => [join(source, 'main'), join(source, variant)])
+    .filter((folder) => existsSync(join(folder, 'AndroidManifest.xml')));
+  const manifests = await Promise.all(folders.map((folder) => readManifest(folder)));
+  const uses = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []).map(({ $ }) => $);
+  const names = new Set(uses.map((use) => use['android:name']));
+  for (const use of uses) if (use['tools:node'] === 'remove') names.delete(use['android:name']);
+  return [...names].map((name) => name.replace('android.permission.', '')).sort();
+};
+
+/** An icon is known by the ground in its corner. */
+const assertIconOf = async (theme, path) => {
+  const [...corner] = await sharp(path).removeAlpha().extract({ left: 8, top: 8, width: 1, height: 1 }).raw().toBuffer();
+  const hex = corner.map((part) => part.toString(16).padStart(2, '0')).join('');
+  assert.equal(`#${hex.toUpperCase()}`, THEMES[theme].colors.ground, path);
+};
+
+before(() => {
+  for (const name of PREBUILD_INPUTS) cpSync(join(ROOT, name), join(project, name), { recursive: true });
+  symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
+  runExpo(['prebuild', '--no-install'], project);
+});
+
+test('the projects need no other dependency or script', () => {
+  assert.deepEqual(readJson(project, 'package.json'), readJson(ROOT, 'package.json'));
+});
+
+test('the fonts come with the bundles, so neither project holds a second copy', () => {
+  const files = ['android', 'ios'].flatMap((name) => readdirSync(join(project, name), { recursive: true }));
+
+  assert.deepEqual(files.filter((file) => /\.[ot]tf$/.test(file)), []);
+  assert.doesNotMatch(readText(`${ios}.xcodeproj/project.pbxproj`), /\.[ot]tf/);
+});
+
+describe('the Android project', () => {
+  test("a release asks for photos and notifications, and cannot reach the network", async () => {
+    assert.deepEqual(await getPermissions('release'), [
+      'ACCESS_MEDIA_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'POST_NOTIFICATIONS',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE'
+    ]);
+  });
+
+  test('a debug build can reach the development server', async () => {
+    assert.ok((await getPermissions('debug')).includes('INTERNET'));
+  });
+
+  test('nothing is backed up or copied to a new phone', async () => {
+    const { $ } = await readApplication();
+    assert.equal($['android:allowBackup'], 'false');
+
+    const path = join(android, 'main/res', `${$['android:dataExtractionRules'].slice(1)}.xml`);
+    const rules = (await XML.readXMLAsync({ path }))['data-extraction-rules'];
+    for (const mode of ['cloud-backup', 'device-transfer']) {
+      assert.deepEqual(
+        rules[mode][0].exclude.map((rule) => `${rule.$.domain} ${rule.$.path}`),
+        ['root .', 'file .', 'database .', 'sharedpref .', 'external .']
+      );
+    }
+  });
+
+  test('each icon is an alias, so that changing it never disables the running activity', async () => {
+    const { activity, 'activity-alias': aliases } = await readApplication();
+    const source = readText(android, 'main/java/app/luckydiary/lottery/MainActivity.kt');
+
+    assert.deepEqual(activity.map(({ $ }) => $['android:name']), ['.DiaryActivity']);
+    assert.match(source, /class DiaryActivity : ReactActivity/);
+    assert.doesNotMatch(JSON.stringify(activity), /LAUNCHER/);
+    assert.deepEqual(
+      aliases.map(({ $ }) => [$['android:name'].split('.').at(-1), $['android:enabled'] ?? 'true']),
+      [['MainActivity', 'true'], ['MainActivitynight', 'false'], ['MainActivitygrid', 'false']]
+    );
+    for (const alias of aliases) {
+      assert.equal(alias.$['android:targetActivity'], '.DiaryActivity');
+      assert.match(JSON.stringify(alias['intent-filter']), /LAUNCHER/);
+    }
+  });
+
+  test('it has the three icons, the splash screen and a notification icon', async () => {
+    const res = join(android, 'main/res');
+    await assertIconOf('retail', join(res, 'mipmap-xxxhdpi/ic_launcher_foreground.webp'));
+    for (const theme of ['night', 'grid']) {
+      await assertIconOf(theme, join(res, `drawable/ic_launcher_adaptive_${theme}_fg.png`));
+    }
+    assert.match(readText(res, 'values/colors.xml'), /splashscreen_background">#303030/);
+    const splash = await sharp(join(res, 'drawable-xhdpi/splashscreen_logo.png')).stats();
+    assert.ok(splash.channels[0].mean > splash.channels[2].mean + 10, 'the ball is yellow');
+    assert.ok(existsSync(join(res, 'drawable-xhdpi/notification_icon.png')));
+  });
+
+  test('it runs Hermes on the new architecture', () => {
+    const properties = readText(project, 'android/gradle.properties');
+
+    assert.match(properties, /^newArchEnabled=true$/m);
+    assert.match(properties, /^hermesEnabled=true$/m);
+  });
+});
+
+describe('the iOS project', () => {
+  test('it has no entitlement, push or other, and no background mode', () => {
+    assert.doesNotMatch(readText(ios, 'LuckyDiary.entitlements'), /<key>/);
+    assert.doesNotMatch(readText(ios, 'Info.plist'), /UIBackgroundModes|UIFileSharingEnabled/);
+  });
+
+  test('it asks only for photos, and says truly what for', () => {
+    const found = readText(ios, 'Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g);
+    const { LocalNetwork, ...texts } = Object.fromEntries([...found].map((match) => match.slice(1)));
+
+    assert.deepEqual(Object.keys(texts).sort(), ['PhotoLibrary', 'PhotoLibraryAdd']);
+    assert.match(texts.PhotoLibrary, /time and place.*stay on this phone/);
+    assert.match(texts.PhotoLibraryAdd, /share cards/);
+    // The development client's own, which its build phase removes from a release by these words.
+    assert.match(LocalNetwork, /Expo Dev Launcher/);
+    assert.match(readText(`${ios}.xcodeproj/project.pbxproj`), /Strip Local Network Keys for Release/);
+  });
+
+  test('Documents is excluded from iCloud backup before the app starts', () => {
+    assert.match(
+      readText(ios, 'AppDelegate.swift'),
+      /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/
+    );
+  });
+
+  test('SQLite and MMKV keep their files inside Documents', () => {
+    assert.match(
+      readText(ROOT, 'node_modules/expo-sqlite/ios/SQLiteModule.swift'),
+      /documentDirectory\?\.appendingPathComponent\("SQLite"\)/
+    );
+    assert.match(
+      readText(ROOT, 'node_modules/react-native-mmkv/ios/HybridMMKVPlatformContext.swift'),
+      /return \.documentDirectory/
+    );
+  });
+
+  test('it has the three icons and the splash screen', async () => {
+    for (const theme of THEME_NAMES) {
+      const name = theme === 'retail' ? 'AppIcon' : `AppIcon-${theme}`;
+      const folder = join(ios, `Images.xcassets/${name}.appiconset`);
+      const path = join(folder, readJson(folder, 'Contents.json').images[0].filename);
+      await assertIconOf(theme, path);
+      const { width, hasAlpha } = await sharp(path).metadata();
+      assert.deepEqual({ width, hasAlpha }, { width: 1024, hasAlpha: false });
+    }
+    assert.match(
+      readText(`${ios}.xcodeproj/project.pbxproj`),
+      /ALTERNATE_APPICON_NAMES = "AppIcon-night AppIcon-grid"/
+    );
+    assert.match(readText(ios, 'SplashScreen.storyboard'), /image="SplashScreenLogo"/);
+    assert.ok(existsSync(join(ios, 'Images.xcassets/SplashScreenLogo.imageset/image@3x.png')));
+  });
+});
