@@ -1,3 +1,5 @@
+import { importArchive } from '../scripts/driveApp';
+import { writeArchive } from '../scripts/sampleDiary/writeArchive';
 import { THEME_NAMES, THEMES } from '../src/lib/constants/themes';
 import { expect, test } from './support/test';
 
@@ -42,6 +44,15 @@ test('acceptance check 12: night changes the colours, fonts and icon at once', a
 
   await page.reload();
   await expectTheme(page, 'night');
+});
+
+test("an import's theme applies at once, icon included", async ({ app, page }, testInfo) => {
+  const archive = testInfo.outputPath('diary.zip');
+  await writeArchive(archive, { days: [], theme: 'grid' });
+  await app.launch({ path: '/settings' });
+  await importArchive(page, archive);
+
+  await expectGroundAndIcon(page, 'grid');
 });
 
 test('before any of the app has loaded, the page already has the saved theme', async ({

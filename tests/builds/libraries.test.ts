@@ -16,7 +16,9 @@ const readPackage = (name, file = 'package.json') => readJson(ROOT, 'node_module
 const getMinor = (version) => version.match(/\d+\.\d+/)[0];
 
 const hasNativeCode = (name) =>
-  ['ios', 'apple', 'android'].some((folder) => existsSync(join(ROOT, 'node_modules', name, folder)));
+  ['ios', 'apple', 'android'].some((folder) =>
+    existsSync(join(ROOT, 'node_modules', name, folder))
+  );
 
 for (const platform of ['ios', 'android']) {
   test(`${platform}: every native library is linked, and none that it must do without`, () => {
@@ -25,7 +27,10 @@ for (const platform of ['ios', 'android']) {
       (name) => hasNativeCode(name) && !linked.includes(name)
     );
 
-    assert.deepEqual(unlinked.filter((name) => !NOT_LINKED[platform].includes(name)), []);
+    assert.deepEqual(
+      unlinked.filter((name) => !NOT_LINKED[platform].includes(name)),
+      []
+    );
     assert.equal(linked.includes('react-native-maps'), platform === 'ios');
   });
 }
@@ -53,7 +58,14 @@ test('MMKV gets the Nitro that its native code was generated for', () => {
 
 test("React Native's code generator accepts the native interface of every library", () => {
   const output = createTemporaryFolder();
-  run('node_modules/react-native/scripts/generate-codegen-artifacts.js', ['-p', ROOT, '-t', 'ios', '-o', output]);
+  run('node_modules/react-native/scripts/generate-codegen-artifacts.js', [
+    '-p',
+    ROOT,
+    '-t',
+    'ios',
+    '-o',
+    output
+  ]);
   const generated = readdirSync(output, { recursive: true }).join('\n');
 
   for (const name of Object.keys(dependencies).filter((name) => name !== 'react-native')) {

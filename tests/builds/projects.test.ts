@@ -7,22 +7,38 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 import sharp from 'sharp';
 
 import { THEME_NAMES, THEMES } from '../../src/lib/constants/themes';
-import { createTemporaryFolder, getLinkedLibraries, readJson, readText, ROOT, runExpo } from './tools';
+import {
+  createTemporaryFolder,
+  getLinkedLibraries,
+  readJson,
+  readText,
+  ROOT,
+  runExpo
+} from './tools';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'react-native.config.js', 'assets', 'plugins'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'react-native.config.js',
+  'assets',
+  'plugins'
+];
 
 const project = createTemporaryFolder();
 const android = join(project, 'android/app/src');
 const ios = join(project, 'ios/LuckyDiary');
 
 const readManifest = async (...path) =>
-  (await AndroidConfig.Manifest.readAndroidManifestAsync(join(...path, 'AndroidManifest.xml'))).manifest;
+  (await AndroidConfig.Manifest.readAndroidManifestAsync(join(...path, 'AndroidManifest.xml')))
+    .manifest;
 
 const readApplication = async () => (await readManifest(android, 'main')).application[0];
 
 /** The permissions that are left once the manifests are merged, as Gradle does it. */
 const getPermissions = async (variant) => {
-  const libraries = getLinkedLibraries('android').map((name) => join(ROOT, 'node_modules', name, 'android/src'));
+  const libraries = getLinkedLibraries('android').map((name) =>
+    join(ROOT, 'node_modules', name, 'android/src')
+  );
   const folders = [android, ...libraries]
     .flatMap((source) => [join(source, 'main'), join(source, variant)])
     .filter((folder) => existsSync(join(folder, 'AndroidManifest.xml')));
@@ -35,13 +51,18 @@ const getPermissions = async (variant) => {
 
 /** An icon is known by the ground in its corner. */
 const assertIconOf = async (theme, path) => {
-  const [...corner] = await sharp(path).removeAlpha().extract({ left: 8, top: 8, width: 1, height: 1 }).raw().toBuffer();
+  const [...corner] = await sharp(path)
+    .removeAlpha()
+    .extract({ left: 8, top: 8, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
   const hex = corner.map((part) => part.toString(16).padStart(2, '0')).join('');
   assert.equal(`#${hex.toUpperCase()}`, THEMES[theme].colors.ground, path);
 };
 
 before(() => {
-  for (const name of PREBUILD_INPUTS) cpSync(join(ROOT, name), join(project, name), { recursive: true });
+  for (const name of PREBUILD_INPUTS)
+    cpSync(join(ROOT, name), join(project, name), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
   runExpo(['prebuild', '--no-install'], project);
 });
@@ -51,14 +72,19 @@ test('the projects need no other dependency or script', () => {
 });
 
 test('the fonts come with the bundles, so neither project holds a second copy', () => {
-  const files = ['android', 'ios'].flatMap((name) => readdirSync(join(project, name), { recursive: true }));
+  const files = ['android', 'ios'].flatMap((name) =>
+    readdirSync(join(project, name), { recursive: true })
+  );
 
-  assert.deepEqual(files.filter((file) => /\.[ot]tf$/.test(file)), []);
+  assert.deepEqual(
+    files.filter((file) => /\.[ot]tf$/.test(file)),
+    []
+  );
   assert.doesNotMatch(readText(`${ios}.xcodeproj/project.pbxproj`), /\.[ot]tf/);
 });
 
 describe('the Android project', () => {
-  test("a release asks for photos and notifications, and cannot reach the network", async () => {
+  test('a release asks for photos and notifications, and cannot reach the network', async () => {
     assert.deepEqual(await getPermissions('release'), [
       'ACCESS_MEDIA_LOCATION',
       'ACCESS_NETWORK_STATE',
@@ -94,12 +120,19 @@ describe('the Android project', () => {
     const { activity, 'activity-alias': aliases } = await readApplication();
     const source = readText(android, 'main/java/app/luckydiary/lottery/MainActivity.kt');
 
-    assert.deepEqual(activity.map(({ $ }) => $['android:name']), ['.DiaryActivity']);
+    assert.deepEqual(
+      activity.map(({ $ }) => $['android:name']),
+      ['.DiaryActivity']
+    );
     assert.match(source, /class DiaryActivity : ReactActivity/);
     assert.doesNotMatch(JSON.stringify(activity), /LAUNCHER/);
     assert.deepEqual(
       aliases.map(({ $ }) => [$['android:name'].split('.').at(-1), $['android:enabled'] ?? 'true']),
-      [['MainActivity', 'true'], ['MainActivitynight', 'false'], ['MainActivitygrid', 'false']]
+      [
+        ['MainActivity', 'true'],
+        ['MainActivitynight', 'false'],
+        ['MainActivitygrid', 'false']
+      ]
     );
     for (const alias of aliases) {
       assert.equal(alias.$['android:targetActivity'], '.DiaryActivity');
@@ -134,15 +167,22 @@ describe('the iOS project', () => {
   });
 
   test('it asks only for photos, and says truly what for', () => {
-    const found = readText(ios, 'Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g);
-    const { LocalNetwork, ...texts } = Object.fromEntries([...found].map((match) => match.slice(1)));
+    const found = readText(ios, 'Info.plist').matchAll(
+      /<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g
+    );
+    const { LocalNetwork, ...texts } = Object.fromEntries(
+      [...found].map((match) => match.slice(1))
+    );
 
     assert.deepEqual(Object.keys(texts).sort(), ['PhotoLibrary', 'PhotoLibraryAdd']);
     assert.match(texts.PhotoLibrary, /time and place.*stay on this phone/);
     assert.match(texts.PhotoLibraryAdd, /share cards/);
     // The development client's own, which its build phase removes from a release by these words.
     assert.match(LocalNetwork, /Expo Dev Launcher/);
-    assert.match(readText(`${ios}.xcodeproj/project.pbxproj`), /Strip Local Network Keys for Release/);
+    assert.match(
+      readText(`${ios}.xcodeproj/project.pbxproj`),
+      /Strip Local Network Keys for Release/
+    );
   });
 
   test('Documents is excluded from iCloud backup before the app starts', () => {

@@ -1,11 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { notificationCenter } from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { logFailure } from '@/device/log';
+import { ALL_DATES } from '@/lib/constants/dates';
+import { saveDrafts } from '@/storage/draftsStorage';
+import { getEntrySummaries } from '@/storage/entriesStorage';
 import { saveSetting } from '@/storage/settingsStorage';
 
-import { seedWeek } from '../support/diary';
+import ReaderPage from '../../app/pages/ReaderPage';
+import { createPhoto, seedWeek } from '../support/diary';
 import { createFakeReminderScheduler } from '../support/fakeReminderScheduler';
 import { press, renderApp, setAppState } from '../support/renderApp';
 
@@ -91,6 +95,57 @@ test('a diary that cannot be read for the reminder leaves the app standing', asy
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/could not schedule/);
   expect(screen.getByTestId('theme-night')).toBeOnTheScreen();
+});
+
+test('Complete drops tonight, and tapping an old reminder makes no second entry', async () => {
+  const old = { kind: 'reminder', date: '2027-01-04' };
+  const { services, scheduler, expectNext } = await start(
+    {},
+    {
+      seed: async (seeded) => {
+        turnOn();
+        const draft = { date: TODAY, body: 'Snow', photos: [await createPhoto(seeded)] };
+        await seeded.database.write((sql) => saveDrafts(sql, [draft]));
+      }
+    }
+  );
+  await expectNext(TODAY);
+  await act(async () => scheduler.tap(old));
+  await screen.findByTestId('editor-photo');
+  await press('editor-complete');
+  await expectNext('2027-01-07');
+  await press('ball-arrival');
+  await waitFor(() => expect(screen.queryByTestId('editor-body')).toBeNull());
+
+  await act(async () => scheduler.tap(old));
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(ReaderPage).props.route.params).toEqual({ date: TODAY })
+  );
+  expect(screen.queryByTestId('editor-body')).toBeNull();
+  expect(await services.database.read((sql) => getEntrySummaries(sql, ...ALL_DATES))).toHaveLength(
+    1
+  );
+});
+
+test('passing minutes, and writes that fill no day, schedule nothing anew', async () => {
+  const { device, scheduler, expectNext } = await start(
+    {},
+    {
+      path: 'envelope/2026-12-27',
+      seed: async (seeded) => {
+        turnOn();
+        await seedWeek(seeded, '2026-12-27', [7, 34, 28, 18, 3, 41, 12]);
+      }
+    }
+  );
+  await expectNext(TODAY);
+  await press('envelope-open');
+  device.clock.set(`${TODAY}T20:30`);
+  await setAppState('inactive');
+  await screen.findByTestId('receipt-main');
+
+  expect(scheduler.scheduleDaily).toHaveBeenCalledTimes(1);
 });
 
 test('a change of zone moves the reminder to the new 21:00', async () => {

@@ -33,7 +33,11 @@ const ReminderGroup = (): ReactElement => {
           </Row>
         </Tappable>
       </RowGroup>
-      {!isSupported && <AppText variant="note" className="px-4">{words.browserNote}</AppText>}
+      {!isSupported && (
+        <AppText variant="note" className="px-4">
+          {words.browserNote}
+        </AppText>
+      )}
       <ReminderHint fault={fault} />
     </>
   );

@@ -42,7 +42,9 @@ const ThemeGroup = (): ReactElement => {
       {hasIconFailed ? (
         <ErrorNote message={words.iconFailed} />
       ) : (
-        <AppText variant="note" className="px-4">{words.iconNotes[iconChanges]}</AppText>
+        <AppText variant="note" className="px-4">
+          {words.iconNotes[iconChanges]}
+        </AppText>
       )}
     </>
   );
