@@ -1,12 +1,16 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import Coverable from '@/components/views/Coverable';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
 import useReminders from '@/hooks/reminder/useReminders';
+import { BACK_EDGE } from '@/lib/constants/reader';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
 import EditorModal from './modals/EditorModal';
+import PhotoModal from './modals/PhotoModal';
 import PurchaseModal from './modals/PurchaseModal';
 import DayMapPage from './pages/DayMapPage';
 import EnvelopePage from './pages/EnvelopePage';
@@ -22,24 +26,47 @@ const Stack = createStackNavigator<TRoutes>();
 const getDayId = ({ params }: { params: { date: string } }): string => params.date;
 const getWeekScreenId = ({ params }: { params: { weekId: string } }): string => params.weekId;
 
+// The screen beneath shows through as a photo is pulled down.
+const SEE_THROUGH: StackNavigationOptions = {
+  presentation: 'transparentModal',
+  gestureDirection: 'horizontal',
+  gestureResponseDistance: BACK_EDGE,
+  cardOverlayEnabled: false
+};
+
 const RootStack = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   useReminders();
+
+  const getSeeThrough = (onIos: StackNavigationOptions['animation']): StackNavigationOptions => ({
+    ...SEE_THROUGH,
+    animation: isMotionReduced
+      ? 'none'
+      : Platform.select({ ios: onIos, android: 'fade', default: 'none' })
+  });
+
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
+        presentation: 'card',
         cardStyle: { flex: 1 },
         ...(isMotionReduced && { animation: 'none' })
       }}
       screenLayout={({ navigation, children }) => (
         <ScreenBoundary onGoHome={() => navigation.popTo('Tabs', { screen: 'ThisWeek' })}>
-          {children}
+          <Coverable>{children}</Coverable>
         </ScreenBoundary>
       )}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Reader" component={ReaderPage} getId={getDayId} />
+      <Stack.Screen
+        name="Reader"
+        component={ReaderPage}
+        getId={getDayId}
+        options={getSeeThrough('slide_from_right')}
+      />
+      <Stack.Screen name="Photo" component={PhotoModal} options={getSeeThrough('fade')} />
       <Stack.Screen name="Editor" component={EditorModal} getId={getDayId} />
       <Stack.Screen name="DayMap" component={DayMapPage} getId={getDayId} />
       <Stack.Screen name="ShareDay" component={ShareDayPage} getId={getDayId} />

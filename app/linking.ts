@@ -35,6 +35,7 @@ export const LINKING: LinkingOptions<TRoutes> = {
       },
       Editor: 'write/:date',
       Reader: 'read/:date',
+      Photo: 'read/:date/:photoId',
       DayMap: 'map/:date',
       Envelope: 'envelope/:weekId',
       Result: 'result/:weekId',

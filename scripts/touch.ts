@@ -68,6 +68,13 @@ export class Fingers {
     await this.up();
   }
 
+  /** Flicks, and comes down again at once, so that what was thrown is still in flight. */
+  async flickAndCatch(from: TPoint, to: TPoint): Promise<void> {
+    await this.down(from);
+    await this.move([to], 48);
+    await Promise.all([this.up(), this.down(to)]);
+  }
+
   async drag(from: TPoint, to: TPoint, milliseconds: number = 240): Promise<void> {
     await this.down(from);
     await this.move([to], milliseconds);

@@ -59,3 +59,11 @@ export const createPicture = (seed: number, width: number, height: number): Prom
   drawn.set(key, picture);
   return picture;
 };
+
+/** The picture of a day's Nth photo. */
+export const createDayPicture = (
+  date: string,
+  index: number,
+  width: number,
+  height: number
+): Promise<Buffer> => createPicture((Date.parse(date) / 86_400_000) * 5 + index, width, height);

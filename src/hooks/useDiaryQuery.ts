@@ -10,7 +10,10 @@ import type { TSql } from '@/storage/database';
 const useDiaryQuery = <TData>(
   key: readonly unknown[],
   read: (sql: TSql) => Promise<TData>,
-  options?: Pick<UseQueryOptions<TData>, 'enabled' | 'gcTime' | 'placeholderData'>
+  options?: Pick<
+    UseQueryOptions<TData>,
+    'enabled' | 'gcTime' | 'placeholderData' | 'structuralSharing'
+  >
 ): TData | undefined => {
   const { database } = useServices();
   return useQuery({

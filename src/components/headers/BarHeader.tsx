@@ -12,6 +12,8 @@ interface IBarHeaderProps {
   /** A page goes back; a sheet closes. */
   leave?: 'back' | 'close';
   onLeave: () => void;
+  /** With many controls there is no room for the title to grow. */
+  isCrowded?: boolean;
   /** Controls at the right, such as a sheet's confirm. */
   children?: ReactNode;
 }
@@ -22,16 +24,23 @@ const BarHeader = ({
   subtitle,
   leave = 'back',
   onLeave,
+  isCrowded = false,
   children
 }: IBarHeaderProps): ReactElement => (
   <View className="flex-row items-center gap-1 px-1" style={{ height: BAR_HEIGHT }}>
     <GlyphButton icon={leave} label={WORDING.common[leave]} onPress={onLeave} />
     <View className="flex-1">
-      <AppText role="heading" variant="barTitle" numberOfLines={1}>
+      <AppText
+        role="heading"
+        variant="barTitle"
+        maxScale={isCrowded ? 1 : undefined}
+        adjustsFontSizeToFit
+        numberOfLines={1}
+      >
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" maxScale={isCrowded ? 1.1 : undefined} numberOfLines={1}>
           {subtitle}
         </AppText>
       )}

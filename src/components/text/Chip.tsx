@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Glyph from '@/components/icons/Glyph';
 import type { TIconName } from '@/lib/constants/icons';
 import type { TThemeColor } from '@/lib/types/ITheme';
+import { useTheme } from '@/providers/ThemeContext';
 
 import AppText from './AppText';
 
@@ -14,7 +15,10 @@ interface IChipProps {
 }
 
 const Chip = ({ label, icon, color = 'soft' }: IChipProps): ReactElement => (
-  <View className="min-h-6 shrink flex-row items-center gap-1 rounded-xl border border-line px-2">
+  <View
+    className="min-h-6 shrink flex-row items-center gap-1 rounded-xl border px-2"
+    style={{ borderColor: `${useTheme().colors[color]}55` }}
+  >
     {icon && <Glyph name={icon} color={color} size={14} />}
     <AppText variant="chip" color={color} className="shrink">
       {label}

@@ -1,3 +1,4 @@
+import useReaderWarmUp from '@/hooks/reader/useReaderWarmUp';
 import useDiaryQuery from '@/hooks/useDiaryQuery';
 import useWeek from '@/hooks/useWeek';
 import type { IEntrySummary } from '@/lib/types/diary/IEntrySummary';
@@ -34,6 +35,7 @@ const useThisWeek = (): IThisWeek => {
   );
   const week = useWeek(weekId);
   const lastWeek = useWeek(addDays(weekId, -7));
+  useReaderWarmUp(weekId);
 
   const slots =
     days &&

@@ -3,6 +3,6 @@ export interface IReadingPosition {
   date: string;
   /** The entry's photos in time order, then the paragraphs of its writing. */
   block: number;
-  /** How far into the block, from 0 to 1. */
+  /** How much of the block has passed the top of the view. Negative if it starts lower down. */
   fraction: number;
 }

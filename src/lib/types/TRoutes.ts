@@ -11,6 +11,7 @@ export type TRoutes = {
   Tabs: NavigatorScreenParams<TTabRoutes> | undefined;
   Editor: { date: string };
   Reader: { date: string };
+  Photo: { date: string; photoId: string };
   DayMap: { date: string; photoId?: string };
   Envelope: { weekId: string };
   Result: { weekId: string };

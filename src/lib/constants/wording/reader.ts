@@ -1,1 +1,31 @@
-export const reader = {};
+export const reader = {
+  swipeMode: 'Swipe mode',
+  scrollMode: 'Continuous mode',
+  mode: 'Reading mode',
+  menu: 'More',
+  photoOf: (number: number, count: number): string => `Photo ${number} of ${count}`,
+  writing: 'Writing',
+  writtenAt: (when: string): string => `Written at ${when}`,
+  writtenOn: (when: string): string => `Written on ${when}`,
+  start: 'The diary begins here',
+  end: 'The diary ends here, for now',
+  unwritten: 'Nothing is written on this day.',
+  noSuchPhoto: 'This day has no such photo.',
+  progress: 'Pages of this day',
+  nextDay: (day: string): string => `Read on to ${day}`,
+  showOnMap: (place: string): string => `${place}. Show on the map`,
+  goToDay: 'Go to a day',
+  finer: 'Slide left to go day by day',
+  edit: 'Edit',
+  editNote: 'The ball stays the same',
+  map: 'Map',
+  share: 'Share',
+  delete: 'Delete',
+  keep: 'Keep it',
+  deleteTitle: (day: string): string => `Delete ${day}?`,
+  deleteLoses: (photos: number, ball: number): string =>
+    `Its writing, its ${photos === 1 ? 'photo' : `${photos} photos`} and ball ${ball} go for good, and its week has no line without it.`,
+  canRefill: 'The day can still be written again, and would get a new ball.',
+  cannotRefill: 'The day is locked, so it cannot be written again.',
+  editInstead: 'Edit changes the entry and keeps this ball.'
+};

@@ -1,0 +1,63 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Glyph from '@/components/icons/Glyph';
+import AppText from '@/components/text/AppText';
+import usePhotoUri from '@/hooks/usePhotoUri';
+import { WORDING } from '@/lib/constants/wording';
+
+interface IPictureProps {
+  fileUri: string;
+  /** `screen` decodes as many pixels as the view shows, and `all` every one, for zooming. */
+  detail: 'thumbnail' | 'screen' | 'all';
+}
+
+const LAYER = {
+  accessibilityLabel: '',
+  contentFit: 'contain',
+  cachePolicy: 'memory',
+  loading: 'eager',
+  draggable: false,
+  style: StyleSheet.absoluteFill
+} as const;
+
+/** A photo, whole, filling its parent. The sharp one arrives over the thumbnail, so nothing flashes. */
+const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
+  const thumbnailUri = usePhotoUri(fileUri, 'thumbnail');
+  const fullUri = usePhotoUri(detail === 'thumbnail' ? null : fileUri, 'full');
+  const [isDamaged, setIsDamaged] = useState(false);
+
+  if (thumbnailUri === null || (fullUri === null && detail !== 'thumbnail') || isDamaged) {
+    return (
+      <View
+        pointerEvents="none"
+        className="flex-1 items-center justify-center gap-2 overflow-hidden bg-surface px-4"
+      >
+        <Glyph name="missingPhoto" color="soft" size={32} />
+        <AppText variant="subtitle" className="text-center">
+          {WORDING.common.missingPhoto}
+        </AppText>
+      </View>
+    );
+  }
+  // It takes no touches, so a gesture never loses its target when a layer comes or goes.
+  return (
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      {!!thumbnailUri && (
+        <Image {...LAYER} testID="picture-thumbnail" source={{ uri: thumbnailUri }} />
+      )}
+      {!!fullUri && (
+        <Image
+          {...LAYER}
+          testID="picture-full"
+          source={{ uri: fullUri }}
+          allowDownscaling={detail !== 'all'}
+          onError={() => setIsDamaged(true)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default Picture;

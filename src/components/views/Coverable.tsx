@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { COVERED_PROPS } from '@/device/layers/layers';
+
+/** A screen that stays drawn under a see-through one, and must be out of reach meanwhile. */
+const Coverable = ({ children }: { children: ReactNode }): ReactElement => (
+  <View className="flex-1" {...(useIsFocused() ? undefined : COVERED_PROPS)}>
+    {children}
+  </View>
+);
+
+export default Coverable;

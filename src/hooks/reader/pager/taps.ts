@@ -1,0 +1,43 @@
+import { showChrome } from '@/hooks/reader/chrome';
+
+import { turnBy } from './pageMotion';
+import type { IPagerState, ITouch } from './pagerState';
+import { isZoomed, toggleZoom } from './zoomMotion';
+
+const EDGE_SHARE = 0.2;
+const DOUBLE_TAP_MS = 280;
+const DOUBLE_TAP_REACH = 48;
+
+/** Whether a touch began on the page's own controls, such as its caption. */
+export const isOnControls = (pager: IPagerState, { startY }: ITouch): boolean => {
+  'worklet';
+  const frame = pager.frames.get()[pager.target.get()];
+  return !!frame && startY > frame.bottom && (pager.chrome.isShown.get() || !frame.photo);
+};
+
+/** An edge turns the page at once. The middle waits to see whether a second tap follows. */
+export const followTap = (pager: IPagerState, touch: ITouch): void => {
+  'worklet';
+  if (isOnControls(pager, touch)) return;
+  const { startX: x, startY: y, startTime: time } = touch;
+  const last = pager.lastTap.get();
+  pager.lastTap.set(null);
+  if (
+    last &&
+    time - last.time < DOUBLE_TAP_MS &&
+    Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP_REACH
+  ) {
+    return toggleZoom(pager, x, y);
+  }
+
+  const share = x / pager.screen.get().width;
+  const [first, final] = pager.range.get();
+  const isAtEdge = share < EDGE_SHARE || share > 1 - EDGE_SHARE;
+  if (isAtEdge && first < final && !isZoomed(pager)) return turnBy(pager, share < 0.5 ? -1 : 1);
+
+  pager.lastTap.set({ time: touch.time, x, y });
+  setTimeout(() => {
+    const isAlone = pager.lastTap.get()?.time === touch.time && pager.touch.get().action === 'none';
+    if (isAlone) showChrome(pager.chrome, !pager.chrome.isShown.get());
+  }, DOUBLE_TAP_MS);
+};

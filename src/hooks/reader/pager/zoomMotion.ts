@@ -1,0 +1,125 @@
+import { Easing, withDecay, withTiming } from 'react-native-reanimated';
+
+import { showChrome } from '@/hooks/reader/chrome';
+import {
+  clampTo,
+  getDoubleTapScale,
+  getMaxScale,
+  getPanRanges,
+  type IZoom,
+  zoomAround
+} from '@/utils/reader/zoomUtils';
+
+import { getPhotoInView, type IPagerState, type ITouch } from './pagerState';
+
+const EASE = { duration: 220, easing: Easing.out(Easing.cubic) };
+// A pinch may go a little past its limits, and springs back.
+const LEAST_PINCH = 0.7;
+const PINCH_SLACK = 1.2;
+const BARELY_ZOOMED = 1.05;
+
+const getZoom = (pager: IPagerState): IZoom => {
+  'worklet';
+  return { scale: pager.scale.get(), x: pager.x.get(), y: pager.y.get() };
+};
+
+const easeZoomTo = (pager: IPagerState, { scale, x, y }: IZoom): void => {
+  'worklet';
+  pager.goal.set(scale);
+  pager.scale.set(withTiming(scale, EASE));
+  pager.x.set(withTiming(x, EASE));
+  pager.y.set(withTiming(y, EASE));
+  showChrome(pager.chrome, scale === 1);
+};
+
+export const isZoomed = (pager: IPagerState): boolean => {
+  'worklet';
+  return pager.goal.get() > 1;
+};
+
+export const resetZoom = (pager: IPagerState): void => {
+  'worklet';
+  easeZoomTo(pager, { scale: 1, x: 0, y: 0 });
+};
+
+/** Gives the zoom to the page in view. The page that had it may still be shrinking. */
+export const claimZoom = (pager: IPagerState): void => {
+  'worklet';
+  if (pager.zoomedIndex.get() === pager.target.get()) return;
+  pager.zoomedIndex.set(pager.target.get());
+  pager.scale.set(1);
+  pager.x.set(0);
+  pager.y.set(0);
+};
+
+/** Eases to a scale around a point of the screen, within the photo's limits and edges. */
+export const settleZoom = (
+  pager: IPagerState,
+  wanted: number,
+  pointX: number,
+  pointY: number
+): void => {
+  'worklet';
+  const photo = getPhotoInView(pager);
+  const screen = pager.screen.get();
+  if (!photo || wanted < BARELY_ZOOMED) return resetZoom(pager);
+  const scale = Math.min(wanted, getMaxScale(photo, screen));
+  const { x, y } = zoomAround(
+    getZoom(pager),
+    scale,
+    pointX - screen.width / 2,
+    pointY - photo.centerY
+  );
+  const ranges = getPanRanges(photo, screen, scale);
+  easeZoomTo(pager, { scale, x: clampTo(x, ranges.x), y: clampTo(y, ranges.y) });
+};
+
+export const toggleZoom = (pager: IPagerState, x: number, y: number): void => {
+  'worklet';
+  const photo = getPhotoInView(pager);
+  if (!photo) return;
+  claimZoom(pager);
+  settleZoom(pager, isZoomed(pager) ? 1 : getDoubleTapScale(photo, pager.screen.get()), x, y);
+};
+
+/** The photo follows the fingers, in size and in place. */
+export const followPinch = (pager: IPagerState, from: ITouch, to: ITouch): void => {
+  'worklet';
+  const photo = getPhotoInView(pager);
+  if (!photo) return;
+  const screen = pager.screen.get();
+  const wanted = pager.scale.get() * (from.span > 0 ? to.span / from.span : 1);
+  const scale = clampTo(wanted, [LEAST_PINCH, getMaxScale(photo, screen) * PINCH_SLACK]);
+  const { x, y } = zoomAround(
+    getZoom(pager),
+    scale,
+    from.x - screen.width / 2,
+    from.y - photo.centerY
+  );
+  pager.scale.set(scale);
+  pager.x.set(x + to.x - from.x);
+  pager.y.set(y + to.y - from.y);
+  if (scale > BARELY_ZOOMED) showChrome(pager.chrome, false);
+};
+
+/** Moves a zoomed photo within its edges, and returns what is left over of the sideways distance. */
+export const panPhoto = (pager: IPagerState, byX: number, byY: number): number => {
+  'worklet';
+  const photo = getPhotoInView(pager);
+  if (!photo) return byX;
+  const ranges = getPanRanges(photo, pager.screen.get(), pager.goal.get());
+  const wanted = pager.x.get() + byX;
+  const x = clampTo(wanted, ranges.x);
+  pager.x.set(x);
+  pager.y.set(clampTo(pager.y.get() + byY, ranges.y));
+  return wanted - x;
+};
+
+export const throwPhoto = (pager: IPagerState, speedX: number, speedY: number): void => {
+  'worklet';
+  const photo = getPhotoInView(pager);
+  if (!photo) return;
+  const ranges = getPanRanges(photo, pager.screen.get(), pager.goal.get());
+  if (ranges.x[0] < ranges.x[1]) pager.x.set(withDecay({ velocity: speedX, clamp: ranges.x }));
+  if (ranges.y[0] < ranges.y[1]) pager.y.set(withDecay({ velocity: speedY, clamp: ranges.y }));
+};

@@ -1,0 +1,50 @@
+// A phone cannot draw one text view of any height, so longer runs are cut.
+const MAX_CHARACTERS = 2000;
+const MAX_LINES = 60;
+// Very short paragraphs of a long text share a block, to bound the number of views.
+const USUAL_MOST_BLOCKS = 150;
+
+// A sentence's end, else a space, else anything but the middle of an emoji or an accented letter.
+const BREAKS = [
+  /^[^]*[.!?。]\s/,
+  /^[^]*\s/,
+  /^[^]*[^\u200D](?=[^\u0300-\u036F\u200D\uFE0F\uD83C\uDC00-\uDFFF])/
+];
+
+const cutLongLine = (line: string): string[] => {
+  const pieces: string[] = [];
+  let rest = line;
+  while (rest.length > MAX_CHARACTERS) {
+    const head = rest.slice(0, MAX_CHARACTERS);
+    const lengths = BREAKS.map((pattern) => pattern.exec(head)?.[0].length ?? 0);
+    const length =
+      lengths.find((found) => found > MAX_CHARACTERS / 2) ??
+      head.replace(/[\uD800-\uDBFF]$/, '').length;
+    pieces.push(rest.slice(0, length));
+    rest = rest.slice(length);
+  }
+  return [...pieces, rest];
+};
+
+/** Cuts writing into blocks that, drawn one under another, show every line and blank line of it. */
+export const getParagraphs = (body: string): string[] => {
+  const shortest = body.length / USUAL_MOST_BLOCKS;
+  const blocks: string[][] = [];
+  let length = 0;
+  for (const line of body.trimEnd().split(/\r\n|\r|\n/)) {
+    for (const [index, piece] of cutLongLine(line).entries()) {
+      const block = blocks.at(-1);
+      const isNewParagraph = piece === '' && length > shortest && block?.at(-1) !== '';
+      const isFull = length + piece.length > MAX_CHARACTERS || block?.length === MAX_LINES;
+      if (block && index === 0 && !isNewParagraph && !isFull) {
+        block.push(piece);
+        length += piece.length;
+      } else {
+        blocks.push([piece]);
+        length = piece.length;
+      }
+    }
+  }
+  // A last line with nothing on it would not be drawn.
+  return blocks.map((lines) => lines.join('\n') + (lines.at(-1) === '' ? '\u00A0' : ''));
+};
