@@ -2,7 +2,7 @@ import { MAX_CROP_ZOOM, MAX_DECODED_PIXELS } from '@/lib/constants/cropping';
 import { MAX_PHOTO_EDGE } from '@/lib/constants/limits';
 import type { ICropRect } from '@/lib/types/diary/IPhoto';
 
-import { getFittedSize, type ISize } from './photoUtils';
+import type { ISize } from './photoUtils';
 
 /** How a photo lies under the crop frame. At rest it is centred and just covers the frame. */
 export interface ICropView {
@@ -11,20 +11,62 @@ export interface ICropView {
   translateY: number;
 }
 
-const clamp = (value: number, low: number, high: number): number =>
-  Math.min(high, Math.max(low, value));
+/** Measured from the middle of the frame. */
+interface IPoint {
+  x: number;
+  y: number;
+}
 
-/** What the frame shows. A photo caught while it springs back counts as where it will settle. */
-export const getCropRect = (shape: ISize, frame: ISize, view: ICropView): ICropRect => {
-  const widest = getFittedSize(frame, shape);
-  const scale = clamp(view.scale, 1, MAX_CROP_ZOOM);
-  const getSpan = (share: number, shift: number): [start: number, length: number] => {
-    // Rounding must not turn a whole side into 0.9999999 or 1.0000001 of it.
-    const length = Number((share / scale).toFixed(6));
-    return [clamp((1 - length) / 2 - shift * length, 0, 1 - length), length];
+export const AT_REST: ICropView = { scale: 1, translateX: 0, translateY: 0 };
+
+const clamp = (value: number, low: number, high: number): number => {
+  'worklet';
+  return Math.min(high, Math.max(low, value));
+};
+
+/** The size of a photo at rest under a frame. */
+export const getCoveringSize = (shape: ISize, frame: ISize): ISize => {
+  const scale = Math.max(frame.width / shape.width, frame.height / shape.height);
+  return { width: shape.width * scale, height: shape.height * scale };
+};
+
+/** Moves the picture as far as it can go with the frame still covered. */
+export const moveView = (view: ICropView, by: IPoint, picture: ISize, frame: ISize): ICropView => {
+  'worklet';
+  const slackX = Math.max(0, picture.width * view.scale - frame.width) / 2;
+  const slackY = Math.max(0, picture.height * view.scale - frame.height) / 2;
+  return {
+    scale: view.scale,
+    translateX: clamp(view.translateX + by.x, -slackX, slackX),
+    translateY: clamp(view.translateY + by.y, -slackY, slackY)
   };
-  const [x, w] = getSpan(widest.width / shape.width, view.translateX / frame.width);
-  const [y, h] = getSpan(widest.height / shape.height, view.translateY / frame.height);
+};
+
+/** Zooms so that what lies under `focus` stays there. */
+export const zoomView = (
+  view: ICropView,
+  factor: number,
+  focus: IPoint,
+  picture: ISize,
+  frame: ISize
+): ICropView => {
+  'worklet';
+  const scale = clamp(view.scale * factor, 1, MAX_CROP_ZOOM);
+  const growth = scale / view.scale - 1;
+  const by = { x: (view.translateX - focus.x) * growth, y: (view.translateY - focus.y) * growth };
+  return moveView({ ...view, scale }, by, picture, frame);
+};
+
+/** The part of the picture that the frame shows. */
+export const getCropRect = (view: ICropView, picture: ISize, frame: ISize): ICropRect => {
+  const getSpan = (side: keyof ISize, shift: number): [start: number, length: number] => {
+    const whole = picture[side] * view.scale;
+    // Rounding must not turn a whole side into a hair more or less than 1.
+    const length = Number((frame[side] / whole).toPrecision(9));
+    return [clamp((1 - length) / 2 - shift / whole, 0, 1 - length), length];
+  };
+  const [x, w] = getSpan('width', view.translateX);
+  const [y, h] = getSpan('height', view.translateY);
   return { x, y, w, h };
 };
 

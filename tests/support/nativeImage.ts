@@ -26,10 +26,10 @@ export class NativeImage extends SharedObject {
   scale = 1;
 
   static async from(pipeline) {
-    const { data, info } = await pipeline
-      .png({ compressionLevel: 0 })
-      .toBuffer({ resolveWithObject: true });
-    return Object.assign(new NativeImage(), { data, width: info.width, height: info.height });
+    const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
+    const { width, height, channels } = info;
+    const open = () => sharp(data, { raw: { width, height, channels } });
+    return Object.assign(new NativeImage(), { open, width, height });
   }
   static async load(uri, width, height) {
     const path = uri.startsWith('content:')
@@ -43,12 +43,12 @@ export class NativeImage extends SharedObject {
     ).hold();
   }
   change(step) {
-    return NativeImage.from(step(sharp(this.data)));
+    return NativeImage.from(step(this.open()));
   }
   async saveAsync({ format = 'jpeg' } = {}) {
     if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
     const path = join(phone.root, 'cache', `${randomUUID()}.${format}`);
-    await sharp(this.data).toFormat(format).toFile(path);
+    await this.open().toFormat(format).toFile(path);
     return { uri: pathToFileURL(path).href, width: this.width, height: this.height };
   }
 }

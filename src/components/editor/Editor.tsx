@@ -38,7 +38,7 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
       <BallArrival
         date={date}
         ball={issuedBall}
-        onDone={() => router.popTo('Tabs', { screen: 'ThisWeek' })}
+        onDone={() => router.isFocused() && router.popTo('Tabs', { screen: 'ThisWeek' })}
       />
     );
   }

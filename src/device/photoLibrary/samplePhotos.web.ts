@@ -12,7 +12,7 @@ const TALL = { width: 900, height: 1200 };
 // Morning, noon and dusk on a walk through Seoul. The sky runs from top to horizon.
 const SCENES = [
   { hour: 8, size: WIDE, sky: ['#7FB4DC', '#FCE9C8'], hue: 165, sunY: 0.4, at: [37.58, 126.98] },
-  { hour: 13, size: TALL, sky: ['#3D8FD6', '#D9F0F7'], hue: 110, sunY: 0.17, at: [37.57, 126.99] },
+  { hour: 13, size: TALL, sky: ['#3D8FD6', '#D9F0F7'], hue: 110, sunY: 0.28, at: [37.57, 126.99] },
   { hour: 18, size: WIDE, sky: ['#4A3C78', '#F7A26E'], hue: 275, sunY: 0.47, at: [37.55, 126.99] }
 ] as const;
 const HILLS = 4;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { logFailure } from '@/device/log';
 import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
@@ -27,6 +27,7 @@ const useCropStep = (photo: ILibraryPhoto, onKept: (photo: IPhoto) => void): ICr
 
   // A second tap can come before the buttons are drawn as disabled.
   const isUnderWay = useRef(false);
+  const isOpen = useRef(true);
   const [isKeeping, setIsKeeping] = useState(false);
   const [keepError, setKeepError] = useState<unknown>(null);
 
@@ -34,16 +35,27 @@ const useCropStep = (photo: ILibraryPhoto, onKept: (photo: IPhoto) => void): ICr
   const isBusy = isKeeping || loading.isFetching;
   const error = isBusy ? null : (loading.error ?? keepError);
 
+  // A crop that ends after the cropper was closed must not reach an editor that has moved on.
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
   const handleKeep = (rect: ICropRect): void => {
     if (!opened || isUnderWay.current) return;
     isUnderWay.current = true;
     setIsKeeping(true);
-    keepPhoto(services, opened, rect).then(onKept, (failure) => {
-      logFailure('Keeping a photo', failure);
-      isUnderWay.current = false;
-      setIsKeeping(false);
-      setKeepError(failure);
-    });
+    keepPhoto(services, opened, rect).then(
+      (kept) => isOpen.current && onKept(kept),
+      (failure) => {
+        logFailure('Keeping a photo', failure);
+        isUnderWay.current = false;
+        setIsKeeping(false);
+        setKeepError(failure);
+      }
+    );
   };
 
   return {

@@ -46,9 +46,10 @@ const useDraft = (day: IOpenedDay): IDraftState => {
   useFocusEffect(
     useCallback(() => {
       const onOpening = latest.current;
-      const subscription = AppState.addEventListener('change', () => {
-        autosave.flush().catch(() => undefined);
-      });
+      const save = (): void => void autosave.flush().catch(() => undefined);
+      const subscription = AppState.addEventListener('change', save);
+      // A kill may have left the last words in the journal alone.
+      save();
       return () => {
         subscription.remove();
         if (latest.current !== onOpening || isConcluded.current) leave();

@@ -88,7 +88,7 @@ const BallArrival = ({ date, ball, onDone }: IBallArrivalProps): ReactElement =>
       testID="ball-arrival"
       role="button"
       aria-label={`${announcement}. ${words.tapToContinue}`}
-      className="flex-1 items-center justify-center gap-8 overflow-hidden p-4"
+      className="flex-1 items-center justify-center gap-24 overflow-hidden p-4"
       onPress={handleDone}
     >
       <View className="items-center justify-center">

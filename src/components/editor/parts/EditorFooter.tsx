@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Tappable from '@/components/buttons/Tappable';
 import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
-import ErrorNote from '@/components/text/ErrorNote';
+import FooterError from '@/components/text/FooterError';
 import type { IEditor } from '@/hooks/editor/useEditor';
 import { WORDING } from '@/lib/constants/wording';
 
@@ -19,15 +19,20 @@ interface IEditorFooterProps {
 const words = WORDING.editor;
 
 /** The editor's buttons and what there is to say about them. It rides on top of the keyboard. */
-const EditorFooter = ({ editor, onAddPhotos, onHeight }: IEditorFooterProps): ReactElement => {
+const EditorFooter = ({
+  editor,
+  onAddPhotos,
+  onHeight
+}: IEditorFooterProps): ReactElement | null => {
   const { bottom } = useSafeAreaInsets();
+  if (editor.lockReason && !editor.problem && !editor.photos.canUndo) return null;
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View
-        className="gap-2 bg-ground px-4 py-2"
+        className="gap-2 border-t border-line bg-ground px-4 py-2"
         onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       >
-        <ErrorNote message={editor.problem ?? (editor.locksSoon ? words.locksSoon : null)} />
+        <FooterError message={editor.problem ?? (editor.locksSoon ? words.locksSoon : null)} />
         {editor.photos.canUndo && (
           <Tappable
             testID="editor-undo"

@@ -7,7 +7,7 @@ const SHADE = 'flex-1 bg-black/60';
 
 /** Dims all of its parent but a frame in the middle, which is ruled in thirds. */
 const CropFrame = ({ size }: { size: ISize }): ReactElement => (
-  <View aria-hidden pointerEvents="none" className="absolute inset-0">
+  <View aria-hidden pointerEvents="none" className="absolute inset-0 justify-center">
     <View className={SHADE} />
     <View className="flex-row">
       <View className={SHADE} />

@@ -1,15 +1,16 @@
 import { Image } from 'expo-image';
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CropZoom, type CropZoomRefType } from 'react-native-zoom-toolkit';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import Tappable from '@/components/buttons/Tappable';
 import AppText from '@/components/text/AppText';
-import { MAX_CROP_ZOOM } from '@/lib/constants/cropping';
+import useCropGestures from '@/hooks/editor/useCropGestures';
 import { GUTTER } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
 import type { ICropRect } from '@/lib/types/diary/IPhoto';
-import { getCropRect } from '@/utils/cropUtils';
+import { getCoveringSize } from '@/utils/cropUtils';
 import { getFittedSize, type ISize } from '@/utils/photoUtils';
 
 import CropFrame from './CropFrame';
@@ -23,9 +24,15 @@ interface ICropStageProps {
   uri: string;
   shape: ISize;
   frameShape: ISize;
+  room: ISize;
 }
 
-const AT_REST = { scale: 1, translateX: 0, translateY: 0 };
+const STAGE = {
+  position: 'absolute',
+  inset: 0,
+  alignItems: 'center',
+  justifyContent: 'center'
+} as const;
 
 const words = WORDING.photos;
 
@@ -36,52 +43,32 @@ const ZOOM_STEPS = [
 ];
 
 /** The photo, which is dragged and pinched under a fixed frame. */
-const CropStage = ({ ref, uri, shape, frameShape }: ICropStageProps): ReactElement => {
-  const zoomer = useRef<CropZoomRefType>(null);
-  const [room, setRoom] = useState<ISize>();
+const CropStage = ({ ref, uri, shape, frameShape, room }: ICropStageProps): ReactElement => {
+  const frame = getFittedSize(frameShape, {
+    width: Math.max(1, room.width - 2 * GUTTER),
+    height: Math.max(1, room.height - 2 * GUTTER)
+  });
+  const picture = getCoveringSize(shape, frame);
+  const { gesture, pictureStyle, getRect, handleZoom } = useCropGestures(picture, frame, room);
 
-  const frame =
-    room &&
-    getFittedSize(frameShape, {
-      width: Math.max(1, room.width - 2 * GUTTER),
-      height: Math.max(1, room.height - 2 * GUTTER)
-    });
-
-  useImperativeHandle(ref, () => ({
-    getRect: () => getCropRect(shape, frame ?? frameShape, zoomer.current?.getState() ?? AT_REST)
-  }));
-
-  const handleZoom = (factor: number): void => {
-    const view = zoomer.current?.getState();
-    if (view) zoomer.current?.setTransformState({ ...view, scale: view.scale * factor }, false);
-  };
+  useImperativeHandle(ref, () => ({ getRect }));
 
   return (
-    <View
-      testID="crop-stage"
-      className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-    >
-      {frame && (
-        <CropZoom
-          // Each frame starts with the photo centred in it.
-          key={`${frame.width} ${frame.height}`}
-          ref={zoomer}
-          cropSize={frame}
-          resolution={shape}
-          maxScale={MAX_CROP_ZOOM}
-          panMode="clamp"
-        >
-          <Image
-            source={{ uri }}
-            accessibilityLabel={words.cropArea}
-            cachePolicy="memory"
-            draggable={false}
-            style={StyleSheet.absoluteFill}
-          />
-        </CropZoom>
-      )}
-      {frame && <CropFrame size={frame} />}
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={STAGE}>
+          <Animated.View style={[picture, pictureStyle]}>
+            <Image
+              source={{ uri }}
+              accessibilityLabel={words.cropArea}
+              cachePolicy="memory"
+              draggable={false}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <CropFrame size={frame} />
       <View className="absolute bottom-2 right-2 flex-row gap-2">
         {ZOOM_STEPS.map(({ sign, label, factor }) => (
           <Tappable
@@ -94,7 +81,7 @@ const CropStage = ({ ref, uri, shape, frameShape }: ICropStageProps): ReactEleme
           </Tappable>
         ))}
       </View>
-    </View>
+    </>
   );
 };
 

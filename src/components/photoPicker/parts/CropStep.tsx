@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import BarHeader from '@/components/headers/BarHeader';
-import ErrorNote from '@/components/text/ErrorNote';
+import FooterError from '@/components/text/FooterError';
 import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
 import useCropStep from '@/hooks/editor/useCropStep';
 import { WHOLE_PHOTO } from '@/lib/constants/cropping';
@@ -32,6 +32,13 @@ const CropStep = ({ photo, position, count, onNext, onClose }: ICropStepProps): 
 
   const stage = useRef<ICropStage>(null);
   const [frameShape, setFrameShape] = useState<ISize | null>(null);
+  const [room, setRoom] = useState<ISize>();
+
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // Not on a change of height: an error shrinks the stage, and must not undo the crop.
+    if (!room || room.width !== layout.width)
+      setRoom({ width: layout.width, height: layout.height });
+  };
 
   return (
     <>
@@ -48,19 +55,22 @@ const CropStep = ({ photo, position, count, onNext, onClose }: ICropStepProps): 
           onPress={() => handleKeep(stage.current?.getRect() ?? WHOLE_PHOTO)}
         />
       </BarHeader>
-      <View className="flex-1 bg-black">
-        {opened && (
+      <View testID="crop-stage" className="flex-1 overflow-hidden bg-black" onLayout={handleLayout}>
+        {opened && room && (
           <CropStage
+            // Each frame starts with the photo centred in it.
+            key={JSON.stringify([frameShape, room])}
             ref={stage}
             uri={opened.uri}
             shape={opened.shape}
             frameShape={frameShape ?? opened.shape}
+            room={room}
           />
         )}
         {isBusy && <Spinner />}
       </View>
       <View className="gap-2 px-4 py-2">
-        <ErrorNote message={problem} />
+        <FooterError message={problem} />
         {problem && (
           <TextButton
             testID="crop-skip"

@@ -6,6 +6,7 @@ import TextButton from '@/components/buttons/TextButton';
 import BarHeader from '@/components/headers/BarHeader';
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
+import FooterError from '@/components/text/FooterError';
 import EmptyLine from '@/components/views/EmptyLine';
 import ScrollBody from '@/components/views/ScrollBody';
 import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
@@ -79,7 +80,7 @@ const PhotoSheet = ({ date, photoCount, onConfirm, onClose }: IPhotoSheetProps):
         {sheet.isLoading && <Spinner />}
       </View>
       <View className="gap-2 px-4 py-2">
-        <ErrorNote message={sheet.problem} />
+        <FooterError message={sheet.problem} />
         {access === 'limited' && (
           <>
             {photos.length > 0 && <AppText variant="label">{words.limited}</AppText>}

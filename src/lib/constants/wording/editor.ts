@@ -2,7 +2,7 @@ export const editor = {
   status: {
     fresh: 'New entry',
     drafted: 'Draft saved',
-    editing: 'The ball stays',
+    editing: 'Editing. The ball stays',
     edited: 'Edit kept as a draft',
     unsaved: 'Not saved',
     locked: 'Locked'
@@ -57,7 +57,7 @@ export const editor = {
   },
   keep: 'Keep it',
 
-  ballOf: (weekday: string): string => `${weekday}’s ball`,
+  ballOf: (weekday: string): string => `Your ${weekday} ball`,
   bonusBall: 'The bonus ball',
   tapToContinue: 'Tap to continue'
 };

@@ -1,0 +1,157 @@
+import sharp from 'sharp';
+
+import { createCapturedPicture } from '../scripts/sampleDiary/createCapturedPicture';
+import { addPhotos, browseFor, completeDay, writeDay } from '../scripts/writeDay';
+import { getStoredPhotos } from './support/storedPhotos';
+import { expect, test } from './support/test';
+
+const MONDAY = '2027-01-04';
+const WEDNESDAY = '2027-01-06';
+const WRITING = { at: '2027-01-06T21:00', path: `/write/${WEDNESDAY}` };
+
+const asJpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
+
+test('acceptance check 2 and acceptance check 3: Wednesday and a backfilled Monday get different balls', async ({
+  app,
+  page
+}) => {
+  await app.launch({ at: '2027-01-06T21:00' });
+
+  const wednesday = await writeDay(page, WEDNESDAY, { body: 'The same words' });
+  expect(wednesday).toBeGreaterThanOrEqual(1);
+  expect(wednesday).toBeLessThanOrEqual(45);
+  await expect(page.getByTestId('ball')).toHaveText([String(wednesday)]);
+
+  await expect(page.getByTestId(`slot-${MONDAY}`)).toHaveAccessibleName(/backfillable$/);
+  const monday = await writeDay(page, MONDAY, { body: 'The same words' });
+  expect(monday).not.toBe(wednesday);
+
+  await page.reload();
+  await expect(page.getByTestId('ball')).toHaveText([monday, wednesday].map(String));
+});
+
+test('acceptance check 9: removing the starred photo makes the earliest the cover', async ({
+  app,
+  page
+}) => {
+  await app.launch(WRITING);
+  await addPhotos(page, 3);
+  const stars = page.getByTestId('editor-cover');
+  await stars.nth(1).tap();
+  await expect(stars.nth(1)).toBeChecked();
+  await expect(stars.first()).not.toBeChecked();
+
+  await page.getByTestId('editor-remove').nth(1).tap();
+
+  await expect(stars).toHaveCount(2);
+  await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName(/photo 1, 08:/);
+});
+
+test('composed text and a caption survive Back and a reload right after the last key', async ({
+  app,
+  page,
+  context
+}) => {
+  await app.launch(WRITING);
+  const body = page.getByTestId('editor-body');
+  const slot = page.getByTestId(`slot-${WEDNESDAY}`);
+  await addPhotos(page);
+  await page.getByTestId('editor-caption').fill('저녁상');
+  await body.fill('오늘 저녁을 먹었다');
+  await body.evaluate((field) => field.setSelectionRange(3, 3));
+  const keyboard = await context.newCDPSession(page);
+  const compose = async (...steps) => {
+    for (const text of steps) {
+      await keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+      // The draft is saved and the editor drawn again in the middle of the syllable.
+      await expect
+        .poll(() => page.evaluate(() => localStorage['draftJournal\\journal']), { intervals: [50] })
+        .toBe('{}');
+    }
+    await keyboard.send('Input.insertText', { text: steps.at(-1) });
+  };
+  await compose('마', '맛');
+  await compose('있');
+  await compose('는');
+  await page.keyboard.type(' ');
+  await page.reload();
+  await expect(body).toHaveValue('오늘 맛있는 저녁을 먹었다');
+
+  await body.fill('Changed before Back');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(slot).toHaveAccessibleName(/Draft, empty$/);
+  await slot.tap();
+  await expect(body).toHaveValue('Changed before Back');
+  await expect(page.getByTestId('editor-caption')).toHaveValue('저녁상');
+  await expect(page.getByTestId('editor-photo').locator('img')).toBeVisible();
+});
+
+test('a day begun at 23:59 is still that day at 00:01, unless Saturday has come', async ({
+  app,
+  page
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.launch({ at: '2027-01-05T23:59', path: '/write/2027-01-05' });
+  await page.getByTestId('editor-body').fill('Tuesday, just');
+  await addPhotos(page);
+  await app.setTime('2027-01-06T00:01');
+  await page.getByTestId('editor-complete').evaluate((button) => [1, 2].map(() => button.click()));
+  await expect(page.getByRole('heading', { name: 'This Week' })).toBeVisible();
+  await expect(page.getByTestId('slot-2027-01-05')).toHaveAccessibleName(/just, ball \d+$/);
+  await expect(page.getByTestId('ball')).toHaveCount(1);
+
+  await app.setTime('2027-01-08T23:50');
+  await page.goto('/write/2027-01-08');
+  await page.getByTestId('editor-body').fill('Friday, too late');
+  await expect(page.getByRole('alert')).toContainText('locks at midnight');
+  await app.setTime('2027-01-09T00:01');
+  await expect(page.getByText('Friday is locked')).toBeVisible();
+  await expect(page.getByTestId('editor-complete')).toHaveCount(0);
+  await expect(page.getByTestId('editor-body')).toHaveValue('Friday, too late');
+});
+
+test('bad picks are refused by name, and a drag and a pinch choose what is kept', async ({
+  app,
+  page,
+  fingers
+}) => {
+  // Red on the left and blue on the right.
+  const halves = await sharp(Buffer.from([255, 0, 0, 0, 0, 255]), {
+    raw: { width: 2, height: 1, channels: 3 }
+  })
+    .resize(1600, 800, { kernel: 'nearest' })
+    .withExif({ IFD2: { DateTimeOriginal: '2027:01:06 14:02:00' } })
+    .jpeg()
+    .toBuffer();
+  await app.launch(WRITING);
+  await page.getByTestId('editor-add-photos').tap();
+  await browseFor(page, [
+    asJpeg('notes.jpg', Buffer.from('not a picture')),
+    asJpeg('old.jpg', await createCapturedPicture('2026:12:25 10:00:00', 40, 30)),
+    asJpeg('halves.jpg', halves)
+  ]);
+  await expect(page.getByRole('alert')).toContainText('notes.jpg is not a picture');
+  await expect(page.getByRole('alert')).toContainText('old.jpg is from Dec 25, 2026');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(/14:02/);
+  await page.getByTestId('sheet-confirm').tap();
+
+  await page.getByRole('radio', { name: '1:1' }).tap();
+  const picture = page.getByTestId('crop-stage').locator('img');
+  await expect.poll(async () => (await picture.boundingBox()).height).toBeCloseTo(358, 0);
+  await fingers.pinch([195, 400], 100, 240);
+  const zoomed = await picture.boundingBox();
+  expect(Math.abs(zoomed.x + zoomed.width / 2 - 195)).toBeLessThan(25);
+  await fingers.drag([370, 400], [20, 400]);
+  const shown = await picture.boundingBox();
+  await page.getByTestId('crop-confirm').tap();
+  await page.getByTestId('editor-body').fill('Cropped');
+  await completeDay(page, WEDNESDAY);
+
+  const [jpeg] = (await getStoredPhotos(page)).values();
+  const { width, height } = await sharp(jpeg).metadata();
+  const [red, , blue] = (await sharp(jpeg).stats()).channels;
+  expect(width).toBe(height);
+  expect(width).toBeLessThan(600);
+  expect(Math.abs(width - (800 * 358) / shown.height)).toBeLessThan(2);
+  expect([red.max < 40, blue.min > 215]).toEqual([true, true]);
+});

@@ -1,0 +1,261 @@
+import { createHash } from 'node:crypto';
+
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { trigger } from 'react-native-haptic-feedback';
+
+import { ALL_DATES } from '@/lib/constants/dates';
+import { getDraft, saveDrafts } from '@/storage/draftsStorage';
+import { getEntriesBetween } from '@/storage/entriesStorage';
+
+import { createPhoto, seedEntry } from '../support/diary';
+import { heldReferences } from '../support/nativeImage';
+import { phone } from '../support/phone';
+import { press, renderApp, setAppState } from '../support/renderApp';
+import {
+  addPhotos,
+  completeDay,
+  pressNth,
+  takePhoto,
+  type,
+  waitUntilGone
+} from '../support/writing';
+
+const MONDAY = '2027-01-04';
+const TUESDAY = '2027-01-05';
+const WEDNESDAY = '2027-01-06';
+
+const getEntries = ({ services }) =>
+  services.database.read((sql) => getEntriesBetween(sql, ...ALL_DATES));
+const getStoredDraft = ({ services }, date) => services.database.read((sql) => getDraft(sql, date));
+const getText = async (testID) => (await screen.findByTestId(testID)).props.defaultValue;
+const getStars = () =>
+  screen.getAllByTestId('editor-cover').map((star) => star.props.accessibilityState.checked);
+const expectAlert = (text) =>
+  waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(text));
+const goBack = () => act(async () => fireEvent.press(screen.getByLabelText('Back')));
+
+/** Opens the editor on a draft that is ready to complete. */
+const openDraft = (date, options = {}) =>
+  renderApp({
+    path: `write/${date}`,
+    seed: async (services) => {
+      const draft = { date, body: 'A quiet day.', photos: [await createPhoto(services)] };
+      await services.database.write((sql) => saveDrafts(sql, [draft]));
+    },
+    ...options
+  });
+
+test('acceptance check 2: text and a photo on Wednesday issue one ball, by the formula', async () => {
+  await takePhoto('2027-01-06T09:15', { location: { latitude: 37.5, longitude: 127 } });
+  const app = await renderApp({ at: '2027-01-06T21:00' });
+  await press(`slot-${WEDNESDAY}`);
+  await press('editor-complete');
+  await expectAlert('Write a few words and add a photo first.');
+  await type('editor-body', ' 바람이 좋았다.\n');
+  await press('editor-complete');
+  await expectAlert('Add at least one photo first.');
+  await addPhotos();
+
+  const ball = await completeDay(WEDNESDAY);
+
+  const hash = createHash('sha256').update(
+    ' 바람이 좋았다.\n|2027-01-06T12:00:00.000Z|2027-01-06|0'
+  );
+  expect(ball).toBe((hash.digest().readUInt32BE() % 45) + 1);
+  expect(await getEntries(app)).toMatchObject([
+    {
+      date: WEDNESDAY,
+      ball,
+      photos: [{ takenAt: '2027-01-06T09:15:00.000+09:00', lat: 37.5, lng: 127, isCover: true }]
+    }
+  ]);
+  expect(await getStoredDraft(app, WEDNESDAY)).toBeNull();
+  expect(trigger).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(heldReferences.size).toBe(0));
+});
+
+test('acceptance check 3: on Wednesday, Monday is backfilled and gets another ball', async () => {
+  // The ball that Monday's text would get first.
+  const hash = createHash('sha256').update('Monday|2027-01-06T12:00:00.000Z|2027-01-04|0');
+  const taken = (hash.digest().readUInt32BE() % 45) + 1;
+  await takePhoto('2027-01-04T10:00');
+  await renderApp({ seed: (services) => seedEntry(services, WEDNESDAY, { ball: taken }) });
+  expect((await screen.findByTestId(`slot-${MONDAY}`)).props.accessibilityLabel).toMatch(
+    /backfillable$/
+  );
+
+  await press(`slot-${MONDAY}`);
+  await type('editor-body', 'Monday');
+  await addPhotos();
+
+  expect(await completeDay(MONDAY)).not.toBe(taken);
+});
+
+test('acceptance check 9: removing the starred photo makes the earliest the cover', async () => {
+  for (const time of ['15:00', '08:00', '12:00']) await takePhoto(`${WEDNESDAY}T${time}`);
+  const app = await renderApp({ path: `write/${WEDNESDAY}` });
+  await type('editor-body', 'Three photos');
+  await addPhotos(3);
+  await type('editor-caption', 'Noon', 1);
+  await pressNth('editor-cover', 1);
+  expect(getStars()).toEqual([false, true, false]);
+
+  await pressNth('editor-remove', 1);
+  expect(getStars()).toEqual([true, false]);
+
+  await press('editor-undo');
+  expect(getStars()).toEqual([false, true, false]);
+  expect(screen.getAllByTestId('editor-caption')[1].props.defaultValue).toBe('Noon');
+
+  await pressNth('editor-remove', 1);
+  await completeDay(WEDNESDAY);
+  const [{ photos }] = await getEntries(app);
+  expect(photos.map(({ takenAt, isCover }) => [takenAt.slice(11, 16), isCover])).toEqual([
+    ['08:00', true],
+    ['15:00', false]
+  ]);
+  await waitFor(async () => expect(await app.device.photoFiles.list()).toHaveLength(2));
+});
+
+test('a body and a caption return after Back and after a kill, and no ball was issued', async () => {
+  await takePhoto('2027-01-06T09:00');
+  const app = await renderApp({ path: `write/${WEDNESDAY}` });
+  await addPhotos();
+  await type('editor-body', 'Before Back');
+  await type('editor-caption', 'A caption');
+  await goBack();
+  await within(await screen.findByTestId(`slot-${WEDNESDAY}`)).findByText('Draft');
+
+  await press(`slot-${WEDNESDAY}`);
+  expect(await getText('editor-body')).toBe('Before Back');
+
+  // The database gets nothing more, as when the process dies.
+  phone.isDiskFull = true;
+  await type('editor-body', 'Before the kill');
+  await app.restart(`write/${WEDNESDAY}`);
+
+  expect(await getText('editor-body')).toBe('Before the kill');
+  expect(await getText('editor-caption')).toBe('A caption');
+  expect(await getEntries(app)).toEqual([]);
+});
+
+test('started on Tuesday 23:59 and completed twice at 00:01, it is one entry for Tuesday', async () => {
+  const app = await openDraft(TUESDAY, { at: '2027-01-05T23:59' });
+  const complete = await screen.findByTestId('editor-complete');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await app.setTime('2027-01-06T00:01');
+
+  await act(async () => [1, 2].forEach(() => fireEvent.press(complete)));
+
+  await waitUntilGone('editor-complete');
+  expect(await getEntries(app)).toMatchObject([
+    { date: TUESDAY, writtenAt: '2027-01-05T15:01:00.000Z' }
+  ]);
+  // Left alone, the animation leads back by itself.
+  expect(await screen.findByTestId(`slot-${TUESDAY}`)).toBeOnTheScreen();
+  expect(await getStoredDraft(app, TUESDAY)).toBeNull();
+  expect(trigger).toHaveBeenCalledTimes(1);
+});
+
+test('from Friday into Saturday there is no ball, and the text stays until discarded', async () => {
+  const friday = '2027-01-08';
+  const app = await openDraft(friday, { at: '2027-01-08T23:45' });
+  await expectAlert(/locks at midnight/);
+  await type('editor-body', 'Too late');
+
+  app.device.clock.set('2027-01-09T00:01');
+  await press('editor-complete');
+  await app.setTime('2027-01-09T00:01');
+
+  await expectAlert(/Friday is locked/);
+  expect(screen.queryByTestId('editor-complete')).toBeNull();
+  expect(await getEntries(app)).toEqual([]);
+
+  await app.restart();
+  await press(`slot-${friday}`);
+  expect(await getText('editor-body')).toBe('Too late');
+  await press('editor-discard');
+  await press('editor-agree');
+  await waitFor(async () => expect(await app.device.photoFiles.list()).toEqual([]));
+  expect(await getStoredDraft(app, friday)).toBeNull();
+});
+
+test('the address of a locked day says why, and offers nothing to write in', async () => {
+  await renderApp({ path: 'write/2027-01-07' });
+  await expectAlert(/Thursday has not come yet/);
+  expect(screen.queryByTestId('editor-body')).toBeNull();
+  expect(screen.queryByTestId('editor-complete')).toBeNull();
+});
+
+test('composing in mid-sentence while the draft saves never writes into the field', async () => {
+  const app = await openDraft(WEDNESDAY);
+  for (const word of ['ㅁ', '마', '맛', '맛이', '맛있', '맛있느', '맛있는']) {
+    await type('editor-body', `오늘 ${word} 저녁`);
+    await setAppState('inactive');
+  }
+
+  const { props } = screen.getByTestId('editor-body');
+  expect([props.value, props.maxLength, props.defaultValue]).toEqual([
+    undefined,
+    undefined,
+    'A quiet day.'
+  ]);
+  await waitFor(async () =>
+    expect(
+      await app.services.database.read((sql) => sql.getAllAsync('SELECT body FROM drafts'))
+    ).toEqual([{ body: '오늘 맛있는 저녁' }])
+  );
+});
+
+test('on a full disk Complete says so, leaving asks first, and a retry succeeds', async () => {
+  const app = await openDraft(WEDNESDAY);
+  await screen.findByTestId('editor-body');
+  phone.isDiskFull = true;
+  await type('editor-body', 'Every word');
+  await press('editor-complete');
+  await expectAlert(/out of space/);
+
+  await goBack();
+  await press('editor-keep');
+  phone.isDiskFull = false;
+  await completeDay(WEDNESDAY);
+
+  expect(await getEntries(app)).toMatchObject([{ body: 'Every word' }]);
+});
+
+test('an edit is a draft until it is saved or discarded, and the ball stays', async () => {
+  const app = await renderApp({
+    at: '2027-03-01T10:00',
+    path: `write/${MONDAY}`,
+    seed: (services) => seedEntry(services, MONDAY, { body: 'First', ball: 33, photos: [{}, {}] })
+  });
+  const [original] = await getEntries(app);
+  await type('editor-body', 'Second thoughts');
+  await pressNth('editor-remove', 0);
+  await app.restart(`write/${MONDAY}`);
+  expect(await getText('editor-body')).toBe('Second thoughts');
+
+  await press('editor-discard');
+  await press('editor-agree');
+  await waitUntilGone('editor-body');
+  expect(await getEntries(app)).toEqual([original]);
+  expect(await app.device.photoFiles.list()).toHaveLength(2);
+
+  await app.restart(`write/${MONDAY}`);
+  expect(await getText('editor-body')).toBe('First');
+  await type('editor-body', 'Third');
+  await pressNth('editor-remove', 0);
+  await press('editor-complete');
+  await waitUntilGone('editor-body');
+
+  expect(await getEntries(app)).toEqual([
+    {
+      ...original,
+      body: 'Third',
+      updatedAt: '2027-03-01T01:00:00.000Z',
+      photos: [{ ...original.photos[1], isCover: true }]
+    }
+  ]);
+  expect(await getStoredDraft(app, MONDAY)).toBeNull();
+  expect(await app.device.photoFiles.list()).toEqual([original.photos[1].fileUri]);
+});
