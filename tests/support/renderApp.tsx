@@ -1,3 +1,5 @@
+import './geometry';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 

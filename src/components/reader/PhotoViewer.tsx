@@ -32,7 +32,7 @@ const PhotoViewer = ({ page, photo }: IPhotoViewerProps): ReactElement => {
   return (
     <View testID="reader-zoom" className="flex-1 overflow-hidden">
       <Backdrop chrome={chrome} />
-      <PagerSurface gesture={gesture} onLayout={handleLayout}>
+      <PagerSurface pager={pager} gesture={gesture} onLayout={handleLayout}>
         <Slide isInView pager={pager} index={0}>
           <PhotoSlide hasAllPixels page={page} photo={photo} pager={pager} index={0} />
         </Slide>

@@ -35,7 +35,7 @@ const SwipeView = ({ chrome, ...reading }: ISwipeViewProps): ReactElement => {
 
   return (
     <>
-      <PagerSurface gesture={gesture} onLayout={handleLayout}>
+      <PagerSurface pager={pager} gesture={gesture} onLayout={handleLayout}>
         {mounted.map(({ page, index }) => (
           <SwipePage
             key={page.key}

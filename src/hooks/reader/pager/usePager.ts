@@ -12,7 +12,7 @@ import { createPagerGesture } from './createPagerGesture';
 import { createPagerState, type IPagerState } from './pagerState';
 import { isZoomed, resetZoom } from './zoomMotion';
 
-interface IPager {
+export interface IPager {
   pager: IPagerState;
   gesture: PanGesture;
   /** The page that has been zoomed and let go, which needs all its pixels. */
