@@ -3,7 +3,11 @@ import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { phone } from '../support/phone';
+import { reachStep } from '../support/faults';
+import { onPhoneReset, phone } from '../support/phone';
+
+// Android lends other apps' files under content: addresses. Here the rest is a real path.
+const CONTENT = 'content://documents';
 
 const requireSpace = () => {
   if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
@@ -11,8 +15,14 @@ const requireSpace = () => {
 
 class Item {
   constructor(base, ...parts) {
+    this.isLent = base.isLent ?? base.startsWith(CONTENT);
     // A bare path throws, as it does on a phone.
-    this.path = join(base.path ?? fileURLToPath(base), ...parts).replace(/\/$/, '');
+    const start = base.path ?? fileURLToPath(base.replace(CONTENT, 'file://'));
+    this.path = join(start, ...parts).replace(/\/$/, '');
+  }
+  get address() {
+    const { href } = pathToFileURL(this.path);
+    return this.isLent ? href.replace('file://', CONTENT) : href;
   }
   get name() {
     return basename(this.path);
@@ -24,6 +34,7 @@ class Item {
     return fs.statSync(this.path, { throwIfNoEntry: false });
   }
   delete() {
+    reachStep(`delete ${this.name}`);
     fs.rmSync(this.path, { recursive: true });
   }
   getTarget(destination, options) {
@@ -36,10 +47,15 @@ class Item {
     return target;
   }
   async copy(destination, options) {
+    reachStep(`copy ${this.name}`);
+    const target = this.getTarget(destination, options);
+    // A copy that runs out of space on Android leaves what it had written.
+    if (phone.isDiskFull && destination.isLent) fs.writeFileSync(target, 'PK');
     requireSpace();
-    fs.cpSync(this.path, this.getTarget(destination, options), { recursive: true });
+    fs.cpSync(this.path, target, { recursive: true });
   }
   async move(destination, options) {
+    reachStep(`move ${this.name}`);
     const target = this.getTarget(destination, options);
     fs.renameSync(this.path, target);
     this.path = target;
@@ -48,7 +64,7 @@ class Item {
 
 export class File extends Item {
   get uri() {
-    return pathToFileURL(this.path).href;
+    return this.address;
   }
   get exists() {
     return this.stats?.isFile() ?? false;
@@ -65,10 +81,22 @@ export class File extends Item {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
   write(content) {
+    reachStep(`write ${this.name}`);
     requireSpace();
     fs.writeFileSync(this.path, content);
   }
+  open() {
+    const descriptor = fs.openSync(this.path, 'r+');
+    return {
+      readBytes: (length) => {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes));
+      },
+      close: () => fs.closeSync(descriptor)
+    };
+  }
   async bytes() {
+    reachStep(`read ${this.name}`);
     return new Uint8Array(fs.readFileSync(this.path));
   }
   async arrayBuffer() {
@@ -83,13 +111,14 @@ export class Directory extends Item {
   static pickDirectoryAsync = jest.fn();
 
   get uri() {
-    return `${pathToFileURL(this.path).href}/`;
+    return `${this.address}/`;
   }
   get exists() {
     return this.stats?.isDirectory() ?? false;
   }
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && idempotent) return;
+    reachStep(`create ${this.name}`);
     if (this.exists) throw new Error('Directory already exists');
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
@@ -102,6 +131,17 @@ export class Directory extends Item {
     return this.list().map((item) => ({ isDirectory: item instanceof Directory, uri: item.uri }));
   }
 }
+
+onPhoneReset(() =>
+  Directory.pickDirectoryAsync.mockReset().mockRejectedValue(
+    Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED'
+    })
+  )
+);
+
+/** For tests: the address under which Android would lend a file or folder. */
+export const getContentUri = (path) => pathToFileURL(path).href.replace('file://', CONTENT);
 
 export const Paths = {
   get document() {

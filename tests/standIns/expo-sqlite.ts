@@ -1,6 +1,7 @@
 // The library's own JavaScript, over real SQLite (sql.js) in place of its native module.
 import initSqlJs from 'sql.js';
 
+import { reachStep } from '../support/faults';
 import { onPhoneReset, phone } from '../support/phone';
 
 const engine = initSqlJs();
@@ -14,6 +15,7 @@ const bind = (statement, params) =>
 
 class NativeStatement {
   async runAsync({ db }, params) {
+    reachStep(this.source);
     if (phone.isDiskFull && /^\s*(INSERT|UPDATE)/i.test(this.source))
       throw new Error('database or disk is full');
     bind(this.statement, params);
@@ -44,6 +46,7 @@ class NativeDatabase {
     this.db = files.get(this.path);
   }
   async execAsync(source) {
+    reachStep(source);
     this.db.exec(source);
   }
   async prepareAsync(native, source) {
@@ -84,5 +87,7 @@ export const databaseFile = {
     db.exec('PRAGMA foreign_keys = ON');
     return bytes;
   },
+  /** As SQLite does on opening a file whose last user was killed. */
+  rollBack: () => files.get('SQLite/diary.db').exec('SAVEPOINT inCaseNoneIsOpen; ROLLBACK'),
   write: async (bytes) => files.set('SQLite/diary.db', new (await engine).Database(bytes))
 };

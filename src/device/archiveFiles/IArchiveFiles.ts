@@ -20,7 +20,7 @@ export interface IPickedZip {
   list: () => Promise<IZipItem[]>;
   /** Makes these files, and all in these folders, readable. Success does not prove them whole. */
   unpack: (paths: string[], onFraction?: TOnFraction) => Promise<void>;
-  read: (name: string) => Promise<TBytes>;
+  read: (item: IZipItem) => Promise<TBytes>;
   /** Puts files that were read into the photo store. */
   storePhotos: (photos: (IPhotoNames & { content: TBytes })[]) => Promise<void>;
   /** Deletes the app's copies. The diarist's own file is never touched. */
@@ -28,7 +28,7 @@ export interface IPickedZip {
 }
 
 export interface IZipInProgress {
-  /** Copies stored photos in, and tells what each one held. */
+  /** Copies stored photos in, and tells what each one held. One that cannot be read is left out. */
   addPhotos: (
     photos: IPhotoNames[],
     onCopied: (name: string, content: TBytes) => Promise<void>

@@ -49,7 +49,7 @@ const openPicked = (file: File): IPickedZip => {
     },
     // Each file is read straight from the zip.
     unpack: async () => undefined,
-    read: async (name) =>
+    read: async ({ name }) =>
       (entries.get(name) as FileEntry).getData(new Uint8ArrayWriter(), { checkCrc32: true }),
     // In one transaction: one for each photo makes ten years take many minutes.
     storePhotos: (photos) =>
@@ -85,9 +85,13 @@ const create = async (fileName: string): Promise<IZipInProgress> => {
         photos.map(({ fileUri }) => fileUri),
         PHOTOS
       );
-      const contents = await Promise.all(stored.map(async (photo) => photo?.arrayBuffer()));
+      const contents = await Promise.all(
+        stored.map(async (photo) => photo?.arrayBuffer().catch(() => null))
+      );
       for (const [index, { name }] of photos.entries()) {
-        const content = new Uint8Array(contents[index] ?? []);
+        const buffer = contents[index];
+        if (!buffer) continue;
+        const content = new Uint8Array(buffer);
         await Promise.all([addBytes(name, content), onCopied(name, content)]);
       }
     },

@@ -28,9 +28,11 @@ export const createZip = async (fileName: string): Promise<IZipInProgress> => {
   return {
     addPhotos: async (photos, onCopied) => {
       for (const { name, fileUri } of photos) {
-        const copy = prepareFile(name);
-        await getStoredPhoto(fileUri).copy(copy);
-        await onCopied(name, await copy.bytes());
+        const photo = getStoredPhoto(fileUri);
+        const content = await photo.bytes().catch(() => null);
+        if (!content) continue;
+        await photo.copy(prepareFile(name));
+        await onCopied(name, content);
       }
     },
     addBytes: async (name, bytes) => prepareFile(name).write(bytes),

@@ -35,7 +35,12 @@ export const openPickedZip = ({ uri, size = 0 }: DocumentPickerAsset): IPickedZi
         () => unzip(getLocalPath(zip), getLocalPath(unpacked), { entries }),
         onFraction
       ),
-    read: (name) => getFile(name).bytes(),
+    read: async ({ name, bytes }) => {
+      const file = getFile(name);
+      // The limits were checked against the list, which the content need not obey.
+      if (file.size !== bytes) throw new Error('Not the listed size');
+      return file.bytes();
+    },
     storePhotos: async (photos) => {
       for (const { name, fileUri } of photos) await photoFiles.save(fileUri, getFile(name).uri);
     },

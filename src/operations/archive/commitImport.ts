@@ -4,6 +4,7 @@ import { saveImportedSettings } from '@/storage/importedSettingsStorage';
 import type { TArchive } from '@/utils/archive/archiveSchema';
 import { getBallsByWeek } from '@/utils/archive/diaryRecords';
 import { getDrawScore } from '@/utils/drawUtils';
+import { getPlace } from '@/utils/photoUtils';
 import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
 import { deleteUnusedPhotoFiles } from '../photoStore';
@@ -21,6 +22,10 @@ const createStoredDiary = (archive: TArchive): IStoredDiary => {
   );
   return {
     ...archive,
+    photos: archive.photos.map((photo) => ({
+      ...photo,
+      ...getPlace(photo.lat ?? undefined, photo.lng ?? undefined)
+    })),
     deliveries: archive.weeks.flatMap(({ id, deliveredAt, isOpened }) =>
       deliveredAt && lines.has(id) ? { id, deliveredAt, isOpened } : []
     ),

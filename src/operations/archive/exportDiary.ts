@@ -63,9 +63,10 @@ const createRecords = (diary: IStoredDiary, moment: IMoment): TArchive =>
 const encode = (records: TArchive): Uint8Array<ArrayBuffer> =>
   new TextEncoder().encode(JSON.stringify(records));
 
-const checkWritten = (written: IZipItem[], expected: IZipItem[]): void => {
+/** A zip library can report success for a file that a full disk cut short. */
+const checkWritten = (written: IZipItem[], expected: Record<string, { bytes: number }>): void => {
   const { items } = getZipLayout(written);
-  if (expected.some(({ name, bytes }) => items.get(name)?.bytes !== bytes)) {
+  if (Object.entries(expected).some(([name, { bytes }]) => items.get(name)?.bytes !== bytes)) {
     throw new DiaryError(WORDING.archive.incomplete);
   }
 };
@@ -104,7 +105,7 @@ export const exportDiary = async (
     const json = encode(records);
     await zip.addBytes(RECORDS_FILE, json);
     const written = await zip.finish((fraction) => task.onProgress({ stage: 'packing', fraction }));
-    checkWritten(written, [...photos, { name: RECORDS_FILE, bytes: json.length }]);
+    checkWritten(written, { ...records.files, [RECORDS_FILE]: { bytes: json.length } });
     throwIfStopped(task);
     return {
       fileName,

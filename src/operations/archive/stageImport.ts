@@ -1,5 +1,5 @@
 import type { IPickedZip, TBytes } from '@/device/archiveFiles/IArchiveFiles';
-import { ARCHIVE_FOLDERS, RECORDS_FILE } from '@/lib/constants/archive';
+import { ARCHIVE_FOLDERS, MEGABYTE, RECORDS_FILE } from '@/lib/constants/archive';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
 import type { IDiarySummary } from '@/lib/types/diary/IDiaryRecords';
@@ -24,6 +24,8 @@ import { forEachBatch, getFileFacts, type ITask, throwIfStopped, tidyUp } from '
 
 const { causes } = WORDING.archive;
 
+const NEARLY_FULL_BYTES = 4 * MEGABYTE;
+
 /** A checked archive whose photos are in the store, where no record refers to them yet. */
 export interface IStagedImport {
   /** Its `fileUri`s are the staged files' own. */
@@ -37,28 +39,38 @@ interface IListedPhoto extends IZipItem {
   sha256: string;
 }
 
-/** The zip libraries' own messages mean nothing to a diarist, unless the disk is full. */
+/** The zip libraries' own messages mean nothing to a diarist, and iOS's hide a full disk. */
 const blame =
-  (cause: string) =>
-  (error: unknown): never => {
-    throw getErrorMessage(error) === WORDING.common.diskFull ? error : new DiaryError(cause);
+  ({ device }: IServices, cause: string) =>
+  async (error: unknown): Promise<never> => {
+    const { diskFull } = WORDING.common;
+    const free = (await device.archiveFiles.getFreeBytes()) ?? Infinity;
+    const isDiskFull = free < NEARLY_FULL_BYTES || getErrorMessage(error) === diskFull;
+    throw new DiaryError(isDiskFull ? diskFull : cause);
   };
 
 const describe = (photo: IDatedPhoto): string => `${formatPhoto(photo)} (${photo.fileUri})`;
 
-const openLayout = async ({ device }: IServices, zip: IPickedZip): Promise<IZipLayout> => {
+const openLayout = async (services: IServices, zip: IPickedZip): Promise<IZipLayout> => {
+  const { device } = services;
   checkSpace(zip.loadBytes, await device.archiveFiles.getFreeBytes());
   const beginsAsZip = String.fromCharCode(...(await zip.load())) === 'PK';
-  const items = await zip.list().catch(blame(beginsAsZip ? causes.cutShort : causes.notZip));
+  const items = await zip
+    .list()
+    .catch(blame(services, beginsAsZip ? causes.cutShort : causes.notZip));
   const layout = getZipLayout(items);
   // The records take room twice: unpacked, and in the database.
   checkSpace(getTotalBytes([...items, layout.records]), await device.archiveFiles.getFreeBytes());
   return layout;
 };
 
-const readRecords = async (zip: IPickedZip, { root, records }: IZipLayout): Promise<TArchive> => {
-  await zip.unpack([root + RECORDS_FILE]).catch(blame(causes.cutShort));
-  return parseArchive(await zip.read(records.name).catch(blame(causes.cutShort)));
+const readRecords = async (
+  services: IServices,
+  zip: IPickedZip,
+  { root, records }: IZipLayout
+): Promise<TArchive> => {
+  await zip.unpack([root + RECORDS_FILE]).catch(blame(services, causes.cutShort));
+  return parseArchive(await zip.read(records).catch(blame(services, causes.cutShort)));
 };
 
 /** Each photo that the records say has a file, matched with that file in the zip's list. */
@@ -79,9 +91,9 @@ const getListedPhotos = (
 
 const readPhoto = async (
   zip: IPickedZip,
-  { name, photo, sha256 }: IListedPhoto
+  { photo, sha256, ...item }: IListedPhoto
 ): Promise<TBytes> => {
-  const content = await zip.read(name).catch(() => null);
+  const content = await zip.read(item).catch(() => null);
   if (content && (await getFileFacts(content)).sha256 === sha256) return content;
   throw new DiaryError(causes.damagedPhoto(describe(photo)));
 };
@@ -97,7 +109,7 @@ export const stageImport = async (
     task.onProgress({ stage: 'opening' });
     await tidyUp(services.device.archiveFiles.sweep);
     const layout = await openLayout(services, zip);
-    const archive = await readRecords(zip, layout);
+    const archive = await readRecords(services, zip, layout);
     const photos = [...getPhotosByFile(archive).values()];
     const listed = getListedPhotos(photos, archive, layout);
     for (const { fileUri } of photos) names.set(fileUri, reserveFileUri(services));
@@ -107,7 +119,7 @@ export const stageImport = async (
       const folders = Object.values(ARCHIVE_FOLDERS).map((folder) => layout.root + folder);
       await zip
         .unpack(folders, (fraction) => task.onProgress({ stage: 'unpacking', fraction }))
-        .catch(blame(causes.damagedFile));
+        .catch(blame(services, causes.damagedFile));
     }
     await forEachBatch(task, 'checking', listed, async (batch) => {
       const checked = [];
