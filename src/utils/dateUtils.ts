@@ -14,8 +14,10 @@ export const getZone = (name: string): Zone => {
 };
 
 /** A calendar day, free of any zone, so that arithmetic on it never meets a clock change. */
-export const getCalendarDay = (date: string): DateTime =>
-  DateTime.fromISO(date, { zone: 'utc', ...PLAIN });
+export const getCalendarDay = (date: string): DateTime => {
+  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
+  return DateTime.utc(year, month, day, PLAIN);
+};
 
 export const getDateOf = (time: DateTime): string => time.toFormat(ISO_DATE);
 

@@ -1,14 +1,9 @@
-import { DateTime } from 'luxon';
-
 import { WORDING } from '@/lib/constants/wording';
 import type { IMoment } from '@/lib/types/IMoment';
 
 import { getCalendarDay, getDateOf, getLocalTime, getSaturday, getWeekdayIndex } from './dateUtils';
 
 const { weekdays, months, compass } = WORDING.common;
-
-const formatClock = ({ hour, minute }: DateTime): string =>
-  [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
 
 /** Sunday, from an index that starts there. */
 export const formatWeekday = (index: number): string => weekdays[index] ?? '';
@@ -44,11 +39,10 @@ export const formatFullWeekRange = (weekId: string): string =>
   `${formatMonthDay(weekId)} – ${formatFullDate(getSaturday(weekId))}`;
 
 /** 14:02, as the clock read where the datetime was stored. */
-export const formatStoredTime = (stamp: string): string =>
-  formatClock(DateTime.fromISO(stamp, { setZone: true }));
+export const formatStoredTime = (stamp: string): string => stamp.slice(11, 16);
 
 /** 14:02 */
-export const formatLocalTime = (moment: IMoment): string => formatClock(getLocalTime(moment));
+export const formatLocalTime = (moment: IMoment): string => getLocalTime(moment).toFormat('HH:mm');
 
 /** Sat, Jan 9 at 20:00 */
 export const formatLocalDayTime = (moment: IMoment): string =>

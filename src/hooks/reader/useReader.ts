@@ -7,7 +7,6 @@ import {
   useState
 } from 'react';
 
-import { logFailure } from '@/device/log';
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useRouter from '@/hooks/useRouter';
 import type { TReadMode } from '@/lib/types/diary/TReadMode';
@@ -20,6 +19,7 @@ import { getWeekId } from '@/utils/dateUtils';
 import { findPage } from '@/utils/reader/pageUtils';
 import { carryPosition, getOpeningPosition, getPageStart } from '@/utils/reader/positionUtils';
 
+import usePositionKeeper from './usePositionKeeper';
 import useReaderWindow from './useReaderWindow';
 
 interface IReader extends IReaderModeProps {
@@ -39,6 +39,7 @@ const ADDRESS_DELAY_MS = 500;
 /** The one position that both modes share, and the pages around it. */
 const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
   const router = useRouter();
+  const keepPosition = usePositionKeeper();
   const { mutate: storeMode } = useDiaryMutation(
     ({ database }, chosen: { date: string; mode: TReadMode }) =>
       database.write((sql) => saveReadMode(sql, chosen.date, chosen.mode))
@@ -65,11 +66,7 @@ const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
 
   const keep: TReportPosition = (next, isEndInView) => {
     position.current = next;
-    try {
-      saveSetting('readingPosition', isEndInView ? null : next);
-    } catch (error) {
-      logFailure('Keeping the reading position', error);
-    }
+    keepPosition(isEndInView ? null : next);
   };
 
   const jumpTo = (start: IReadingPosition, mode: TReadMode = view.mode): void => {
