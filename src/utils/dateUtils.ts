@@ -15,8 +15,8 @@ export const getZone = (name: string): Zone => {
 
 /** A calendar day, free of any zone, so that arithmetic on it never meets a clock change. */
 export const getCalendarDay = (date: string): DateTime => {
-  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
-  return DateTime.utc(year, month, day, PLAIN);
+  const [year, month, day] = date.split('-').map(Number);
+  return DateTime.fromObject({ year, month, day }, { zone: 'utc', ...PLAIN });
 };
 
 export const getDateOf = (time: DateTime): string => time.toFormat(ISO_DATE);
