@@ -5,7 +5,7 @@ import type { TSql } from './database';
 // Settings live outside the database, so an import's transaction can only leave a note of them.
 // The table exists from that commit until they have been applied.
 
-export type TImportedSettings = Pick<ISettings, 'theme' | 'reminderOn'>;
+type TImportedSettings = Pick<ISettings, 'theme' | 'reminderOn'>;
 
 // Save
 

@@ -9,7 +9,7 @@ export type TTaskState<TOutcome> =
   | { step: 'failed'; cause: string }
   | { step: 'finished'; outcome: TOutcome };
 
-export interface IArchiveTask<TOutcome> {
+interface IArchiveTask<TOutcome> {
   /** Null while there is nothing to show. */
   state: TTaskState<TOutcome> | null;
   /** Does nothing while other work is under way. Work that returns null leaves nothing to show. */

@@ -10,7 +10,7 @@ interface IImportOutcome {
   isCommitted: boolean;
 }
 
-export interface IImportFlow {
+interface IImportFlow {
   state: TTaskState<IImportOutcome> | null;
   handleStart: () => void;
   handleConfirm: () => void;

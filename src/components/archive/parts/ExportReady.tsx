@@ -25,7 +25,7 @@ const ExportReady = ({ ready, flow }: IExportReadyProps): ReactElement => (
     <RowGroup>
       <Row
         label={formatSummary(ready.summary)}
-        note={`${ready.fileName} · ${formatBytes(ready.bytes)}`}
+        note={`${ready.fileName}\n${formatBytes(ready.bytes)}`}
       />
     </RowGroup>
     <MissingPhotos photos={ready.missingPhotos} />
