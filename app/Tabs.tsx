@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
+import Coverable from '@/components/views/Coverable';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
 import type { TIconName } from '@/lib/constants/icons';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
@@ -28,7 +29,11 @@ const Tabs = (): ReactElement => {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => (
+        <ScreenBoundary>
+          <Coverable>{children}</Coverable>
+        </ScreenBoundary>
+      )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },

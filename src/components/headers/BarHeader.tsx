@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import GlyphButton from '@/components/buttons/GlyphButton';
 import AppText from '@/components/text/AppText';
+import useColumnWidth from '@/hooks/useColumnWidth';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
 
@@ -18,6 +19,8 @@ interface IBarHeaderProps {
   children?: ReactNode;
 }
 
+const NARROW_WIDTH = 360;
+
 /** The head of a page or a sheet. */
 const BarHeader = ({
   title,
@@ -26,27 +29,30 @@ const BarHeader = ({
   onLeave,
   isCrowded = false,
   children
-}: IBarHeaderProps): ReactElement => (
-  <View className="flex-row items-center gap-1 px-1" style={{ height: BAR_HEIGHT }}>
-    <GlyphButton icon={leave} label={WORDING.common[leave]} onPress={onLeave} />
-    <View className="flex-1">
-      <AppText
-        role="heading"
-        variant="barTitle"
-        maxScale={isCrowded ? 1 : undefined}
-        adjustsFontSizeToFit
-        numberOfLines={1}
-      >
-        {title}
-      </AppText>
-      {subtitle !== undefined && (
-        <AppText variant="label" maxScale={isCrowded ? 1.1 : undefined} numberOfLines={1}>
-          {subtitle}
+}: IBarHeaderProps): ReactElement => {
+  const isNarrow = useColumnWidth() < NARROW_WIDTH;
+  return (
+    <View className="flex-row items-center gap-1 px-1" style={{ height: BAR_HEIGHT }}>
+      <GlyphButton icon={leave} label={WORDING.common[leave]} onPress={onLeave} />
+      <View className="flex-1">
+        <AppText
+          role="heading"
+          variant={isCrowded && isNarrow ? 'tightTitle' : 'barTitle'}
+          maxScale={isCrowded ? 1 : undefined}
+          adjustsFontSizeToFit
+          numberOfLines={1}
+        >
+          {title}
         </AppText>
-      )}
+        {subtitle !== undefined && (
+          <AppText variant="label" maxScale={isCrowded ? 1.1 : undefined} numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
     </View>
-    {children}
-  </View>
-);
+  );
+};
 
 export default BarHeader;

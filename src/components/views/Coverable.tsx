@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { COVERED_PROPS } from '@/device/layers/layers';
 
-/** A screen that stays drawn under a see-through one, and must be out of reach meanwhile. */
+/** A screen that stays drawn behind another, and must be out of reach meanwhile. */
 const Coverable = ({ children }: { children: ReactNode }): ReactElement => (
   <View className="flex-1" {...(useIsFocused() ? undefined : COVERED_PROPS)}>
     {children}

@@ -15,6 +15,7 @@ export const TYPE_SCALE = {
   title: { size: 28, leading: 34, font: 'display', color: 'ink', maxScale: 1.4 },
   heading: { size: 22, leading: 28, font: 'display', color: 'ink', maxScale: 1.5 },
   barTitle: { size: 17, leading: 22, font: 'bold', color: 'ink', maxScale: 1.3 },
+  tightTitle: { size: 14, leading: 20, font: 'bold', color: 'ink', maxScale: 1 },
   subtitle: { size: 14, leading: 20, font: 'regular', color: 'soft' },
   body: { size: 16, leading: 23, font: 'regular', color: 'ink' },
   strong: { size: 16, leading: 22, font: 'bold', color: 'ink' },

@@ -1,8 +1,10 @@
 export const week = {
   title: 'This Week',
   countdown: (days: number, hours: number, minutes: number): string => {
-    if (days > 0) return `Envelope in ${days} d ${hours} h`;
-    return hours > 0 ? `Envelope in ${hours} h ${minutes} min` : `Envelope in ${minutes} min`;
+    if (days > 0) return `Envelope in ${days}\u00A0d ${hours}\u00A0h`;
+    return hours > 0
+      ? `Envelope in ${hours}\u00A0h ${minutes}\u00A0min`
+      : `Envelope in ${minutes}\u00A0min`;
   },
   written: (count: number): string => `${count} of 7 days written`,
   noLine: 'No line this week',
