@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
+import type { IBoxFocus } from '@/hooks/results/useBoxFocus';
 import useTextStyle from '@/hooks/useTextStyle';
 import { useTheme } from '@/providers/ThemeContext';
 
@@ -9,6 +10,7 @@ export interface INumberBoxProps<TTexts extends FieldValues, TValues> extends Pi
   UseControllerProps<TTexts, UseControllerProps<TTexts>['name'], TValues>,
   'control' | 'name'
 > {
+  focus: IBoxFocus;
   label: string;
   testID: string;
   /** Takes the place of storing the text as it was typed. */
@@ -25,6 +27,7 @@ export interface INumberBoxProps<TTexts extends FieldValues, TValues> extends Pi
 const NumberBox = <TTexts extends FieldValues, TValues>({
   control,
   name,
+  focus,
   label,
   testID,
   onType,
@@ -49,7 +52,10 @@ const NumberBox = <TTexts extends FieldValues, TValues>({
 
   return (
     <TextInput
-      ref={ref}
+      ref={(input) => {
+        ref(input);
+        focus.register(name, input);
+      }}
       testID={testID}
       aria-label={label}
       aria-invalid={invalid}
@@ -61,7 +67,8 @@ const NumberBox = <TTexts extends FieldValues, TValues>({
       keyboardAppearance={isDark ? 'dark' : 'light'}
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      // A browser selects a tick later, which in an empty box would catch the first digit typed.
+      selectTextOnFocus={value !== ''}
       cursorColor={colors.accent}
       submitBehavior="submit"
       blurOnSubmit={false}

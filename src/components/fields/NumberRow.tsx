@@ -11,7 +11,7 @@ interface INumberRowProps<TTexts extends FieldValues, TValues> extends INumberBo
   TTexts,
   TValues
 > {
-  /** Says under the label how the text is understood. */
+  /** Says under the box how the text is understood. */
   getNote?: (text: string) => string | null;
 }
 
@@ -23,20 +23,18 @@ const NumberRow = <TTexts extends FieldValues, TValues>({
   const { field, fieldState } = useController({ control: box.control, name: box.name });
   const note = box.isOff ? null : getNote?.(field.value);
   return (
-    <View className="gap-2 px-4 py-2">
+    <View className="gap-1 px-4 py-2">
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <AppText color={box.isOff ? 'soft' : 'ink'} maxScale={1.6}>
-            {box.label}
-          </AppText>
-          {!!note && (
-            <AppText variant="note" maxScale={1.3}>
-              {note}
-            </AppText>
-          )}
-        </View>
+        <AppText color={box.isOff ? 'soft' : 'ink'} maxScale={1.6} className="flex-1">
+          {box.label}
+        </AppText>
         <NumberBox className="w-1/2" {...box} />
       </View>
+      {!!note && (
+        <AppText variant="note" className="text-right">
+          {note}
+        </AppText>
+      )}
       <ErrorNote message={fieldState.error?.message} />
     </View>
   );

@@ -26,7 +26,7 @@ const getAmountNote = (text: string): string | null =>
 
 const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
   const form = usePurchaseForm(weekId, stored);
-  const shared = { control: form.control, isOff: !form.isBought };
+  const shared = { control: form.control, focus: form.focus, isOff: !form.isBought };
   return (
     <>
       <PurchaseHeader weekId={weekId}>
@@ -55,7 +55,7 @@ const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
             testID="purchase-tickets"
             label={words.tickets}
             onType={form.handleTypeTickets}
-            onReturn={() => form.handleFocus('spent')}
+            onReturn={() => form.focus.moveTo('spent')}
           />
           <NumberRow
             {...shared}
@@ -64,7 +64,7 @@ const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
             label={words.spent}
             getNote={getAmountNote}
             onType={form.handleTypeSpent}
-            onReturn={() => form.handleFocus('won')}
+            onReturn={() => form.focus.moveTo('won')}
           />
           <NumberRow
             {...shared}

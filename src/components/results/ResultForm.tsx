@@ -24,12 +24,13 @@ const words = WORDING.result;
 
 const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement => {
   const form = useResultForm(weekId, stored, onDone);
+  const shared = { control: form.control, focus: form.focus };
   return (
     <FormBody isUnsaved={form.isDirty}>
       <AppText variant="subtitle">{words.intro}</AppText>
       <RowGroup>
         <NumberRow
-          control={form.control}
+          {...shared}
           name="drawNo"
           testID="result-draw"
           label={words.drawNumber}
@@ -46,7 +47,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
             {Array.from({ length: MAIN_COUNT }, (_, index) => (
               <NumberBox
                 key={index}
-                control={form.control}
+                {...shared}
                 name={`numbers.${index}`}
                 testID={`result-number-${index}`}
                 label={words.winningNumber(index + 1)}
@@ -60,7 +61,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
         </View>
         <NumberRow
           isLast
-          control={form.control}
+          {...shared}
           name={`numbers.${MAIN_COUNT}`}
           testID="result-bonus"
           label={words.bonusNumber}

@@ -19,7 +19,7 @@ const FigureRow = ({ label, figure, isMain, testID }: IFigureRowProps): ReactEle
     <AppText variant={isMain ? 'strong' : 'body'} className="shrink">
       {label}
     </AppText>
-    <AppText testID={testID} variant="strong" color={isMain ? 'accent' : 'ink'} maxScale={1.5}>
+    <AppText testID={testID} variant={isMain ? 'strong' : 'body'} maxScale={1.5}>
       {figure}
     </AppText>
   </View>

@@ -1,23 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import AppText from '@/components/text/AppText';
+import Section from '@/components/settings/Section';
 
 import RowGroup from './RowGroup';
 
-interface ITitledGroupProps {
-  title: string;
-  children: ReactNode;
-}
-
-/** A `RowGroup` under a small heading. */
-const TitledGroup = ({ title, children }: ITitledGroupProps): ReactElement => (
-  <View className="gap-1">
-    <AppText role="heading" variant="subtitle" className="px-1">
-      {title}
-    </AppText>
+/** A `RowGroup` under a heading. */
+const TitledGroup = ({ title, children }: { title: string; children: ReactNode }): ReactElement => (
+  <Section title={title}>
     <RowGroup>{children}</RowGroup>
-  </View>
+  </Section>
 );
 
 export default TitledGroup;

@@ -16,8 +16,11 @@ import {
   type TPurchaseValues
 } from '@/utils/purchaseForm';
 
+import useBoxFocus, { type IBoxFocus } from './useBoxFocus';
+
 interface IPurchaseForm {
   control: Control<TPurchaseTexts, unknown, TPurchaseValues>;
+  focus: IBoxFocus;
   isBought: boolean;
   isUnsaved: boolean;
   isSaving: boolean;
@@ -25,18 +28,18 @@ interface IPurchaseForm {
   handleToggleBought: () => void;
   handleTypeTickets: (text: string) => void;
   handleTypeSpent: (text: string) => void;
-  handleFocus: (name: 'spent' | 'won') => void;
   handleSave: () => void;
 }
 
 const usePurchaseForm = (weekId: string, stored: IPurchase | null): IPurchaseForm => {
   const router = useRouter();
-  const { control, handleSubmit, setValue, setFocus, trigger } = useForm({
+  const { control, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(purchaseFormSchema),
     defaultValues: getPurchaseTexts(stored)
   });
   const { isDirty, isSubmitted } = useFormState({ control });
   const isBought = useWatch({ control, name: 'bought' });
+  const focus = useBoxFocus();
   const { mutate, error, isPending, isSuccess } = useDiaryMutation(logPurchase);
   const [isSpentEdited, setIsSpentEdited] = useState(
     stored !== null && stored.spent !== stored.tickets * TICKET_PRICE
@@ -65,6 +68,7 @@ const usePurchaseForm = (weekId: string, stored: IPurchase | null): IPurchaseFor
 
   return {
     control,
+    focus,
     isBought,
     isUnsaved: isDirty && !isSuccess,
     isSaving: isPending || isSuccess,
@@ -72,7 +76,6 @@ const usePurchaseForm = (weekId: string, stored: IPurchase | null): IPurchaseFor
     handleToggleBought: () => change('bought', !isBought),
     handleTypeTickets,
     handleTypeSpent,
-    handleFocus: setFocus,
     handleSave: () => void handleSubmit((values) => mutate({ weekId, ...values }))()
   };
 };

@@ -14,8 +14,11 @@ import {
   type TWinningLine
 } from '@/utils/resultForm';
 
+import useBoxFocus, { type IBoxFocus } from './useBoxFocus';
+
 interface IResultForm {
   control: Control<IResultTexts, unknown, TWinningLine>;
+  focus: IBoxFocus;
   isDirty: boolean;
   isSaving: boolean;
   /** The first fault among the six winning numbers. */
@@ -32,17 +35,18 @@ const useResultForm = (
   stored: TWinningLine | null,
   onSaved: () => void
 ): IResultForm => {
-  const { control, handleSubmit, setValue, setFocus, trigger } = useForm({
+  const { control, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(createResultFormSchema(weekId)),
     defaultValues: getResultTexts(weekId, stored)
   });
   const { errors, isDirty, isSubmitted } = useFormState({ control });
+  const focus = useBoxFocus();
   const { mutate, error, isPending } = useDiaryMutation((services, line: TWinningLine) =>
     checkResult(services, weekId, line)
   );
 
   const handleFocusNumber = (index: number): void =>
-    setFocus(`numbers.${Math.min(index, MAIN_COUNT)}`);
+    focus.moveTo(`numbers.${Math.min(index, MAIN_COUNT)}`);
 
   const handleTypeNumber = (index: number, text: string): void => {
     const { texts, finished } = dealNumbers(text, MAIN_COUNT + 1 - index);
@@ -62,6 +66,7 @@ const useResultForm = (
 
   return {
     control,
+    focus,
     isDirty,
     isSaving: isPending,
     winningError: Array.from(

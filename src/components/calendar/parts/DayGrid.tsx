@@ -24,7 +24,7 @@ const DayGrid = ({ from, to, isInView, onPressDay }: IDayGridProps): ReactElemen
   return (
     <View className="flex-1">
       {rows.map((slots, row) => (
-        <View key={row} className="flex-1 flex-row">
+        <View key={row} className="flex-1 flex-row border-t border-line py-0.5">
           {slots.map((slot, weekday) =>
             slot ? (
               <DayCell key={weekday} slot={slot} isInView={isInView} onPress={onPressDay} />

@@ -21,7 +21,7 @@ interface IPagedDaysProps extends ICalendarPlace {
 /** Pages to either side of the origin: 28 years of weeks. */
 const REACH = 1500;
 const PAGES = Array.from({ length: 2 * REACH + 1 }, (_, index) => index - REACH);
-const HEIGHTS = { week: 76, month: 372 };
+const HEIGHTS = { week: 80, month: 396 };
 const SLIDE = { type: 'timing', duration: 200 } as const;
 const SWIPE_SLOP = 12;
 

@@ -6,7 +6,7 @@ export const result = {
   drawNumber: 'Draw number',
   winningNumbers: 'Winning numbers',
   winningNumber: (position: number): string => `Winning number ${position}`,
-  typingHint: 'Two digits move on to the next box: type 07 for 7.',
+  typingHint: 'Type 07 for 7 to move straight on.',
   bonusNumber: 'Bonus number',
   save: 'Check and save',
   correct: 'Correct the numbers',

@@ -1,0 +1,18 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+export interface IBoxFocus {
+  register: (name: string, input: TextInput | null) => void;
+  moveTo: (name: string) => void;
+}
+
+/** Moves between a form's inputs at once. The form library waits a tick, and a fast key slips in. */
+const useBoxFocus = (): IBoxFocus => {
+  const inputs = useRef(new Map<string, TextInput | null>());
+  return {
+    register: (name, input) => inputs.current.set(name, input),
+    moveTo: (name) => inputs.current.get(name)?.focus()
+  };
+};
+
+export default useBoxFocus;
