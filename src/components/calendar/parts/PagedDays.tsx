@@ -1,12 +1,9 @@
-import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef
-} from 'react-native-reanimated-carousel';
+import { Carousel } from 'react-native-reanimated-carousel';
 
 import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
+import usePageSwipe from '@/hooks/calendar/usePageSwipe';
 import type { IDaySlot } from '@/hooks/week/useThisWeek';
 import { getPeriod } from '@/utils/calendarUtils';
 
@@ -22,15 +19,8 @@ interface IPagedDaysProps extends ICalendarPlace {
 const REACH = 1500;
 const PAGES = Array.from({ length: 2 * REACH + 1 }, (_, index) => index - REACH);
 const HEIGHTS = { week: 80, month: 396 };
-const SLIDE = { type: 'timing', duration: 200 } as const;
-const SWIPE_SLOP = 12;
 
-const leaveScrollingFree = (pan: CarouselPanGesture): void => {
-  pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP]);
-  pan.config.touchAction = 'pan-y';
-};
-
-/** The page in view and its two neighbours, turned by a swipe. Give it a new key with a new origin. */
+/** The page in view and its two neighbours. Give it a new key with a new view or origin. */
 const PagedDays = ({
   view,
   origin,
@@ -39,33 +29,34 @@ const PagedDays = ({
   onTurnTo,
   onPressDay
 }: IPagedDaysProps): ReactElement => {
-  const carousel = useRef<CarouselRef>(null);
-  // The neighbours wait, so that the page in view is read and drawn first.
+  const swipe = usePageSwipe(REACH + page, width, (index) => onTurnTo(index - REACH));
+  // A new neighbour waits, so that the page in view is read and drawn first.
   const settledPage = useDeferredValue<number | null>(page, null);
 
-  useEffect(() => {
-    carousel.current?.scrollTo({ index: REACH + page, animated: false });
-  }, [page]);
+  const isDrawn = (other: number): boolean =>
+    other === page || (settledPage !== null && Math.abs(other - settledPage) <= 1);
+
+  const handlePressDay = (slot: IDaySlot): void => {
+    if (!swipe.isEndingDrag()) onPressDay(slot);
+  };
 
   return (
     <Carousel
-      ref={carousel}
       data={PAGES}
       defaultIndex={REACH}
       loop={false}
       itemSize={width}
       renderWindowSize={2}
-      animation={SLIDE}
+      scrollOffsetValue={swipe.offset}
       style={{ width, height: HEIGHTS[view] }}
-      onConfigurePanGesture={leaveScrollingFree}
-      onSnapToItem={(index) => onTurnTo(index - REACH)}
+      onConfigurePanGesture={swipe.handleConfigurePan}
       renderItem={({ item }) => (
         <View className="flex-1">
-          {(item === page || settledPage !== null) && (
+          {isDrawn(item) && (
             <DayGrid
               {...getPeriod(view, origin, item)}
               isInView={item === page}
-              onPressDay={onPressDay}
+              onPressDay={handlePressDay}
             />
           )}
         </View>
