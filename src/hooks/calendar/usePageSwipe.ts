@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -56,8 +56,11 @@ const usePageSwipe = (
       .onEnd(({ absoluteX, velocityX }) => {
         'worklet';
         // From the first touch: a busy browser recognises a swipe when most of it is over.
-        const pages = Math.round((absoluteX - pressedAt.get() + velocityX * COAST) / width);
-        const landing = target.get() - clamp(pages, -1, 1);
+        const distance = absoluteX - pressedAt.get();
+        const direction = Math.sign(distance);
+        // Speed only ever helps: from few samples a browser can get even its sign wrong.
+        const travel = Math.abs(distance) + Math.max(0, direction * velocityX) * COAST;
+        const landing = target.get() - (travel > width / 2 ? direction : 0);
         target.set(landing);
         offset.set(withTiming(-landing * width, SLIDE));
         scheduleOnRN(handleRelease, landing);
