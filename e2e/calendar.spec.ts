@@ -20,9 +20,9 @@ test('the calendar turns by swipe, by drag and by button, and opens a day', asyn
   await expect(day('2026-12-15').locator('img')).toBeInViewport({ ratio: 1 });
 
   // A mouse that lets go over the day on which it started must not open that day.
-  await day('2026-12-17').hover();
+  await page.mouse.move(340, 300);
   await page.mouse.down();
-  await page.mouse.move(5, 360, { steps: 8 });
+  await page.mouse.move(40, 300, { steps: 8 });
   await page.mouse.up();
   await expect(period).toHaveText('January 2027');
   await page.getByTestId('calendar-previous').tap();
