@@ -122,3 +122,23 @@ test('writing that is cut ends in an ellipsis in the saved image', async ({ app,
   };
   expect((await measureLine(1454)) - (await measureLine(1388))).toBeGreaterThan(25);
 });
+
+test('the reader is where it was after a card is shared', async ({ app, page }) => {
+  const diary = createWeek({ readMode: 'scroll', photos: [{}, {}, {}, {}, {}] });
+  await app.launch({ at: AT, diary, path: `/read/${WEEK}` });
+  const photo = page.getByTestId(`reader-photo-${WEEK}-2`);
+  await photo.evaluate((element) => element.scrollIntoView());
+  await page.getByTestId('reader-menu').tap();
+  const { y } = await photo.boundingBox();
+
+  await page.getByTestId('reader-share').tap();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByTestId('share-send').tap()
+  ]);
+  expect(download.suggestedFilename()).toBe(`lucky-diary-${WEEK}-photo.png`);
+  await page.getByRole('button', { name: 'Back' }).tap();
+
+  await expect(page.getByTestId('share-card')).toBeHidden();
+  await expect.poll(async () => (await photo.boundingBox())?.y).toBeCloseTo(y, 0);
+});

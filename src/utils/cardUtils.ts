@@ -8,8 +8,7 @@ import { getOneLine } from './textUtils';
 // A full stop after a digit or a short capitalised word ("1.", "Dr.") ends no sentence.
 const SENTENCE_END = /(?<!\d|\b[A-Z][a-z]{0,2})\.+["'”’)]*(?=\s)|[!?…]+["'”’)]*(?=\s)|[。！？\r\n]/;
 const FIRST_WIDE_CHARACTER = 0x1100;
-// Lines that wrap between words are seldom full.
-const LINE_FILL = 0.84;
+const EMOJI_EMS = 1.3;
 
 /** One paragraph. A card cuts it to its own space, so the ellipsis here is seldom reached. */
 const getExcerpt = (text: string): string => {
@@ -20,7 +19,7 @@ const getExcerpt = (text: string): string => {
 
 export const getStoryText = (body: string): Pick<IStory, 'text' | 'headline' | 'rest'> => {
   const writing = body.trim();
-  const end = SENTENCE_END.exec(writing);
+  const end = SENTENCE_END.exec(writing.slice(0, MAX_CARD_CHARACTERS));
   const cut = end ? end.index + end[0].length : writing.length;
   return {
     text: getExcerpt(writing),
@@ -62,28 +61,47 @@ export interface ITypeRange {
   widths: [narrow: number, wide: number];
 }
 
+interface IFittedType {
+  size: number;
+  /** How many the box holds at that size. */
+  lines: number;
+  /** The text is likely to run over even at the least size. */
+  isCut: boolean;
+}
+
+const measureEms = (word: string, [narrow, wide]: ITypeRange['widths']): number =>
+  [...word].reduce((ems, character) => {
+    if (character.length > 1) return ems + EMOJI_EMS;
+    if (character.charCodeAt(0) >= FIRST_WIDE_CHARACTER) return ems + wide;
+    return ems + (/[A-Zmw]/.test(character) ? narrow * 1.4 : narrow);
+  }, 0);
+
+const countWrappedLines = (words: number[], space: number, lineEms: number): number => {
+  let [lines, used] = [1, -space];
+  for (const word of words) {
+    used += space + word;
+    if (used > lineEms) [lines, used] = [lines + 1, word];
+  }
+  return lines;
+};
+
 /**
- * The largest size at which a text is likely to fit a box, and the lines that the box then holds.
- * It is an estimate, because a phone cannot measure text before drawing it.
+ * The largest size at which a text is likely to fit a box with no word broken. It is an estimate,
+ * because a phone cannot measure text before drawing it.
  */
 export const getFittedType = (
   text: string,
   box: ISize,
-  { sizes: [least, most], leading, widths: [narrow, wide] }: ITypeRange
-): { size: number; lines: number } => {
-  const measure = (part: string): number =>
-    [...part].reduce((ems, character) => {
-      if (character.length > 1) return ems + 1.3;
-      return ems + (character.charCodeAt(0) < FIRST_WIDE_CHARACTER ? narrow : wide);
-    }, 0);
-  const whole = measure(text);
-  const longestWord = Math.max(...text.split(' ').map(measure));
-  const countLines = (size: number): number =>
+  { sizes: [least, most], leading, widths }: ITypeRange
+): IFittedType => {
+  const words = text.split(' ').map((word) => measureEms(word, widths));
+  const getLines = (size: number): number =>
     Math.max(1, Math.floor(box.height / Math.round(size * leading)));
   const fits = (size: number): boolean =>
-    longestWord * size <= box.width && whole * size <= countLines(size) * box.width * LINE_FILL;
+    words.every((word) => word <= box.width / size) &&
+    countWrappedLines(words, widths[0], box.width / size) <= getLines(size);
 
   let size = most;
   while (size > least && !fits(size)) size--;
-  return { size, lines: countLines(size) };
+  return { size, lines: getLines(size), isCut: !fits(size) };
 };

@@ -68,8 +68,10 @@ test('type shrinks as writing grows, and its lines stay inside the box', () => {
   const box = { width: 400, height: 200 };
   const range = { sizes: [20, 60], leading: 1.4, widths: [0.5, 1] };
   const fit = (text) => getFittedType(text, box, range);
-  expect(fit('a')).toEqual({ size: 60, lines: 2 });
-  expect(fit('하루 '.repeat(400))).toEqual({ size: 20, lines: 7 });
+  expect(fit('a')).toEqual({ size: 60, lines: 2, isCut: false });
+  expect(fit('하루 '.repeat(400))).toEqual({ size: 20, lines: 7, isCut: true });
+  // Few letters, but no two of these words share a line at the largest size.
+  expect(fit('absolute daylight outlines')).toMatchObject({ size: 47, lines: 3 });
 
   const writing = fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' });
   fc.assert(

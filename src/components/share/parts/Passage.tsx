@@ -20,7 +20,7 @@ interface IPassageProps extends Pick<ILetteringProps, 'font' | 'color' | 'align'
 const ANCHORS = { top: 'flex-start', middle: 'center', bottom: 'flex-end' } as const;
 
 const getWidths = (font: TFontName): ITypeRange['widths'] =>
-  font === 'NanumPenScript' ? [0.38, 0.7] : [0.52, 1];
+  font === 'NanumPenScript' ? [0.38, 0.72] : [0.53, 1];
 
 /** The diarist's own words in a box: large if they are few, and cut short if they are many. */
 const Passage = ({
@@ -33,14 +33,16 @@ const Passage = ({
   leading = 1.45,
   ...lettering
 }: IPassageProps): ReactElement => {
-  const type = getFittedType(
+  const { isCut, ...type } = getFittedType(
     lettering.children,
     { width: w, height: h },
     { sizes, leading, widths: getWidths(lettering.font) }
   );
+  // Centred, a full last line would push its ellipsis out of the box.
+  const align = isCut ? 'left' : lettering.align;
   return (
     <Box x={x} y={y} w={w} h={h} style={{ justifyContent: ANCHORS[anchor] }}>
-      <Lettering {...lettering} {...type} leading={leading} />
+      <Lettering {...lettering} {...type} leading={leading} align={align} />
     </Box>
   );
 };

@@ -15,7 +15,7 @@ import Tape from '../parts/Tape';
 
 const { white, red, navy } = CARD_COLORS;
 const RULING = 38;
-const FEW_CHARACTERS = 18;
+const FEW_CHARACTERS = 20;
 const RULES = Array.from({ length: 23 }, (_, rule) => `M0 ${100 + rule * RULING}H540`).join('');
 
 /** A ruled page in handwriting, with the cover taped in. */
