@@ -15,7 +15,7 @@ import { serveFolder } from './staticServer';
 
 const SHEET = 'docs/images/cards.webp';
 const WEEK = '2027-01-03';
-const DAY = '2027-01-05';
+const DAY = '2027-01-06';
 
 const saveAllCards = async (archive: string): Promise<ISavedCard[]> => {
   const server = await serveFolder('dist');

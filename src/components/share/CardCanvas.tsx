@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import type { IPhotoWait } from '@/hooks/share/createPhotoWait';
-import { CARD, CARD_COLORS } from '@/lib/constants/cards';
+import { CARD } from '@/lib/constants/cards';
+import { useTheme } from '@/providers/ThemeContext';
 
 import { PhotoWaitContext } from './parts/PhotoWaitContext';
 
@@ -23,6 +24,7 @@ const CardCanvas = ({
   testID,
   children
 }: ICardCanvasProps): ReactElement => {
+  const { colors } = useTheme();
   const scale = width / CARD.width;
   const height = CARD.height * scale;
   return (
@@ -30,7 +32,11 @@ const CardCanvas = ({
       aria-hidden
       pointerEvents="none"
       className="overflow-hidden rounded-lg"
-      style={{ width, height, boxShadow: `0 1px ${2 + width / 40}px rgba(0,0,0,0.35)` }}
+      style={{
+        width,
+        height,
+        boxShadow: `0 0 0 1px ${colors.line}, 0 1px ${2 + width / 40}px rgba(0,0,0,0.35)`
+      }}
     >
       <View
         style={{
@@ -45,7 +51,7 @@ const CardCanvas = ({
           ref={cardRef}
           collapsable={false}
           testID={testID}
-          style={{ ...CARD, overflow: 'hidden', backgroundColor: CARD_COLORS.paper }}
+          style={{ ...CARD, overflow: 'hidden', backgroundColor: colors.ground }}
         >
           <PhotoWaitContext value={photoWait}>{children}</PhotoWaitContext>
         </View>
