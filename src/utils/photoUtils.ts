@@ -1,5 +1,7 @@
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
+import { addDays, getInstantAt } from './dateUtils';
+
 export type TPlace = Pick<IPhoto, 'lat' | 'lng'>;
 
 export interface ISize {
@@ -31,3 +33,9 @@ export const getPlace = (lat: number = NaN, lng: number = NaN): TPlace =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
     ? { lat, lng }
     : { lat: null, lng: null };
+
+/** A photo is of a day from its midnight until just before the next, be that 23 or 25 hours. */
+export const getDayBounds = (date: string, zone: string): [start: number, end: number] => [
+  getInstantAt(date, 0, zone),
+  getInstantAt(addDays(date, 1), 0, zone)
+];

@@ -15,18 +15,17 @@ import { getAssetInfoAsync } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 import { logFailure } from '@/device/log';
-import { addDays, getInstantAt } from '@/utils/dateUtils';
 import { readCapture } from '@/utils/exifUtils';
-import { getPlace, type TPlace } from '@/utils/photoUtils';
+import { getDayBounds, getPlace, type TPlace } from '@/utils/photoUtils';
 
 import type { ILibraryPhoto, IPhotoLibrary } from './IPhotoLibrary';
 import { readPicks } from './readPicks';
 
-const findImages = (field: AssetField, date: string, zone: string): Promise<AssetMetadata[]> =>
+const findImages = (field: AssetField, [start, end]: [number, number]): Promise<AssetMetadata[]> =>
   new Query()
     .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
-    .gte(field, getInstantAt(date, 0, zone))
-    .lt(field, getInstantAt(addDays(date, 1), 0, zone))
+    .gte(field, start)
+    .lt(field, end)
     .exeForMetadata();
 
 const readPlace = async (asset: Asset): Promise<TPlace> => {
@@ -77,9 +76,10 @@ export const photoLibrary: IPhotoLibrary = {
   widenAccess: () => presentPermissionsPicker(['photo']),
 
   listDay: async (date, zone) => {
+    const bounds = getDayBounds(date, zone);
     const [taken, modified] = await Promise.all([
-      findImages(AssetField.CREATION_TIME, date, zone),
-      findImages(AssetField.MODIFICATION_TIME, date, zone)
+      findImages(AssetField.CREATION_TIME, bounds),
+      findImages(AssetField.MODIFICATION_TIME, bounds)
     ]);
     const undated = modified.filter(({ creationTime }) => !creationTime);
     return [...taken, ...undated].map(({ id, creationTime, modificationTime }) => ({

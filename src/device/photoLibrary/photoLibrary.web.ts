@@ -3,9 +3,8 @@ import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker
 import { measurePicture } from '@/device/jpeg/measurePicture.web';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
-import { getLocalDate } from '@/utils/dateUtils';
 import { readCapture } from '@/utils/exifUtils';
-import { getPlace } from '@/utils/photoUtils';
+import { getDayBounds, getPlace } from '@/utils/photoUtils';
 
 import type { ILibraryPhoto, IPhotoLibrary } from './IPhotoLibrary';
 import { readPicks } from './readPicks';
@@ -36,10 +35,13 @@ export const photoLibrary: IPhotoLibrary = {
   widenAccess: async () => undefined,
   watch: () => () => undefined,
 
-  listDay: async (date, zone) => [
-    ...(await getSamplePhotos(date, zone)),
-    ...[...chosen.values()].filter(({ instant }) => getLocalDate({ instant, zone }) === date)
-  ],
+  listDay: async (date, zone) => {
+    const [start, end] = getDayBounds(date, zone);
+    return [
+      ...(await getSamplePhotos(date, zone)),
+      ...[...chosen.values()].filter(({ instant }) => instant >= start && instant < end)
+    ];
+  },
 
   browse: async (zone) => {
     // The image picker would fail every pick for one that is no image.
