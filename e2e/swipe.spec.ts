@@ -234,14 +234,11 @@ test('a pinch goes on unbroken while the thumbnail sharpens', async ({ app, page
   // A slow disk: full-size files get no address until the test lets them.
   await page.addInitScript(() => {
     const released = new Promise((resolve) => (window.releasePhotos = resolve));
-    const { get } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function (key) {
-      const request = get.call(this, key);
-      if (this.transaction.db.name !== 'diary-photos' || !sessionStorage.isSlow) return request;
-      return Object.defineProperty(request, 'onsuccess', {
-        set: (handler) =>
-          request.addEventListener('success', (event) => released.then(() => handler(event)))
-      });
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (...parts) {
+      const isHeld = sessionStorage.isSlow && JSON.stringify(parts[0]).includes('"full"');
+      if (isHeld) released.then(() => postMessage.apply(this, parts));
+      else postMessage.apply(this, parts);
     };
   });
   await open(app, page);

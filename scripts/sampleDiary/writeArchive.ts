@@ -11,7 +11,7 @@ import { getDrawNumber, getDrawScore } from '@/utils/drawUtils';
 import { createWeek } from '@/utils/weekUtils';
 
 import type { ISampleDay, ISampleDiary } from './ISampleDiary';
-import { createPicture } from './pictures';
+import { createDayPicture } from './pictures';
 
 const KOREA_OFFSET_MS = 9 * 3_600_000;
 
@@ -80,11 +80,7 @@ export const writeArchive = async (path: string, diary: ISampleDiary): Promise<v
         height
       });
       if (outline.isMissing) continue;
-      const picture = await createPicture(
-        (Date.parse(date) / 86_400_000) * 5 + index,
-        width,
-        height
-      );
+      const picture = await createDayPicture(date, index, width, height);
       files[fileUri] = {
         bytes: picture.length,
         sha256: createHash('sha256').update(picture).digest('hex')

@@ -5,8 +5,8 @@ import type { TDevice } from '@/device/device';
 import { logFailure } from '@/device/log';
 import { BALL_FONT, ICON_FONT } from '@/lib/constants/fonts';
 import { THEMES } from '@/lib/constants/themes';
-import { sweepPhotoFiles } from '@/operations/photoStore';
-import { type IServices, openServices } from '@/operations/services';
+import { openDiary, sweepLeftovers } from '@/operations/launch';
+import type { IServices } from '@/operations/services';
 import { getSetting } from '@/storage/settingsStorage';
 
 // After the first screen is up, so that launch does not grow with the diary.
@@ -21,7 +21,7 @@ const launch = async (device: TDevice): Promise<ILaunch> => {
   const fontsLoaded = device.fonts
     .load([...Object.values(THEMES[getSetting('theme')].fonts), BALL_FONT, ICON_FONT])
     .catch((error) => logFailure('Loading fonts', error));
-  const outcome = await openServices(device).then(
+  const outcome = await openDiary(device).then(
     (services) => ({ services }),
     (error) => ({ error })
   );
@@ -41,10 +41,7 @@ const useLaunch = (device: TDevice): ILaunch & { handleRetry: () => void } => {
     void hideAsync();
     const { services } = outcome;
     if (!services) return;
-    const timer = setTimeout(
-      () => sweepPhotoFiles(services).catch((error) => logFailure('Sweeping photos', error)),
-      SWEEP_DELAY_MS
-    );
+    const timer = setTimeout(() => sweepLeftovers(services), SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [device, outcome]);
 

@@ -3,8 +3,6 @@ import { logFailure } from '@/device/log';
 import { PHOTO_FOLDER } from '@/device/photoFiles/IPhotoFiles';
 import { getUnusedFileUris } from '@/storage/photosStorage';
 
-import { applyImportedSettings } from './archive/applyImportedSettings';
-import { tidyUp } from './archive/task';
 import type { IServices } from './services';
 
 /** A fresh name in the photo store, which the sweep spares. */
@@ -36,8 +34,6 @@ export const deleteUnusedPhotoFiles = async (
 
 /** Clears what a kill or a failure left behind in an earlier run. */
 export const sweepPhotoFiles = async (services: IServices): Promise<void> => {
-  await applyImportedSettings(services.database);
-  await tidyUp(services.device.archiveFiles.sweep);
   const fileUris = await services.device.photoFiles.list();
   await deleteUnusedPhotoFiles(
     services,

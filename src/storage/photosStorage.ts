@@ -2,6 +2,7 @@ import type { IEntryPhoto, IPhoto } from '@/lib/types/diary/IPhoto';
 import { sortByTime } from '@/utils/photoUtils';
 
 import type { TSql } from './database';
+import { getJournal } from './draftJournal';
 import { insertRows } from './insertRows';
 
 const COLUMNS = [
@@ -68,5 +69,8 @@ export const getUnusedFileUris = async (sql: TSql, fileUris: string[]): Promise<
        AND value NOT IN (SELECT photo.value ->> 'fileUri' FROM drafts, json_each(drafts.photos) AS photo)`,
     JSON.stringify(fileUris)
   );
-  return rows.map((row) => row.value);
+  const journalled = Object.values(getJournal()).flatMap((draft) => draft?.photos ?? []);
+  return rows
+    .map((row) => row.value)
+    .filter((unused) => !journalled.some(({ fileUri }) => fileUri === unused));
 };

@@ -9,7 +9,7 @@ import { zipper } from 'react-native-zip-archive';
 
 import { exportDiary } from '@/operations/archive/exportDiary';
 import { deleteEntry } from '@/operations/deleteEntry';
-import { sweepPhotoFiles } from '@/operations/photoStore';
+import { sweepLeftovers } from '@/operations/launch';
 import { saveDrafts } from '@/storage/draftsStorage';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
 
@@ -206,11 +206,11 @@ describe('an export that cannot be whole', () => {
 test('a shared zip stays only while the receiver may be reading it', async () => {
   phone.freeBytes = null;
   const ready = await exportDiary(services, createTask());
-  await sweepPhotoFiles(services);
+  await sweepLeftovers(services);
   await ready.deliver('share');
   await ready.close();
   expect(listLeftovers()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
-  await sweepPhotoFiles(services);
+  await sweepLeftovers(services);
   expect(listLeftovers()).toEqual([]);
 });
 
@@ -244,7 +244,7 @@ describe('what version 1 wrote', () => {
     await databaseFile.write(new Uint8Array(readFileSync(join(FIXTURES, 'diary.db'))));
     cpSync(join(FIXTURES, 'documents'), join(phone.root, 'documents'), { recursive: true });
     services = await openTestServices();
-    await sweepPhotoFiles(services);
+    await sweepLeftovers(services);
     const { theme: _theme, reminderOn: _reminderOn, ...records } = expected();
     expect(await getState(services)).toMatchObject(records);
   });

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { zipper } from 'react-native-zip-archive';
 
 import { discardImport } from '@/operations/archive/stageImport';
-import { sweepPhotoFiles } from '@/operations/photoStore';
+import { sweepLeftovers } from '@/operations/launch';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
 
 import {
@@ -84,7 +84,7 @@ test.each([
 
     databaseFile.rollBack();
     services = await openTestServices();
-    await sweepPhotoFiles(services);
+    await sweepLeftovers(services);
     if (isNew) {
       expect(await getState(services)).toEqual(newDiary);
       expect(getSetting('readingPosition')).toBeNull();
@@ -99,13 +99,13 @@ test.each([
 test('imported settings are applied once, and not again at the next launch', async () => {
   await importBytes(services, archive);
   saveSetting('theme', 'grid');
-  await sweepPhotoFiles(await openTestServices());
+  await sweepLeftovers(await openTestServices());
   expect(getSetting('theme')).toBe('grid');
 });
 
 test('the sweep spares an import that waits for its answer, and a no removes it', async () => {
   const staged = await stageBytes(services, archive);
-  await sweepPhotoFiles(services);
+  await sweepLeftovers(services);
   expect(listPhotoFiles()).toHaveLength(oldFiles.length + 11);
   await discardImport(services, staged);
   await expectUntouched();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync } from 'node:fs';
 import { basename, extname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -11,7 +11,9 @@ import { phone } from '../support/phone';
 /** Copies `gallery.picks` into the cache, as the library does. Android names no asset. */
 export const launchImageLibraryAsync = async () => {
   const assets = gallery.picks.splice(0).map(({ path, assetId = null }) => {
-    const copy = join(phone.root, 'cache', randomUUID() + extname(path));
+    const folder = join(phone.root, 'cache/ImagePicker');
+    mkdirSync(folder, { recursive: true });
+    const copy = join(folder, randomUUID() + extname(path));
     copyFileSync(path, copy);
     return {
       uri: pathToFileURL(copy).href,

@@ -14,5 +14,12 @@ export const Image = ({ onLoad, onDisplay, ...props }) => {
   return <View {...props} />;
 };
 
-Image.loadAsync = (source, { maxWidth = undefined, maxHeight = undefined } = {}) =>
-  NativeImage.load(source.uri ?? source, maxWidth, maxHeight);
+/** For tests: what the loader has copied to its cache on disk. */
+export const diskCache = new Set();
+
+Image.loadAsync = (source, { maxWidth = undefined, maxHeight = undefined } = {}) => {
+  diskCache.add(source);
+  return NativeImage.load(source.uri ?? source, maxWidth, maxHeight);
+};
+
+Image.clearDiskCache = async () => diskCache.clear();

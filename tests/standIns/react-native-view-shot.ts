@@ -11,12 +11,12 @@ import { onPhoneReset, phone } from '../support/phone';
 
 const isIos = Platform.OS === 'ios';
 
-export const captureRef = jest.fn(async (view, { width, height, format, fileName }) => {
+export const captureRef = jest.fn(async (view, { width, height, format }) => {
   if (!view) throw new Error('findNodeHandle failed to resolve view');
   if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
   // iOS draws that many points at the screen's scale. Android takes whole pixels.
   const toPixels = (length) => (isIos ? Math.round(length * PixelRatio.get()) : Math.trunc(length));
-  const path = join(phone.root, 'cache', `${isIos ? '' : fileName}${randomUUID()}.${format}`);
+  const path = join(phone.root, 'cache', `${randomUUID()}.${format}`);
   await sharp({
     create: { width: toPixels(width), height: toPixels(height), channels: 3, background: 'white' }
   }).toFile(path);

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { device } from '@/device/device';
+import { openDiary } from '@/operations/launch';
 import { savePhotoFile } from '@/operations/photoStore';
-import { openServices } from '@/operations/services';
 import { saveNewEntries } from '@/storage/entriesStorage';
 import { saveEntryPhotos } from '@/storage/photosStorage';
 import { getWeekDates, getWeekdayIndex, getWeekId } from '@/utils/dateUtils';
@@ -21,7 +21,7 @@ export const createTestDevice = ({ at = undefined, zone = undefined, ...parts } 
   ...parts
 });
 
-export const openTestServices = (options = {}) => openServices(createTestDevice(options));
+export const openTestServices = (options = {}) => openDiary(createTestDevice(options));
 
 /** A photo record with a real file behind it. */
 export const createPhoto = async (services, fields = {}) => {

@@ -22,6 +22,7 @@ const AppText = ({
   const look = useTextStyle(variant, color, maxScale);
   return (
     <Text
+      allowFontScaling={maxScale !== 1}
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={look.maxFontSizeMultiplier}
       style={[look.style, style]}

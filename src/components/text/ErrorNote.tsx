@@ -21,7 +21,7 @@ const ErrorNote = ({ message, className = '' }: IErrorNoteProps): ReactElement |
   return (
     <View className={`flex-row gap-2 ${className}`}>
       <Glyph name="warning" color="danger" size={18} />
-      <AppText role="alert" variant="subtitle" color="danger" className="flex-1">
+      <AppText role="alert" variant="subtitle" color="danger" className="min-w-0 flex-1">
         {message}
       </AppText>
     </View>

@@ -7,18 +7,19 @@ import {
   ZipWriter
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { createStore, getMany, setMany } from 'idb-keyval';
+import { getMany, setMany } from 'idb-keyval';
 
 import type { IZipItem } from '@/lib/types/IZipItem';
 
 import { createId } from '../crypto';
+import { PHOTO_STORES } from '../photoFiles/photoStores.web';
 import { createBlockWriter, ReadAheadReader } from './blockStreams.web';
 import type { IArchiveFiles, IPickedZip, IZipInProgress } from './IArchiveFiles';
 
 // The browser's own inflater does the work, so no worker or WebAssembly is fetched.
 configure({ useWebWorkers: false });
 
-const PHOTOS = createStore('diary-photos', 'files');
+const PHOTOS = PHOTO_STORES.full;
 
 const openNames = new Set<string>();
 

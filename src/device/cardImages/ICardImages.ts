@@ -5,7 +5,7 @@ export type TCardOutcome = 'saved' | 'downloaded' | 'offered' | 'denied';
 
 export interface ICardImages {
   /** Draws a mounted card as a new PNG of `CARD_IMAGE` pixels, and returns its address. */
-  capture: (card: View, name: string) => Promise<string>;
+  capture: (card: View) => Promise<string>;
   /** Adds a capture to the photo library. Its address is spent afterwards. */
   save: (address: string, name: string) => Promise<TCardOutcome>;
   /** Opens the share sheet on a capture. */

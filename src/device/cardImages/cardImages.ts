@@ -19,12 +19,12 @@ const mayAddPhotos = async (): Promise<boolean> =>
   (await requestPermissionsAsync(true, ['photo'])).granted;
 
 export const cardImages: ICardImages = {
-  capture: (card, name) => {
+  // Under the library's own file name, since those are the only ones that it clears at launch.
+  capture: (card) => {
     // iOS takes the size in points, and Android in pixels.
     const unit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
     return captureRef(card, {
       format: 'png',
-      fileName: `${name}-`,
       width: CARD_IMAGE.width / unit,
       height: CARD_IMAGE.height / unit
     });

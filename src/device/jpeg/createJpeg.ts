@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
 
 import { getPixelRect } from '@/utils/cropUtils';
 import { getReducedSize } from '@/utils/photoUtils';
 
+import { decodePicture } from './decodePicture';
 import type { IJpegRecipe } from './IJpegRecipe';
 
 interface IReference {
@@ -23,9 +23,7 @@ export const createJpeg = async (
   };
   try {
     // The manipulator alone would decode the photo at full size.
-    const decoded = hold(
-      await Image.loadAsync(uri, { maxWidth: decodeEdge, maxHeight: decodeEdge })
-    );
+    const decoded = hold(await decodePicture(uri, decodeEdge));
     const context = hold(ImageManipulator.manipulate(decoded));
     // Only a rendered image gives its size in pixels; the decoded one gives points.
     const area = getPixelRect(rect, hold(await context.renderAsync()));

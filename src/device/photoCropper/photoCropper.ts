@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
-
 import { createJpeg } from '@/device/jpeg/createJpeg';
+import { decodePicture } from '@/device/jpeg/decodePicture';
 import { PHOTO_QUALITY } from '@/lib/constants/cropping';
 import { MAX_PHOTO_EDGE } from '@/lib/constants/limits';
 import { getDecodeEdge } from '@/utils/cropUtils';
@@ -12,10 +11,7 @@ const MEASURING_EDGE = 1200;
 
 export const photoCropper: IPhotoCropper = {
   getShape: async (uri) => {
-    const image = await Image.loadAsync(uri, {
-      maxWidth: MEASURING_EDGE,
-      maxHeight: MEASURING_EDGE
-    });
+    const image = await decodePicture(uri, MEASURING_EDGE);
     const { width, height } = image;
     image.release();
     return { width, height };

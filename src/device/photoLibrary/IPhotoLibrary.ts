@@ -31,6 +31,8 @@ export interface IPhotoLibrary {
   browse: (zone: string) => Promise<IPicks>;
   /** A file to crop from, downloaded if need be, and where it was taken. */
   open: (photo: ILibraryPhoto) => Promise<{ uri: string; place: TPlace }>;
+  /** Deletes the copies of originals that the system's picker has made. */
+  sweep: () => Promise<void>;
   /** Returns the function that stops watching. */
   watch: (onChange: () => void) => () => void;
 }

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 import {
   addListener,
@@ -15,11 +15,15 @@ import { getAssetInfoAsync } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 import { logFailure } from '@/device/log';
+import { WORDING } from '@/lib/constants/wording';
+import { DiaryError } from '@/lib/DiaryError';
 import { readCapture } from '@/utils/exifUtils';
 import { getDayBounds, getPlace, type TPlace } from '@/utils/photoUtils';
 
 import type { ILibraryPhoto, IPhotoLibrary } from './IPhotoLibrary';
 import { readPicks } from './readPicks';
+
+const words = WORDING.photos;
 
 const findImages = (field: AssetField, [start, end]: [number, number]): Promise<AssetMetadata[]> =>
   new Query()
@@ -55,8 +59,10 @@ const findInLibrary = async ({ assetId }: ImagePickerAsset): Promise<ILibraryPho
 const readPick = async (pick: ImagePickerAsset, zone: string): Promise<ILibraryPhoto> => {
   const known = await findInLibrary(pick);
   if (known) return { ...known, name: pick.fileName };
-  const file = new File(pick.uri);
-  const capture = readCapture(await file.arrayBuffer(), file.lastModified ?? 0, zone);
+  // The picker hands over a fresh copy, whose file date says nothing of the photo.
+  const capture = readCapture(await new File(pick.uri).arrayBuffer(), NaN, zone);
+  if (Number.isNaN(capture.instant))
+    throw new DiaryError(words.undated(pick.fileName ?? words.unnamed));
   return { uri: pick.uri, name: pick.fileName, ...capture };
 };
 
@@ -110,6 +116,11 @@ export const photoLibrary: IPhotoLibrary = {
       uri: Platform.OS === 'ios' ? await asset.getUri() : uri,
       place: await readPlace(asset)
     };
+  },
+
+  sweep: async () => {
+    const copies = new Directory(Paths.cache, 'ImagePicker');
+    if (copies.exists) copies.delete();
   },
 
   watch: (onChange) => {

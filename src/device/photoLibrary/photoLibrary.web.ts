@@ -33,6 +33,9 @@ export const photoLibrary: IPhotoLibrary = {
   requestAccess: async () => undefined,
   getAccess: async () => 'all',
   widenAccess: async () => undefined,
+  // A page's picks go with the page.
+  sweep: async () => undefined,
+
   watch: () => () => undefined,
 
   listDay: async (date, zone) => {

@@ -38,7 +38,7 @@ const useCardExport = (name: string): ICardExport => {
       const address = await photoWait
         .finish()
         // There is no card if the screen was left while its photos loaded.
-        .then(() => cardRef.current && cardImages.capture(cardRef.current, name))
+        .then(() => cardRef.current && cardImages.capture(cardRef.current))
         .catch((cause) => {
           throw new DiaryError(words.captureFailed(getErrorMessage(cause)));
         });

@@ -7,6 +7,7 @@ import { getDrawScore } from '@/utils/drawUtils';
 import { getPlace } from '@/utils/photoUtils';
 import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
+import { storeJournal } from '../autosave';
 import { deleteUnusedPhotoFiles } from '../photoStore';
 import type { IServices } from '../services';
 import { applyImportedSettings } from './applyImportedSettings';
@@ -40,6 +41,8 @@ const createStoredDiary = (archive: TArchive): IStoredDiary => {
 export const commitImport = async (services: IServices, staged: IStagedImport): Promise<void> => {
   const { database, device } = services;
   try {
+    // A draft left in the journal would outlast the diary that it belongs to.
+    await storeJournal(services);
     await database.write(async (sql) => {
       await saveWholeDiary(sql, createStoredDiary(staged.archive));
       await saveImportedSettings(sql, staged.archive.settings);

@@ -14,6 +14,8 @@ export const photos = {
 
   otherDay: (name: string, taken: string, wanted: string): string =>
     `${name} is from ${taken}. Only photos from ${wanted} can be added.`,
+  undated: (name: string): string =>
+    `${name} holds no date. Choose it from the list of the day on which it was saved.`,
   notPicture: (name: string): string => `${name} is not a picture that can be opened.`,
   noHeic: (name: string): string =>
     `This browser cannot open HEIC pictures such as ${name}. Convert it to JPEG first.`,
