@@ -13,7 +13,7 @@ export interface IPlacedPhoto extends Omit<IPhoto, keyof IPlace>, IPlace {
 }
 
 /** In degrees, as a map view takes it. */
-export interface IRegion {
+interface IRegion {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

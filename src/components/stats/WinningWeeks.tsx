@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import Glyph from '@/components/icons/Glyph';
 import Row from '@/components/views/Row';
@@ -13,9 +13,12 @@ const SHOWN_AT_FIRST = 3;
 
 const { stats, result } = WORDING;
 
-const WinningWeeks = ({ weeks }: { weeks: IWinningWeek[] }): ReactElement => {
+const WinningWeeks = ({ weeks }: { weeks: IWinningWeek[] }): ReactElement | null => {
   const router = useRouter();
   const [isWhole, setIsWhole] = useState(false);
+  // It lies below the fold, so the first frame does not wait for it.
+  const isDue = useDeferredValue(true, false);
+  if (!isDue) return null;
 
   const shown = isWhole ? weeks : weeks.slice(0, SHOWN_AT_FIRST);
 

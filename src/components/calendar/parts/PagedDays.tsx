@@ -1,8 +1,9 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
+import useNeighbourPages from '@/hooks/calendar/useNeighbourPages';
 import usePageSwipe from '@/hooks/calendar/usePageSwipe';
 import type { IDaySlot } from '@/hooks/week/useThisWeek';
 import { getPeriod } from '@/utils/calendarUtils';
@@ -30,11 +31,7 @@ const PagedDays = ({
   onPressDay
 }: IPagedDaysProps): ReactElement => {
   const swipe = usePageSwipe(REACH + page, width, (index) => onTurnTo(index - REACH));
-  // A new neighbour waits, so that the page in view is read and drawn first.
-  const settledPage = useDeferredValue<number | null>(page, null);
-
-  const isDrawn = (other: number): boolean =>
-    other === page || (settledPage !== null && Math.abs(other - settledPage) <= 1);
+  const isDrawn = useNeighbourPages(page, getPeriod(view, origin, page));
 
   const handlePressDay = (slot: IDaySlot): void => {
     if (!swipe.isEndingDrag()) onPressDay(slot);
