@@ -5,6 +5,8 @@ module.exports = {
   content: ['./app/**/*.{ts,tsx}', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element carries fifty unused variables, which slows each frame in a browser.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Points, not rem: a larger text size must grow the text and leave the margins alone.
     spacing: { px: '1px', ...Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])) },

@@ -64,7 +64,8 @@ const RootStack = (): ReactElement => {
         name="Reader"
         component={ReaderPage}
         getId={getDayId}
-        options={getSeeThrough('slide_from_right')}
+        // A browser would pay for the screen beneath in every frame of reading.
+        options={Platform.OS === 'web' ? undefined : getSeeThrough('slide_from_right')}
       />
       <Stack.Screen name="Photo" component={PhotoModal} options={getSeeThrough('fade')} />
       <Stack.Screen name="Editor" component={EditorModal} getId={getDayId} />

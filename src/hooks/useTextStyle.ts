@@ -1,8 +1,8 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { getTextLength } from '@/device/textSize/textSize';
 import { getTypeRole, MAX_TEXT_SCALE, type TTypeRole } from '@/lib/constants/typeScale';
-import type { TThemeColor } from '@/lib/types/ITheme';
+import type { ITheme, TThemeColor } from '@/lib/types/ITheme';
 import { useTheme } from '@/providers/ThemeContext';
 
 export interface ITextLook {
@@ -10,21 +10,37 @@ export interface ITextLook {
   maxFontSizeMultiplier: number;
 }
 
-/** The props that set a `Text` or `TextInput` in a role of the type scale. */
-const useTextStyle = (variant: TTypeRole, color?: TThemeColor, maxScale?: number): ITextLook => {
-  const theme = useTheme();
+// There are few looks and many texts, so each look is built and registered once.
+const looks = new Map<string, ITextLook>();
+
+const getLook = (
+  theme: ITheme,
+  variant: TTypeRole,
+  color?: TThemeColor,
+  maxScale?: number
+): ITextLook => {
+  const key = `${theme.name} ${variant} ${color} ${maxScale}`;
+  const known = looks.get(key);
+  if (known) return known;
+
   const role = getTypeRole(variant);
   const limit = maxScale ?? role.maxScale ?? MAX_TEXT_SCALE;
   const size = role.size * (role.font === 'display' ? theme.displayScale : 1);
-  return {
+  const { style } = StyleSheet.create({
     style: {
       color: theme.colors[color ?? role.color],
       fontFamily: theme.fonts[role.font],
       fontSize: getTextLength(size, limit),
       lineHeight: getTextLength(Math.max(role.leading, size), limit)
-    },
-    maxFontSizeMultiplier: limit
-  };
+    }
+  });
+  const look = { style, maxFontSizeMultiplier: limit };
+  looks.set(key, look);
+  return look;
 };
+
+/** The props that set a `Text` or `TextInput` in a role of the type scale. */
+const useTextStyle = (variant: TTypeRole, color?: TThemeColor, maxScale?: number): ITextLook =>
+  getLook(useTheme(), variant, color, maxScale);
 
 export default useTextStyle;

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { createChrome } from '@/hooks/reader/chrome';
@@ -22,19 +22,23 @@ const Reader = ({ firstDay, firstMode }: IReaderProps): ReactElement => {
   const { pages, start, onMove, page, date, mode, visit, handleModeChange, handleGoToDay } =
     useReader(firstDay, firstMode);
   const [chrome] = useState(createChrome);
+  // The first frame is the photo's alone.
+  const hasControls = useDeferredValue(true, false);
   const ModeView = mode === 'swipe' ? SwipeView : ContinuousView;
   return (
     <View className="flex-1 overflow-hidden">
       <Backdrop chrome={chrome} />
-      <ReaderHeader
-        date={date}
-        page={page}
-        mode={mode}
-        chrome={chrome}
-        onModeChange={handleModeChange}
-      />
+      {hasControls && (
+        <ReaderHeader
+          date={date}
+          page={page}
+          mode={mode}
+          chrome={chrome}
+          onModeChange={handleModeChange}
+        />
+      )}
       {page && <ModeView key={visit} pages={pages} start={start} chrome={chrome} onMove={onMove} />}
-      {mode === 'scroll' && <DayHandle date={date} onChoose={handleGoToDay} />}
+      {hasControls && mode === 'scroll' && <DayHandle date={date} onChoose={handleGoToDay} />}
     </View>
   );
 };

@@ -10,7 +10,9 @@ export const getTouchTime = (): number => window.event?.timeStamp ?? performance
 export const claimTouches = (view: View | null, isMine: () => boolean): (() => void) => {
   const element = view as unknown as HTMLElement | null;
   const handleMove = (event: TouchEvent): void => {
-    if (event.cancelable && isMine()) event.preventDefault();
+    if (!event.cancelable || !isMine()) return;
+    event.preventDefault();
+    event.stopPropagation();
   };
   element?.addEventListener('touchmove', handleMove, { passive: false });
   return () => element?.removeEventListener('touchmove', handleMove);

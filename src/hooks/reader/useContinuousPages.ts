@@ -23,11 +23,15 @@ interface IContinuousPages {
 }
 
 // In screens, on each side of the page being read.
-const REACH = 2.5;
+const REACH = 4;
 const FIRST_REACH = 1;
 // Seven full-size photos at most, which leaves one for the zoom view.
 const SHARP_BEHIND = 2;
 const SHARP_AHEAD = 4;
+// A fling is followed in a few large steps, and exactly once it pauses.
+const FOLLOW_EVERY_PAGES = 3;
+const FOLLOW_EVERY_MS = 500;
+const PAUSE_MS = 80;
 // The header answers a scroll of this length in one direction.
 const HEADER_TRAVEL = 24;
 
@@ -42,6 +46,8 @@ const useContinuousPages = (
   const [scroller] = useState(() => new BlockScroller(start, BAR_HEIGHT));
   const [center, setCenter] = useState(start);
   const travel = useRef(0);
+  const followed = useRef({ page: pages[findPage(pages, start)], time: 0 });
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isFirstDraw = useDeferredValue(false, true);
 
   const place = findPage(pages, center);
@@ -59,20 +65,40 @@ const useContinuousPages = (
     scroller.restore();
   });
 
-  useLayoutEffect(() => () => scheduleOnUI(showChrome, chrome, true), [chrome]);
+  useLayoutEffect(
+    () => () => {
+      clearTimeout(pause.current);
+      scheduleOnUI(showChrome, chrome, true);
+    },
+    [chrome]
+  );
 
-  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+  const handleScroll = ({
+    nativeEvent,
+    timeStamp
+  }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const reading = scroller.read(nativeEvent);
     const page = reading && pages[findPage(pages, reading.position)];
     if (!page) return;
-    onMove(reading.position, scroller.isEndInView(page));
-    if (page !== pages[place]) {
+
+    const follow = (): void => {
       const { date } = page.day;
-      const isSame = (old: typeof center): boolean => old.date === date && old.block === page.block;
+      onMove(reading.position, scroller.isEndInView(page));
+      followed.current = { page, time: timeStamp };
       startTransition(() =>
-        setCenter((old) => (isSame(old) ? old : getPageStart(date, page.block)))
+        setCenter((old) =>
+          old.date === date && old.block === page.block ? old : getPageStart(date, page.block)
+        )
       );
-    }
+    };
+    const passed = Math.abs(pages.indexOf(page) - pages.indexOf(followed.current.page ?? page));
+    clearTimeout(pause.current);
+    if (
+      passed >= FOLLOW_EVERY_PAGES ||
+      (passed > 0 && timeStamp - followed.current.time > FOLLOW_EVERY_MS)
+    )
+      follow();
+    else pause.current = setTimeout(follow, PAUSE_MS);
 
     const isSameWay = Math.sign(reading.distance) === Math.sign(travel.current);
     travel.current = reading.distance + (isSameWay ? travel.current : 0);

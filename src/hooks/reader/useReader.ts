@@ -1,11 +1,4 @@
-import {
-  startTransition,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState
-} from 'react';
+import { startTransition, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useRouter from '@/hooks/useRouter';
@@ -16,9 +9,11 @@ import type { IReaderDay, IReaderPage } from '@/lib/types/reader/IReaderPage';
 import { saveReadMode } from '@/storage/entriesStorage';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
 import { getWeekId } from '@/utils/dateUtils';
-import { findPage } from '@/utils/reader/pageUtils';
+import { findPage, getPagesAround } from '@/utils/reader/pageUtils';
 import { carryPosition, getOpeningPosition, getPageStart } from '@/utils/reader/positionUtils';
 
+import useFollowingAddress from './useFollowingAddress';
+import usePhotoPreparation from './usePhotoPreparation';
 import usePositionKeeper from './usePositionKeeper';
 import useReaderWindow from './useReaderWindow';
 
@@ -33,13 +28,14 @@ interface IReader extends IReaderModeProps {
   handleGoToDay: (date: string) => void;
 }
 
-// The address follows once reading has paused: changing it draws the whole navigator.
-const ADDRESS_DELAY_MS = 500;
+// More than either mode mounts, on each side of the page in view.
+const PAGES_PREPARED = 8;
 
 /** The one position that both modes share, and the pages around it. */
 const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
   const router = useRouter();
   const keepPosition = usePositionKeeper();
+  const followAddress = useFollowingAddress(firstDay.date);
   const { mutate: storeMode } = useDiaryMutation(
     ({ database }, chosen: { date: string; mode: TReadMode }) =>
       database.write((sql) => saveReadMode(sql, chosen.date, chosen.mode))
@@ -55,17 +51,20 @@ const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
   const [date, setDate] = useState(view.start.date);
   const [block, setBlock] = useState(view.start.block);
   const shownDay = useRef(firstDay);
-  const addressDate = useRef(date);
 
   const weekId = getWeekId(date);
   const loaded = useReaderWindow(weekId);
   const pages = loaded?.pages ?? [];
-  const page = pages[findPage(pages, { date, block })];
+  const place = findPage(pages, { date, block });
+  const page = pages[place];
   const day = page?.day;
   const isDayGone = !day && loaded?.weekId === weekId;
 
+  usePhotoPreparation(place < 0 ? [] : getPagesAround(pages, place, PAGES_PREPARED));
+
   const keep: TReportPosition = (next, isEndInView) => {
     position.current = next;
+    followAddress(next.date);
     keepPosition(isEndInView ? null : next);
   };
 
@@ -93,15 +92,6 @@ const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
     () => position.current === view.start && keep(view.start, false)
   );
   useLayoutEffect(() => void keepOpening(), []);
-
-  useEffect(() => {
-    if (addressDate.current === date) return;
-    const timer = setTimeout(() => {
-      addressDate.current = date;
-      router.setParams({ date });
-    }, ADDRESS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [router, date]);
 
   const handleMove: TReportPosition = (next, isEndInView) => {
     keep(next, isEndInView);

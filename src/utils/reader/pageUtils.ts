@@ -47,6 +47,13 @@ export const findPage = (
 ): number =>
   pages.findIndex((page) => page.day.date === date && (page.block === block || !page.photo));
 
+/** A page and its neighbours, nearest first. */
+export const getPagesAround = (pages: IReaderPage[], place: number, reach: number): IReaderPage[] =>
+  Array.from(
+    { length: reach * 2 + 1 },
+    (_, turn) => place + (turn % 2 ? (turn + 1) / 2 : -turn / 2)
+  ).flatMap((near) => pages[near] ?? []);
+
 /** "Photo 2 of 5", or "Writing". */
 export const getPageName = ({ photo, block, day }: IReaderPage): string =>
   photo ? WORDING.reader.photoOf(block + 1, day.photos.length) : WORDING.reader.writing;

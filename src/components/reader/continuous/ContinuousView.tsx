@@ -40,7 +40,7 @@ const ContinuousView = ({ chrome, ...reading }: IContinuousViewProps): ReactElem
         maintainVisibleContentPosition={KEEP_PLACE}
         scrollsToTop={false}
         showsVerticalScrollIndicator={false}
-        scrollEventThrottle={16}
+        scrollEventThrottle={48}
         onScroll={handleScroll}
       >
         <ScrollHead scroller={scroller} height={BAR_HEIGHT} />

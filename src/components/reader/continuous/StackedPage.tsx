@@ -30,7 +30,7 @@ const StackedPage = ({ page, isSharp, scroller }: IStackedPageProps): ReactEleme
 
   if (!photo) {
     return (
-      <View collapsable={false} className="pt-2">
+      <View collapsable={false} className="pt-2 [contain:content]">
         <Writing day={day} scroller={scroller} />
       </View>
     );
@@ -39,7 +39,7 @@ const StackedPage = ({ page, isSharp, scroller }: IStackedPageProps): ReactEleme
     <View
       collapsable={false}
       ref={(node) => scroller.attachBlock(day.date, block, node)}
-      className="pb-3"
+      className="pb-3 [contain:content]"
     >
       {block === 0 && (
         <View className="flex-row items-center gap-3 border-t border-line px-6 py-4">

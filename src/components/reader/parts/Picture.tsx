@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,20 +6,13 @@ import AppText from '@/components/text/AppText';
 import usePhotoUri from '@/hooks/usePhotoUri';
 import { WORDING } from '@/lib/constants/wording';
 
+import PictureLayer from './PictureLayer';
+
 interface IPictureProps {
   fileUri: string;
   /** `screen` decodes as many pixels as the view shows, and `all` every one, for zooming. */
   detail: 'thumbnail' | 'screen' | 'all';
 }
-
-const LAYER = {
-  accessibilityLabel: '',
-  contentFit: 'contain',
-  cachePolicy: 'memory',
-  loading: 'eager',
-  draggable: false,
-  style: StyleSheet.absoluteFill
-} as const;
 
 /** A photo, whole, filling its parent. The sharp one arrives over the thumbnail, so nothing flashes. */
 const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
@@ -44,15 +36,12 @@ const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
   // It takes no touches, so a gesture never loses its target when a layer comes or goes.
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      {!!thumbnailUri && (
-        <Image {...LAYER} testID="picture-thumbnail" source={{ uri: thumbnailUri }} />
-      )}
+      {!!thumbnailUri && <PictureLayer testID="picture-thumbnail" uri={thumbnailUri} />}
       {!!fullUri && (
-        <Image
-          {...LAYER}
+        <PictureLayer
           testID="picture-full"
-          source={{ uri: fullUri }}
-          allowDownscaling={detail !== 'all'}
+          uri={fullUri}
+          hasAllPixels={detail === 'all'}
           onError={() => setIsDamaged(true)}
         />
       )}

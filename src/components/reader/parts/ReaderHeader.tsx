@@ -59,7 +59,7 @@ const ReaderHeader = ({
           subtitle={page ? getPageName(page) : WORDING.common.loading}
           onLeave={router.goBack}
         >
-          {page && <Ball number={page.day.ball} size={28} />}
+          {page && <Ball key={date} number={page.day.ball} size={28} />}
           <ModeToggle mode={mode} onChange={onModeChange} />
           <GlyphButton
             icon="more"

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SLIDING_STYLE } from '@/device/layers/layers';
@@ -21,9 +21,9 @@ const GAP = 16;
 const Slide = ({ pager: { offset }, index, isInView, children }: ISlideProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
   const stride = useColumnWidth() + GAP;
-  const motion = useAnimatedStyle(() => ({
-    transform: [{ translateX: (index - offset.get()) * stride }]
-  }));
+  // A page that is out of sight holds still, and so costs nothing while the others move.
+  const distance = useDerivedValue(() => Math.min(1, Math.max(-1, index - offset.get())));
+  const motion = useAnimatedStyle(() => ({ transform: [{ translateX: distance.get() * stride }] }));
   return (
     <Animated.View
       aria-hidden={!isInView}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -23,6 +23,8 @@ const SwipeView = ({ chrome, ...reading }: ISwipeViewProps): ReactElement => {
   const { top } = useSafeAreaInsets();
   const { pager, gesture, sharpIndex, handleLayout } = usePager(chrome);
   const { current, mounted, handleMove } = useSwipePages(reading, pager);
+
+  const hasControls = useDeferredValue(true, false);
 
   const handleStep = (step: number): void => scheduleOnUI(turnBy, pager, step);
 
@@ -49,13 +51,15 @@ const SwipeView = ({ chrome, ...reading }: ISwipeViewProps): ReactElement => {
           />
         ))}
       </PagerSurface>
-      <ChromeLayer
-        chrome={chrome}
-        slide={-BAR_HEIGHT}
-        style={{ position: 'absolute', top: top + BAR_HEIGHT, left: 0, right: 0 }}
-      >
-        {current.page && <ProgressBar page={current.page} onStep={handleStep} />}
-      </ChromeLayer>
+      {hasControls && current.page && (
+        <ChromeLayer
+          chrome={chrome}
+          slide={-BAR_HEIGHT}
+          style={{ position: 'absolute', top: top + BAR_HEIGHT, left: 0, right: 0 }}
+        >
+          <ProgressBar page={current.page} onStep={handleStep} />
+        </ChromeLayer>
+      )}
     </>
   );
 };

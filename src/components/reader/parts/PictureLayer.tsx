@@ -1,0 +1,18 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IPictureLayerProps } from './IPictureLayerProps';
+
+const PictureLayer = ({ uri, hasAllPixels = false, ...rest }: IPictureLayerProps): ReactElement => (
+  <Image
+    source={{ uri }}
+    contentFit="contain"
+    cachePolicy="memory"
+    allowDownscaling={!hasAllPixels}
+    style={StyleSheet.absoluteFill}
+    {...rest}
+  />
+);
+
+export default PictureLayer;
