@@ -5,6 +5,7 @@ import {
   useWindowDimensions
 } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import useColumnWidth from '@/hooks/useColumnWidth';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
@@ -18,7 +19,9 @@ import { type IChrome, showChrome } from './chrome';
 
 interface IContinuousPages {
   scroller: BlockScroller;
-  mounted: { page: IReaderPage; isSharp: boolean }[];
+  mounted: IReaderPage[];
+  /** The pages whose photos are drawn at full size. */
+  sharp: IReaderPage[];
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
@@ -73,47 +76,44 @@ const useContinuousPages = (
     [chrome]
   );
 
-  const handleScroll = ({
-    nativeEvent,
-    timeStamp
-  }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    const reading = scroller.read(nativeEvent);
-    const page = reading && pages[findPage(pages, reading.position)];
-    if (!page) return;
+  const handleScroll = useLatestCallback(
+    ({ nativeEvent, timeStamp }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+      const reading = scroller.read(nativeEvent);
+      const page = reading && pages[findPage(pages, reading.position)];
+      if (!page) return;
 
-    const follow = (): void => {
-      const { date } = page.day;
-      onMove(reading.position, scroller.isEndInView(page));
-      followed.current = { page, time: timeStamp };
-      startTransition(() =>
-        setCenter((old) =>
-          old.date === date && old.block === page.block ? old : getPageStart(date, page.block)
-        )
-      );
-    };
-    const passed = Math.abs(pages.indexOf(page) - pages.indexOf(followed.current.page ?? page));
-    clearTimeout(pause.current);
-    if (
-      passed >= FOLLOW_EVERY_PAGES ||
-      (passed > 0 && timeStamp - followed.current.time > FOLLOW_EVERY_MS)
-    )
-      follow();
-    else pause.current = setTimeout(follow, PAUSE_MS);
+      const follow = (): void => {
+        const { date } = page.day;
+        onMove(reading.position, scroller.isEndInView(page));
+        followed.current = { page, time: timeStamp };
+        startTransition(() =>
+          setCenter((old) =>
+            old.date === date && old.block === page.block ? old : getPageStart(date, page.block)
+          )
+        );
+      };
+      const passed = Math.abs(pages.indexOf(page) - pages.indexOf(followed.current.page ?? page));
+      clearTimeout(pause.current);
+      if (
+        passed >= FOLLOW_EVERY_PAGES ||
+        (passed > 0 && timeStamp - followed.current.time > FOLLOW_EVERY_MS)
+      )
+        follow();
+      else pause.current = setTimeout(follow, PAUSE_MS);
 
-    const isSameWay = Math.sign(reading.distance) === Math.sign(travel.current);
-    travel.current = reading.distance + (isSameWay ? travel.current : 0);
-    const isAtTop = nativeEvent.contentOffset.y < BAR_HEIGHT && page.isDiaryStart;
-    if (isAtTop || Math.abs(travel.current) > HEADER_TRAVEL)
-      scheduleOnUI(showChrome, chrome, isAtTop || travel.current < 0);
-  };
+      const isSameWay = Math.sign(reading.distance) === Math.sign(travel.current);
+      travel.current = reading.distance + (isSameWay ? travel.current : 0);
+      const isAtTop = nativeEvent.contentOffset.y < BAR_HEIGHT && page.isDiaryStart;
+      if (isAtTop || Math.abs(travel.current) > HEADER_TRAVEL)
+        scheduleOnUI(showChrome, chrome, isAtTop || travel.current < 0);
+    }
+  );
 
   return {
     scroller,
     handleScroll,
-    mounted: drawn.map((page, step) => ({
-      page,
-      isSharp: from + step >= place - SHARP_BEHIND && from + step <= place + SHARP_AHEAD
-    }))
+    mounted: drawn,
+    sharp: pages.slice(Math.max(0, place - SHARP_BEHIND), place + SHARP_AHEAD + 1)
   };
 };
 

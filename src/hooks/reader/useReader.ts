@@ -1,4 +1,5 @@
 import { startTransition, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useRouter from '@/hooks/useRouter';
@@ -68,11 +69,11 @@ const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
     keepPosition(isEndInView ? null : next);
   };
 
-  const jumpTo = (start: IReadingPosition, mode: TReadMode = view.mode): void => {
+  const jumpTo = (start: IReadingPosition, mode?: TReadMode): void => {
     if (start !== position.current) keep(start, false);
     setDate(start.date);
     setBlock(start.block);
-    setView(({ visit }) => ({ start, mode, visit: visit + 1 }));
+    setView((old) => ({ start, mode: mode ?? old.mode, visit: old.visit + 1 }));
   };
 
   const followWrite = useEffectEvent(() => {
@@ -93,19 +94,21 @@ const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
   );
   useLayoutEffect(() => void keepOpening(), []);
 
-  const handleMove: TReportPosition = (next, isEndInView) => {
+  const handleMove = useLatestCallback<TReportPosition>((next, isEndInView) => {
     keep(next, isEndInView);
     startTransition(() => {
       setDate(next.date);
       setBlock(next.block);
     });
-  };
+  });
 
-  const handleModeChange = (mode: TReadMode): void => {
+  const handleModeChange = useLatestCallback((mode: TReadMode): void => {
     if (mode !== view.mode) jumpTo(position.current, mode);
     saveSetting('lastReadMode', mode);
     storeMode({ date: position.current.date, mode });
-  };
+  });
+
+  const handleGoToDay = useLatestCallback((chosen: string) => jumpTo(getPageStart(chosen)));
 
   return {
     ...view,
@@ -114,7 +117,7 @@ const useReader = (firstDay: IReaderDay, firstMode: TReadMode): IReader => {
     date,
     onMove: handleMove,
     handleModeChange,
-    handleGoToDay: (chosen) => jumpTo(getPageStart(chosen))
+    handleGoToDay
   };
 };
 

@@ -2,6 +2,7 @@ import { startTransition, useDeferredValue, useLayoutEffect, useRef, useState } 
 import { AccessibilityInfo } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import type { IReaderModeProps, TReportPosition } from '@/lib/types/reader/IReaderModeProps';
 import type { IReaderPage } from '@/lib/types/reader/IReaderPage';
@@ -44,7 +45,7 @@ const useSwipePages = (
     if (place >= 0) pager.range.set([firstIndex, firstIndex + pages.length - 1]);
   }, [pager, place, firstIndex, pages.length]);
 
-  const handleTurn = (turned: number): void => {
+  const handleTurn = useLatestCallback((turned: number): void => {
     const page = pages[turned - firstIndex];
     const last = turnedTo.current;
     if (!page || place < 0 || turned === last.index) return;
@@ -56,7 +57,12 @@ const useSwipePages = (
     AccessibilityInfo.announceForAccessibility(
       date === last.date ? getPageName(page) : `${formatDay(date)}. ${getPageName(page)}`
     );
-  };
+  });
+
+  const handleMove = useLatestCallback<TReportPosition>((moved, isEndInView) => {
+    const { date, isWriting } = turnedTo.current;
+    if (isWriting && date === moved.date) onMove(moved, isEndInView);
+  });
 
   useAnimatedReaction(
     () => target.get(),
@@ -66,10 +72,7 @@ const useSwipePages = (
   const from = Math.max(0, place - reach);
   return {
     current: { page: pages[place], index },
-    handleMove: (moved, isEndInView) => {
-      const { date, isWriting } = turnedTo.current;
-      if (isWriting && date === moved.date) onMove(moved, isEndInView);
-    },
+    handleMove,
     mounted:
       place < 0
         ? []

@@ -14,6 +14,7 @@ import type { IReaderModeProps } from '@/lib/types/reader/IReaderModeProps';
 
 import ScrollAnchor from './ScrollAnchor';
 import StackedPage from './StackedPage';
+import { SharpPagesContext } from './StackedPicture';
 
 interface IContinuousViewProps extends IReaderModeProps {
   chrome: IChrome;
@@ -26,7 +27,7 @@ const LEAST_WRITING_HEIGHT = 200;
 const ContinuousView = ({ chrome, ...reading }: IContinuousViewProps): ReactElement => {
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { scroller, mounted, handleScroll } = useContinuousPages(reading, chrome);
+  const { scroller, mounted, sharp, handleScroll } = useContinuousPages(reading, chrome);
   const keys = useScrollKeys(scroller);
   useKeys({ ...keys, ArrowLeft: keys.PageUp, ArrowRight: keys.PageDown });
 
@@ -44,12 +45,14 @@ const ContinuousView = ({ chrome, ...reading }: IContinuousViewProps): ReactElem
         onScroll={handleScroll}
       >
         <ScrollHead scroller={scroller} height={BAR_HEIGHT} />
-        {mounted.map(({ page, isSharp }) => (
-          <StackedPage key={page.key} page={page} isSharp={isSharp} scroller={scroller} />
-        ))}
+        <SharpPagesContext value={sharp}>
+          {mounted.map((page) => (
+            <StackedPage key={page.key} page={page} scroller={scroller} />
+          ))}
+        </SharpPagesContext>
         {/* Room for the last paragraph to reach the top, so that it can be the one in view. */}
         <View style={{ height: height - top - LEAST_WRITING_HEIGHT }}>
-          {mounted.at(-1)?.page.isDiaryEnd && (
+          {mounted.at(-1)?.isDiaryEnd && (
             <AppText variant="subtitle" className="mx-4 border-t border-line py-8 text-center">
               {WORDING.reader.end}
             </AppText>

@@ -5,7 +5,6 @@ import Ball from '@/components/balls/Ball';
 import Tappable from '@/components/buttons/Tappable';
 import DayHeading from '@/components/reader/parts/DayHeading';
 import PhotoFacts from '@/components/reader/parts/PhotoFacts';
-import Picture from '@/components/reader/parts/Picture';
 import Writing from '@/components/reader/parts/Writing';
 import AppText from '@/components/text/AppText';
 import type { BlockScroller } from '@/hooks/reader/BlockScroller';
@@ -16,21 +15,22 @@ import type { IReaderPage } from '@/lib/types/reader/IReaderPage';
 import { describePhoto } from '@/utils/reader/pageUtils';
 import { isBlank } from '@/utils/textUtils';
 
+import StackedPicture from './StackedPicture';
+
 interface IStackedPageProps {
   page: IReaderPage;
-  isSharp: boolean;
   scroller: BlockScroller;
 }
 
 /** A page at its natural height, which is known before its photo has loaded. */
-const StackedPage = ({ page, isSharp, scroller }: IStackedPageProps): ReactElement => {
+const StackedPage = ({ page, scroller }: IStackedPageProps): ReactElement => {
   const router = useRouter();
   const width = useColumnWidth();
   const { day, block, photo } = page;
 
   if (!photo) {
     return (
-      <View collapsable={false} className="pt-2 [contain:content]">
+      <View collapsable={false} className="pt-2">
         <Writing day={day} scroller={scroller} />
       </View>
     );
@@ -39,7 +39,7 @@ const StackedPage = ({ page, isSharp, scroller }: IStackedPageProps): ReactEleme
     <View
       collapsable={false}
       ref={(node) => scroller.attachBlock(day.date, block, node)}
-      className="pb-3 [contain:content]"
+      className="pb-3"
     >
       {block === 0 && (
         <View className="flex-row items-center gap-3 border-t border-line px-6 py-4">
@@ -54,7 +54,7 @@ const StackedPage = ({ page, isSharp, scroller }: IStackedPageProps): ReactEleme
         unstable_pressDelay={120}
         onPress={() => router.navigate('Photo', { date: day.date, photoId: photo.id })}
       >
-        <Picture fileUri={photo.fileUri} detail={isSharp ? 'screen' : 'thumbnail'} />
+        <StackedPicture page={page} fileUri={photo.fileUri} />
       </Tappable>
       <View className="px-6">
         <PhotoFacts date={day.date} photo={photo} />

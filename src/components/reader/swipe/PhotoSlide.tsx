@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -78,4 +78,4 @@ const PhotoSlide = ({
   );
 };
 
-export default PhotoSlide;
+export default memo(PhotoSlide);

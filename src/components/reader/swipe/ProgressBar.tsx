@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 import { getStepProps } from '@/components/reader/parts/getStepProps';
 import useColumnWidth from '@/hooks/useColumnWidth';
@@ -33,13 +34,19 @@ const ProgressBar = ({ page, onStep }: IProgressBarProps): ReactElement => {
 
   const count = page.day.photos.length + 1;
 
-  const handleTouch = ({ x }: { x: number }): void => {
+  const handleTouch = useLatestCallback(({ x }: { x: number }): void => {
     const block = clampTo(Math.floor(((x - GUTTER) / width) * count), [0, count - 1]);
     if (block === underFinger.get()) return;
     underFinger.set(block);
     haptics.tick();
     setHeld(block);
-  };
+  });
+
+  const handleLift = useLatestCallback(() => {
+    if (underFinger.get() !== NOT_HELD) onStep(underFinger.get() - page.block);
+    underFinger.set(NOT_HELD);
+    setHeld(null);
+  });
 
   const gesture = Gesture.Pan()
     .withTestId('progress')
@@ -47,11 +54,7 @@ const ProgressBar = ({ page, onStep }: IProgressBarProps): ReactElement => {
     .minDistance(0)
     .onBegin(handleTouch)
     .onUpdate(handleTouch)
-    .onFinalize(() => {
-      if (underFinger.get() !== NOT_HELD) onStep(underFinger.get() - page.block);
-      underFinger.set(NOT_HELD);
-      setHeld(null);
-    });
+    .onFinalize(handleLift);
 
   return (
     <>
