@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CDPSession, Page } from '@playwright/test';
 
-export type TPoint = [x: number, y: number];
+type TPoint = [x: number, y: number];
 
 const STEP_MS = 16;
 

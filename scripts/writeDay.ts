@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 type TFiles = Parameters<Page['setInputFiles']>[1];
 
-export interface IDayToWrite {
+interface IDayToWrite {
   body?: string;
   /** How many of the sheet's first photos to take. Its samples are there on every day. */
   photoCount?: number;

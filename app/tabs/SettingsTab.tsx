@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import BackupGroup from '@/components/archive/BackupGroup';
 import TitleHeader from '@/components/headers/TitleHeader';
 import ReminderGroup from '@/components/settings/ReminderGroup';
-import Section from '@/components/settings/Section';
 import ThemeGroup from '@/components/settings/ThemeGroup';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
+import Section from '@/components/views/Section';
 import Disclaimer from '@/components/welcome/Disclaimer';
 import { WORDING } from '@/lib/constants/wording';
 

@@ -3,7 +3,7 @@ import { addDays, getSaturday, getWeekdayIndex } from '@/utils/dateUtils';
 import type { ISampleDay, ISampleDiary } from './ISampleDiary';
 import { createRandom, type IRandom } from './random';
 
-export interface ISampleOptions {
+interface ISampleOptions {
   days: number;
   lastDate: string;
   seed: number;

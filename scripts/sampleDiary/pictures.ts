@@ -14,7 +14,7 @@ const PALETTES = [
 const RIDGES = 5;
 
 /** How many different pictures there are of each size. */
-export const PICTURE_COUNT = 12;
+const PICTURE_COUNT = 12;
 
 const drawLandscape = (variant: number, width: number, height: number): string => {
   const random = createRandom(variant);

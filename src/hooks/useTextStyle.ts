@@ -5,7 +5,7 @@ import { getTypeRole, MAX_TEXT_SCALE, type TTypeRole } from '@/lib/constants/typ
 import type { ITheme, TThemeColor } from '@/lib/types/ITheme';
 import { useTheme } from '@/providers/ThemeContext';
 
-export interface ITextLook {
+interface ITextLook {
   style: TextStyle;
   maxFontSizeMultiplier: number;
 }

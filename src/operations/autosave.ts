@@ -7,7 +7,7 @@ import type { IServices } from './services';
 
 const SAVE_EVERY_MS = 500;
 
-export interface IAutosave {
+interface IAutosave {
   /** Keeps the day's draft from this moment on. Null means that there is none. */
   change: (draft: IDraft | null) => void;
   /** Brings the database up to date now. */

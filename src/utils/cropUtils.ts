@@ -5,7 +5,7 @@ import type { ICropRect } from '@/lib/types/diary/IPhoto';
 import type { ISize } from './photoUtils';
 
 /** How a photo lies under the crop frame. At rest it is centred and just covers the frame. */
-export interface ICropView {
+interface ICropView {
   scale: number;
   translateX: number;
   translateY: number;

@@ -1,11 +1,9 @@
 import { DAYS_IN_WEEK, EVENING_HOUR, MAIN_COUNT, SATURDAY } from '@/lib/constants/lottery';
+import type { TDayAccess } from '@/lib/types/diary/IDaySlot';
 import type { IWeekWithBalls, TWeekStatus } from '@/lib/types/diary/IWeek';
 import type { IMoment } from '@/lib/types/IMoment';
 
 import { getInstantAt, getLocalDate, getSaturday, getWeekdayIndex, getWeekId } from './dateUtils';
-
-/** Whether an unwritten day can issue a ball: `empty` is today, and the last two are locked. */
-export type TDayAccess = 'empty' | 'backfillable' | 'future' | 'closed';
 
 export const getDayAccess = (date: string, today: string): TDayAccess => {
   if (date === today) return 'empty';

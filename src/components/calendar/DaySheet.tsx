@@ -5,14 +5,13 @@ import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
 import useColumnWidth from '@/hooks/useColumnWidth';
-import useRouter from '@/hooks/useRouter';
-import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import useDayOpener from '@/hooks/week/useDayOpener';
 import { GUTTER, TOUCH_TARGET } from '@/lib/constants/layout';
 import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { type IPeriod, isInPeriod } from '@/utils/calendarUtils';
 import { formatMonthDay, formatShortWeekday } from '@/utils/formatUtils';
-import { isFillable } from '@/utils/weekUtils';
 
 import PagedDays from './parts/PagedDays';
 
@@ -27,17 +26,13 @@ const FRAME = 6;
 
 /** The weekdays' names over the pages of days. */
 const DaySheet = ({ place, period, onTurnTo }: IDaySheetProps): ReactElement => {
-  const router = useRouter();
+  const openDay = useDayOpener();
   // On a narrow phone the margins give way before the days shrink below a thumb.
   const width = Math.max(useColumnWidth() - 2 * GUTTER - FRAME, DAYS_IN_WEEK * TOUCH_TARGET);
-  const [locked, setLocked] = useState<{ date: string; why: string } | null>(null);
+  const [locked, setLocked] = useState<{ date: string; why: string | null } | null>(null);
 
-  const handlePressDay = ({ date, entry, access, hasDraft }: IDaySlot): void => {
-    setLocked(null);
-    if (entry) router.navigate('Reader', { date });
-    else if (hasDraft || isFillable(access)) router.navigate('Editor', { date });
-    else setLocked({ date, why: WORDING.week.whyLocked[access](formatMonthDay(date)) });
-  };
+  const handlePressDay = (slot: IDaySlot): void =>
+    setLocked({ date: slot.date, why: openDay(slot, formatMonthDay(slot.date)) });
 
   return (
     <View

@@ -20,7 +20,7 @@ interface IFormBodyProps {
 // Room between a field and the keyboard, for its error or the button that follows.
 const ROOM_BELOW_FIELD = 96;
 
-const words = WORDING.purchase;
+const words = WORDING.common;
 
 /** A form's scrolling content, which keeps the focused field above the keyboard. */
 const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {

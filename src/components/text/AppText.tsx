@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import useTextStyle from '@/hooks/useTextStyle';
 import type { TTypeRole } from '@/lib/constants/typeScale';
 import type { TThemeColor } from '@/lib/types/ITheme';
+import { useTheme } from '@/providers/ThemeContext';
 
 interface IAppTextProps extends TextProps {
   variant?: TTypeRole;
@@ -12,14 +13,31 @@ interface IAppTextProps extends TextProps {
   maxScale?: number;
 }
 
+const CURLY_QUOTES = /([‘’“”]+)/;
+
+const setQuotes = (text: ReactNode, fontFamily: string | undefined): ReactNode => {
+  if (!fontFamily || typeof text !== 'string' || !CURLY_QUOTES.test(text)) return text;
+  return text.split(CURLY_QUOTES).map((piece, index) =>
+    index % 2 === 0 ? (
+      piece
+    ) : (
+      <Text key={index} style={{ fontFamily }}>
+        {piece}
+      </Text>
+    )
+  );
+};
+
 const AppText = ({
   variant = 'body',
   color,
   maxScale,
   style,
+  children,
   ...rest
 }: IAppTextProps): ReactElement => {
   const look = useTextStyle(variant, color, maxScale);
+  const { quoteFont } = useTheme();
   return (
     <Text
       allowFontScaling={maxScale !== 1}
@@ -27,7 +45,9 @@ const AppText = ({
       maxFontSizeMultiplier={look.maxFontSizeMultiplier}
       style={[look.style, style]}
       {...rest}
-    />
+    >
+      {setQuotes(children, quoteFont)}
+    </Text>
   );
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import Section from '@/components/settings/Section';
+import Section from '@/components/views/Section';
 
 import RowGroup from './RowGroup';
 

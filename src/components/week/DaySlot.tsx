@@ -8,14 +8,13 @@ import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
 import Chip from '@/components/text/Chip';
 import ErrorNote from '@/components/text/ErrorNote';
-import useRouter from '@/hooks/useRouter';
-import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import useDayOpener from '@/hooks/week/useDayOpener';
 import { SATURDAY } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { getCalendarDay, getWeekdayIndex } from '@/utils/dateUtils';
 import { formatDay, formatShortWeekday, formatWeekday } from '@/utils/formatUtils';
 import { getOneLine } from '@/utils/textUtils';
-import { isFillable } from '@/utils/weekUtils';
 
 const LOOKS = {
   empty: { icon: 'edit', color: 'onAccent', ring: 'border-on-accent' },
@@ -26,9 +25,11 @@ const LOOKS = {
 
 const { week, common } = WORDING;
 
-const DaySlot = ({ slot: { date, entry, access, hasDraft } }: { slot: IDaySlot }): ReactElement => {
-  const router = useRouter();
-  const [isExplaining, setIsExplaining] = useState(false);
+const DaySlot = ({ slot }: { slot: IDaySlot }): ReactElement => {
+  const openDay = useDayOpener();
+  const [refusal, setRefusal] = useState<{ access: string; why: string | null }>();
+
+  const { date, entry, access, hasDraft } = slot;
 
   const weekday = getWeekdayIndex(date);
   const look = LOOKS[access];
@@ -37,14 +38,11 @@ const DaySlot = ({ slot: { date, entry, access, hasDraft } }: { slot: IDaySlot }
   const prompt = week.slot[access === 'future' && weekday === SATURDAY ? 'bonus' : access];
   const firstWords = entry && getOneLine(entry.firstWords);
   const state = entry ? common.ball(entry.ball) : week.slotState[access];
-  const whyLocked =
-    entry || isFillable(access) ? null : week.whyLocked[access](formatWeekday(weekday));
+  // Midnight may have opened the day since it was refused.
+  const whyLocked = refusal?.access === access ? refusal.why : null;
 
-  const handlePress = (): void => {
-    if (entry) router.navigate('Reader', { date });
-    else if (hasDraft || !whyLocked) router.navigate('Editor', { date });
-    else setIsExplaining(!isExplaining);
-  };
+  const handlePress = (): void =>
+    setRefusal({ access, why: openDay(slot, formatWeekday(weekday)) });
 
   return (
     <View>
@@ -87,7 +85,7 @@ const DaySlot = ({ slot: { date, entry, access, hasDraft } }: { slot: IDaySlot }
           </View>
         )}
       </Tappable>
-      <ErrorNote message={isExplaining ? whyLocked : null} className="px-4 pb-3" />
+      <ErrorNote message={whyLocked} className="px-4 pb-3" />
     </View>
   );
 };

@@ -1,8 +1,7 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 
+import useDaySlots from '@/hooks/week/useDaySlots';
 import type { IPeriod } from '@/utils/calendarUtils';
-
-import useDaySlots from './useDaySlots';
 
 /** Sooner than a thumb gets from the tab bar to a swipe. */
 const HEAD_START_MS = 300;

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import type { ILibraryPhoto, TLibraryAccess } from '@/device/photoLibrary/IPhotoLibrary';
 import { useServices } from '@/providers/ServicesProvider';
 
-export interface IDayLibrary {
+interface IDayLibrary {
   /** Undefined until the diarist has answered and the photos are listed. */
   access: TLibraryAccess | undefined;
   photos: ILibraryPhoto[] | undefined;

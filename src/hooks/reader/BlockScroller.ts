@@ -9,7 +9,7 @@ import {
   type IBlockSpan
 } from '@/utils/reader/positionUtils';
 
-export interface IScrollReading {
+interface IScrollReading {
   position: IReadingPosition;
   /** How far the diarist has scrolled since the last reading. Positive is onwards. */
   distance: number;

@@ -32,7 +32,6 @@ export const ICONS = {
   swipeMode: { symbol: 'rectangle.stack', glyph: '\ue8eb' },
   ticket: { symbol: 'ticket', glyph: '\ue638' },
   trophy: { symbol: 'trophy', glyph: '\ue71a' },
-  upload: { symbol: 'arrow.up.doc', glyph: '\uf09b' },
   wallet: { symbol: 'wonsign.circle', glyph: '\uef63' },
   warning: { symbol: 'exclamationmark.triangle', glyph: '\ue002' }
 } satisfies Record<string, { symbol: SFSymbol; glyph: string }>;

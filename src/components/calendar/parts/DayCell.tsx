@@ -6,8 +6,8 @@ import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
-import type { IDaySlot } from '@/hooks/week/useThisWeek';
 import { WORDING } from '@/lib/constants/wording';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { formatDay } from '@/utils/formatUtils';
 import { isFillable } from '@/utils/weekUtils';
 

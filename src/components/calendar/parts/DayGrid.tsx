@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import useDaySlots from '@/hooks/calendar/useDaySlots';
-import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import useDaySlots from '@/hooks/week/useDaySlots';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { getPeriodWeekIds, type IPeriod, isInPeriod } from '@/utils/calendarUtils';
 import { getWeekDates } from '@/utils/dateUtils';
 

@@ -5,7 +5,7 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
 import useNeighbourPages from '@/hooks/calendar/useNeighbourPages';
 import usePageSwipe from '@/hooks/calendar/usePageSwipe';
-import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { getPeriod } from '@/utils/calendarUtils';
 
 import DayGrid from './DayGrid';

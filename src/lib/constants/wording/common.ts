@@ -31,6 +31,11 @@ export const common = {
   ],
   compass: { north: 'N', south: 'S', east: 'E', west: 'W' },
 
+  leaveTitle: 'Leave without saving?',
+  leaveNote: 'What you typed has not been saved.',
+  stay: 'Keep editing',
+  discard: 'Discard',
+
   diskFull: 'This device is out of space. Free some and try again. Nothing was lost.',
   failedBecause: (cause: string): string => `That did not work: ${cause}`,
   crashTitle: 'This screen stopped working',

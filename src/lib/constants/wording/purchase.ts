@@ -10,10 +10,5 @@ export const purchase = {
   notAnAmount: 'Type an amount in digits, such as 5000 or 5,000.',
   negative: 'An amount cannot be negative.',
   fraction: 'Type whole won, with no decimal point.',
-  tooLarge: (most: string): string => `An amount can be at most ${most}.`,
-
-  leaveTitle: 'Leave without saving?',
-  leaveNote: 'What you typed has not been saved.',
-  stay: 'Keep editing',
-  discard: 'Discard'
+  tooLarge: (most: string): string => `An amount can be at most ${most}.`
 };

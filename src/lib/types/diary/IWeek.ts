@@ -1,6 +1,6 @@
 export type TWeekStatus = 'open' | 'complete' | 'incomplete' | 'delivered';
 
-export interface IWeek {
+interface IWeek {
   /** The date of its Sunday. */
   id: string;
   status: TWeekStatus;

@@ -1,5 +1,5 @@
 import useDiaryQuery from '@/hooks/useDiaryQuery';
-import type { IDaySlot } from '@/hooks/week/useThisWeek';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { useToday } from '@/providers/ClockProvider';
 import { getDraftDates } from '@/storage/draftsStorage';
 import { getEntrySummaries } from '@/storage/entriesStorage';

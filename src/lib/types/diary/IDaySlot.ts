@@ -1,0 +1,11 @@
+import type { IEntrySummary } from './IEntrySummary';
+
+/** Whether an unwritten day can issue a ball: `empty` is today, and the last two are locked. */
+export type TDayAccess = 'empty' | 'backfillable' | 'future' | 'closed';
+
+export interface IDaySlot {
+  date: string;
+  entry: IEntrySummary | undefined;
+  access: TDayAccess;
+  hasDraft: boolean;
+}
