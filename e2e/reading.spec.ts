@@ -144,7 +144,7 @@ test('keys turn and close, and a screen reader hears only the page in view', asy
   await page.keyboard.press('PageDown');
   await expectHeader(page, 'Photo 2 of 3');
   await page.getByTestId('reader-menu').dispatchEvent('click');
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.keyboard.press('Escape');

@@ -51,6 +51,11 @@ const main = async (): Promise<void> => {
         await page.getByTestId('reader-text-2027-01-24').evaluate((text) => text.scrollIntoView());
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: join(folder, `${theme}-${screen}.png`) });
+      if (screen !== 'continuous') return;
+      // Back to the tour's own day, and up a little for the header.
+      await page.getByTestId('reader-photo-2027-01-25-0').evaluate((one) => one.scrollIntoView());
+      await page.waitForTimeout(SETTLE_MS);
+      await page.keyboard.press('ArrowUp');
     });
   }
 
