@@ -96,6 +96,14 @@ export class Fingers {
     await this.up();
   }
 
+  /** Lifts on time, whether or not the page has dealt with the touch by then. */
+  async press(point: TPoint, milliseconds: number): Promise<void> {
+    const landed = this.down(point);
+    await sleep(milliseconds);
+    this.time = Date.now();
+    await Promise.all([landed, this.send('touchEnd', [])]);
+  }
+
   async tap(point: TPoint, times: number = 1): Promise<void> {
     this.time = Math.max(this.time, Date.now());
     const sent: Promise<unknown>[] = [];
