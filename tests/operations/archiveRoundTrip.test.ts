@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { Directory, File, getContentUri } from 'expo-file-system';
+import { Directory, File, getCloudUri, getContentUri } from 'expo-file-system';
 import { sharedFiles } from 'expo-sharing';
 import { databaseFile } from 'expo-sqlite';
 import { Platform } from 'react-native';
@@ -230,6 +230,39 @@ test('saving to a folder reports only a whole copy, and leaves no other', async 
   await ready.close();
   expect(listFiles(folder)).toEqual(['lucky-diary-2027-01-06-210000.zip']);
   expect(listLeftovers()).toEqual([]);
+});
+
+test('in a cloud folder a half-written copy is removed, and no other file ever is', async () => {
+  const ready = await exportDiary(services, createTask());
+  const folder = join(phone.root, 'Drive');
+  mkdirSync(folder);
+  writeFileSync(join(folder, 'older.txt'), 'kept');
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory(getCloudUri(folder)));
+
+  phone.isDiskFull = true;
+  await expect(ready.deliver('folder')).rejects.toThrow(/ENOSPC/);
+  expect(listFiles(folder)).toEqual(['older.txt']);
+
+  // Another device's file arrives while a copy fails before its first byte.
+  const failAsFileArrives = (name, error) =>
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async () => {
+      writeFileSync(join(folder, name), 'kept');
+      throw error;
+    });
+  failAsFileArrives('synced.txt', new Error('Offline'));
+  await expect(ready.deliver('folder')).rejects.toThrow('Offline');
+
+  phone.isDiskFull = false;
+  expect(await ready.deliver('folder')).toBe(true);
+  const taken = await ready.deliver('folder').catch((error) => error);
+  failAsFileArrives('synced later.txt', taken);
+  await expect(ready.deliver('folder')).rejects.toThrow(/already exists/);
+  expect(listFiles(folder)).toEqual([
+    'lucky-diary-2027-01-06-210000.zip',
+    'older.txt',
+    'synced later.txt',
+    'synced.txt'
+  ]);
 });
 
 describe('what version 1 wrote', () => {

@@ -8,6 +8,13 @@ import { onPhoneReset, phone } from '../support/phone';
 
 // Android lends other apps' files under content: addresses. Here the rest is a real path.
 const CONTENT = 'content://documents';
+// A cloud provider's addresses are opaque: no name can be read from them.
+const CLOUD = 'content://cloud/';
+
+const getPath = (address) =>
+  address.startsWith(CLOUD)
+    ? Buffer.from(address.slice(CLOUD.length), 'hex').toString()
+    : fileURLToPath(address.replace(CONTENT, 'file://'));
 
 const requireSpace = () => {
   if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
@@ -15,12 +22,14 @@ const requireSpace = () => {
 
 class Item {
   constructor(base, ...parts) {
-    this.isLent = base.isLent ?? base.startsWith(CONTENT);
+    this.isLent = base.isLent ?? base.startsWith('content:');
+    this.isInCloud = base.isInCloud ?? base.startsWith(CLOUD);
     // A bare path throws, as it does on a phone.
-    const start = base.path ?? fileURLToPath(base.replace(CONTENT, 'file://'));
+    const start = base.path ?? getPath(base);
     this.path = join(start, ...parts).replace(/\/$/, '');
   }
   get address() {
+    if (this.isInCloud) return getCloudUri(this.path);
     const { href } = pathToFileURL(this.path);
     return this.isLent ? href.replace('file://', CONTENT) : href;
   }
@@ -42,7 +51,11 @@ class Item {
       destination instanceof Directory && (this instanceof File || destination.exists);
     const target = isNested ? join(destination.path, this.name) : destination.path;
     if (options?.overwrite) fs.rmSync(target, { recursive: true, force: true });
-    if (fs.existsSync(target)) throw new Error('Destination already exists');
+    if (fs.existsSync(target)) {
+      throw Object.assign(new Error('Destination already exists'), {
+        code: 'ERR_DESTINATION_ALREADY_EXISTS'
+      });
+    }
     if (!fs.existsSync(dirname(target))) throw new Error('Destination does not exist');
     return target;
   }
@@ -127,6 +140,9 @@ export class Directory extends Item {
       .readdirSync(this.path, { withFileTypes: true })
       .map((item) => new (item.isDirectory() ? Directory : File)(this, item.name));
   }
+  info() {
+    return { exists: this.exists, uri: this.uri, files: this.list().map(({ name }) => name) };
+  }
   listAsRecords() {
     return this.list().map((item) => ({ isDirectory: item instanceof Directory, uri: item.uri }));
   }
@@ -142,6 +158,8 @@ onPhoneReset(() =>
 
 /** For tests: the address under which Android would lend a file or folder. */
 export const getContentUri = (path) => pathToFileURL(path).href.replace('file://', CONTENT);
+
+export const getCloudUri = (path) => CLOUD + Buffer.from(path).toString('hex');
 
 export const Paths = {
   get document() {
