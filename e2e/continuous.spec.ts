@@ -48,6 +48,24 @@ test('photos keep their proportions, the header follows the scroll, and a photo 
   await expectHeader(page, 'Dec 6', '7');
 });
 
+test('the map and Share leave the reader where it was', async ({ app, page, fingers }) => {
+  await app.launch({ diary: DIARY, path: `/read/${TUESDAY}` });
+  const photo = getPhoto(page, TUESDAY, 1);
+  await getRestingBox(photo);
+  await fingers.drag([150, 700], [150, 400]);
+  await fingers.drag([150, 400], [150, 480]);
+  const { top } = await getRestingBox(photo);
+
+  for (const screen of ['share', 'map']) {
+    await page.getByTestId('reader-menu').tap();
+    await page.getByTestId(`reader-${screen}`).tap();
+    await expect(page).toHaveURL(new RegExp(`/${screen}/`));
+    await page.getByRole('button', { name: 'Back' }).tap();
+    await expect(photo).toBeVisible();
+    expect((await getRestingBox(photo)).top).toBe(top);
+  }
+});
+
 test('nothing jumps while scrolling up through 200 earlier days', async ({ app, page }) => {
   await app.launch({
     diary: { days: createDays(201, { readMode: 'scroll' }) },

@@ -1,11 +1,12 @@
-import { DateTime, IANAZone, SystemZone, type Zone } from 'luxon';
+import { DateTime, FixedOffsetZone, IANAZone, SystemZone, type Zone } from 'luxon';
 
 import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 import type { IMoment } from '@/lib/types/IMoment';
 
-const ISO_DATE = 'yyyy-MM-dd';
+const DAY_MS = 86_400_000;
 // A device's locale must not put its own digits or calendar into a stored date.
 const PLAIN = { locale: 'en-US', numberingSystem: 'latn' } as const;
+const PLAIN_UTC = { ...PLAIN, zone: FixedOffsetZone.utcInstance };
 
 /** Hermes rejects some zone names. The engine's own zone is then the best that is left. */
 export const getZone = (name: string): Zone => {
@@ -14,12 +15,11 @@ export const getZone = (name: string): Zone => {
 };
 
 /** A calendar day, free of any zone, so that arithmetic on it never meets a clock change. */
-export const getCalendarDay = (date: string): DateTime => {
-  const [year, month, day] = date.split('-').map(Number);
-  return DateTime.fromObject({ year, month, day }, { zone: 'utc', ...PLAIN });
-};
+export const getCalendarDay = (date: string, daysLater: number = 0): DateTime =>
+  // Without a JIT this is over ten times as quick as Luxon's own parsing and `plus`.
+  DateTime.fromMillis(Date.parse(`${date}T00:00:00Z`) + daysLater * DAY_MS, PLAIN_UTC);
 
-export const getDateOf = (time: DateTime): string => time.toFormat(ISO_DATE);
+export const getDateOf = (time: DateTime): string => time.toISODate() ?? '';
 
 export const getLocalTime = ({ instant, zone }: IMoment): DateTime =>
   DateTime.fromMillis(instant, { zone: getZone(zone), ...PLAIN });
@@ -34,7 +34,7 @@ export const getInstantAt = (date: string, hour: number, zone: string): number =
 export const getUtcStamp = (instant: number): string => new Date(instant).toISOString();
 
 export const addDays = (date: string, days: number): string =>
-  getDateOf(getCalendarDay(date).plus({ days }));
+  getDateOf(getCalendarDay(date, days));
 
 /** 0 is Sunday. */
 export const getWeekdayIndex = (date: string): number =>
@@ -48,6 +48,6 @@ export const getWeekDates = (weekId: string): string[] =>
 export const getSaturday = (weekId: string): string => addDays(weekId, DAYS_IN_WEEK - 1);
 
 export const isDate = (text: string): boolean =>
-  /^\d{4}-\d{2}-\d{2}$/.test(text) && getCalendarDay(text).isValid;
+  /^\d{4}-\d{2}-\d{2}$/.test(text) && getDateOf(getCalendarDay(text)) === text;
 
 export const isWeekId = (text: string): boolean => isDate(text) && getWeekdayIndex(text) === 0;

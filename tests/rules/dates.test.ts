@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 
 import {
   addDays,
@@ -31,6 +32,25 @@ test('every day lies in one Sunday-first week, and its bounds belong to it in ev
       expect(getLocalDate({ instant: midnight, zone })).toBe(date);
       expect(getLocalDate({ instant: midnight - 1, zone })).toBe(addDays(date, -1));
     })
+  );
+});
+
+test("day arithmetic agrees with Luxon's own, and every impossible date is refused", () => {
+  const part = (max) => fc.nat(max).map((value) => `${value}`.padStart(2, '0'));
+  fc.assert(
+    fc.property(
+      part(99),
+      part(13),
+      part(32),
+      fc.integer({ min: -4000, max: 4000 }),
+      (year, month, day, days) => {
+        const date = `20${year}-${month}-${day}`;
+        const parsed = DateTime.fromISO(date, { zone: 'utc' });
+        expect(isDate(date)).toBe(parsed.isValid);
+        if (parsed.isValid) expect(addDays(date, days)).toBe(parsed.plus({ days }).toISODate());
+      }
+    ),
+    { numRuns: 500 }
   );
 });
 

@@ -10,7 +10,7 @@ const getLabel = async (date) =>
   (await screen.findByTestId(`calendar-day-${date}`)).props.accessibilityLabel;
 const getPeriod = () => screen.getByTestId('calendar-period').props.children;
 
-test('days show their state, and only nearby thumbnails are loaded', async () => {
+test('days show their state, only nearby thumbnails load, and a locked day keeps its draft', async () => {
   let near;
   const getUri = jest.fn(photoFiles.getUri);
   await renderApp({
@@ -34,6 +34,10 @@ test('days show their state, and only nearby thumbnails are loaded', async () =>
   await press('calendar-day-2027-01-20');
   expect(screen.getByRole('alert')).toHaveTextContent(/Jan 20 has not come yet/);
   expect(getUri.mock.calls).toEqual([[near.photos[0].fileUri, 'thumbnail']]);
+
+  await press('calendar-day-2027-01-02');
+  expect((await screen.findByTestId('editor-body')).props.defaultValue).toBe('Unfinished');
+  expect(screen.queryByTestId('editor-complete')).toBeNull();
 });
 
 test('buttons turn months and weeks, keep the place between views, and lead back to today', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text, View, type ViewStyle } from 'react-native';
 
 import { BALL_FONT } from '@/lib/constants/fonts';
 import { BALL_DIGIT_COLOR } from '@/lib/constants/lottery';
@@ -9,9 +9,10 @@ import { getBallColor } from '@/utils/ballUtils';
 interface IBallProps {
   number: number;
   size?: number;
+  style?: ViewStyle;
 }
 
-const Ball = ({ number, size = 44 }: IBallProps): ReactElement => (
+const Ball = ({ number, size = 44, style }: IBallProps): ReactElement => (
   <View
     accessible
     role="img"
@@ -26,7 +27,8 @@ const Ball = ({ number, size = 44 }: IBallProps): ReactElement => (
       backgroundColor: getBallColor(number),
       boxShadow:
         `inset ${size / 9}px ${size / 8}px ${size / 4}px rgba(255,255,255,0.55), ` +
-        `inset ${-size / 16}px ${-size / 12}px ${size / 6}px rgba(0,0,0,0.18)`
+        `inset ${-size / 16}px ${-size / 12}px ${size / 6}px rgba(0,0,0,0.18)`,
+      ...style
     }}
   >
     <Text

@@ -1,9 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import Glyph from '@/components/icons/Glyph';
 import usePhotoUri from '@/hooks/usePhotoUri';
+
+import PictureLayer from './PictureLayer';
 
 interface IThumbnailProps extends ViewProps {
   fileUri: string | null;
@@ -19,15 +20,7 @@ const Thumbnail = ({ fileUri, className = '', ...rest }: IThumbnailProps): React
       {...rest}
     >
       {uri === null && <Glyph name="missingPhoto" color="soft" size={18} />}
-      {!!uri && (
-        <Image
-          source={{ uri }}
-          accessibilityLabel=""
-          cachePolicy="memory"
-          draggable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!!uri && <PictureLayer uri={uri} fit="cover" />}
     </View>
   );
 };

@@ -3,5 +3,5 @@ import type { ViewProps, ViewStyle } from 'react-native';
 /** For a view that slides every frame. A phone composites every view already. */
 export const SLIDING_STYLE: ViewStyle = {};
 
-/** For a screen that another covers. A phone's navigator shuts it off already. */
+/** For a screen or page that is out of sight. On a phone its navigator or pager shuts it off. */
 export const COVERED_PROPS: ViewProps = {};

@@ -13,14 +13,14 @@ import { isFillable } from '@/utils/weekUtils';
 
 interface IDayCellProps {
   slot: IDaySlot;
-  /** False on the pages to either side, which the keyboard must not reach. */
-  isInView: boolean;
   onPress: (slot: IDaySlot) => void;
 }
 
 const { calendar, common, week } = WORDING;
 
-const DayCell = ({ slot, isInView, onPress }: IDayCellProps): ReactElement => {
+const IN_CORNER = { position: 'absolute', bottom: 2, right: 2 } as const;
+
+const DayCell = ({ slot, onPress }: IDayCellProps): ReactElement => {
   const { date, entry, access, hasDraft } = slot;
   const isToday = access === 'empty';
   const isOpen = isFillable(access);
@@ -31,24 +31,21 @@ const DayCell = ({ slot, isInView, onPress }: IDayCellProps): ReactElement => {
       aria-label={[formatDay(date), isToday && calendar.isToday, hasDraft && week.draft, state]
         .filter(Boolean)
         .join(', ')}
-      tabIndex={isInView ? 0 : -1}
       className="flex-1 gap-0.5 p-0.5"
       onPress={() => onPress(slot)}
     >
-      <View
-        className={`min-w-6 items-center self-center rounded-full ${isToday ? 'bg-accent' : ''}`}
+      <AppText
+        variant="label"
+        color={isToday ? 'onAccent' : entry ? 'ink' : 'soft'}
+        className={`min-w-6 self-center overflow-hidden rounded-full text-center ${isToday ? 'bg-accent' : ''}`}
       >
-        <AppText variant="label" color={isToday ? 'onAccent' : entry ? 'ink' : 'soft'}>
-          {Number(date.slice(-2))}
-        </AppText>
-      </View>
+        {Number(date.slice(-2))}
+      </AppText>
       {entry && (
-        <View className="flex-1">
+        <>
           <Thumbnail fileUri={entry.coverFileUri} className="flex-1 rounded-lg" />
-          <View className="absolute bottom-0 right-0">
-            <Ball number={entry.ball} size={22} />
-          </View>
-        </View>
+          <Ball number={entry.ball} size={22} style={IN_CORNER} />
+        </>
       )}
       {!entry && (isOpen || hasDraft) && (
         <View

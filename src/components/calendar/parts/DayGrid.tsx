@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import useDaySlots from '@/hooks/week/useDaySlots';
@@ -15,27 +15,30 @@ interface IDayGridProps extends IPeriod {
 
 /** One page of days, a week to a row. */
 const DayGrid = ({ from, to, isInView, onPressDay }: IDayGridProps): ReactElement | null => {
-  const getSlot = useDaySlots(from, to);
+  const latest = useDaySlots(from, to);
+  // A page to either side is drawn in slices, so that it never holds up a turn.
+  const deferred = useDeferredValue(latest);
+  const getSlot = isInView ? latest : deferred;
   if (!getSlot) return null;
 
   const rows = getPeriodWeekIds({ from, to }).map((weekId) =>
     getWeekDates(weekId).map((date) => (isInPeriod(date, { from, to }) ? getSlot(date) : null))
   );
   return (
-    <View className="flex-1">
+    <>
       {rows.map((slots, row) => (
         <View key={row} className="flex-1 flex-row border-t border-line py-0.5">
           {slots.map((slot, weekday) =>
             slot ? (
-              <DayCell key={weekday} slot={slot} isInView={isInView} onPress={onPressDay} />
+              <DayCell key={weekday} slot={slot} onPress={onPressDay} />
             ) : (
               <View key={weekday} className="flex-1 p-0.5" />
             )
           )}
         </View>
       ))}
-    </View>
+    </>
   );
 };
 
-export default DayGrid;
+export default memo(DayGrid);

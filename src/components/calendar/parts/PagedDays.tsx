@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
+import useLatestCallback from 'use-latest-callback';
 
+import { COVERED_PROPS } from '@/device/layers/layers';
 import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
 import useNeighbourPages from '@/hooks/calendar/useNeighbourPages';
 import usePageSwipe from '@/hooks/calendar/usePageSwipe';
@@ -33,9 +35,9 @@ const PagedDays = ({
   const swipe = usePageSwipe(REACH + page, width, (index) => onTurnTo(index - REACH));
   const isDrawn = useNeighbourPages(page, getPeriod(view, origin, page));
 
-  const handlePressDay = (slot: IDaySlot): void => {
+  const handlePressDay = useLatestCallback((slot: IDaySlot): void => {
     if (!swipe.isEndingDrag()) onPressDay(slot);
-  };
+  });
 
   return (
     <Carousel
@@ -48,7 +50,7 @@ const PagedDays = ({
       style={{ width, height: HEIGHTS[view] }}
       onConfigurePanGesture={swipe.handleConfigurePan}
       renderItem={({ item }) => (
-        <View className="flex-1">
+        <View className="flex-1" {...(item === page ? undefined : COVERED_PROPS)}>
           {isDrawn(item) && (
             <DayGrid
               {...getPeriod(view, origin, item)}

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Glyph from '@/components/icons/Glyph';
+import PictureLayer from '@/components/photos/PictureLayer';
 import AppText from '@/components/text/AppText';
 import usePhotoUri from '@/hooks/usePhotoUri';
 import { WORDING } from '@/lib/constants/wording';
-
-import PictureLayer from './PictureLayer';
 
 interface IPictureProps {
   fileUri: string;
@@ -36,11 +35,14 @@ const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
   // It takes no touches, so a gesture never loses its target when a layer comes or goes.
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      {!!thumbnailUri && <PictureLayer testID="picture-thumbnail" uri={thumbnailUri} />}
+      {!!thumbnailUri && (
+        <PictureLayer testID="picture-thumbnail" uri={thumbnailUri} fit="contain" />
+      )}
       {!!fullUri && (
         <PictureLayer
           testID="picture-full"
           uri={fullUri}
+          fit="contain"
           hasAllPixels={detail === 'all'}
           onError={() => setIsDamaged(true)}
         />

@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 
 import type { IPictureLayerProps } from './IPictureLayerProps';
 
+const FITS = { contain: 'object-contain', cover: 'object-cover' };
+
 // In a browser expo-image renders three times for each picture, and holds the frame to decode it.
-const PictureLayer = ({ uri, testID, onError }: IPictureLayerProps): ReactElement => (
+const PictureLayer = ({ uri, fit, testID, onError }: IPictureLayerProps): ReactElement => (
   <img
     alt=""
     src={uri}
     data-testid={testID}
     decoding="async"
-    className="absolute h-full w-full object-contain"
+    draggable={false}
+    className={`absolute h-full w-full ${FITS[fit]}`}
     onError={onError}
   />
 );

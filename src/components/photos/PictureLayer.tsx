@@ -4,10 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import type { IPictureLayerProps } from './IPictureLayerProps';
 
-const PictureLayer = ({ uri, hasAllPixels = false, ...rest }: IPictureLayerProps): ReactElement => (
+const PictureLayer = ({
+  uri,
+  fit,
+  hasAllPixels = false,
+  ...rest
+}: IPictureLayerProps): ReactElement => (
   <Image
     source={{ uri }}
-    contentFit="contain"
+    contentFit={fit}
     cachePolicy="memory"
     allowDownscaling={!hasAllPixels}
     style={StyleSheet.absoluteFill}
