@@ -98,6 +98,28 @@ test('nothing jumps while scrolling up through 200 earlier days', async ({ app, 
   await expect(page.getByText('The diary begins here')).toBeInViewport();
 });
 
+test('a rest draws the pages ahead, and short days never outrun them', async ({ app, page }) => {
+  const photos = [{ width: 1200, height: 200 }];
+  const days = createDays(60, { readMode: 'scroll', photos, body: 'A short day.' });
+  await app.launch({ diary: { days }, path: `/read/${days[0].date}` });
+  await expect(getPhoto(page, days[6].date, 0)).toBeAttached();
+
+  const blankFrames = await page.getByTestId('reader-scroller').evaluate(async (scroller) => {
+    let blank = 0;
+    while (!scroller.textContent.includes('The diary ends here')) {
+      scroller.scrollTop += 300;
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      if (!scroller.querySelector('[data-testid^=reader-photo]')) blank++;
+    }
+    return blank;
+  });
+  expect(blankFrames).toBe(0);
+
+  const last = getPhoto(page, SUNDAY, 0);
+  await last.scrollIntoViewIfNeeded();
+  await expect(last.getByTestId('picture-full')).toBeVisible();
+});
+
 test('the handle reaches any day in years of entries', async ({ app, page, fingers }) => {
   const photos = [{ isMissing: true }];
   await app.launch({

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays } from '@/utils/dateUtils';
-import { createPages, findPage, getPagesInReach } from '@/utils/reader/pageUtils';
+import { createPages, findPage, getPagesInReach, widenOverKept } from '@/utils/reader/pageUtils';
 import { getParagraphs } from '@/utils/reader/paragraphUtils';
 import {
   carryPosition,
@@ -110,6 +110,26 @@ describe('the position', () => {
         expect(first).toBeLessThanOrEqual(Math.max(0, place - 4));
         expect(last).toBeGreaterThanOrEqual(Math.min(pages.length - 1, place + 4));
         expect(last - first).toBeLessThanOrEqual(24);
+      })
+    );
+  });
+
+  test('pages that were drawn stay, but only next to those in reach and within the limit', () => {
+    fc.assert(
+      fc.property(days, fc.nat(), fc.nat(), fc.nat(20), (diary, pick, start, length) => {
+        const pages = createPages(diary, true, true);
+        const getReach = (points) => getPagesInReach(pages, pick % pages.length, 390, points);
+        const [least, most] = [getReach(600), getReach(3000)];
+        const kept = pages.slice(start % pages.length).slice(0, length);
+        const [first, last] = widenOverKept(pages, least, most, kept);
+
+        expect([most[0], first, least[0], least[1], last, most[1]]).toEqual(
+          [...most, ...least, first, last].sort((a, b) => a - b)
+        );
+        const added = [...pages.slice(first, least[0]), ...pages.slice(least[1] + 1, last + 1)];
+        expect(kept).toEqual(expect.arrayContaining(added));
+        if (first > most[0]) expect(kept).not.toContain(pages[first - 1]);
+        if (last < most[1]) expect(kept).not.toContain(pages[last + 1]);
       })
     );
   });

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import useRouter from '@/hooks/useRouter';
 
 // Changing the address draws the whole navigator, so it waits until reading has paused.
-const PAUSE_MS = 500;
+const PAUSE_MS = 1000;
 
 /** Returns the function to call with the day in view, on every move. A reload then opens that day. */
 const useFollowingAddress = (firstDate: string): ((date: string) => void) => {

@@ -1,4 +1,11 @@
-import { startTransition, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -34,8 +41,14 @@ const useSwipePages = (
     date: start.date,
     isWriting: !pages[findPage(pages, start)]?.photo
   });
-  // The page that was asked for is drawn first, by itself.
-  const reach = useDeferredValue(NEIGHBOURS, 0);
+  // The page that was asked for is drawn first, then the controls and the pages a swipe away.
+  const firstReach = useDeferredValue(1, 0);
+  const [isWhole, setIsWhole] = useState(false);
+  const reach = isWhole ? NEIGHBOURS : firstReach;
+
+  useEffect(() => {
+    if (firstReach > 0) startTransition(() => setIsWhole(true));
+  }, [firstReach]);
 
   const place = findPage(pages, position);
   const firstIndex = index - place;

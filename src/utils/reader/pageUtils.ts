@@ -92,3 +92,16 @@ export const getPagesInReach = (
   };
   return [walk(-1), walk(1)];
 };
+
+/** Widens a range of places over the pages next to it that are to be kept, within limits. */
+export const widenOverKept = (
+  pages: IReaderPage[],
+  [first, last]: [number, number],
+  [least, most]: [number, number],
+  kept: IReaderPage[]
+): [number, number] => {
+  const keys = new Set<string | undefined>(kept.map(({ key }) => key));
+  const walk = (edge: number, step: number, limit: number): number =>
+    edge !== limit && keys.has(pages[edge + step]?.key) ? walk(edge + step, step, limit) : edge;
+  return [walk(first, -1, least), walk(last, 1, most)];
+};
