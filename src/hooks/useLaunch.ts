@@ -18,9 +18,9 @@ interface ILaunch {
 }
 
 const launch = async (device: TDevice): Promise<ILaunch> => {
-  const { fonts, quoteFont = BALL_FONT } = THEMES[getSetting('theme')];
+  const { fonts, markFont = BALL_FONT } = THEMES[getSetting('theme')];
   const fontsLoaded = device.fonts
-    .load([...Object.values(fonts), quoteFont, BALL_FONT, ICON_FONT])
+    .load([...Object.values(fonts), markFont, BALL_FONT, ICON_FONT])
     .catch((error) => logFailure('Loading fonts', error));
   const outcome = await openDiary(device).then(
     (services) => ({ services }),

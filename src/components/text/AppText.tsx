@@ -13,11 +13,11 @@ interface IAppTextProps extends TextProps {
   maxScale?: number;
 }
 
-const CURLY_QUOTES = /([‘’“”]+)/;
+const WIDE_MARKS = /([‘’“”°]+)/;
 
-const setQuotes = (text: ReactNode, fontFamily: string | undefined): ReactNode => {
-  if (!fontFamily || typeof text !== 'string' || !CURLY_QUOTES.test(text)) return text;
-  return text.split(CURLY_QUOTES).map((piece, index) =>
+const setMarks = (text: ReactNode, fontFamily: string | undefined): ReactNode => {
+  if (!fontFamily || typeof text !== 'string' || !WIDE_MARKS.test(text)) return text;
+  return text.split(WIDE_MARKS).map((piece, index) =>
     index % 2 === 0 ? (
       piece
     ) : (
@@ -37,7 +37,7 @@ const AppText = ({
   ...rest
 }: IAppTextProps): ReactElement => {
   const look = useTextStyle(variant, color, maxScale);
-  const { quoteFont } = useTheme();
+  const { markFont } = useTheme();
   return (
     <Text
       allowFontScaling={maxScale !== 1}
@@ -46,7 +46,7 @@ const AppText = ({
       style={[look.style, style]}
       {...rest}
     >
-      {setQuotes(children, quoteFont)}
+      {setMarks(children, markFont)}
     </Text>
   );
 };

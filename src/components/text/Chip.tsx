@@ -12,11 +12,12 @@ interface IChipProps {
   label: string;
   icon?: TIconName;
   color?: TThemeColor;
+  className?: string;
 }
 
-const Chip = ({ label, icon, color = 'soft' }: IChipProps): ReactElement => (
+const Chip = ({ label, icon, color = 'soft', className = '' }: IChipProps): ReactElement => (
   <View
-    className="min-h-6 shrink flex-row items-center gap-1 rounded-xl border px-2"
+    className={`min-h-6 shrink flex-row items-center gap-1 rounded-xl border px-2 ${className}`}
     style={{ borderColor: `${useTheme().colors[color]}55` }}
   >
     {icon && <Glyph name={icon} color={color} size={14} />}

@@ -20,7 +20,7 @@ export const THEMES: Record<TThemeName, ITheme> = {
       bold: 'NanumGothicCodingBold',
       display: 'NanumGothicCodingBold'
     },
-    quoteFont: 'Pretendard',
+    markFont: 'Pretendard',
     displayScale: 1,
     isDark: false,
     hasGrid: false

@@ -10,8 +10,8 @@ export interface ITheme {
   colors: Record<TThemeColor, string>;
   /** One family for each weight: Android does not find weights within a loaded family. */
   fonts: Record<'regular' | 'bold' | 'display', TFontName>;
-  /** Draws curly quotes, where the theme's own font makes them as wide as a Hangul syllable. */
-  quoteFont?: TFontName;
+  /** Draws curly quotes and degree signs, where the theme's font makes them double width. */
+  markFont?: TFontName;
   /** Handwriting needs a larger size to look as big as print. */
   displayScale: number;
   isDark: boolean;

@@ -19,7 +19,7 @@ const PhotoFacts = ({ date, photo: { id, takenAt, lat, lng } }: IPhotoFactsProps
   const place = lat !== null && lng !== null && formatPlace(lat, lng);
   return (
     <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
-      <Chip icon="clock" label={formatStoredTime(takenAt)} />
+      <Chip icon="clock" label={formatStoredTime(takenAt)} className="my-1" />
       {place && (
         <Tappable
           aria-label={WORDING.reader.showOnMap(place)}
