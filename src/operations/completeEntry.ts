@@ -52,6 +52,8 @@ export const completeEntry = async (services: IServices, draft: IDraft): Promise
     const id = createId();
     const writtenAt = getUtcStamp(moment.instant);
     const ball = await createBall({ body, writtenAt, date }, getIssuedBalls(balls), sha256);
+    // First, so that the entry takes the draft's room and the file need not grow.
+    await deleteDraftRow(sql, date);
     await saveNewEntries(sql, [
       {
         id,
@@ -67,7 +69,6 @@ export const completeEntry = async (services: IServices, draft: IDraft): Promise
       }
     ]);
     await saveEntryPhotos(sql, id, photos);
-    await deleteDraftRow(sql, date);
     await rescoreWeek(sql, weekId);
     return ball;
   });

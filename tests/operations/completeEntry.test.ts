@@ -46,6 +46,16 @@ test('what is missing or past a limit is named, and nothing is stored', async ()
   expect(await getEntries(services)).toEqual([]);
 });
 
+test("an entry takes its draft's room, so Complete does not grow the file", async () => {
+  const services = await openTestServices();
+  const draft = await createDraft(services, DAY, 'x'.repeat(50_000));
+  const countPages = () => services.database.read((sql) => sql.getFirstAsync('PRAGMA page_count'));
+  await services.database.write((sql) => saveDrafts(sql, [draft]));
+  const before = await countPages();
+  await completeEntry(services, draft);
+  expect(await countPages()).toEqual(before);
+});
+
 test('text at its limit is stored whole, less NUL and lone surrogates, in the last reading mode', async () => {
   const services = await openTestServices();
   saveSetting('lastReadMode', 'scroll');
