@@ -10,6 +10,8 @@ import { BACK_EDGE } from '@/lib/constants/reader';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
 import EditorModal from './modals/EditorModal';
+import FindModal from './modals/FindModal';
+import NumbersModal from './modals/NumbersModal';
 import PhotoModal from './modals/PhotoModal';
 import PurchaseModal from './modals/PurchaseModal';
 import DayMapPage from './pages/DayMapPage';
@@ -31,6 +33,14 @@ const SEE_THROUGH: StackNavigationOptions = {
   presentation: 'transparentModal',
   gestureDirection: 'horizontal',
   gestureResponseDistance: BACK_EDGE,
+  cardOverlayEnabled: false
+};
+
+// The sheet slides and dims the screen beneath by itself.
+const SHEET: StackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  gestureEnabled: false,
   cardOverlayEnabled: false
 };
 
@@ -73,8 +83,12 @@ const RootStack = (): ReactElement => {
       <Stack.Screen name="ShareDay" component={ShareDayPage} getId={getDayId} />
       <Stack.Screen name="Envelope" component={EnvelopePage} getId={getWeekScreenId} />
       <Stack.Screen name="Result" component={ResultPage} getId={getWeekScreenId} />
-      <Stack.Screen name="Purchase" component={PurchaseModal} getId={getWeekScreenId} />
       <Stack.Screen name="ShareWeek" component={ShareWeekPage} getId={getWeekScreenId} />
+      <Stack.Group screenOptions={SHEET}>
+        <Stack.Screen name="Find" component={FindModal} />
+        <Stack.Screen name="Numbers" component={NumbersModal} getId={getWeekScreenId} />
+        <Stack.Screen name="Purchase" component={PurchaseModal} getId={getWeekScreenId} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 };

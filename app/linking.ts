@@ -38,6 +38,8 @@ export const LINKING: LinkingOptions<TRoutes> = {
       Photo: 'read/:date/:photoId',
       DayMap: 'map/:date',
       Envelope: 'envelope/:weekId',
+      Find: 'find',
+      Numbers: 'numbers/:weekId',
       Result: 'result/:weekId',
       Purchase: 'purchase/:weekId',
       ShareDay: 'share/day/:date',

@@ -1,6 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
-import { getTextLength } from '@/device/textSize/textSize';
+import { getTextLength } from '@/device/views/views';
 import { getTypeRole, MAX_TEXT_SCALE, type TTypeRole } from '@/lib/constants/typeScale';
 import type { ITheme, TThemeColor } from '@/lib/types/ITheme';
 import { useTheme } from '@/providers/ThemeContext';

@@ -12,6 +12,7 @@ interface IGlyphButtonProps {
   label: string;
   onPress: () => void;
   color?: TThemeColor;
+  isRepeatable?: boolean;
   disabled?: boolean;
   testID?: string;
 }

@@ -15,6 +15,7 @@ interface ITextButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof LOOKS;
+  isRepeatable?: boolean;
   disabled?: boolean;
   testID?: string;
   className?: string;

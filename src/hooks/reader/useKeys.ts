@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { watchKeys } from '@/device/keys/keys';
+import { watchKeys } from '@/device/views/views';
 
 /** Acts on keys by name, such as ArrowLeft, while this screen is in front. */
 const useKeys = (actions: Record<string, (() => void) | undefined>): void => {

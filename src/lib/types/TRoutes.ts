@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TTabRoutes = {
   ThisWeek: undefined;
-  Calendar: undefined;
+  Calendar: { date: string } | undefined;
   Stats: undefined;
   Settings: undefined;
 };
@@ -10,10 +10,14 @@ export type TTabRoutes = {
 export type TRoutes = {
   Tabs: NavigatorScreenParams<TTabRoutes> | undefined;
   Editor: { date: string };
-  Reader: { date: string };
+  /** Opens at a photo, or at a character of the writing, with the words of `marks` marked. */
+  Reader: { date: string; photoId?: string; offset?: number; marks?: string };
+  /** From the calendar, choosing a month turns the calendar instead of opening the reader. */
+  Find: { from?: 'calendar' } | undefined;
   Photo: { date: string; photoId: string };
   DayMap: { date: string; photoId?: string };
   Envelope: { weekId: string };
+  Numbers: { weekId: string };
   Result: { weekId: string };
   Purchase: { weekId: string };
   ShareDay: { date: string };

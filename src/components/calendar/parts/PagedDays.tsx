@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import useLatestCallback from 'use-latest-callback';
 
-import { COVERED_PROPS } from '@/device/layers/layers';
+import { COVERED_PROPS } from '@/device/views/views';
 import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
 import useNeighbourPages from '@/hooks/calendar/useNeighbourPages';
 import usePageSwipe from '@/hooks/calendar/usePageSwipe';

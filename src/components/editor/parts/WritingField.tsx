@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import ErrorNote from '@/components/text/ErrorNote';
-import { GROWING_FIELD } from '@/device/growingField/growingField';
+import { GROWING_FIELD } from '@/device/views/views';
 import useTextStyle from '@/hooks/useTextStyle';
 import { TOUCH_TARGET } from '@/lib/constants/layout';
 import type { TTypeRole } from '@/lib/constants/typeScale';

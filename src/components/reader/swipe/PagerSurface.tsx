@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { claimTouches } from '@/device/touches/touches';
+import { claimTouches } from '@/device/views/views';
 import type { IPager } from '@/hooks/reader/pager/usePager';
 
 interface IPagerSurfaceProps extends Pick<IPager, 'pager' | 'gesture'> {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SLIDING_STYLE } from '@/device/layers/layers';
+import { SLIDING_STYLE } from '@/device/views/views';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import useColumnWidth from '@/hooks/useColumnWidth';
 import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';

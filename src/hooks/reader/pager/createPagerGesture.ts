@@ -7,7 +7,7 @@ import {
 import { cancelAnimation, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getTouchTime } from '@/device/touches/touches';
+import { getTouchTime } from '@/device/views/views';
 import { getSettlingPage } from '@/utils/reader/swipeUtils';
 
 import { dragPages, getPageShift, turnBy, turnTo } from './pageMotion';

@@ -1,0 +1,31 @@
+import type { TextStyle, View, ViewProps, ViewStyle } from 'react-native';
+
+/** A phone's multiline field grows with its text by itself. */
+export const GROWING_FIELD: TextStyle = { textAlignVertical: 'top' };
+
+/** For a view that slides every frame. A phone composites every view already. */
+export const SLIDING_STYLE: ViewStyle = {};
+
+/** For a screen or page that is out of sight. On a phone its navigator or pager shuts it off. */
+export const COVERED_PROPS: ViewProps = {};
+
+/** A phone applies its own text size to every `Text`, so points pass through. */
+export const getTextLength = (points: number, _maxScale: number): number => points;
+
+/** React Native hands a phone's hardware keys to text fields only. */
+export const watchKeys =
+  (_onKey: (key: string) => boolean): (() => void) =>
+  () =>
+    undefined;
+
+/** When the touch being handled happened, in milliseconds. A phone delivers it without delay. */
+export const getTouchTime = (): number => {
+  'worklet';
+  return performance.now();
+};
+
+/** On a phone, a gesture that has begun already has its touches to itself. */
+export const claimTouches =
+  (_view: View | null, _isMine: () => boolean): (() => void) =>
+  () =>
+    undefined;

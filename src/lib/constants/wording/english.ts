@@ -1,0 +1,41 @@
+import { archive } from './en/archive';
+import { calendar } from './en/calendar';
+import { common } from './en/common';
+import { continuous } from './en/continuous';
+import { dayMap } from './en/dayMap';
+import { deletion } from './en/deletion';
+import { editor } from './en/editor';
+import { envelope } from './en/envelope';
+import { find } from './en/find';
+import { photos } from './en/photos';
+import { purchase } from './en/purchase';
+import { reader } from './en/reader';
+import { reminder } from './en/reminder';
+import { result } from './en/result';
+import { settings } from './en/settings';
+import { share } from './en/share';
+import { stats } from './en/stats';
+import { week } from './en/week';
+import { welcome } from './en/welcome';
+
+export const ENGLISH = {
+  archive,
+  calendar,
+  common,
+  continuous,
+  dayMap,
+  deletion,
+  editor,
+  envelope,
+  find,
+  photos,
+  purchase,
+  reader,
+  reminder,
+  result,
+  settings,
+  share,
+  stats,
+  week,
+  welcome
+};

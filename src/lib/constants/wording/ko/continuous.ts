@@ -1,0 +1,1 @@
+export { continuous } from '../en/continuous';

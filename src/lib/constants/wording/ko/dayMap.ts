@@ -1,0 +1,1 @@
+export { dayMap } from '../en/dayMap';

@@ -1,0 +1,1 @@
+export { welcome } from '../en/welcome';
