@@ -56,6 +56,9 @@ export const editor = {
     note: 'If you leave now, your latest changes may be lost. Stay to copy them or try again.'
   },
   keep: 'Keep it',
+  copy: 'Copy',
+  copied: 'Copied',
+  notCopied: 'That could not be copied.',
 
   ballOf: (weekday: string): string => `Your ${weekday} ball`,
   bonusBall: 'The bonus ball',
