@@ -41,7 +41,7 @@ const ResultPage = ({ route, navigation }: StackScreenProps<TRoutes, 'Result'>):
           <View className="grow justify-end gap-2">
             <TextButton
               testID="result-purchase"
-              label={words.logPurchase}
+              label={WORDING.purchase.log}
               onPress={() => navigation.navigate('Purchase', { weekId })}
             />
             {isDelivered && (

@@ -33,7 +33,12 @@ const StatsTab = (): ReactElement => {
         subtitle={checkedWeeks > 0 ? words.checked(checkedWeeks) : undefined}
       />
       <ScrollBody>
-        {checkedWeeks + loggedWeeks > 0 && (
+        {loggedWeeks === 0 && checkedWeeks > 0 && (
+          <RowGroup>
+            <FigureRow testID="stats-net" label={words.net} figure={WORDING.purchase.notLogged} />
+          </RowGroup>
+        )}
+        {loggedWeeks > 0 && (
           <RowGroup>
             <FigureRow testID="stats-spent" label={words.spent} figure={formatWon(spent)} />
             <FigureRow testID="stats-won" label={words.won} figure={formatWon(won)} />
@@ -50,11 +55,15 @@ const StatsTab = (): ReactElement => {
         ) : (
           <>
             <RowGroup>
-              <FigureRow testID="stats-best" label={words.bestMatch} figure={`${bestMatchCount}`} />
+              <FigureRow
+                testID="stats-best"
+                label={words.bestMatch}
+                figure={words.matchCount(bestMatchCount ?? 0)}
+              />
               <FigureRow
                 testID="stats-rank"
                 label={words.highestRank}
-                figure={WORDING.result.rank(highestRank)}
+                figure={highestRank === null ? words.noRank : WORDING.result.rank(highestRank)}
               />
             </RowGroup>
             <MatchChart {...stats.chart} />

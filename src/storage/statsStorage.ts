@@ -2,6 +2,8 @@ import type { IBallTally, IStatTotals, IWeekMatches, IWinningWeek } from '@/lib/
 
 import type { TSql } from './database';
 
+type TWinningRow = Omit<IWinningWeek, 'purchase'> & Record<'bought' | 'won', number | null>;
+
 // Read. Only results and purchases count, so deleting an entry changes nothing here.
 
 export const getStatTotals = (sql: TSql): Promise<IStatTotals | null> =>
@@ -22,12 +24,16 @@ export const getBallTallies = (sql: TSql, limit: number): Promise<IBallTally[]> 
   );
 
 /** The latest first. */
-export const getWinningWeeks = (sql: TSql): Promise<IWinningWeek[]> =>
-  sql.getAllAsync<IWinningWeek>(
-    `SELECT weekId, rank, iif(bought, won, NULL) AS won
-     FROM drawResults LEFT JOIN purchases USING (weekId)
+export const getWinningWeeks = async (sql: TSql): Promise<IWinningWeek[]> => {
+  const rows = await sql.getAllAsync<TWinningRow>(
+    `SELECT weekId, rank, bought, won FROM drawResults LEFT JOIN purchases USING (weekId)
      WHERE rank IS NOT NULL ORDER BY weekId DESC`
   );
+  return rows.map(({ bought, won, ...week }) => ({
+    ...week,
+    purchase: won === null ? null : { bought: bought === 1, won }
+  }));
+};
 
 /** A run of checked weeks in date order, leaving out the latest `skipped`. */
 export const getWeekMatches = async (

@@ -1,9 +1,10 @@
 import { FIRST_DRAW_DATE, SALES_CLOSE_TIME } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import type { IDrawScore } from '@/lib/types/diary/IDrawResult';
+import type { IMoment } from '@/lib/types/IMoment';
 
 import { getCalendarDay, getSaturday } from './dateUtils';
-import { formatFullDate } from './formatUtils';
+import { formatFullDate, formatLocalDayTime } from './formatUtils';
 
 const RANK_BY_MATCHES: Record<number, number> = { 6: 1, 5: 3, 4: 4, 3: 5 };
 
@@ -17,6 +18,13 @@ export const formatDraw = (weekId: string): string =>
 
 export const getSalesCloseInstant = (weekId: string): number =>
   Date.parse(getSaturday(weekId) + SALES_CLOSE_TIME);
+
+/** When a week's sales close on the diarist's clock, or what it means that they have. */
+export const formatSales = (weekId: string, { instant, zone }: IMoment): string => {
+  const closing = getSalesCloseInstant(weekId);
+  if (instant >= closing) return WORDING.envelope.salesClosed;
+  return WORDING.envelope.salesOpen(formatLocalDayTime({ instant: closing, zone }));
+};
 
 /** Only the six main numbers play: a real ticket has no seventh. */
 export const getDrawScore = (

@@ -1,3 +1,5 @@
+import { WORDING } from '@/lib/constants/wording';
+
 const FULL_WIDTH = /[\u3000\uFF01-\uFF5E\uFFE6]/g;
 // A Korean PC keyboard's won key types a backslash.
 const CURRENCY = /^(?:[₩\\]|KRW)|(?:[₩원]|won|KRW)$/gi;
@@ -19,6 +21,6 @@ export const parseWholeNumber = (text: string): number => {
 export const parseWon = (text: string): number =>
   parseWholeNumber(getHalfWidthText(text).trim().replace(CURRENCY, ''));
 
-/** ₩5,000 or −₩5,000 */
+/** ₩5,000 or −₩5,000; in Korean, 5,000원. */
 export const formatWon = (amount: number): string =>
-  `${amount < 0 ? '−' : ''}₩${WON.format(Math.abs(amount))}`;
+  `${amount < 0 ? '−' : ''}${WORDING.purchase.money(WON.format(Math.abs(amount)))}`;

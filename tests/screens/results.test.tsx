@@ -52,7 +52,7 @@ test('acceptance check 6: five matches and the bonus are 2nd, labelled by weekda
     '18, matched, Wednesday',
     '28, matched, Tuesday',
     '34, matched, Monday',
-    '41, matched, Friday, Bonus'
+    '41, matched, Friday, winning bonus'
   ];
   expect(getMatches('result-yours')).toEqual(matches);
   expect(getMatches('result-winning')).toEqual(matches);
@@ -214,7 +214,7 @@ test('Stats sums up 520 weeks, and charts them a page at a time', async () => {
   await press('stats-earlier');
   expect(await screen.findByLabelText('Oct 17, 2026: 1 match')).toBeOnTheScreen();
   await press('stats-all-wins');
-  expect(screen.getAllByText(/No ticket bought/)).toHaveLength(7);
+  expect(screen.getAllByText(/Not logged$/)).toHaveLength(7);
 });
 
 test('the address of an undelivered result or a future purchase says why not', async () => {

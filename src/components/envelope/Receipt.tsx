@@ -10,7 +10,7 @@ import type { IWeekWithBalls } from '@/lib/types/diary/IWeek';
 import { useMoment } from '@/providers/ClockProvider';
 import { useTheme } from '@/providers/ThemeContext';
 import { getSaturday } from '@/utils/dateUtils';
-import { getDrawNumber, getSalesCloseInstant } from '@/utils/drawUtils';
+import { formatSales, getDrawNumber } from '@/utils/drawUtils';
 import { formatFullWeekRange, formatShortDay } from '@/utils/formatUtils';
 
 interface IReceiptProps {
@@ -26,7 +26,7 @@ const { envelope, common } = WORDING;
 
 const Receipt = ({ week, isCard = false }: IReceiptProps): ReactElement => {
   const { colors } = useTheme();
-  const areSalesOpen = useMoment().instant < getSalesCloseInstant(week.id);
+  const moment = useMoment();
   const maxScale = isCard ? 1 : undefined;
 
   const rule = (
@@ -59,11 +59,7 @@ const Receipt = ({ week, isCard = false }: IReceiptProps): ReactElement => {
           <AppText variant="subtitle" color="ink" maxScale={maxScale}>
             {`${common.draw(getDrawNumber(week.id))} · ${formatShortDay(getSaturday(week.id))}`}
           </AppText>
-          {!isCard && (
-            <AppText variant="note">
-              {areSalesOpen ? envelope.salesOpen : envelope.salesClosed}
-            </AppText>
-          )}
+          {!isCard && <AppText variant="note">{formatSales(week.id, moment)}</AppText>}
         </View>
         {rule}
         <AppText variant="chip" maxScale={maxScale} className="text-center">

@@ -7,7 +7,7 @@ import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
 import type { IWinningWeek } from '@/lib/types/diary/IStats';
 import { formatDraw } from '@/utils/drawUtils';
-import { formatWon } from '@/utils/numberUtils';
+import { formatWinnings } from '@/utils/outcomeUtils';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -25,13 +25,13 @@ const WinningWeeks = ({ weeks }: { weeks: IWinningWeek[] }): ReactElement | null
   return (
     <TitledGroup title={stats.winningWeeks}>
       {weeks.length === 0 && <Row color="soft" label={stats.noWins} />}
-      {shown.map(({ weekId, rank, won }) => (
+      {shown.map(({ weekId, rank, purchase }) => (
         <Row
           key={weekId}
           testID={`stats-win-${weekId}`}
           icon="trophy"
           label={result.rank(rank)}
-          note={`${formatDraw(weekId)}\n${won === null ? stats.noTicket : stats.wonAmount(formatWon(won))}`}
+          note={`${formatDraw(weekId)}\n${formatWinnings(purchase)}`}
           onPress={() => router.navigate('Result', { weekId })}
         >
           <Glyph name="next" color="soft" />

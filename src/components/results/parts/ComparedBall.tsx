@@ -19,7 +19,7 @@ const ComparedBall = ({
 }: IComparedBall): ReactElement => {
   const getLabels = (formatName: (index: number) => string): string[] => [
     ...(weekday !== null ? [formatName(weekday)] : isMatched ? [words.deletedDay] : []),
-    ...(isWinningBonus ? [words.bonus] : [])
+    ...(isWinningBonus ? [words.winningBonus] : [])
   ];
   return (
     <View

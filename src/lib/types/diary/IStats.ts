@@ -1,3 +1,5 @@
+import type { IPurchase } from './IPurchase';
+
 export interface IStatTotals {
   checkedWeeks: number;
   loggedWeeks: number;
@@ -20,6 +22,6 @@ export interface IBallTally {
 export interface IWinningWeek {
   weekId: string;
   rank: number;
-  /** Null where no ticket was bought. */
-  won: number | null;
+  /** Null where nothing was logged. */
+  purchase: Pick<IPurchase, 'bought' | 'won'> | null;
 }

@@ -2,14 +2,28 @@ export const envelope = {
   title: 'Your envelope',
   open: 'Open the envelope',
   tapToOpen: 'Tap to open',
-  notYet: 'This envelope arrives on Saturday at 21:00, once all seven days are written.',
+  notYet: 'This envelope arrives from 21:00 on Saturday, once all seven days are written.',
   noLine: 'This week has fewer than seven entries, so it has no line.',
   checkResult: 'Check result',
+  seeResult: 'See result',
   share: 'Share',
   brand: 'LUCKY DIARY',
   bonus: 'BONUS · SAT',
-  salesOpen: 'Sales close 20:00 KST that day',
+  salesOpen: (when: string): string => `Sales close ${when}, your time.`,
   salesClosed:
-    'Sales for this draw have closed. A ticket bought now enters the next draw, and the app checks only this week’s.',
-  smallPrint: 'Not a ticket. Numbers predict nothing.\nNo sales to anyone under 19.'
+    'Sales for this draw have closed. A ticket bought now enters the next draw, so this week’s result will not apply to it.',
+  smallPrint: 'Not a ticket. Numbers predict nothing.\nNo sales to anyone under 19.',
+
+  numbers: {
+    title: 'Your six numbers',
+    slip: (numbers: string): string => `A play slip, with ${numbers} marked`,
+    notYet: 'The six numbers appear once Sunday to Friday are all written.',
+    none: 'A day from Sunday to Friday has no entry, so this week has no six numbers.',
+    saturday: {
+      open: 'Saturday’s entry is still needed, to get the envelope and check the result.',
+      incomplete: 'Saturday has no entry, so this week has no envelope and no result to check.',
+      complete: 'All seven days are written. The envelope arrives on Saturday at 21:00.',
+      delivered: 'All seven days are written, and the envelope has arrived.'
+    }
+  }
 };

@@ -6,11 +6,10 @@ export const result = {
   drawNumber: 'Draw number',
   winningNumbers: 'Winning numbers',
   winningNumber: (position: number): string => `Winning number ${position}`,
-  typingHint: 'Type 07 for 7 to move straight on.',
+  typingHint: 'After two digits the next box opens, so type 7 as 07.',
   bonusNumber: 'Bonus number',
   save: 'Check and save',
-  correct: 'Correct the numbers',
-  logPurchase: 'Log purchase',
+  correct: 'Edit numbers',
 
   wrongDraw: (drawNo: number, day: string): string =>
     `This week’s line belongs to draw ${drawNo}, on ${day}.`,
@@ -30,11 +29,16 @@ export const result = {
   rank: (rank: number | null): string => (rank === null ? 'No prize' : `${RANKS[rank - 1]} prize`),
   matches: (count: number): string => (count === 1 ? '1 match' : `${count} matches`),
   andBonus: (matches: string): string => `${matches} and the bonus`,
+  fixedPrize: (amount: string): string => `${amount} a game`,
   yourLine: 'Your line',
   winningLine: 'Winning line',
-  bonus: 'Bonus',
   deletedDay: 'Deleted',
   matched: 'matched',
-  saturdayNote:
-    'A real ticket has six numbers, so Saturday’s ball never affects the rank. The winning bonus counts only with five matches.'
+  matchedDays: 'The days that matched',
+  winningBonus: 'winning bonus',
+  bonusCounts: (ball: number): string =>
+    `Your ${ball} is the winning bonus. With five matches, that makes 2nd prize.`,
+  bonusIdle: (ball: number): string =>
+    `Your ${ball} is the winning bonus, which counts only with five matches.`,
+  saturdayNote: 'A real ticket has six numbers, so Saturday’s ball never affects the rank.'
 };

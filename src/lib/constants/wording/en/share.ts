@@ -41,6 +41,7 @@ export const share = {
     myWeek: 'Seven days',
     myQuote: 'My week in one line',
     luckyNumber: 'My lucky number',
+    capitals: (text: string): string => text.toUpperCase(),
     number: (ball: number): string => `No. ${ball}`,
     issue: (month: string): string => `The ${month} issue`,
     postcard: 'POST CARD',

@@ -5,7 +5,9 @@ export const stats = {
   won: 'Won',
   net: 'Net',
   bestMatch: 'Best match count',
+  matchCount: (count: number): string => `${count}`,
   highestRank: 'Highest rank',
+  noRank: 'No prize',
   chart: 'Matches per week',
   earlier: 'Earlier weeks',
   later: 'Later weeks',
@@ -16,7 +18,5 @@ export const stats = {
   noMatches: 'No number has matched yet',
   winningWeeks: 'Winning weeks',
   noWins: 'No winning week yet',
-  noTicket: 'No ticket bought',
-  wonAmount: (amount: string): string => `Won ${amount}`,
   showAll: (count: number): string => `Show all ${count}`
 };

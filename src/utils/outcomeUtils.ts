@@ -1,0 +1,32 @@
+import { FIXED_PRIZES } from '@/lib/constants/purchases';
+import { WORDING } from '@/lib/constants/wording';
+import type { IPurchase } from '@/lib/types/diary/IPurchase';
+
+import { formatWon } from './numberUtils';
+
+type TWinnings = Pick<IPurchase, 'bought' | 'won'>;
+
+const words = WORDING.purchase;
+
+/** What one game of a rank pays, where that does not depend on the draw. */
+export const getFixedPrize = (rank: number | null): number | null =>
+  (rank !== null && FIXED_PRIZES[rank]) || null;
+
+/** What a winning week paid. A purchase is logged before its draw, so its zero says nothing. */
+export const formatWinnings = (purchase: TWinnings | null): string => {
+  if (!purchase) return words.notLogged;
+  if (!purchase.bought) return words.notBought;
+  return purchase.won > 0 ? words.wonAmount(formatWon(purchase.won)) : words.noWinningsLogged;
+};
+
+/** "5th prize · Won ₩5,000", or the rank alone while no winnings are logged. */
+export const formatOutcome = (rank: number | null, won: number): string =>
+  [WORDING.result.rank(rank), ...(won > 0 ? [words.wonAmount(formatWon(won))] : [])].join(' · ');
+
+/** "1 ticket · ₩1,000 · Won ₩5,000" */
+export const formatPurchase = (purchase: IPurchase | null): string => {
+  if (!purchase?.bought) return formatWinnings(purchase);
+  const { tickets, spent, won } = purchase;
+  const cost = `${words.ticketCount(tickets)} · ${formatWon(spent)}`;
+  return won > 0 ? `${cost} · ${formatWinnings(purchase)}` : cost;
+};
