@@ -5,6 +5,7 @@ export const reader = {
   menu: 'More',
   photoOf: (number: number, count: number): string => `Photo ${number} of ${count}`,
   writing: 'Writing',
+  close: 'The week’s close',
   writtenAt: (when: string): string => `Written at ${when}`,
   writtenOn: (when: string): string => `Written on ${when}`,
   start: 'The diary begins here',
