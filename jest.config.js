@@ -13,11 +13,21 @@ const SHIPPED_AS_MODULES = [
   'pretendard'
 ];
 
+const createBabel = (platform, supportsReactCompiler) => [
+  'babel-jest',
+  { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler } }
+];
+
 const createProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/tests', '<rootDir>/src', '<rootDir>/app'],
   testMatch,
+  // As in a build, React Compiler takes the app's own code and no library's.
+  transform: {
+    '^(?!.*/(node_modules|tests)/).*\\.tsx?$': createBabel(platform, true),
+    '\\.[jt]sx?$': createBabel(platform, false)
+  },
   resolver: '<rootDir>/tests/support/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
   transformIgnorePatterns: [
