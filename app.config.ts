@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import FONTS from './assets/fonts.json';
+
 const APP_ID = 'app.luckydiary.lottery';
 const IMAGES = './assets/icons/rendered';
 // The splash shows before the theme is known, so its colour belongs to none of the three.
@@ -21,6 +23,9 @@ const BLOCKED_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE'
 ];
+
+const { MaterialSymbols, ...TEXT_FONTS } = FONTS;
+const getFontPath = ({ file }: { file: string }): string => `./node_modules/${file}`;
 
 interface IThemeIcon {
   ios: string;
@@ -59,6 +64,14 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       { image: `${IMAGES}/splash.png`, imageWidth: 112, backgroundColor: NEUTRAL }
+    ],
+    [
+      'expo-font',
+      // iOS draws its own symbols.
+      {
+        fonts: Object.values(TEXT_FONTS).map(getFontPath),
+        android: { fonts: [getFontPath(MaterialSymbols)] }
+      }
     ],
     ['expo-notifications', { icon: `${IMAGES}/notification.png` }],
     [

@@ -22,7 +22,10 @@ const expectTheme = async (page, name) => {
   const title = page.getByRole('heading', { name: 'Settings' });
   await expect(page.getByTestId(`theme-${name}`)).toBeChecked();
   await expect(title).toHaveCSS('color', toRgb(colors.ink));
-  await expect(title).toHaveCSS('font-family', fonts.display);
+  await expect(title).toHaveCSS(
+    'font-family',
+    new RegExp(`^${fonts.display.replace('Bold', '_700Bold')}`)
+  );
   await expectGroundAndIcon(page, name);
 };
 
@@ -37,7 +40,7 @@ test('acceptance check 12: night changes the colours, fonts and icon at once', a
   await expectTheme(page, 'night');
   await page.waitForFunction(() =>
     [...document.fonts].some(
-      (font) => font.family === 'GowunBatangBold' && font.status === 'loaded'
+      (font) => font.family === 'GowunBatang_700Bold' && font.status === 'loaded'
     )
   );
   expect((await page.request.get('/icons/night.png')).headers()['content-type']).toBe('image/png');

@@ -1,10 +1,10 @@
-// Renders the drawings in assets/icons/ as the PNGs that the builds take.
+// Renders the drawings in assets/icons/ as the PNGs that the builds take, and kraft paper's grain.
 import { mkdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
 
-import { THEME_NAMES } from '../src/lib/constants/themes';
+import { THEME_NAMES, THEMES } from '../src/lib/constants/themes';
 
 const RENDERED = 'assets/icons/rendered';
 // An Android launcher shows only the middle two thirds.
@@ -20,6 +20,16 @@ const save = async (image: Sharp, path: string): Promise<void> => {
   await image.png({ compressionLevel: 9 }).toFile(path);
 };
 
+/** Short level fibres, as light as they are dark, so that the whole keeps the ground's colour. */
+const GRAIN = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="860">
+  <filter id="grain" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
+    <feTurbulence type="fractalNoise" baseFrequency=".3 .75" numOctaves="3" seed="645" />
+    <feColorMatrix values="1 0 0 0 0  1 0 0 0 0  1 0 0 0 0  0 0 0 0 1" />
+    <feComposite in2="SourceGraphic" operator="arithmetic" k2=".1" k3="1" k4="-.05" />
+  </filter>
+  <rect width="400" height="860" fill="${THEMES.retail.colors.ground}" filter="url(#grain)" />
+</svg>`;
+
 const renderAll = async (): Promise<void> => {
   for (const theme of THEME_NAMES) {
     const drawing = readDrawing(theme);
@@ -31,6 +41,10 @@ const renderAll = async (): Promise<void> => {
   }
   await save(render(readDrawing('splash'), 512), `${RENDERED}/splash.png`);
   await save(render(readDrawing('notification'), 96), `${RENDERED}/notification.png`);
+  await sharp(Buffer.from(GRAIN))
+    .removeAlpha()
+    .png({ colours: 16, dither: 0 })
+    .toFile('assets/grain.png');
 };
 
 void renderAll();

@@ -1,6 +1,7 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { getTextLength } from '@/device/views/views';
+import { getFontFamily } from '@/lib/constants/fonts';
 import { getTypeRole, MAX_TEXT_SCALE, type TTypeRole } from '@/lib/constants/typeScale';
 import type { ITheme, TThemeColor } from '@/lib/types/ITheme';
 import { useTheme } from '@/providers/ThemeContext';
@@ -29,7 +30,7 @@ const getLook = (
   const { style } = StyleSheet.create({
     style: {
       color: theme.colors[color ?? role.color],
-      fontFamily: theme.fonts[role.font],
+      fontFamily: getFontFamily(theme.fonts[role.font]),
       fontSize: getTextLength(size, limit),
       lineHeight: getTextLength(Math.max(role.leading, size), limit)
     }

@@ -4,12 +4,11 @@ import { availableParallelism } from 'node:os';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
-import { createTemporaryFolder, readJson, readText, ROOT, runExpo } from './tools';
+import { createTemporaryFolder, readJson, runExpo } from './tools';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const BROWSER_LIBRARIES =
   /node_modules\/(@zip\.js|modern-screenshot|idb-keyval|react-dom|react-native-web|expo-sqlite\/web)\//;
-const FONTS = readText(ROOT, 'src/lib/constants/fonts.ts').match(/[\w-]+\.[ot]tf/g);
 
 // The Hermes compiler is not shipped for Linux on Arm.
 const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64';
@@ -75,15 +74,9 @@ for (const platform of ['ios', 'android']) {
       );
     });
 
-    test('has each font once, and no other', () => {
-      const fonts = assets.filter((path) => /\.[ot]tf$/.test(path)).map((path) => basename(path));
-
-      assert.deepEqual(fonts.sort(), [...FONTS].sort());
-    });
-
-    test("has no picture but the navigator's own glyphs", () => {
+    test("has no font, and no picture but the paper's grain and the navigator's own glyphs", () => {
       assert.deepEqual(
-        assets.filter((path) => !/\.[ot]tf$|@react-navigation/.test(path)),
+        assets.filter((path) => !/grain\.png$|@react-navigation/.test(path)),
         []
       );
     });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readdirSync, symlinkSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
@@ -71,16 +71,17 @@ test('the projects need no other dependency or script', () => {
   assert.deepEqual(readJson(project, 'package.json'), readJson(ROOT, 'package.json'));
 });
 
-test('the fonts come with the bundles, so neither project holds a second copy', () => {
-  const files = ['android', 'ios'].flatMap((name) =>
-    readdirSync(join(project, name), { recursive: true })
-  );
+test('each project embeds the fonts that it draws', () => {
+  const { MaterialSymbols, ...fonts } = readJson(ROOT, 'assets/fonts.json');
+  const files = Object.values(fonts).map(({ file }) => basename(file));
 
   assert.deepEqual(
-    files.filter((file) => /\.[ot]tf$/.test(file)),
-    []
+    readdirSync(join(android, 'main/assets/fonts')).sort(),
+    [...files, basename(MaterialSymbols.file)].sort()
   );
-  assert.doesNotMatch(readText(`${ios}.xcodeproj/project.pbxproj`), /\.[ot]tf/);
+  assert.deepEqual(readText(ios, 'Info.plist').match(/[\w-]+\.[ot]tf/g), files);
+  for (const file of files)
+    assert.ok(readText(`${ios}.xcodeproj/project.pbxproj`).includes(`${file} in Resources`), file);
 });
 
 describe('the Android project', () => {

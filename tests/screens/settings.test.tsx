@@ -2,17 +2,18 @@ import { launcher, setAppIcon } from '@howincodes/expo-dynamic-app-icon';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
+import { getFontFamily } from '@/lib/constants/fonts';
 import { saveSetting } from '@/storage/settingsStorage';
 
 import { press, renderApp, setAppState } from '../support/renderApp';
 
-const NIGHT_TITLE = { color: '#ECE6D8', fontFamily: 'GowunBatangBold' };
+const NIGHT_TITLE = { color: '#ECE6D8', fontFamily: getFontFamily('GowunBatangBold') };
 
 const findTitle = () => screen.findByRole('heading', { name: 'Settings' });
 
 test('acceptance check 12: night changes the colours, fonts and app icon at once', async () => {
   const app = await renderApp({ path: 'settings' });
-  expect(await findTitle()).toHaveStyle({ color: '#2B2118', fontFamily: 'NanumGothicCodingBold' });
+  expect(await findTitle()).toHaveStyle({ color: '#2B2118', fontFamily: getFontFamily('DoHyeon') });
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('dark');
 
   await press('theme-night');

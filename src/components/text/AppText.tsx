@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import useTextStyle from '@/hooks/useTextStyle';
 import type { TTypeRole } from '@/lib/constants/typeScale';
 import type { TThemeColor } from '@/lib/types/ITheme';
-import { useTheme } from '@/providers/ThemeContext';
 
 interface IAppTextProps extends TextProps {
   variant?: TTypeRole;
@@ -13,31 +12,14 @@ interface IAppTextProps extends TextProps {
   maxScale?: number;
 }
 
-const WIDE_MARKS = /([‘’“”°]+)/;
-
-const setMarks = (text: ReactNode, fontFamily: string | undefined): ReactNode => {
-  if (!fontFamily || typeof text !== 'string' || !WIDE_MARKS.test(text)) return text;
-  return text.split(WIDE_MARKS).map((piece, index) =>
-    index % 2 === 0 ? (
-      piece
-    ) : (
-      <Text key={index} style={{ fontFamily }}>
-        {piece}
-      </Text>
-    )
-  );
-};
-
 const AppText = ({
   variant = 'body',
   color,
   maxScale,
   style,
-  children,
   ...rest
 }: IAppTextProps): ReactElement => {
   const look = useTextStyle(variant, color, maxScale);
-  const { markFont } = useTheme();
   return (
     <Text
       allowFontScaling={maxScale !== 1}
@@ -45,9 +27,7 @@ const AppText = ({
       maxFontSizeMultiplier={look.maxFontSizeMultiplier}
       style={[look.style, style]}
       {...rest}
-    >
-      {setMarks(children, markFont)}
-    </Text>
+    />
   );
 };
 

@@ -1,8 +1,7 @@
-import { loadAsync } from 'expo-font';
+import type { ITheme } from '@/lib/types/ITheme';
 
-import { FONT_FILES } from '@/lib/constants/fonts';
-
-import type { IFonts } from './IFonts';
-
-// All at once: a phone does not lay text out again when a font arrives later.
-export const fonts: IFonts = { load: () => loadAsync(FONT_FILES) };
+export const fonts = {
+  /** Resolves once the first screen's text can be drawn. A phone's fonts are part of the app. */
+  prepare: async (_theme: ITheme): Promise<void> => undefined,
+  load: async (_needed: string[]): Promise<void> => undefined
+};

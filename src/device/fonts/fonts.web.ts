@@ -1,17 +1,52 @@
+import DoHyeon from '@expo-google-fonts/do-hyeon/400Regular/DoHyeon_400Regular.ttf';
+import GowunBatang from '@expo-google-fonts/gowun-batang/400Regular/GowunBatang_400Regular.ttf';
+import GowunBatangBold from '@expo-google-fonts/gowun-batang/700Bold/GowunBatang_700Bold.ttf';
+import MaterialSymbols from '@expo-google-fonts/material-symbols/400Regular/MaterialSymbols_400Regular.ttf';
+import NanumGothicCoding from '@expo-google-fonts/nanum-gothic-coding/400Regular/NanumGothicCoding_400Regular.ttf';
+import NanumGothicCodingBold from '@expo-google-fonts/nanum-gothic-coding/700Bold/NanumGothicCoding_700Bold.ttf';
+import NanumPenScript from '@expo-google-fonts/nanum-pen-script/400Regular/NanumPenScript_400Regular.ttf';
 import { Asset } from 'expo-asset';
+import PretendardBold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
+import Pretendard from 'pretendard/dist/public/static/Pretendard-Regular.otf';
 
-import { FONT_FILES } from '@/lib/constants/fonts';
+import { getFontFamily, type TFontName } from '@/lib/constants/fonts';
 
-import type { IFonts } from './IFonts';
+import type { fonts as phoneFonts } from './fonts';
+
+const FILES: Record<TFontName, number> = {
+  DoHyeon,
+  GowunBatang,
+  GowunBatangBold,
+  MaterialSymbols,
+  NanumGothicCoding,
+  NanumGothicCodingBold,
+  NanumPenScript,
+  Pretendard,
+  PretendardBold
+};
 
 // Rules in a style sheet: the browser fetches a font only when it is used.
-const sheet = document.head.appendChild(document.createElement('style'));
-sheet.textContent = Object.entries(FONT_FILES)
-  .map(([name, file]) => `@font-face{font-family:${name};src:url("${Asset.fromModule(file).uri}")}`)
+document.head.appendChild(document.createElement('style')).textContent = Object.entries(FILES)
+  .map(([name, file]) => {
+    const family = getFontFamily(name as TFontName);
+    return `@font-face{font-family:${family};src:url("${Asset.fromModule(file).uri}")}`;
+  })
   .join('');
 
-export const fonts: IFonts = {
-  load: async (needed) => {
-    await Promise.all(needed.map((name) => document.fonts.load(`16px ${name}`)));
-  }
+// Late enough to leave launch alone, and soon enough for the first day that is opened.
+const WRITING_FONT_DELAY_MS = 400;
+
+const load = (name: TFontName): Promise<unknown> =>
+  document.fonts.load(`16px ${getFontFamily(name)}`);
+
+export const fonts: typeof phoneFonts = {
+  prepare: async ({ fonts: { regular, bold, display, writing } }) => {
+    const needed: TFontName[] = [regular, bold, display, 'PretendardBold', 'MaterialSymbols'];
+    // This Week sets no writing, whose font is the largest. The reader measures it as it opens.
+    if (location.pathname !== '/') needed.push(writing);
+    await Promise.all(needed.map(load));
+    // Should this fail, the browser falls back to a font of its own.
+    setTimeout(() => load(writing).catch(() => undefined), WRITING_FONT_DELAY_MS);
+  },
+  load: async () => undefined
 };

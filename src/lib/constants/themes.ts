@@ -16,14 +16,16 @@ export const THEMES: Record<TThemeName, ITheme> = {
       danger: '#8F2318'
     },
     fonts: {
-      regular: 'NanumGothicCoding',
-      bold: 'NanumGothicCodingBold',
-      display: 'NanumGothicCodingBold'
+      regular: 'Pretendard',
+      bold: 'PretendardBold',
+      display: 'DoHyeon',
+      writing: 'GowunBatang',
+      receipt: 'NanumGothicCoding',
+      receiptBold: 'NanumGothicCodingBold'
     },
-    markFont: 'Pretendard',
-    displayScale: 1,
+    displayScale: 1.1,
     isDark: false,
-    hasGrid: false
+    paper: 'grain'
   },
   night: {
     name: 'night',
@@ -37,10 +39,17 @@ export const THEMES: Record<TThemeName, ITheme> = {
       line: '#343C50',
       danger: '#FF9C8F'
     },
-    fonts: { regular: 'GowunBatang', bold: 'GowunBatangBold', display: 'GowunBatangBold' },
+    fonts: {
+      regular: 'GowunBatang',
+      bold: 'GowunBatangBold',
+      display: 'GowunBatangBold',
+      writing: 'GowunBatang',
+      receipt: 'GowunBatang',
+      receiptBold: 'GowunBatangBold'
+    },
     displayScale: 1,
     isDark: true,
-    hasGrid: false
+    paper: 'plain'
   },
   grid: {
     name: 'grid',
@@ -54,9 +63,16 @@ export const THEMES: Record<TThemeName, ITheme> = {
       line: '#C9D8E8',
       danger: '#B3261E'
     },
-    fonts: { regular: 'Pretendard', bold: 'PretendardBold', display: 'NanumPenScript' },
+    fonts: {
+      regular: 'Pretendard',
+      bold: 'PretendardBold',
+      display: 'NanumPenScript',
+      writing: 'Pretendard',
+      receipt: 'Pretendard',
+      receiptBold: 'PretendardBold'
+    },
     displayScale: 1.3,
     isDark: false,
-    hasGrid: true
+    paper: 'squares'
   }
 };

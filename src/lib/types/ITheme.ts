@@ -8,12 +8,14 @@ export type TThemeColor =
 export interface ITheme {
   name: TThemeName;
   colors: Record<TThemeColor, string>;
-  /** One family for each weight: Android does not find weights within a loaded family. */
-  fonts: Record<'regular' | 'bold' | 'display', TFontName>;
-  /** Draws curly quotes and degree signs, where the theme's font makes them double width. */
+  /**
+   * One font for each weight. `display` may lack rare syllables, so it sets only the app's own
+   * wording, and never the diarist's.
+   */
+  fonts: Record<'regular' | 'bold' | 'display' | 'writing' | 'receipt' | 'receiptBold', TFontName>;
   markFont?: TFontName;
-  /** Handwriting needs a larger size to look as big as print. */
+  /** Some display fonts need a larger size to look as big as the others. */
   displayScale: number;
   isDark: boolean;
-  hasGrid: boolean;
+  paper: 'plain' | 'grain' | 'squares';
 }
