@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { themeNameAtom } from '@/atoms/settingAtoms';
+import TapShield from '@/components/buttons/TapShield';
 import TextButton from '@/components/buttons/TextButton';
 import Column from '@/components/views/Column';
 import FailureView from '@/components/views/FailureView';
@@ -64,6 +65,7 @@ const App = ({ device = realDevice }: { device?: TDevice }): ReactElement => (
       <KeyboardProvider>
         <AtomProvider>
           <Diary device={device} />
+          <TapShield />
         </AtomProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -104,6 +104,13 @@ export class Fingers {
     await Promise.all([landed, this.send('touchEnd', [])]);
   }
 
+  /** Two taps as a hurried finger makes them, far enough apart for the screen to change between. */
+  async doubleTap(point: TPoint): Promise<void> {
+    const first = this.tap(point);
+    await sleep(150);
+    await Promise.all([first, this.tap(point)]);
+  }
+
   async tap(point: TPoint, times: number = 1): Promise<void> {
     this.time = Math.max(this.time, Date.now());
     const sent: Promise<unknown>[] = [];

@@ -3,32 +3,57 @@ import type { IMoment } from '@/lib/types/IMoment';
 
 import { getCalendarDay, getDateOf, getLocalTime, getSaturday, getWeekdayIndex } from './dateUtils';
 
-const { weekdays, months, compass } = WORDING.common;
+const { common, formats } = WORDING;
 
 /** Sunday, from an index that starts there. */
-export const formatWeekday = (index: number): string => weekdays[index] ?? '';
+export const formatWeekday = (index: number): string => common.weekdays[index] ?? '';
 
 /** Sun */
-export const formatShortWeekday = (index: number): string => formatWeekday(index).slice(0, 3);
+export const formatShortWeekday = (index: number): string =>
+  formats.shortWeekday(formatWeekday(index));
+
+/** Monday, Tuesday and Friday */
+export const formatList = formats.list;
+
+/** 2027 */
+export const formatYear = (date: string): string => formats.year(getCalendarDay(date).year);
 
 /** January */
-export const formatMonth = (date: string): string => months[getCalendarDay(date).month - 1] ?? '';
+export const formatMonth = (date: string): string => formats.month(getCalendarDay(date).month);
+
+/** Jan */
+export const formatShortMonth = (date: string): string =>
+  formats.shortMonth(getCalendarDay(date).month);
+
+/** January 2027 */
+export const formatMonthYear = (date: string): string =>
+  formats.monthInYear(formatMonth(date), formatYear(date));
 
 /** Jan 3 */
-export const formatMonthDay = (date: string): string =>
-  `${formatMonth(date).slice(0, 3)} ${getCalendarDay(date).day}`;
+export const formatMonthDay = (date: string): string => {
+  const { month, day } = getCalendarDay(date);
+  return formats.monthDay(month, day);
+};
 
 /** Jan 3, 2027 */
 export const formatFullDate = (date: string): string =>
-  `${formatMonthDay(date)}, ${getCalendarDay(date).year}`;
+  formats.inYear(formatMonthDay(date), formatYear(date));
 
 /** Sunday, Jan 3 */
 export const formatDay = (date: string): string =>
-  `${formatWeekday(getWeekdayIndex(date))}, ${formatMonthDay(date)}`;
+  formats.onWeekday(formatMonthDay(date), formatWeekday(getWeekdayIndex(date)));
+
+/** Sunday, Jan 3, 2027 */
+export const formatFullDay = (date: string): string =>
+  formats.inYear(formatDay(date), formatYear(date));
+
+/** Sunday, Jan 3, with the year if it is not today's. */
+export const formatDayFrom = (date: string, today: string): string =>
+  formatYear(date) === formatYear(today) ? formatDay(date) : formatFullDay(date);
 
 /** Sun, Jan 3 */
 export const formatShortDay = (date: string): string =>
-  `${formatShortWeekday(getWeekdayIndex(date))}, ${formatMonthDay(date)}`;
+  formats.onShortWeekday(formatMonthDay(date), formatShortWeekday(getWeekdayIndex(date)));
 
 /** Jan 3 – Jan 9 */
 export const formatWeekRange = (weekId: string): string =>
@@ -36,7 +61,7 @@ export const formatWeekRange = (weekId: string): string =>
 
 /** Jan 3 – Jan 9, 2027 */
 export const formatFullWeekRange = (weekId: string): string =>
-  `${formatMonthDay(weekId)} – ${formatFullDate(getSaturday(weekId))}`;
+  formats.rangeInYear(formatWeekRange(weekId), formatYear(weekId), formatYear(getSaturday(weekId)));
 
 /** 14:02, as the clock read where the datetime was stored. */
 export const formatStoredTime = (stamp: string): string => stamp.slice(11, 16);
@@ -46,9 +71,9 @@ export const formatLocalTime = (moment: IMoment): string => getLocalTime(moment)
 
 /** Sat, Jan 9 at 20:00 */
 export const formatLocalDayTime = (moment: IMoment): string =>
-  `${formatShortDay(getDateOf(getLocalTime(moment)))} at ${formatLocalTime(moment)}`;
+  formats.atTime(formatShortDay(getDateOf(getLocalTime(moment))), formatLocalTime(moment));
 
 /** 37.75° N, 119.53° W */
 export const formatPlace = (lat: number, lng: number, digits: number = 2): string =>
-  `${Math.abs(lat).toFixed(digits)}° ${lat < 0 ? compass.south : compass.north}, ` +
-  `${Math.abs(lng).toFixed(digits)}° ${lng < 0 ? compass.west : compass.east}`;
+  `${formats.latitude(Math.abs(lat).toFixed(digits), lat < 0)}, ` +
+  formats.longitude(Math.abs(lng).toFixed(digits), lng < 0);

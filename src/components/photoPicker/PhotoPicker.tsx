@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import Overlay from '@/components/views/Overlay';
-import Screen from '@/components/views/Screen';
 import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
@@ -32,21 +31,19 @@ const PhotoPicker = ({ date, photoCount, onAdd, onClose }: IPhotoPickerProps): R
   };
 
   return (
-    <Overlay label={WORDING.photos.title} onClose={onClose}>
-      <Screen>
-        {current ? (
-          <CropStep
-            key={current.uri}
-            photo={current}
-            position={index + 1}
-            count={chosen.length}
-            onNext={handleNext}
-            onClose={onClose}
-          />
-        ) : (
-          <PhotoSheet date={date} photoCount={photoCount} onConfirm={setChosen} onClose={onClose} />
-        )}
-      </Screen>
+    <Overlay size="full" label={WORDING.photos.title} onClose={onClose}>
+      {current ? (
+        <CropStep
+          key={current.uri}
+          photo={current}
+          position={index + 1}
+          count={chosen.length}
+          onNext={handleNext}
+          onClose={onClose}
+        />
+      ) : (
+        <PhotoSheet date={date} photoCount={photoCount} onConfirm={setChosen} onClose={onClose} />
+      )}
     </Overlay>
   );
 };

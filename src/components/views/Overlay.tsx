@@ -1,38 +1,35 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import TapShield from '@/components/buttons/TapShield';
 import { useTheme } from '@/providers/ThemeContext';
 
 import Column from './Column';
+import Sheet, { type ISheetProps } from './Sheet';
 import ThemeScope from './ThemeScope';
 
-interface IOverlayProps {
-  /** What a screen reader calls it. */
-  label: string;
-  /** Called by Android's back button, Escape and a tap outside. */
-  onClose: () => void;
-  children: ReactNode;
-}
-
 /**
- * A layer over the whole app, shown while it is mounted. iOS cannot open one as another closes,
- * so a flow of several steps changes the content of a single overlay.
+ * A `Sheet` over the whole app, shown while it is mounted. Android's Back and Escape close it too.
+ * iOS cannot open one as another closes, so a flow of several steps changes the content of one.
  */
-const Overlay = ({ label, onClose, children }: IOverlayProps): ReactElement => (
+const Overlay = ({ label, ...sheet }: ISheetProps & { label: string }): ReactElement => (
   <Modal
     transparent
     statusBarTranslucent
     navigationBarTranslucent
+    supportedOrientations={['portrait', 'landscape']}
     aria-label={label}
-    onRequestClose={onClose}
+    onRequestClose={sheet.onClose}
   >
     {/* A modal is a window of its own, outside the app's gesture root and theme variables. */}
     <GestureHandlerRootView>
-      <ThemeScope theme={useTheme()} className="flex-1 bg-black/50">
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Column>{children}</Column>
+      <ThemeScope theme={useTheme()} className="flex-1">
+        <Column>
+          <Sheet {...sheet} />
+        </Column>
       </ThemeScope>
+      <TapShield />
     </GestureHandlerRootView>
   </Modal>
 );

@@ -7,6 +7,7 @@ import { deletion } from './en/deletion';
 import { editor } from './en/editor';
 import { envelope } from './en/envelope';
 import { find } from './en/find';
+import { formats } from './en/formats';
 import { photos } from './en/photos';
 import { purchase } from './en/purchase';
 import { reader } from './en/reader';
@@ -28,6 +29,7 @@ export const ENGLISH = {
   editor,
   envelope,
   find,
+  formats,
   photos,
   purchase,
   reader,

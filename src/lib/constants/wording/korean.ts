@@ -8,6 +8,7 @@ import { deletion } from './ko/deletion';
 import { editor } from './ko/editor';
 import { envelope } from './ko/envelope';
 import { find } from './ko/find';
+import { formats } from './ko/formats';
 import { photos } from './ko/photos';
 import { purchase } from './ko/purchase';
 import { reader } from './ko/reader';
@@ -29,6 +30,7 @@ export const KOREAN: typeof ENGLISH = {
   editor,
   envelope,
   find,
+  formats,
   photos,
   purchase,
   reader,

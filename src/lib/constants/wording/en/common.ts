@@ -12,24 +12,7 @@ export const common = {
   draw: (drawNo: number): string => `Draw ${drawNo}`,
   missingPhoto: 'This photo’s file is missing',
   tabs: { ThisWeek: 'This Week', Calendar: 'Calendar', Stats: 'Stats', Settings: 'Settings' },
-
-  // Names come from here because Hermes can return none.
   weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
-  months: [
-    'January',
-    'February',
-    'March',
-    'April',
-    'May',
-    'June',
-    'July',
-    'August',
-    'September',
-    'October',
-    'November',
-    'December'
-  ],
-  compass: { north: 'N', south: 'S', east: 'E', west: 'W' },
 
   leaveTitle: 'Leave without saving?',
   leaveNote: 'What you typed has not been saved.',

@@ -1,0 +1,54 @@
+import { createSampleDiary } from '../scripts/sampleDiary/createSampleDiary';
+import { expect, test } from './support/test';
+
+const getCentre = async (locator) => {
+  // A trial waits until the sheet has stopped sliding.
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+};
+
+test('a menu closes by a pull, a tap outside or Escape, and springs back from a short pull', async ({
+  app,
+  page,
+  fingers
+}) => {
+  const diary = createSampleDiary({ days: 1, lastDate: '2027-01-05', seed: 1, fullSizeDays: 0 });
+  await app.launch({ at: '2027-01-06T21:00', diary, path: '/read/2027-01-05' });
+  const grabber = page.getByTestId('sheet-grabber');
+  const open = async () => {
+    await page.getByTestId('reader-menu').tap();
+    return getCentre(grabber);
+  };
+
+  const [x, y] = await open();
+  await fingers.drag([x, y], [x, y + 40]);
+  await expect.poll(() => getCentre(grabber)).toEqual([x, y]);
+  await fingers.drag([x, y], [x, 830]);
+  await expect(grabber).toBeHidden();
+
+  await open();
+  await fingers.tap([60, 30]);
+  await expect(grabber).toBeHidden();
+  await expect(page.getByTestId('reader-menu')).toBeVisible();
+
+  await open();
+  await page.keyboard.press('Escape');
+  await expect(grabber).toBeHidden();
+  await expect(page.getByTestId('reader-menu')).toBeVisible();
+});
+
+test('a double tap on the button that opens a sheet leaves it open', async ({
+  app,
+  page,
+  fingers
+}) => {
+  const diary = createSampleDiary({ days: 1, lastDate: '2027-01-05', seed: 1, fullSizeDays: 0 });
+  await app.launch({ at: '2027-01-06T21:00', diary, path: '/read/2027-01-05' });
+
+  await fingers.doubleTap(await getCentre(page.getByTestId('reader-menu')));
+
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+  await page.getByTestId('reader-map').tap();
+  await expect(page).toHaveURL(/\/map\//);
+});

@@ -1,0 +1,52 @@
+import { useAtom } from 'jotai';
+import { type ReactElement, useEffect, useState } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+
+import { SHIELD_REACH, tapShieldAtom } from '@/atoms/tapShieldAtom';
+
+/** A little longer than the gap that phones allow in a double tap. */
+const SHIELD_MS = 400;
+
+/** An unseen patch over the last tap, which takes the second half of a double tap. One for each window. */
+const TapShield = (): ReactElement | null => {
+  const [shield, setShield] = useAtom(tapShieldAtom);
+  // A patch that vanished under a finger would hand its tap to the control beneath.
+  const [touched, setTouched] = useState<typeof shield>(null);
+
+  useEffect(() => {
+    if (!shield) return;
+    const timer = setTimeout(() => setShield(null), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, [shield, setShield]);
+
+  const place = touched ?? shield;
+  if (!place) return null;
+
+  // A browser's click follows the touch's end, unless that is prevented.
+  const handleRelease = (event: GestureResponderEvent): void => {
+    if (event.cancelable) event.preventDefault();
+    setTouched(null);
+  };
+
+  return (
+    <View
+      aria-hidden
+      testID="tap-shield"
+      collapsable={false}
+      onTouchStart={() => setTouched(place)}
+      onTouchEnd={handleRelease}
+      onTouchCancel={handleRelease}
+      style={{
+        position: 'absolute',
+        left: place.x - SHIELD_REACH,
+        top: place.y - SHIELD_REACH,
+        width: 2 * SHIELD_REACH,
+        height: 2 * SHIELD_REACH,
+        // On Android, gestures pass through a view that has no background.
+        backgroundColor: '#00000001'
+      }}
+    />
+  );
+};
+
+export default TapShield;

@@ -1,0 +1,106 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/lib/constants/layout';
+
+import { SheetPinContext } from './parts/SheetPinContext';
+import SheetScrim from './parts/SheetScrim';
+
+export interface ISheetProps {
+  /** What a screen reader calls it, unless it is in a dialog that has a name already. */
+  label?: string;
+  /** Called once it has been pulled down or tapped away. If it stays mounted, it rises again. */
+  onClose: () => void;
+  /** One that fits its content scrolls it. A full one is pulled by its top alone. */
+  size?: 'fit' | 'full';
+  /** Neither a pull nor a tap outside closes it. */
+  isPinned?: boolean;
+  children: ReactNode;
+}
+
+const FULL_HEIGHT = ['100%'];
+// The library leaves the slide out when the system asks for reduced motion.
+const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+const PULL_SLOP: [number, number] = [-8, 8];
+
+const Grabber = (): ReactElement => (
+  <View aria-hidden testID="sheet-grabber" className="h-5 items-center justify-center">
+    <View className="h-1 w-10 rounded-full bg-line" />
+  </View>
+);
+
+const Backing = (): ReactElement => (
+  <View pointerEvents="none" className="absolute inset-0 rounded-t-[20px] bg-surface" />
+);
+
+/** A sheet that slides up over its parent and can be pulled down. */
+const Sheet = ({
+  label,
+  onClose,
+  size = 'fit',
+  isPinned = false,
+  children
+}: ISheetProps): ReactElement => {
+  const { top, bottom } = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [closings, setClosings] = useState(0);
+
+  const isFull = size === 'full';
+
+  // Still here, so the owner has kept it, as a form does to ask about unsaved text.
+  useEffect(() => {
+    if (closings > 0) sheet.current?.snapToIndex(0);
+  }, [closings]);
+
+  const handleClose = (): void => {
+    onClose();
+    setClosings((count) => count + 1);
+  };
+
+  return (
+    <View
+      role={label === undefined ? undefined : 'dialog'}
+      aria-label={label}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <SheetPinContext value={isPinned}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={top + GUTTER}
+          snapPoints={isFull ? FULL_HEIGHT : undefined}
+          enableDynamicSizing={!isFull}
+          enableContentPanningGesture={!isFull}
+          enablePanDownToClose={!isPinned}
+          enableOverDrag={false}
+          enableBlurKeyboardOnGesture
+          activeOffsetY={PULL_SLOP}
+          animationConfigs={SLIDE}
+          handleComponent={Grabber}
+          backgroundComponent={Backing}
+          backdropComponent={SheetScrim}
+          onClose={handleClose}
+        >
+          {isFull ? (
+            <View className="flex-1" style={{ paddingBottom: bottom }}>
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={{ paddingBottom: bottom }}>{children}</View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </SheetPinContext>
+    </View>
+  );
+};
+
+export default Sheet;
