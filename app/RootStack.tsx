@@ -73,7 +73,8 @@ const RootStack = (): ReactElement => {
       <Stack.Screen
         name="Reader"
         component={ReaderPage}
-        getId={getDayId}
+        // A search result opens over Find, even if that day's reader lies beneath it.
+        getId={({ params }) => (params.marks === undefined ? params.date : undefined)}
         // A browser would pay for the screen beneath in every frame of reading.
         options={Platform.OS === 'web' ? undefined : getSeeThrough('slide_from_right')}
       />

@@ -34,7 +34,12 @@ export const LINKING: LinkingOptions<TRoutes> = {
         screens: { ThisWeek: '', Calendar: 'calendar', Stats: 'stats', Settings: 'settings' }
       },
       Editor: 'write/:date',
-      Reader: 'read/:date',
+      Reader: {
+        path: 'read/:date',
+        parse: { offset: Number },
+        // The navigator leaves this word out, so no search reaches the address or the history.
+        stringify: { marks: () => 'undefined' }
+      },
       Photo: 'read/:date/:photoId',
       DayMap: 'map/:date',
       Envelope: 'envelope/:weekId',

@@ -55,6 +55,10 @@ export const formatDayFrom = (date: string, today: string): string =>
 export const formatShortDay = (date: string): string =>
   formats.onShortWeekday(formatMonthDay(date), formatShortWeekday(getWeekdayIndex(date)));
 
+/** Sun, Jan 3, 2027 */
+export const formatFullShortDay = (date: string): string =>
+  formats.inYear(formatShortDay(date), formatYear(date));
+
 /** Jan 3 – Jan 9 */
 export const formatWeekRange = (weekId: string): string =>
   `${formatMonthDay(weekId)} – ${formatMonthDay(getSaturday(weekId))}`;
