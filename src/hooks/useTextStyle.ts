@@ -12,7 +12,7 @@ interface ITextLook {
 }
 
 // There are few looks and many texts, so each look is built and registered once.
-const looks = new Map<string, ITextLook>();
+const looksByTheme = new WeakMap<ITheme, Map<string, ITextLook>>();
 
 const getLook = (
   theme: ITheme,
@@ -20,7 +20,8 @@ const getLook = (
   color?: TThemeColor,
   maxScale?: number
 ): ITextLook => {
-  const key = `${theme.name} ${variant} ${color} ${maxScale}`;
+  const looks = looksByTheme.get(theme) ?? new Map<string, ITextLook>();
+  const key = `${variant} ${color} ${maxScale}`;
   const known = looks.get(key);
   if (known) return known;
 
@@ -36,7 +37,7 @@ const getLook = (
     }
   });
   const look = { style, maxFontSizeMultiplier: limit };
-  looks.set(key, look);
+  looksByTheme.set(theme, looks.set(key, look));
   return look;
 };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import Glyph from '@/components/icons/Glyph';
@@ -8,6 +8,7 @@ import PictureLayer from './PictureLayer';
 
 interface IThumbnailProps extends ViewProps {
   fileUri: string | null;
+  ref?: Ref<View>;
 }
 
 /** A stored photo's thumbnail, filling the size that its class or style gives. It is decoration. */
