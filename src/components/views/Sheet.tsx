@@ -1,13 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/lib/constants/layout';
 
-import { SheetPinContext } from './parts/SheetPinContext';
-import SheetScrim from './parts/SheetScrim';
+import SheetScrim, { ScrimContext } from './parts/SheetScrim';
 
 export interface ISheetProps {
   /** What a screen reader calls it, unless it is in a dialog that has a name already. */
@@ -18,6 +17,8 @@ export interface ISheetProps {
   size?: 'fit' | 'full';
   /** Neither a pull nor a tap outside closes it. */
   isPinned?: boolean;
+  /** Leaves the screen behind it bright, for settings that take effect there. */
+  isUndimmed?: boolean;
   children: ReactNode;
 }
 
@@ -33,7 +34,10 @@ const Grabber = (): ReactElement => (
 );
 
 const Backing = (): ReactElement => (
-  <View pointerEvents="none" className="absolute inset-0 rounded-t-[20px] bg-surface" />
+  <View
+    pointerEvents="none"
+    className="absolute inset-0 rounded-t-[20px] border-t border-line bg-surface"
+  />
 );
 
 /** A sheet that slides up over its parent and can be pulled down. */
@@ -42,6 +46,7 @@ const Sheet = ({
   onClose,
   size = 'fit',
   isPinned = false,
+  isUndimmed = false,
   children
 }: ISheetProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
@@ -66,9 +71,9 @@ const Sheet = ({
       aria-label={label}
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
+      className="sheet-frame absolute inset-0"
     >
-      <SheetPinContext value={isPinned}>
+      <ScrimContext value={{ isPinned, isUndimmed }}>
         <BottomSheet
           ref={sheet}
           accessible={false}
@@ -98,7 +103,7 @@ const Sheet = ({
             </BottomSheetScrollView>
           )}
         </BottomSheet>
-      </SheetPinContext>
+      </ScrimContext>
     </View>
   );
 };

@@ -25,6 +25,7 @@ export const ICONS = {
   more: { symbol: 'ellipsis', glyph: '\ue5d4' },
   next: { symbol: 'chevron.right', glyph: '\ue5cc' },
   photos: { symbol: 'photo.on.rectangle', glyph: '\ue413' },
+  pin: { symbol: 'pin', glyph: '\uf10d' },
   place: { symbol: 'mappin', glyph: '\ue0c8' },
   previous: { symbol: 'chevron.left', glyph: '\ue5cb' },
   scrollMode: { symbol: 'rectangle.grid.1x2', glyph: '\ue8ed' },
