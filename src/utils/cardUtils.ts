@@ -9,6 +9,8 @@ import { getOneLine } from './textUtils';
 const SENTENCE_END = /(?<!\d|\b[A-Z][a-z]{0,2})\.+["'”’)]*(?=\s)|[!?…]+["'”’)]*(?=\s)|[。！？\r\n]/;
 const FIRST_WIDE_CHARACTER = 0x1100;
 const EMOJI_EMS = 1.3;
+/** A longer run, such as Korean typed without spaces, is no word, and may break anywhere. */
+const LONGEST_WORD_EMS = 9;
 
 /** One paragraph. A card cuts it to its own space, so the ellipsis here is seldom reached. */
 const getExcerpt = (text: string): string => {
@@ -28,30 +30,13 @@ export const getStoryText = (body: string): Pick<IStory, 'text' | 'headline' | '
   };
 };
 
-/** All of a day's photos, best first: the cover, then enough to fill `count` at even steps. */
-export const rankPhotos = (photos: IPhoto[], count: number): TCardPhoto[] => {
-  const others = photos.filter((photo) => !photo.isCover);
-  const step = Math.max(1, Math.floor(others.length / Math.max(1, count - 1)));
-  return [
-    ...photos.filter((photo) => photo.isCover),
-    ...others.filter((_, index) => index % step === 0),
-    ...others.filter((_, index) => index % step !== 0)
-  ].map(({ fileUri, takenAt, caption, width, height }) => ({
-    fileUri,
-    takenAt,
-    caption: getExcerpt(caption),
-    width,
-    height
-  }));
-};
-
-/** The height that shows all of a photo at a width, kept within limits. */
-export const getFrameHeight = (
-  photo: ISize | undefined,
-  width: number,
-  [least, most]: [number, number]
-): number =>
-  Math.round(Math.min(most, Math.max(least, photo ? (width * photo.height) / photo.width : most)));
+export const getCardPhoto = ({ fileUri, takenAt, caption, width, height }: IPhoto): TCardPhoto => ({
+  fileUri,
+  takenAt,
+  caption: getExcerpt(caption),
+  width,
+  height
+});
 
 export interface ITypeRange {
   sizes: [least: number, most: number];
@@ -77,10 +62,14 @@ const measureEms = (word: string, [narrow, wide]: ITypeRange['widths']): number 
   }, 0);
 
 const countWrappedLines = (words: number[], space: number, lineEms: number): number => {
-  let [lines, used] = [1, -space];
-  for (const word of words) {
-    used += space + word;
-    if (used > lineEms) [lines, used] = [lines + 1, word];
+  let [lines, used] = [1, 0];
+  for (const [index, word] of words.entries()) {
+    used += word + (index === 0 ? 0 : space);
+    if (used <= lineEms) continue;
+    // A run that no line holds starts on a new one, and leaves part of a letter free on each.
+    const breaks = Math.max(0, Math.ceil((word - lineEms) / (lineEms - 1)));
+    lines += breaks + (index === 0 ? 0 : 1);
+    used = word - breaks * (lineEms - 1);
   }
   return lines;
 };
@@ -98,7 +87,7 @@ export const getFittedType = (
   const getLines = (size: number): number =>
     Math.max(1, Math.floor(box.height / Math.round(size * leading)));
   const fits = (size: number): boolean =>
-    words.every((word) => word <= box.width / size) &&
+    words.every((word) => Math.min(word, LONGEST_WORD_EMS) <= box.width / size) &&
     countWrappedLines(words, widths[0], box.width / size) <= getLines(size);
 
   let size = most;

@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit';
+
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
 import type { ISize } from './photoUtils';
@@ -20,8 +22,12 @@ interface IRegion {
   longitudeDelta: number;
 }
 
-/** Photos that share a pin, in time order. The pin stands where the first was taken. */
-export type TPin = [IPlacedPhoto, ...IPlacedPhoto[]];
+/** Photos that share a pin, which stands where one of them was taken. */
+export interface IPin {
+  anchor: IPlacedPhoto;
+  /** In time order. */
+  photos: IPlacedPhoto[];
+}
 
 interface IPlot {
   metresPerPoint: number;
@@ -34,6 +40,9 @@ const LEAST_SPAN = 0.002;
 
 /** Into −180 up to 180. */
 const wrapLongitude = (degrees: number): number => ((((degrees + 180) % 360) + 360) % 360) - 180;
+
+/** How much shorter a degree of longitude is than one of latitude. */
+const getSqueeze = (lat: number): number => Math.cos((lat * Math.PI) / 180);
 
 export const getPlacedPhotos = (photos: IPhoto[]): IPlacedPhoto[] =>
   photos.flatMap(({ lat, lng, ...photo }, index) =>
@@ -66,7 +75,7 @@ export const widenRegion = (region: IRegion, factor: number): IRegion => ({
 
 /** Fits a region into a box, north up, with one scale both ways at its middle latitude. */
 export const createPlot = (region: IRegion, box: ISize, margin: number): IPlot => {
-  const squeeze = Math.cos((region.latitude * Math.PI) / 180);
+  const squeeze = getSqueeze(region.latitude);
   const pointsPerDegree = Math.min(
     (box.width - 2 * margin) / (region.longitudeDelta * squeeze),
     (box.height - 2 * margin) / region.latitudeDelta
@@ -86,20 +95,26 @@ export const getRoundDistance = (metres: number): number => {
   return ([5, 2].find((step) => step * power <= metres) ?? 1) * power;
 };
 
-/** Gives photos one pin where their own would cover each other. */
+/** In degrees of latitude. True enough to tell which of two nearby places is the nearer. */
+const getDistance = (a: IPlace, b: IPlace): number =>
+  Math.hypot(a.lat - b.lat, wrapLongitude(a.lng - b.lng) * getSqueeze(a.lat));
+
+/** A photo whose own pin would cover another joins the nearest, even one from later in the day. */
 export const getPins = (
   photos: IPlacedPhoto[],
   areClose: (a: IPlace, b: IPlace) => boolean
-): TPin[] => {
-  const pins: TPin[] = [];
+): IPin[] => {
+  const pins: IPin[] = [];
   for (const photo of photos) {
-    const shared = pins.find(([first]) => areClose(first, photo));
-    if (shared) shared.push(photo);
-    else pins.push([photo]);
+    if (!pins.some(({ anchor }) => areClose(anchor, photo)))
+      pins.push({ anchor: photo, photos: [] });
+  }
+  for (const photo of photos) {
+    minBy(pins, ({ anchor }) => getDistance(photo, anchor))?.photos.push(photo);
   }
   return pins;
 };
 
 /** What a tap on a pin shows: its first photo, then each of the others in turn. */
-export const getNextOnPin = (pin: TPin, shown: IPlacedPhoto): IPlacedPhoto =>
-  pin[pin.findIndex(({ id }) => id === shown.id) + 1] ?? pin[0];
+export const getNextOnPin = ({ anchor, photos }: IPin, shown: IPlacedPhoto): IPlacedPhoto =>
+  photos[(photos.findIndex(({ id }) => id === shown.id) + 1) % photos.length] ?? anchor;

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
 import { MAX_CARD_CHARACTERS } from '@/lib/constants/cards';
-import { getFittedType, getStoryText, rankPhotos } from '@/utils/cardUtils';
+import { getBestInOrder, getWholeFrame, rankPhotos } from '@/utils/cardPhotoUtils';
+import { getCardPhoto, getFittedType, getStoryText } from '@/utils/cardUtils';
 
-const createPhotos = (count, cover) =>
-  Array.from({ length: count }, (_, index) => ({
+const createPhotos = (times, cover) =>
+  times.map((time, index) => ({
     fileUri: String(index),
+    takenAt: `2027-01-06T${time}:00+09:00`,
     caption: '',
     isCover: index === cover,
     lat: 37.5,
@@ -42,26 +44,51 @@ test('any writing has a headline, and loses no word between that and the rest', 
   );
 });
 
-test('the best photos are the cover and others from across the day', () => {
-  const best = rankPhotos(createPhotos(100, 50), 6).slice(0, 6);
-  expect(best.map(({ fileUri }) => Number(fileUri))).toEqual([50, 0, 19, 38, 58, 77]);
+test('however few photos a template takes, they span the day', () => {
+  const times = '07:00 08:00 09:00 10:00 11:00 13:00 15:00 17:00 19:00 20:00'.split(' ');
+  const ranked = rankPhotos(createPhotos(times, 0));
+  const getTimes = (count) =>
+    getBestInOrder(ranked, count).map(({ fileUri }) => times[Number(fileUri)]);
+  expect(getTimes(2)).toEqual(['07:00', '20:00']);
+  expect(getTimes(3)).toEqual(['07:00', '13:00', '20:00']);
+  expect(getTimes(4)).toEqual(['07:00', '13:00', '17:00', '20:00']);
 });
 
-test('ranking keeps every photo once, the cover first, and no place', () => {
+test('a burst does not crowd out the rest of the day, and photos of one minute spread out', () => {
+  const getBest = (times, cover) =>
+    getBestInOrder(rankPhotos(createPhotos(times, cover)), 3).map(({ fileUri }) => fileUri);
+  expect(getBest([...Array(98).fill('07:00'), '12:00', '20:00'], 5)).toEqual(['5', '98', '99']);
+  expect(getBest(Array(99).fill('07:00'), 49).sort()).toEqual(['0', '49', '98']);
+});
+
+test('ranking keeps every photo once and the cover first, and a card gets no place', () => {
+  const times = fc.array(fc.constantFrom('07:00', '07:01', '12:00', '23:59'), { minLength: 1 });
   fc.assert(
-    fc.property(
-      fc.integer({ min: 1, max: 100 }),
-      fc.nat(),
-      fc.integer({ min: 1, max: 6 }),
-      (count, pick, wanted) => {
-        const ranked = rankPhotos(createPhotos(count, pick % count), wanted);
-        expect(ranked[0].fileUri).toBe(String(pick % count));
-        expect(ranked).toHaveLength(count);
-        expect(new Set(ranked.map(({ fileUri }) => fileUri)).size).toBe(count);
-        expect(JSON.stringify(ranked)).not.toMatch(/lat|lng/);
-      }
-    )
+    fc.property(times, fc.nat(), (taken, pick) => {
+      const ranked = rankPhotos(createPhotos(taken, pick % taken.length)).map(getCardPhoto);
+      expect(ranked[0].fileUri).toBe(String(pick % taken.length));
+      expect(ranked).toHaveLength(taken.length);
+      expect(new Set(ranked.map(({ fileUri }) => fileUri)).size).toBe(taken.length);
+      expect(JSON.stringify(ranked)).not.toMatch(/lat|lng/);
+    })
   );
+});
+
+test('a long screenshot is framed by its head, not as a sliver', () => {
+  const space = { width: 400, height: 400 };
+  expect(getWholeFrame({ width: 1080, height: 12_000 }, space)).toEqual({
+    width: 200,
+    height: 400
+  });
+  expect(getWholeFrame({ width: 1600, height: 400 }, space)).toEqual({ width: 400, height: 100 });
+});
+
+test('Korean typed without spaces is set large, over several lines', () => {
+  const range = { sizes: [23, 96], leading: 1.6, widths: [0.53, 1] };
+  const fit = (count) => getFittedType('가'.repeat(count), { width: 420, height: 536 }, range);
+  expect(fit(40)).toEqual({ size: 46, lines: 7, isCut: false });
+  expect(fit(4)).toMatchObject({ size: 96 });
+  expect(fit(400)).toMatchObject({ size: 23, isCut: true });
 });
 
 test('type shrinks as writing grows, and its lines stay inside the box', () => {

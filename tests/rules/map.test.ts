@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPlot, getRegion, getRoundDistance, widenRegion } from '@/utils/mapUtils';
+import { createPlot, getPins, getRegion, getRoundDistance, widenRegion } from '@/utils/mapUtils';
 
 const BOX = { width: 300, height: 200 };
 const MARGIN = 26;
@@ -47,4 +47,38 @@ test('the scale is true: Seoul to Busan is 325 km', () => {
   const kilometres = (Math.hypot(seoul.x - busan.x, seoul.y - busan.y) * metresPerPoint) / 1000;
   expect(kilometres).toBeCloseTo(325, 0);
   expect([130, 499, 500, 27_000].map(getRoundDistance)).toEqual([100, 200, 500, 20_000]);
+});
+
+test('a photo joins the nearest pin, not the first that it touches', () => {
+  // A walk in Yosemite. Photos 2 and 3 are 1 km from photo 1, and 200 m from photo 4.
+  const photos = [
+    [37.751875, -119.5220633],
+    [37.746765, -119.5298833],
+    [37.746375, -119.5308833],
+    [37.7461017, -119.5330583],
+    [37.7460833, -119.533095],
+    [37.7219733, -119.538485]
+  ].map(([lat, lng], index) => ({ lat, lng, position: index + 1 }));
+  const pins = getPins(photos, (a, b) => Math.hypot(a.lat - b.lat, a.lng - b.lng) < 0.011);
+
+  expect(pins.map((pin) => pin.photos.map(({ position }) => position))).toEqual([
+    [1],
+    [2, 3, 4, 5],
+    [6]
+  ]);
+});
+
+test('every photo is on one pin, and no two pins cover each other', () => {
+  const areClose = (a, b) => Math.hypot(a.lat - b.lat, a.lng - b.lng) < 3;
+  const nearby = fc.array(fc.record({ lat: fc.nat(9), lng: fc.nat(9) }), { minLength: 1 });
+  fc.assert(
+    fc.property(nearby, (photos) => {
+      const pins = getPins(photos, areClose);
+      expect(pins.flatMap((pin) => pin.photos)).toHaveLength(photos.length);
+      for (const { anchor, photos: shared } of pins) {
+        expect(shared).toContain(anchor);
+        expect(pins.filter((other) => areClose(anchor, other.anchor))).toHaveLength(1);
+      }
+    })
+  );
 });

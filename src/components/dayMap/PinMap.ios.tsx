@@ -28,13 +28,13 @@ const PinMap = ({ photos, shown, size, onShow }: IPinMapProps): ReactElement => 
       rotateEnabled={false}
     >
       {getPins(photos, areClose).map((pin) => {
-        const isShown = pin.includes(shown);
+        const isShown = pin.photos.includes(shown);
         return (
           <Marker
-            key={pin[0].id}
+            key={pin.anchor.id}
             testID="map-pin"
-            accessibilityLabel={WORDING.dayMap.pin(pin.map(({ position }) => position))}
-            coordinate={{ latitude: pin[0].lat, longitude: pin[0].lng }}
+            accessibilityLabel={WORDING.dayMap.pin(pin.photos.map(({ position }) => position))}
+            coordinate={{ latitude: pin.anchor.lat, longitude: pin.anchor.lng }}
             pinColor={isShown ? colors.accent : colors.soft}
             zIndex={isShown ? 1 : 0}
             onPress={() => onShow(getNextOnPin(pin, shown))}

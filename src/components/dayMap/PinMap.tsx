@@ -39,17 +39,18 @@ const PinMap = ({ photos, shown, size, onShow }: IPinMapProps): ReactElement => 
   return (
     <View testID="map-plot" style={size}>
       {getPins(photos, areClose).map((pin) => {
-        const { x, y } = getPoint(pin[0]);
+        const { x, y } = getPoint(pin.anchor);
         return (
           <Tappable
-            key={pin[0].id}
+            key={pin.anchor.id}
+            isRepeatable
             testID="map-pin"
-            aria-label={words.pin(pin.map(({ position }) => position))}
+            aria-label={words.pin(pin.photos.map(({ position }) => position))}
             className="absolute h-11 w-11 items-center justify-center"
             style={{ left: x - TOUCH_TARGET / 2, top: y - TOUCH_TARGET / 2 }}
             onPress={() => onShow(getNextOnPin(pin, shown))}
           >
-            <PinHead pin={pin} shown={shown} />
+            <PinHead photos={pin.photos} shown={shown} />
           </Tappable>
         );
       })}

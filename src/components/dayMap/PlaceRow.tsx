@@ -15,11 +15,13 @@ interface IPlaceRowProps {
   photo: IPlacedPhoto;
   shown: IPlacedPhoto;
   onShow: (photo: IPlacedPhoto) => void;
+  /** Called with its top edge within the list. */
+  onPlaced: (y: number) => void;
 }
 
 const PLACE_DIGITS = 4;
 
-const PlaceRow = ({ photo, shown, onShow }: IPlaceRowProps): ReactElement => {
+const PlaceRow = ({ photo, shown, onShow, onPlaced }: IPlaceRowProps): ReactElement => {
   const title = [formatStoredTime(photo.takenAt), getOneLine(photo.caption)]
     .filter(Boolean)
     .join(' · ');
@@ -31,11 +33,12 @@ const PlaceRow = ({ photo, shown, onShow }: IPlaceRowProps): ReactElement => {
       aria-checked={photo === shown}
       aria-label={`${WORDING.dayMap.photo(photo.position)}, ${title}, ${place}`}
       className="flex-row items-center gap-2 px-3 py-2"
+      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.y)}
       onPress={() => onShow(photo)}
     >
-      <PinHead pin={[photo]} shown={shown} />
+      <PinHead photos={[photo]} shown={shown} />
       <View className="flex-1">
-        <AppText numberOfLines={1} maxScale={1.5}>
+        <AppText numberOfLines={2} maxScale={1.5}>
           {title}
         </AppText>
         <AppText variant="note" maxScale={1.5}>

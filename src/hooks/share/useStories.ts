@@ -1,16 +1,17 @@
-import useDiaryQuery from '@/hooks/useDiaryQuery';
+import { useQuery } from '@tanstack/react-query';
+
 import type { IStory } from '@/lib/types/share/IStory';
-import { createStory } from '@/operations/createStory';
+import { createStories } from '@/operations/createStories';
 import { useServices } from '@/providers/ServicesProvider';
-import { getEntriesBetween } from '@/storage/entriesStorage';
 
 /** The written days of a range, ready for cards, each with at most `photoCount` photos. */
 const useStories = (from: string, to: string, photoCount: number): IStory[] | undefined => {
-  const { photoFiles } = useServices().device;
-  return useDiaryQuery(['stories', from, to, photoCount], async (sql) => {
-    const entries = await getEntriesBetween(sql, from, to);
-    return Promise.all(entries.map((entry) => createStory(photoFiles, entry, photoCount)));
-  });
+  const services = useServices();
+  return useQuery({
+    queryKey: ['diary', 'stories', from, to, photoCount],
+    queryFn: () => createStories(services, from, to, photoCount),
+    throwOnError: true
+  }).data;
 };
 
 export default useStories;

@@ -15,7 +15,7 @@ const { print } = WORDING.share;
 
 /** One sentence from the chosen day, over the week's numbers. */
 const QuoteLine = ({ week, quoted }: ILine): ReactElement => {
-  const { colors, fonts, displayScale } = useTheme();
+  const { colors, fonts } = useTheme();
   return (
     <LineSheet weekId={week.id} title={print.myQuote}>
       <Box
@@ -34,9 +34,8 @@ const QuoteLine = ({ week, quoted }: ILine): ReactElement => {
           y={84}
           w={402}
           h={270}
-          font={fonts.display}
-          sizes={[24 * displayScale, 50 * displayScale]}
-          leading={1.45 / displayScale}
+          font={fonts.writing}
+          sizes={[24, 50]}
           color={colors.ink}
           anchor="middle"
           align="center"

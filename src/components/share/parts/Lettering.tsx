@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { CARD_COLORS } from '@/lib/constants/cards';
-import type { TFontName } from '@/lib/constants/fonts';
+import { getFontFamily, type TFontName } from '@/lib/constants/fonts';
 
 export interface ILetteringProps {
   font: TFontName;
@@ -34,7 +34,7 @@ const Lettering = ({
     numberOfLines={lines}
     style={{
       color,
-      fontFamily: font,
+      fontFamily: getFontFamily(font),
       fontSize: size,
       lineHeight: Math.round(size * leading),
       letterSpacing: tracking,

@@ -3,6 +3,7 @@ import { type ReactElement, use, useEffect, useState } from 'react';
 
 import usePhotoUri from '@/hooks/usePhotoUri';
 import type { TCardPhoto } from '@/lib/types/share/IStory';
+import { isLongPage } from '@/utils/cardPhotoUtils';
 
 import Box, { type IBoxProps } from './Box';
 import Hills from './Hills';
@@ -43,6 +44,7 @@ const Picture = ({ photos, index = 0, style, ...frame }: IPictureProps): ReactEl
           accessibilityLabel=""
           cachePolicy="memory"
           contentFit="cover"
+          contentPosition={photo && isLongPage(photo) ? 'top' : 'center'}
           loading="eager"
           style={{
             position: 'absolute',

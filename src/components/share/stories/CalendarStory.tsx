@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CARD_COLORS } from '@/lib/constants/cards';
+import { WORDING } from '@/lib/constants/wording';
 import type { IStory } from '@/lib/types/share/IStory';
 import { getCalendarDay, getWeekdayIndex } from '@/utils/dateUtils';
 import { formatMonth, formatWeekday } from '@/utils/formatUtils';
@@ -28,7 +29,7 @@ const CalendarStory = ({ date, ball, headline, photos }: IStory): ReactElement =
         {getCalendarDay(date).day}
       </Label>
       <Label y={286} font="PretendardBold" size={22} tracking={8} color={navy} align="center">
-        {formatWeekday(getWeekdayIndex(date)).toUpperCase()}
+        {WORDING.share.print.capitals(formatWeekday(getWeekdayIndex(date)))}
       </Label>
       <Picture x={26} y={334} h={250} photos={photos} />
       <Passage

@@ -36,7 +36,7 @@ const FilmStory = ({ date, ball, headline, photos }: IStory): ReactElement => (
           index={FRAME_PHOTOS[frame]}
         />
       ))}
-      {FRAME_TOPS.slice(0, 3).map((y, frame) => (
+      {FRAME_TOPS.slice(0, 2).map((y, frame) => (
         <Label
           key={y}
           x={42}
@@ -47,7 +47,7 @@ const FilmStory = ({ date, ball, headline, photos }: IStory): ReactElement => (
           color={AMBER}
           align={frame === 1 ? 'right' : 'left'}
         >
-          {frame === 1 ? print.number(ball).toUpperCase() : formatFullDate(date).toUpperCase()}
+          {print.capitals(frame === 1 ? print.number(ball) : formatFullDate(date))}
         </Label>
       ))}
     </Box>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { CARD_COLORS } from '@/lib/constants/cards';
 import { WORDING } from '@/lib/constants/wording';
 import type { IStory } from '@/lib/types/share/IStory';
+import { getWholeFrame } from '@/utils/cardPhotoUtils';
 import { formatFullDate } from '@/utils/formatUtils';
-import { getFittedSize } from '@/utils/photoUtils';
 
 import Box from '../parts/Box';
 import Label from '../parts/Label';
@@ -19,7 +19,7 @@ const MOUNT = 44;
 
 /** The cover, uncropped, framed on a museum wall beside its label. */
 const GalleryStory = ({ date, ball, headline, photos }: IStory): ReactElement => {
-  const art = getFittedSize(photos[0] ?? WALL_SPACE, WALL_SPACE);
+  const art = getWholeFrame(photos[0] ?? WALL_SPACE, WALL_SPACE);
   const [w, h] = [art.width + 2 * MOUNT, art.height + 2 * MOUNT];
   const y = 400 - h / 2;
   return (

@@ -11,32 +11,35 @@ import Picture from '../parts/Picture';
 import PlacedBall from '../parts/PlacedBall';
 
 const { white } = CARD_COLORS;
-// How many frames each row holds, and its share of the height, for one to six photos.
+// How many frames each row holds, and its share of the height, for one to six photos. No frame is
+// much taller than it is wide, so a wide photo keeps its middle half.
 const LAYOUTS: [frames: number, share: number][][] = [
   [
-    [1, 0.62],
-    [2, 0.38]
+    [1, 0.66],
+    [2, 0.34]
   ],
   [
     [1, 0.56],
     [1, 0.44]
   ],
   [
-    [1, 0.58],
-    [2, 0.42]
+    [1, 0.66],
+    [2, 0.34]
   ],
   [
-    [1, 0.64],
-    [3, 0.36]
-  ],
-  [
-    [2, 0.6],
-    [3, 0.4]
+    [1, 0.4],
+    [2, 0.26],
+    [1, 0.34]
   ],
   [
     [1, 0.44],
-    [3, 0.25],
-    [2, 0.31]
+    [2, 0.28],
+    [2, 0.28]
+  ],
+  [
+    [1, 0.44],
+    [3, 0.24],
+    [2, 0.32]
   ]
 ];
 
@@ -58,9 +61,9 @@ const GridStory = ({ date, ball, photos }: IStory): ReactElement => {
           </View>
         ))}
       </Box>
-      <Box x={130} y={960 * (rows[0]?.[1] ?? 0) - 34} h={64} radius={32} fill={white}>
+      <Box x={110} y={960 * (rows[0]?.[1] ?? 0) - 34} h={64} radius={32} fill={white}>
         <PlacedBall x={9} y={9} size={46} number={ball} />
-        <Label x={58} y={16} w={206} font="PretendardBold" size={25} align="center">
+        <Label x={58} y={16} w={246} font="PretendardBold" size={25} align="center">
           {formatShortDay(date)}
         </Label>
       </Box>

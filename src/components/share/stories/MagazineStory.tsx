@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CARD_COLORS } from '@/lib/constants/cards';
 import { WORDING } from '@/lib/constants/wording';
 import type { IStory } from '@/lib/types/share/IStory';
+import { isTooWideToFill } from '@/utils/cardPhotoUtils';
 import { getWeekdayIndex } from '@/utils/dateUtils';
 import { formatFullDate, formatMonth, formatWeekday } from '@/utils/formatUtils';
 
@@ -21,9 +22,9 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
   const titleSize = Math.min(124, Math.floor(780 / title.length));
   return (
     <>
-      <Backdrop photos={photos} topShade={0.55} />
+      <Backdrop photos={photos} clearing={{ y: 312, w: 508, h: 338 }} topShade={0.55} />
       <Label x={36} y={132} font="PretendardBold" size={15} tracking={3} color={white}>
-        {print.issue(formatMonth(date)).toUpperCase()}
+        {print.capitals(print.issue(formatMonth(date)))}
       </Label>
       <Label
         x={36}
@@ -34,7 +35,7 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
         color={white}
         align="right"
       >
-        {print.number(ball).toUpperCase()}
+        {print.capitals(print.number(ball))}
       </Label>
       <Box x={36} y={160} h={2} fill={white} />
       <Label
@@ -50,9 +51,7 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
       </Label>
       <Passage
         x={36}
-        y={586}
-        w={420}
-        h={160}
+        {...(isTooWideToFill(photos[0]) ? { y: 654, w: 468, h: 102 } : { y: 586, w: 420, h: 160 })}
         font="GowunBatangBold"
         sizes={[28, 52]}
         leading={1.2}
@@ -73,7 +72,7 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
       >
         {rest}
       </Passage>
-      <Box x={392} y={760} w={112} h={70} fill={white}>
+      <Box x={380} y={760} w={124} h={70} fill={white}>
         <Barcode x={10} y={9} h={36} />
         <Label y={48} font="NanumGothicCodingBold" size={13} align="center">
           {formatFullDate(date)}

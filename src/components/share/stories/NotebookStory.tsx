@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { CARD_COLORS } from '@/lib/constants/cards';
 import type { IStory } from '@/lib/types/share/IStory';
-import { getFrameHeight } from '@/utils/cardUtils';
+import { getFrameHeight } from '@/utils/cardPhotoUtils';
 import { formatDay } from '@/utils/formatUtils';
 
 import Box from '../parts/Box';

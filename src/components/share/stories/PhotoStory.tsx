@@ -11,10 +11,10 @@ import PlacedBall from '../parts/PlacedBall';
 
 const { white } = CARD_COLORS;
 
-/** The cover from edge to edge, with the first words over its foot. */
+/** The cover from edge to edge, with the first words at its foot. */
 const PhotoStory = ({ date, ball, headline, photos }: IStory): ReactElement => (
   <>
-    <Backdrop photos={photos} />
+    <Backdrop photos={photos} clearing={{ y: 150, w: 540, h: 436 }} />
     <Passage
       x={40}
       y={596}

@@ -4,8 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { CARD_COLORS } from '@/lib/constants/cards';
 import { WORDING } from '@/lib/constants/wording';
 import type { IStory } from '@/lib/types/share/IStory';
+import { getBestInOrder } from '@/utils/cardPhotoUtils';
 import { formatFullDate, formatStoredTime } from '@/utils/formatUtils';
-import { sortByTime } from '@/utils/photoUtils';
 
 import Box from '../parts/Box';
 import Label from '../parts/Label';
@@ -20,9 +20,10 @@ const MAX_TRACKS = 3;
 
 /** A record half out of its sleeve, with the photos' captions as its tracks. */
 const RecordStory = ({ date, ball, headline, photos }: IStory): ReactElement => {
-  const tracks = sortByTime(photos)
-    .filter(({ caption }) => caption !== '')
-    .slice(0, MAX_TRACKS);
+  const tracks = getBestInOrder(
+    photos.filter(({ caption }) => caption !== ''),
+    MAX_TRACKS
+  );
   return (
     <Box fill="#E2703A">
       <Box x={196} y={170} w={380} h={380} radius={190} fill="#141212" isLifted>
@@ -42,7 +43,7 @@ const RecordStory = ({ date, ball, headline, photos }: IStory): ReactElement => 
         font="NanumGothicCodingBold"
         size={17}
         tracking={2}
-      >{`${print.sideA} · ${formatFullDate(date).toUpperCase()}`}</Label>
+      >{`${print.sideA} · ${print.capitals(formatFullDate(date))}`}</Label>
       <Passage
         x={36}
         y={622}

@@ -41,7 +41,7 @@ const TicketStory = ({ date, ball, headline, photos }: IStory): ReactElement => 
       </Passage>
       {[
         { x: 28, name: print.date, value: formatFullDate(date) },
-        { x: 216, name: print.day, value: formatShortWeekday(getWeekdayIndex(date)) },
+        { x: 246, name: print.day, value: formatShortWeekday(getWeekdayIndex(date)) },
         { x: 322, name: print.seat, value: ball }
       ].map(({ x, name, value }) => (
         <Box key={name} x={x} y={506} w={372 - x} h={52}>

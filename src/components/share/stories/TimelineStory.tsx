@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { CARD_COLORS } from '@/lib/constants/cards';
 import type { IStory } from '@/lib/types/share/IStory';
 import { getBallColor } from '@/utils/ballUtils';
+import { getBestInOrder } from '@/utils/cardPhotoUtils';
 import { formatDay, formatStoredTime } from '@/utils/formatUtils';
-import { sortByTime } from '@/utils/photoUtils';
 
 import Box from '../parts/Box';
 import Label from '../parts/Label';
@@ -18,7 +18,7 @@ const MIST = '#A9B4CC';
 
 /** The day from morning to night: each photo at its hour, with its caption. */
 const TimelineStory = ({ date, ball, headline, photos }: IStory): ReactElement => {
-  const stops = sortByTime(photos.slice(0, MAX_STOPS));
+  const stops = getBestInOrder(photos, MAX_STOPS);
   const count = Math.max(1, stops.length);
   const step = 520 / count;
   // One or two photos have room for a caption above them. More go beside theirs.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CARD_COLORS } from '@/lib/constants/cards';
+import { WORDING } from '@/lib/constants/wording';
 import type { IStory } from '@/lib/types/share/IStory';
 import { formatDay } from '@/utils/formatUtils';
 
@@ -17,7 +18,7 @@ const WordsStory = ({ date, ball, text }: IStory): ReactElement => (
   <Box fill="#17382F">
     <Box x={22} y={22} style={{ borderWidth: 1, borderColor: GOLD }} />
     <Label y={140} font="GowunBatangBold" size={18} tracking={4} color={GOLD} align="center">
-      {formatDay(date).toUpperCase()}
+      {WORDING.share.print.capitals(formatDay(date))}
     </Label>
     <Box x={250} y={184} h={1} fill={GOLD} />
     <Passage
