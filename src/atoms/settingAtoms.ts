@@ -23,3 +23,6 @@ const createSettingAtom = <TKey extends keyof ISettings>(
 export const themeNameAtom = createSettingAtom('theme');
 export const reminderOnAtom = createSettingAtom('reminderOn');
 export const disclaimerAcceptedAtom = createSettingAtom('disclaimerAccepted');
+export const fixedReadModeAtom = createSettingAtom('fixedReadMode');
+export const readerTextScaleAtom = createSettingAtom('readerTextScale');
+export const isReaderDarkAtom = createSettingAtom('isReaderDark');

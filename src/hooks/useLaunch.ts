@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 
 import type { TDevice } from '@/device/device';
 import { logFailure } from '@/device/log';
-import { BALL_FONT, ICON_FONT } from '@/lib/constants/fonts';
 import { THEMES } from '@/lib/constants/themes';
 import { openDiary, sweepLeftovers } from '@/operations/launch';
 import type { IServices } from '@/operations/services';
@@ -18,9 +17,8 @@ interface ILaunch {
 }
 
 const launch = async (device: TDevice): Promise<ILaunch> => {
-  const { fonts, markFont = BALL_FONT } = THEMES[getSetting('theme')];
   const fontsLoaded = device.fonts
-    .load([...Object.values(fonts), markFont, BALL_FONT, ICON_FONT])
+    .prepare(THEMES[getSetting('theme')])
     .catch((error) => logFailure('Loading fonts', error));
   const outcome = await openDiary(device).then(
     (services) => ({ services }),

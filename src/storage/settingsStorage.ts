@@ -7,7 +7,12 @@ const DEFAULTS: ISettings = {
   reminderOn: false,
   noticeLedger: { pending: [], shown: [] },
   disclaimerAccepted: false,
+  appliedImport: null,
+  exportPutOffAt: null,
   lastReadMode: 'swipe',
+  fixedReadMode: null,
+  readerTextScale: 1,
+  isReaderDark: false,
   readingPosition: null
 };
 

@@ -9,6 +9,15 @@ export interface ISettings {
   reminderOn: boolean;
   noticeLedger: INoticeLedger;
   disclaimerAccepted: boolean;
+  /** The note of the last import whose settings are in place. */
+  appliedImport: string | null;
+  /** How many days were not backed up when the export row was put off. */
+  exportPutOffAt: number | null;
   lastReadMode: TReadMode;
   readingPosition: IReadingPosition | null;
+  /** The mode that every day opens in, if the diarist chose one. */
+  fixedReadMode: TReadMode | null;
+  /** Multiplies the size of writing and captions in the reader. */
+  readerTextScale: number;
+  isReaderDark: boolean;
 }

@@ -6,6 +6,7 @@ import { dayMap } from './en/dayMap';
 import { deletion } from './en/deletion';
 import { editor } from './en/editor';
 import { envelope } from './en/envelope';
+import { failure } from './en/failure';
 import { find } from './en/find';
 import { formats } from './en/formats';
 import { photos } from './en/photos';
@@ -28,6 +29,7 @@ export const ENGLISH = {
   deletion,
   editor,
   envelope,
+  failure,
   find,
   formats,
   photos,

@@ -7,6 +7,7 @@ import { dayMap } from './ko/dayMap';
 import { deletion } from './ko/deletion';
 import { editor } from './ko/editor';
 import { envelope } from './ko/envelope';
+import { failure } from './ko/failure';
 import { find } from './ko/find';
 import { formats } from './ko/formats';
 import { photos } from './ko/photos';
@@ -29,6 +30,7 @@ export const KOREAN: typeof ENGLISH = {
   deletion,
   editor,
   envelope,
+  failure,
   find,
   formats,
   photos,
