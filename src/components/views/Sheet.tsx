@@ -85,6 +85,7 @@ const Sheet = ({
           enableContentPanningGesture={!isFull}
           enablePanDownToClose={!isPinned}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableBlurKeyboardOnGesture
           activeOffsetY={PULL_SLOP}
           animationConfigs={SLIDE}
