@@ -29,23 +29,25 @@ const TapShield = (): ReactElement | null => {
   };
 
   return (
-    <View
-      aria-hidden
-      testID="tap-shield"
-      collapsable={false}
-      onTouchStart={() => setTouched(place)}
-      onTouchEnd={handleRelease}
-      onTouchCancel={handleRelease}
-      style={{
-        position: 'absolute',
-        left: place.x - SHIELD_REACH,
-        top: place.y - SHIELD_REACH,
-        width: 2 * SHIELD_REACH,
-        height: 2 * SHIELD_REACH,
-        // On Android, gestures pass through a view that has no background.
-        backgroundColor: '#00000001'
-      }}
-    />
+    // Clipped, or at the window's edge it would widen a browser's page.
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0 overflow-hidden">
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        onTouchStart={() => setTouched(place)}
+        onTouchEnd={handleRelease}
+        onTouchCancel={handleRelease}
+        style={{
+          position: 'absolute',
+          left: place.x - SHIELD_REACH,
+          top: place.y - SHIELD_REACH,
+          width: 2 * SHIELD_REACH,
+          height: 2 * SHIELD_REACH,
+          // On Android, gestures pass through a view that has no background.
+          backgroundColor: '#00000001'
+        }}
+      />
+    </View>
   );
 };
 
