@@ -19,15 +19,6 @@ export const getFittedSize = (size: ISize, box: ISize): ISize => {
   return { width: size.width * scale, height: size.height * scale };
 };
 
-/** In whole pixels, with the long edge at most `edge`, and never enlarged. */
-export const getReducedSize = ({ width, height }: ISize, edge: number): ISize => {
-  const scale = Math.min(1, edge / Math.max(width, height));
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale))
-  };
-};
-
 /** Cameras without a fix write 0/0, and damaged files write anything. */
 export const getPlace = (lat: number = NaN, lng: number = NaN): TPlace =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)

@@ -17,7 +17,7 @@ test('a thumbnail rebuilds itself after the cache is emptied, and holds no nativ
   const { photoFiles } = services.device;
   const { fileUri } = await createPhoto(services);
   await photoFiles.getUri(fileUri, 'thumbnail');
-  rmSync(join(phone.root, 'cache/thumbnails'), { recursive: true });
+  rmSync(join(phone.root, 'cache/thumbnails-2'), { recursive: true });
   expect(photoFiles.peekUri(fileUri, 'thumbnail')).toBeUndefined();
 
   const uris = await Promise.all([1, 2].map(() => photoFiles.getUri(fileUri, 'thumbnail')));

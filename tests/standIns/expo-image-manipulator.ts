@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { NativeImage, SharedObject } from '../support/nativeImage';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
@@ -5,7 +7,9 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 class Context extends SharedObject {
   constructor(source) {
     super();
-    this.image = typeof source === 'string' ? NativeImage.load(source) : Promise.resolve(source);
+    if (source.isAnimated && Platform.OS === 'android')
+      throw new Error('The drawable cannot be converted to a bitmap');
+    this.image = typeof source === 'string' ? NativeImage.read(source) : Promise.resolve(source);
   }
   queue(step) {
     this.image = this.image.then(step);
@@ -28,3 +32,12 @@ class Context extends SharedObject {
 }
 
 export const ImageManipulator = { manipulate: (source) => new Context(source).hold() };
+
+// The app's own modules/whiten, which changes the manipulator's bitmap in place.
+if (Platform.OS === 'android') {
+  globalThis.expo.modules.Whiten = {
+    whitenAsync: async (image) => {
+      image.open = (await image.change((sharp) => sharp.flatten({ background: 'white' }))).open;
+    }
+  };
+}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { NativeImage } from '../support/nativeImage';
+import { onPhoneReset } from '../support/phone';
 
 export const Image = ({ onLoad, onDisplay, ...props }) => {
   const uri = props.source?.uri;
@@ -17,9 +18,15 @@ export const Image = ({ onLoad, onDisplay, ...props }) => {
 /** For tests: what the loader has copied to its cache on disk. */
 export const diskCache = new Set();
 
-Image.loadAsync = (source, { maxWidth = undefined, maxHeight = undefined } = {}) => {
-  diskCache.add(source);
-  return NativeImage.load(source.uri ?? source, maxWidth, maxHeight);
+onPhoneReset(() => diskCache.clear());
+
+Image.loadAsync = async (source, { maxWidth = undefined, maxHeight = undefined } = {}) => {
+  const image = await NativeImage.load(source.uri ?? source, maxWidth, maxHeight);
+  // The copy is written only after the promise has resolved.
+  setImmediate(() => diskCache.add(source));
+  return image;
 };
+
+Image.clearMemoryCache = async () => true;
 
 Image.clearDiskCache = async () => diskCache.clear();

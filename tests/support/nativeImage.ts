@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 
 import { getReadableAssets } from './gallery';
@@ -31,24 +33,30 @@ export class NativeImage extends SharedObject {
     const open = () => sharp(data, { raw: { width, height, channels } });
     return Object.assign(new NativeImage(), { open, width, height });
   }
-  static async load(uri, width, height) {
+  /** The first frame, as the manipulator reads an address. */
+  static async read(uri, width, height) {
     const path = uri.startsWith('content:')
       ? getReadableAssets().find((asset) => asset.id === uri)?.path
       : fileURLToPath(uri);
     const pipeline = sharp(path ?? 'unreachable').autoOrient();
-    return (
-      await NativeImage.from(
-        pipeline.resize(width, height, { fit: 'inside', withoutEnlargement: true })
-      )
-    ).hold();
+    const isAnimated = (await pipeline.metadata()).format === 'gif';
+    const fitted = pipeline.resize(width, height, { fit: 'inside', withoutEnlargement: true });
+    return Object.assign(await NativeImage.from(fitted), { isAnimated });
+  }
+  static async load(uri, width, height) {
+    return (await NativeImage.read(uri, width, height)).hold();
   }
   change(step) {
     return NativeImage.from(step(this.open()));
   }
   async saveAsync({ format = 'jpeg' } = {}) {
     if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
-    const path = join(phone.root, 'cache', `${randomUUID()}.${format}`);
-    await this.open().toFormat(format).toFile(path);
+    const folder = join(phone.root, 'cache/ImageManipulator');
+    const path = join(folder, `${randomUUID()}.${format}`);
+    mkdirSync(folder, { recursive: true });
+    // What each platform's JPEG encoder makes of transparency.
+    const background = Platform.OS === 'ios' ? 'white' : 'black';
+    await this.open().flatten({ background }).toFormat(format).toFile(path);
     return { uri: pathToFileURL(path).href, width: this.width, height: this.height };
   }
 }

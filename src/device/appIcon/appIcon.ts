@@ -4,7 +4,12 @@ import { Platform } from 'react-native';
 
 import type { TThemeName } from '@/lib/types/ITheme';
 
-import type { IAppIcon } from './IAppIcon';
+export interface IAppIcon {
+  /** When a change can be seen, or that there is only a browser tab's icon to change. */
+  changes: 'now' | 'onLeaving' | 'tabOnly';
+  /** Shows a theme's icon. Asking for the one that is showing is harmless. */
+  show: (theme: TThemeName) => Promise<void>;
+}
 
 // iOS refuses a change while another is under way.
 const enqueue = pLimit(1);

@@ -1,4 +1,4 @@
-import type { IAppIcon } from './IAppIcon';
+import type { IAppIcon } from './appIcon';
 
 export const appIcon: IAppIcon = {
   changes: 'tabOnly',

@@ -10,4 +10,6 @@ export interface ICardImages {
   save: (address: string, name: string) => Promise<TCardOutcome>;
   /** Opens the share sheet on a capture. */
   send: (address: string, name: string) => Promise<TCardOutcome>;
+  /** Deletes the cards that were sent, which may show a day that is being deleted. */
+  sweep: () => Promise<void>;
 }

@@ -1,7 +1,8 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { captureRef } from 'react-native-view-shot';
 
 import { CARD_IMAGE } from '@/lib/constants/cards';
 
@@ -9,9 +10,7 @@ import type { ICardImages } from './ICardImages';
 
 const ANDROID_11 = 30;
 
-// iOS gives a bare path, and wants it back that way.
-const getFileUri = (address: string): string =>
-  address.startsWith('/') ? `file://${encodeURI(address)}` : address;
+const getFolder = (): Directory => new Directory(Paths.cache, 'cards');
 
 // From Android 11 adding a picture needs no permission, and asking would prompt for photo locations.
 const mayAddPhotos = async (): Promise<boolean> =>
@@ -19,30 +18,41 @@ const mayAddPhotos = async (): Promise<boolean> =>
   (await requestPermissionsAsync(true, ['photo'])).granted;
 
 export const cardImages: ICardImages = {
-  // Under the library's own file name, since those are the only ones that it clears at launch.
-  capture: (card) => {
+  capture: async (card) => {
     // iOS takes the size in points, and Android in pixels.
     const unit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-    return captureRef(card, {
+    const address = await captureRef(card, {
       format: 'png',
       width: CARD_IMAGE.width / unit,
       height: CARD_IMAGE.height / unit
     });
+    // iOS gives a bare path.
+    const capture = new File(address.startsWith('/') ? `file://${encodeURI(address)}` : address);
+    // The library's own folder is out of the sweep's reach, and on Android a killed app never empties it.
+    const kept = new File(getFolder(), capture.name);
+    getFolder().create({ idempotent: true });
+    await capture.move(kept);
+    return kept.uri;
   },
 
   save: async (address) => {
     try {
       if (!(await mayAddPhotos())) return 'denied';
-      await Asset.create(getFileUri(address));
+      await Asset.create(address);
       return 'saved';
     } finally {
-      releaseCapture(address);
+      const file = new File(address);
+      if (file.exists) file.delete();
     }
   },
 
-  // The file stays in the cache, because the other app may read it after the sheet has closed.
+  // The file stays until the sweep, because the other app may read it after the sheet has closed.
   send: async (address) => {
-    await shareAsync(getFileUri(address), { mimeType: 'image/png', UTI: 'public.png' });
+    await shareAsync(address, { mimeType: 'image/png', UTI: 'public.png' });
     return 'offered';
+  },
+
+  sweep: async () => {
+    if (getFolder().exists) getFolder().delete();
   }
 };

@@ -29,5 +29,7 @@ export const cardImages: ICardImages = {
     return URL.createObjectURL(image);
   },
   save: download,
-  send: download
+  send: download,
+  // A download leaves nothing with the app.
+  sweep: async () => undefined
 };

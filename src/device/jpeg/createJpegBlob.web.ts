@@ -1,7 +1,7 @@
-import { getPixelRect } from '@/utils/cropUtils';
-import { getReducedSize, type ISize } from '@/utils/photoUtils';
+import type { ISize } from '@/utils/photoUtils';
+import { getPixelRect, getReducedSize } from '@/utils/pictureSizeUtils';
 
-import type { IJpegRecipe } from './IJpegRecipe';
+import type { IJpegRecipe } from './recipes';
 
 /** A JPEG of whatever `draw` puts on a canvas. */
 export const paintJpeg = (
@@ -18,12 +18,12 @@ export const paintJpeg = (
 
 export const createJpegBlob = async (
   picture: Blob,
-  { rect, edge, quality }: IJpegRecipe
+  { rect, size, quality }: IJpegRecipe
 ): Promise<ISize & { blob: Blob }> => {
   const decoded = await createImageBitmap(picture);
   try {
     const area = getPixelRect(rect, decoded);
-    const { width, height } = getReducedSize(area, edge);
+    const { width, height } = getReducedSize(area, size);
     const blob = await paintJpeg({ width, height }, quality, (context) => {
       // JPEG would turn what is transparent black.
       context.fillStyle = 'white';

@@ -1,12 +1,16 @@
-import { createJpeg } from '@/device/jpeg/createJpeg';
-import { decodePicture } from '@/device/jpeg/decodePicture';
-import { PHOTO_QUALITY } from '@/lib/constants/cropping';
-import { MAX_PHOTO_EDGE } from '@/lib/constants/limits';
-import { getDecodeEdge } from '@/utils/cropUtils';
+import { createJpeg, decodePicture } from '@/device/jpeg/createJpeg';
+import { getPhotoRecipe } from '@/device/jpeg/recipes';
+import type { ICropRect } from '@/lib/types/diary/IPhoto';
+import type { ISize } from '@/utils/photoUtils';
 
-import type { IPhotoCropper } from './IPhotoCropper';
+export interface IPhotoCropper {
+  /** The proportions of the upright picture. Fails if it cannot be decoded. */
+  getShape: (uri: string) => Promise<ISize>;
+  /** A temporary upright JPEG of that part, at the size that the diary keeps. */
+  crop: (uri: string, shape: ISize, rect: ICropRect) => Promise<ISize & { uri: string }>;
+}
 
-// Enough to give the proportions to a thousandth.
+// Enough to give an ordinary photo's proportions to a thousandth.
 const MEASURING_EDGE = 1200;
 
 export const photoCropper: IPhotoCropper = {
@@ -17,10 +21,5 @@ export const photoCropper: IPhotoCropper = {
     return { width, height };
   },
 
-  crop: (uri, shape, rect) =>
-    createJpeg(
-      uri,
-      { rect, edge: MAX_PHOTO_EDGE, quality: PHOTO_QUALITY },
-      getDecodeEdge(shape, rect)
-    )
+  crop: (uri, shape, rect) => createJpeg(uri, getPhotoRecipe(rect), shape)
 };

@@ -11,6 +11,10 @@ export interface IPhotoFiles {
   /** The same address, if it can be given without waiting. */
   peekUri: (fileUri: string, size: TPhotoSize) => string | undefined;
   list: () => Promise<string[]>;
-  /** Removes files and their thumbnails. One that is already gone is no error. */
+  /** Removes files, their thumbnails and every copy. One that is already gone is no error. */
   remove: (fileUris: string[]) => Promise<void>;
+  /** Deletes the copies that making photos and thumbnails left in an earlier run. */
+  sweep: () => Promise<void>;
+  /** Gives up thumbnails too, when storage is full. Each is rebuilt when it is next drawn. */
+  clearCaches: () => Promise<void>;
 }

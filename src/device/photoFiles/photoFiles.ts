@@ -1,16 +1,30 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
-import { createJpeg } from '@/device/jpeg/createJpeg';
-import { THUMBNAIL } from '@/device/jpeg/IJpegRecipe';
+import { createJpeg, sweepEarlierJpegs } from '@/device/jpeg/createJpeg';
+import { THUMBNAIL } from '@/device/jpeg/recipes';
 
 import { createThumbnailQueue } from './createThumbnailQueue';
 import { type IPhotoFiles, PHOTO_FOLDER, type TPhotoSize } from './IPhotoFiles';
 
+// A new size rule takes a new folder, so that thumbnails are built again.
+const THUMBNAILS = 'thumbnails-2';
+const OUTDATED_THUMBNAILS = 'thumbnails';
+
+const deleteCache = (name: string): void => {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+};
+
+const sweep = async (): Promise<void> => {
+  sweepEarlierJpegs();
+  deleteCache(OUTDATED_THUMBNAILS);
+  await Image.clearDiskCache();
+};
+
 // Thumbnails lie in the cache, which the system may empty at any time.
 const getFile = (fileUri: string, size: TPhotoSize): File =>
-  size === 'full'
-    ? new File(Paths.document, fileUri)
-    : new File(Paths.cache, 'thumbnails', fileUri);
+  size === 'full' ? new File(Paths.document, fileUri) : new File(Paths.cache, THUMBNAILS, fileUri);
 
 const moveInto = async (temporaryUri: string, target: File): Promise<void> => {
   target.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -50,5 +64,14 @@ export const photoFiles: IPhotoFiles = {
         if (file.exists) file.delete();
       }
     }
+    // The image loader keeps a copy of whatever it decoded, and cannot drop just one.
+    if (fileUris.length > 0) await Image.clearDiskCache();
+  },
+
+  sweep,
+
+  clearCaches: async () => {
+    deleteCache(THUMBNAILS);
+    await sweep();
   }
 };

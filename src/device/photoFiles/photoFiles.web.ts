@@ -1,14 +1,18 @@
-import { delMany, keys, set } from 'idb-keyval';
+import { clear, delMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import { photoWorker } from '@/device/photoWorker/photoWorker.web';
 
 import type { IPhotoFiles, TPhotoSize } from './IPhotoFiles';
-import { PHOTO_STORES } from './photoStores.web';
+import { OUTDATED_THUMBNAILS, PHOTO_STORES } from './photoStores.web';
 
 // One address for each file, so that the browser decodes it once.
 const ADDRESSES: Record<TPhotoSize, Map<string, string>> = {
   full: new Map(),
   thumbnail: new Map()
+};
+
+const sweep = async (): Promise<void> => {
+  await promisifyRequest(indexedDB.deleteDatabase(OUTDATED_THUMBNAILS));
 };
 
 export const photoFiles: IPhotoFiles = {
@@ -39,5 +43,15 @@ export const photoFiles: IPhotoFiles = {
         ADDRESSES[size].delete(fileUri);
       }
     }
+  },
+
+  sweep,
+
+  clearCaches: async () => {
+    await sweep();
+    await clear(PHOTO_STORES.thumbnail);
+    // An address holds its bytes on disk. What is on screen has been decoded already.
+    ADDRESSES.thumbnail.forEach((address) => URL.revokeObjectURL(address));
+    ADDRESSES.thumbnail.clear();
   }
 };

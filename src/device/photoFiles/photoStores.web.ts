@@ -4,5 +4,8 @@ import type { TPhotoSize } from './IPhotoFiles';
 
 export const PHOTO_STORES: Record<TPhotoSize, UseStore> = {
   full: createStore('diary-photos', 'files'),
-  thumbnail: createStore('diary-thumbnails', 'files')
+  // A new size rule takes a new store, so that thumbnails are built again.
+  thumbnail: createStore('diary-thumbnails-2', 'files')
 };
+
+export const OUTDATED_THUMBNAILS = 'diary-thumbnails';

@@ -3,7 +3,7 @@ import { expose } from 'comlink';
 import { get, set } from 'idb-keyval';
 
 import { createJpegBlob } from '@/device/jpeg/createJpegBlob.web';
-import { THUMBNAIL } from '@/device/jpeg/IJpegRecipe';
+import { THUMBNAIL } from '@/device/jpeg/recipes';
 import { createThumbnailQueue } from '@/device/photoFiles/createThumbnailQueue';
 import type { TPhotoSize } from '@/device/photoFiles/IPhotoFiles';
 import { PHOTO_STORES } from '@/device/photoFiles/photoStores.web';

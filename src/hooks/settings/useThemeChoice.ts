@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { themeNameAtom } from '@/atoms/settingAtoms';
-import type { IAppIcon } from '@/device/appIcon/IAppIcon';
+import type { IAppIcon } from '@/device/appIcon/appIcon';
 import { logFailure } from '@/device/log';
 import type { TThemeName } from '@/lib/types/ITheme';
 import { useServices } from '@/providers/ServicesProvider';
