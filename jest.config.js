@@ -15,7 +15,11 @@ const SHIPPED_AS_MODULES = [
 
 const createBabel = (platform, supportsReactCompiler) => [
   'babel-jest',
-  { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler } }
+  {
+    caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler },
+    // Jest's CommonJS has no import(), through which the app loads parts on first use.
+    plugins: ['@babel/plugin-transform-dynamic-import']
+  }
 ];
 
 const createProject = (platform, testMatch) => ({

@@ -47,6 +47,5 @@ export const fonts: typeof phoneFonts = {
     await Promise.all(needed.map(load));
     // Should this fail, the browser falls back to a font of its own.
     setTimeout(() => load(writing).catch(() => undefined), WRITING_FONT_DELAY_MS);
-  },
-  load: async () => undefined
+  }
 };

@@ -13,7 +13,6 @@ export interface ITheme {
    * wording, and never the diarist's.
    */
   fonts: Record<'regular' | 'bold' | 'display' | 'writing' | 'receipt' | 'receiptBold', TFontName>;
-  markFont?: TFontName;
   /** Some display fonts need a larger size to look as big as the others. */
   displayScale: number;
   isDark: boolean;
