@@ -32,6 +32,11 @@ export const getDeliveriesBetween = async (
   return rows.map((row) => ({ ...row, isOpened: row.isOpened === 1 }));
 };
 
+/** The diary begins with its oldest entry. Null while it has none. */
+export const getDiaryStart = async (sql: TSql): Promise<string | null> =>
+  (await sql.getFirstAsync<{ date: string | null }>('SELECT min(date) AS date FROM entries'))
+    ?.date ?? null;
+
 // Delete
 
 export const deleteDelivery = async (sql: TSql, weekId: string): Promise<void> => {

@@ -8,4 +8,6 @@ export interface IDaySlot {
   entry: IEntrySummary | undefined;
   access: TDayAccess;
   hasDraft: boolean;
+  /** No entry is as old as this day, so it was never missed. */
+  isBeforeDiary: boolean;
 }

@@ -1,5 +1,9 @@
 export const week = {
   title: 'This Week',
+  line: {
+    label: (days: string[]): string =>
+      days.length > 0 ? `The week’s balls: ${days.join(', ')}` : 'No balls yet'
+  },
   countdown: (days: number, hours: number, minutes: number): string => {
     if (days > 0) return `Envelope in ${days}\u00A0d ${hours}\u00A0h`;
     return hours > 0
@@ -27,6 +31,7 @@ export const week = {
   slotState: { empty: 'empty', backfillable: 'backfillable', future: 'locked', closed: 'locked' },
   whyLocked: {
     future: (day: string): string => `${day} has not come yet. It opens at midnight on that day.`,
+    beforeDiary: (day: string): string => `${day} is locked. It came before your diary began.`,
     closed: (day: string): string =>
       `${day} is locked. A missed day can be filled in only before its week’s Saturday.`
   }
