@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { View } from 'react-native';
 
 import Ball from '@/components/balls/Ball';
 import Tappable from '@/components/buttons/Tappable';
 import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
+import useReaderLink from '@/hooks/reader/useReaderLink';
 import { WORDING } from '@/lib/constants/wording';
 import type { IEntrySummary } from '@/lib/types/diary/IEntrySummary';
 import { formatDay } from '@/utils/formatUtils';
@@ -14,14 +15,14 @@ import DayStamp from './DayStamp';
 
 interface IWrittenDayRowProps {
   entry: IEntrySummary;
-  onPress: (event: GestureResponderEvent) => void;
   /** A few accented words under the first words. */
   note?: string;
   testID?: string;
 }
 
-/** A written day in a `RowGroup`: its date, cover, first words and ball. */
-const WrittenDayRow = ({ entry, onPress, note, testID }: IWrittenDayRowProps): ReactElement => {
+/** A written day in a `RowGroup`: its date, cover, first words and ball. It opens the reader. */
+const WrittenDayRow = ({ entry, note, testID }: IWrittenDayRowProps): ReactElement => {
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date: entry.date });
   const firstWords = getOneLine(entry.firstWords);
   return (
     <Tappable
@@ -30,10 +31,11 @@ const WrittenDayRow = ({ entry, onPress, note, testID }: IWrittenDayRowProps): R
         .filter(Boolean)
         .join(', ')}
       className="min-h-14 flex-row items-center gap-3 py-1.5 pl-2 pr-3"
-      onPress={onPress}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
     >
       <DayStamp date={entry.date} />
-      <Thumbnail fileUri={entry.coverFileUri} className="h-11 w-11 rounded-lg" />
+      <Thumbnail ref={thumbnailRef} fileUri={entry.coverFileUri} className="h-11 w-11 rounded-lg" />
       <View className="flex-1">
         <AppText variant="subtitle" color="ink" numberOfLines={note ? 1 : 2} maxScale={1.7}>
           {firstWords}
