@@ -21,6 +21,21 @@ const findFaults = (page) =>
     await document.fonts.ready;
     const frame = card.getBoundingClientRect();
     const toPixels = (y) => ((y - frame.top) * 1920) / frame.height;
+    const isSolid = (element) =>
+      element.matches('img') || getComputedStyle(element).backgroundColor.startsWith('rgb(');
+    const isDrawnOver = (text) => {
+      const range = new Range();
+      range.selectNodeContents(text);
+      const [{ left, top, width, height }] = range.getClientRects();
+      return [0.1, 0.3, 0.5, 0.7, 0.9].some((across) => {
+        const stack = document.elementsFromPoint(left + width * across, top + height / 2);
+        return stack.includes(text) && stack.slice(0, stack.indexOf(text)).some(isSolid);
+      });
+    };
+    // A card lets touches through, which would also hide it from `elementsFromPoint`.
+    for (const part of card.querySelectorAll('*')) {
+      part.style.setProperty('pointer-events', 'auto', 'important');
+    }
     const faults = [];
     for (const text of card.querySelectorAll('[dir="auto"]')) {
       if (!text.textContent) continue;
@@ -31,6 +46,7 @@ const findFaults = (page) =>
       if (text.offsetHeight > text.parentElement.offsetHeight + 1) faults.push(`spills: ${words}`);
       if (text.textContent.length < 30 && text.scrollWidth > text.clientWidth)
         faults.push(`cut: ${words}`);
+      if (isDrawnOver(text)) faults.push(`drawn over: ${words}`);
       if (/°|37\.7|119\.5/.test(text.textContent)) faults.push(`place: ${words}`);
     }
     for (const photo of card.querySelectorAll('img')) {
@@ -108,6 +124,57 @@ test('every card holds the least and the most that a day can have', async ({ app
   await page.getByRole('radio', { name: 'Sunday' }).tap();
   await expect(page.getByTestId('share-card')).toContainText('하루 종일');
   expect(await findFaults(page)).toEqual([]);
+});
+
+test.describe('in Korean', () => {
+  test.use({ locale: 'ko-KR' });
+
+  test('every card fits, has no English, and spans the day, and a wide cover stays whole', async ({
+    app,
+    page
+  }) => {
+    const photos = Array(10).fill({ width: 600, height: 400, caption: '산책' });
+    const diary = createWeek({ body: '가'.repeat(40), photos });
+    diary.days = diary.days.map((day) => ({ body: '똠얌꿍을 먹었다.', ...day }));
+    await app.launch({ at: AT, diary, path: `/share/week/${WEEK}` });
+    const card = page.getByTestId('share-card');
+    const inspect = async () => {
+      await expect(card).not.toContainText(/(?!LUCKY|DIARY)(?<![a-z])[a-z]/i);
+      expect(await findFaults(page)).toEqual([]);
+    };
+    await mapStyles(page, inspect);
+    await page.goto(`/share/day/${WEEK}`);
+    await mapStyles(page, inspect);
+
+    for (const name of ['타임라인', '레코드']) {
+      await page.getByRole('radio', { name }).click();
+      await expect(card).toContainText(/08:00.*12:48.*18:48/);
+    }
+    for (const name of ['사진', '잡지']) {
+      await page.getByRole('radio', { name, exact: true }).click();
+      const cover = await card.locator('img').boundingBox();
+      expect(cover.width / cover.height).toBeCloseTo(1.5, 1);
+      const writing = await card.getByText(/가가/).boundingBox();
+      expect(writing.y).toBeGreaterThanOrEqual(cover.y + cover.height);
+    }
+  });
+});
+
+test('very long pictures are saved like any other', async ({ app, page }) => {
+  const photos = [
+    { width: 1080, height: 12_000 },
+    { width: 14_000, height: 3000 }
+  ];
+  await app.launch({ at: AT, diary: { days: [{ date: WEEK, photos }] }, path: `/share/day/${WEEK}` });
+  await page.getByRole('radio', { name: 'Grid' }).tap();
+  const { image } = await saveCard(page);
+
+  for (const top of [100, 1300]) {
+    const frame = await sharp(image).extract({ left: 0, top, width: 1080, height: 500 }).toBuffer();
+    const { channels } = await sharp(frame).stats();
+    // Neither the plain grey of an empty frame nor the white behind it.
+    expect(Math.max(...channels.slice(0, 3).map(({ stdev }) => stdev))).toBeGreaterThan(0.5);
+  }
 });
 
 test('writing that is cut ends in an ellipsis in the saved image', async ({ app, page }) => {

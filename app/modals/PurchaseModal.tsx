@@ -2,27 +2,37 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import PurchaseForm from '@/components/results/PurchaseForm';
-import PurchaseHeader from '@/components/results/PurchaseHeader';
 import EmptyLine from '@/components/views/EmptyLine';
-import Screen from '@/components/views/Screen';
+import Sheet from '@/components/views/Sheet';
+import SheetHeader from '@/components/views/SheetHeader';
 import useWeekRecords from '@/hooks/results/useWeekRecords';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
 import { useToday } from '@/providers/ClockProvider';
+import { formatFullWeekRange } from '@/utils/formatUtils';
 
-const PurchaseModal = ({ route }: StackScreenProps<TRoutes, 'Purchase'>): ReactElement => {
+const words = WORDING.purchase;
+
+const PurchaseModal = ({
+  route,
+  navigation
+}: StackScreenProps<TRoutes, 'Purchase'>): ReactElement => {
   const { weekId } = route.params;
   const records = useWeekRecords(weekId);
   const hasStarted = weekId <= useToday();
   return (
-    <Screen>
+    <Sheet size="full" label={words.title} onClose={navigation.goBack}>
       {hasStarted && records ? (
-        <PurchaseForm weekId={weekId} stored={records.purchase} />
+        <PurchaseForm
+          weekId={weekId}
+          stored={records.purchase}
+          rank={records.result?.rank ?? null}
+        />
       ) : (
-        <PurchaseHeader weekId={weekId} />
+        <SheetHeader title={words.title} subtitle={formatFullWeekRange(weekId)} />
       )}
-      {!hasStarted && <EmptyLine message={WORDING.purchase.notStarted} />}
-    </Screen>
+      {!hasStarted && <EmptyLine message={words.notStarted} />}
+    </Sheet>
   );
 };
 

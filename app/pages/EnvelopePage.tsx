@@ -6,13 +6,19 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import TextButton from '@/components/buttons/TextButton';
 import Receipt from '@/components/envelope/Receipt';
 import SealedEnvelope from '@/components/envelope/SealedEnvelope';
+import WeekCovers from '@/components/envelope/WeekCovers';
 import BarHeader from '@/components/headers/BarHeader';
+import ButtonBar from '@/components/views/ButtonBar';
 import EmptyLine from '@/components/views/EmptyLine';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
+import useWeekEntries from '@/hooks/results/useWeekEntries';
+import useWeekRecords from '@/hooks/results/useWeekRecords';
 import useEnvelope from '@/hooks/week/useEnvelope';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
+import { useToday } from '@/providers/ClockProvider';
+import { getLineStatus } from '@/utils/outcomeUtils';
 
 const words = WORDING.envelope;
 
@@ -22,38 +28,48 @@ const EnvelopePage = ({
 }: StackScreenProps<TRoutes, 'Envelope'>): ReactElement => {
   const { weekId } = route.params;
   const { week, isSealed, handleOpen } = useEnvelope(weekId);
+  const entries = useWeekEntries(weekId);
+  const records = useWeekRecords(weekId);
+  const today = useToday();
+
   const isDelivered = week?.status === 'delivered';
+
   return (
     <Screen>
       <BarHeader title={words.title} onLeave={navigation.goBack} />
-      <ScrollBody>
-        {week && !isDelivered && (
-          <EmptyLine message={week.status === 'incomplete' ? words.noLine : words.notYet} />
-        )}
-        {isDelivered && isSealed && <SealedEnvelope weekId={weekId} onOpen={handleOpen} />}
-        {isDelivered && !isSealed && (
-          <>
+      {week && !isDelivered && (
+        <EmptyLine
+          message={getLineStatus(week, today) === 'incomplete' ? words.noLine : words.notYet}
+        />
+      )}
+      {isDelivered && isSealed && <SealedEnvelope weekId={weekId} onOpen={handleOpen} />}
+      {isDelivered && !isSealed && entries && records && (
+        <>
+          <ScrollBody>
             <View className="grow justify-center">
-              <Animated.View entering={FadeInDown.duration(400)}>
+              <Animated.View entering={FadeInDown.duration(400)} style={{ gap: 16 }}>
                 <Receipt week={week} />
+                <WeekCovers entries={entries} />
               </Animated.View>
             </View>
-            <View className="gap-2">
-              <TextButton
-                testID="envelope-result"
-                label={words.checkResult}
-                onPress={() => navigation.navigate('Result', { weekId })}
-              />
-              <TextButton
-                testID="envelope-share"
-                kind="secondary"
-                label={words.share}
-                onPress={() => navigation.navigate('ShareWeek', { weekId })}
-              />
-            </View>
-          </>
-        )}
-      </ScrollBody>
+          </ScrollBody>
+          <ButtonBar>
+            <TextButton
+              testID="envelope-share"
+              kind="secondary"
+              className="grow"
+              label={words.share}
+              onPress={() => navigation.navigate('ShareWeek', { weekId })}
+            />
+            <TextButton
+              testID="envelope-result"
+              className="grow"
+              label={records.result ? words.seeResult : words.checkResult}
+              onPress={() => navigation.navigate('Result', { weekId })}
+            />
+          </ButtonBar>
+        </>
+      )}
     </Screen>
   );
 };

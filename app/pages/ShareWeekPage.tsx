@@ -12,8 +12,10 @@ import useWeek from '@/hooks/useWeek';
 import { SATURDAY } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
+import { useToday } from '@/providers/ClockProvider';
 import { getSaturday } from '@/utils/dateUtils';
 import { formatFullWeekRange } from '@/utils/formatUtils';
+import { getLineStatus } from '@/utils/outcomeUtils';
 
 const words = WORDING.share;
 
@@ -24,6 +26,7 @@ const ShareWeekPage = ({
   const { weekId } = route.params;
   const week = useWeek(weekId);
   const days = useStories(weekId, getSaturday(weekId), 1);
+  const today = useToday();
   const [weekday, setWeekday] = useState(SATURDAY);
 
   const isDelivered = week?.status === 'delivered';
@@ -49,7 +52,9 @@ const ShareWeekPage = ({
         onLeave={navigation.goBack}
       />
       {week && !isDelivered && (
-        <EmptyLine message={week.status === 'incomplete' ? words.noLine : words.notDelivered} />
+        <EmptyLine
+          message={getLineStatus(week, today) === 'incomplete' ? words.noLine : words.notDelivered}
+        />
       )}
       {isDelivered && days && quoted && (
         <CardStudio

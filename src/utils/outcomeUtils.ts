@@ -1,12 +1,26 @@
 import { FIXED_PRIZES } from '@/lib/constants/purchases';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPurchase } from '@/lib/types/diary/IPurchase';
+import type { IWeekWithBalls, TWeekStatus } from '@/lib/types/diary/IWeek';
 
+import { getWeekDates } from './dateUtils';
 import { formatWon } from './numberUtils';
+import { getDayAccess } from './weekUtils';
 
 type TWinnings = Pick<IPurchase, 'bought' | 'won'>;
 
 const words = WORDING.purchase;
+
+/** A week's status, but incomplete as soon as an unwritten day has locked. */
+export const getLineStatus = (
+  { id, balls, status }: IWeekWithBalls,
+  today: string
+): TWeekStatus => {
+  const isLost = getWeekDates(id).some(
+    (date, weekday) => balls[weekday] === null && getDayAccess(date, today) === 'closed'
+  );
+  return isLost ? 'incomplete' : status;
+};
 
 /** What one game of a rank pays, where that does not depend on the draw. */
 export const getFixedPrize = (rank: number | null): number | null =>
@@ -29,4 +43,11 @@ export const formatPurchase = (purchase: IPurchase | null): string => {
   const { tickets, spent, won } = purchase;
   const cost = `${words.ticketCount(tickets)} · ${formatWon(spent)}`;
   return won > 0 ? `${cost} · ${formatWinnings(purchase)}` : cost;
+};
+
+/** The label of a button that opens the purchase log. */
+export const getPurchaseAction = (purchase: IPurchase | null, rank: number | null): string => {
+  const mayHaveWinningsToLog = !purchase || (purchase.bought && purchase.won === 0);
+  if (rank !== null && mayHaveWinningsToLog) return words.logWinnings;
+  return purchase ? words.edit : words.log;
 };

@@ -40,7 +40,13 @@ export const purchaseFormSchema = z
     texts.bought ? { ...texts, won: isBlank(texts.won) ? '0' : texts.won } : NOT_BOUGHT
   )
   .pipe(
-    z.object({ bought: z.boolean(), tickets: typedTickets, spent: typedAmount, won: typedAmount })
+    z
+      .object({ bought: z.boolean(), tickets: typedTickets, spent: typedAmount, won: typedAmount })
+      .superRefine(({ tickets, spent, won }, context) => {
+        if (tickets !== 0 || spent + won === 0) return;
+        const message = won > 0 ? words.wonWithoutTickets : words.spentWithoutTickets;
+        context.addIssue({ code: 'custom', path: ['tickets'], message });
+      })
   );
 
 /** Plain digits, because a phone's number pad could not put a comma back. */
@@ -52,9 +58,13 @@ export const getPurchaseTexts = (stored: IPurchase | null): TPurchaseTexts => {
     bought: stored?.bought ?? false,
     tickets: `${tickets}`,
     spent: `${spent}`,
-    won: `${won}`
+    won: won === 0 ? '' : `${won}`
   };
 };
+
+/** Whether saving "not bought" over a purchase would erase anything. */
+export const hasFigures = (stored: IPurchase | null): boolean =>
+  stored !== null && stored.tickets + stored.spent + stored.won > 0;
 
 /** What a typed number of tickets costs, or null if it is not such a number. */
 export const getTicketCost = (text: string): number | null => {

@@ -69,16 +69,19 @@ export const getResultTexts = (weekId: string, stored: TWinningLine | null): IRe
 /**
  * Deals what was typed or pasted into one box over the boxes that are left, and says how many of
  * them are finished. Text that would not fit stays whole, to be refused when it is checked.
+ * Two digits finish a box only before an empty one: the next key must not land on a right number.
  */
 export const dealNumbers = (
   text: string,
-  boxesLeft: number
+  boxesLeft: string[]
 ): { texts: string[]; finished: number } => {
   const plain = getHalfWidthText(text);
   const texts = plain.split(/[\s,+]+/).filter(Boolean);
   const last = texts.at(-1);
   if (last === undefined) return { texts: [''], finished: 0 };
-  if (texts.length > boxesLeft) return { texts: [text], finished: 0 };
-  const isLastFinished = isBall(last) && (last.length > 1 || !plain.endsWith(last));
+  if (texts.length > boxesLeft.length) return { texts: [text], finished: 0 };
+  const isNextEmpty = isBlank(boxesLeft[texts.length] ?? '');
+  const isLastFinished =
+    isBall(last) && (!plain.endsWith(last) || (last.length > 1 && isNextEmpty));
   return { texts, finished: texts.length - (isLastFinished ? 0 : 1) };
 };

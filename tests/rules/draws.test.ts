@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { compareLines } from '@/utils/comparisonUtils';
+import { compareLines, formatScore } from '@/utils/comparisonUtils';
 import { getWeekId } from '@/utils/dateUtils';
 import { getDrawNumber, getDrawScore } from '@/utils/drawUtils';
 import { createResultFormSchema, dealNumbers } from '@/utils/resultForm';
@@ -93,19 +93,41 @@ test.each([
   ['3, 7，18 + 4', ['3', '7', '18', '4'], 3],
   ['1 2 3 4 5', ['1 2 3 4 5'], 0]
 ])('%j typed with four boxes left fills %j and moves on by %i', (text, texts, finished) => {
-  expect(dealNumbers(text, 4)).toEqual({ texts, finished });
+  expect(dealNumbers(text, ['', '', '', ''])).toEqual({ texts, finished });
 });
 
-test('each match names the day that issued it, and Saturday never matches', () => {
+test('two digits stay in their box when the next holds a number, and a space still moves on', () => {
+  expect(dealNumbers('12', ['1', '18', '28'])).toEqual({ texts: ['12'], finished: 0 });
+  expect(dealNumbers('12 ', ['12', '18', '28'])).toEqual({ texts: ['12'], finished: 1 });
+});
+
+test('as many balls are lit as there are matches, each names its day, and Saturday never matches', () => {
+  const closeBalls = fc.shuffledSubarray([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11], {
+    minLength: 7,
+    maxLength: 7
+  });
   fc.assert(
-    fc.property(sevenBalls, sevenBalls, (balls, [winningBonus, ...winning]) => {
+    fc.property(closeBalls, closeBalls, (balls, [winningBonus, ...winning]) => {
       const score = getDrawScore(balls.slice(0, 6), winning, winningBonus);
-      const compared = compareLines(balls, { winning, winningBonus, ...score });
-      for (const { ball, isMatched, weekday } of [...compared.winning, compared.bonus]) {
-        expect(isMatched).toBe(balls.slice(0, 6).includes(ball));
-        expect(weekday).toBe(isMatched ? balls.indexOf(ball) : null);
+      const lines = compareLines(balls, { winning, winningBonus, ...score });
+      for (const { main, seventh } of [lines.yours, lines.winning]) {
+        const getMarked = (wanted) => [...main, seventh].filter(({ mark }) => mark === wanted);
+        expect(main).toHaveLength(6);
+        expect(getMarked('match')).toHaveLength(score.matchedMain.length);
+        expect(getMarked('bonus')).toHaveLength(score.bonusMatched ? 1 : 0);
+        for (const { ball, weekday } of getMarked('match')) expect(balls[weekday]).toBe(ball);
       }
-      expect(compared.yours).toHaveLength(6);
+      expect(lines.yours.seventh).toMatchObject({ ball: balls[6], mark: null });
     })
   );
+});
+
+test.each([
+  [[1, 2, 9, 10, 11, 7], '2 matches'],
+  [[1, 2, 3, 10, 11, 7], '3 matches · ₩5,000 a game'],
+  [[1, 2, 3, 4, 11, 12], '4 matches · ₩50,000 a game'],
+  [[1, 2, 3, 4, 5, 12], '5 matches'],
+  [[1, 2, 3, 4, 5, 7], '5 matches and the bonus']
+])('%j against 1 to 6 and the bonus 7 reads %j', (line, text) => {
+  expect(formatScore(getDrawScore(line, [1, 2, 3, 4, 5, 6], 7))).toBe(text);
 });

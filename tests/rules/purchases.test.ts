@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { MAX_AMOUNT } from '@/lib/constants/purchases';
 import { formatWon, parseWon } from '@/utils/numberUtils';
+import { formatOutcome, formatPurchase, formatWinnings } from '@/utils/outcomeUtils';
 import { purchaseFormSchema } from '@/utils/purchaseForm';
 
 const check = (texts) =>
@@ -69,4 +70,34 @@ test('any amount reads back exactly as it is shown', () => {
       expect(parseWon(formatWon(amount))).toBe(amount);
     })
   );
+});
+
+test.each([
+  [{ won: '1500000' }, /winnings but no tickets/],
+  [{ spent: '5000' }, /spent but no tickets/]
+])('%j with no tickets is pointed out at the tickets', (texts, message) => {
+  expect(check({ tickets: '0', ...texts }).error.issues).toMatchObject([
+    { path: ['tickets'], message: expect.stringMatching(message) }
+  ]);
+});
+
+test('what was never logged is not told as a fact', () => {
+  const bought = { bought: true, tickets: 2, spent: 2000, won: 0 };
+  const logs = [null, { ...bought, bought: false }, bought, { ...bought, won: 5000 }];
+  expect(logs.map(formatWinnings)).toEqual([
+    'Not logged',
+    'Not bought',
+    'Winnings not logged',
+    'Won ₩5,000'
+  ]);
+  expect(logs.map(formatPurchase)).toEqual([
+    'Not logged',
+    'Not bought',
+    '2 tickets · ₩2,000',
+    '2 tickets · ₩2,000 · Won ₩5,000'
+  ]);
+  expect([0, 5000].map((won) => formatOutcome(5, won))).toEqual([
+    '5th prize',
+    '5th prize · Won ₩5,000'
+  ]);
 });

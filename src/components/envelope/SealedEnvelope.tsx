@@ -18,7 +18,7 @@ const SealedEnvelope = ({ weekId, onOpen }: ISealedEnvelopeProps): ReactElement 
     <Tappable
       testID="envelope-open"
       aria-label={WORDING.envelope.open}
-      className="grow items-center justify-center gap-2"
+      className="grow items-center justify-center gap-2 p-4"
       onPress={onOpen}
     >
       <Svg width={280} height={200} viewBox="0 0 280 200">

@@ -7,7 +7,6 @@ import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
 import Overlay from '@/components/views/Overlay';
 import Prompt from '@/components/views/Prompt';
-import TopFade from '@/components/views/TopFade';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
 
@@ -44,7 +43,6 @@ const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {
       <KeyboardAwareScrollView bottomOffset={ROOM_BELOW_FIELD} keyboardShouldPersistTaps="handled">
         <View className="gap-4 px-4 pb-4 pt-3">{children}</View>
       </KeyboardAwareScrollView>
-      <TopFade />
       {leaving && (
         <Overlay label={words.leaveTitle} onClose={handleStay}>
           <Prompt title={words.leaveTitle}>

@@ -18,7 +18,7 @@ export interface INumberBoxProps<TTexts extends FieldValues, TValues> extends Pi
   /** Called by the keyboard's return key. */
   onReturn: () => void;
   isLast?: boolean;
-  /** It then shows zero, and keeps its text for later. */
+  /** It is then dimmed and looks empty, but keeps its text for later and can be typed in. */
   isOff?: boolean;
   className?: string;
 }
@@ -44,6 +44,7 @@ const NumberBox = <TTexts extends FieldValues, TValues>({
   const look = useTextStyle('strong', 'ink', 1.6);
   const [isFocused, setIsFocused] = useState(false);
 
+  const text = isOff ? '' : value;
   const frame = invalid
     ? 'border-2 border-danger'
     : isFocused
@@ -59,21 +60,20 @@ const NumberBox = <TTexts extends FieldValues, TValues>({
       testID={testID}
       aria-label={label}
       aria-invalid={invalid}
-      aria-disabled={isOff}
-      readOnly={isOff}
-      value={isOff ? '0' : value}
+      value={text}
       inputMode="numeric"
       enterKeyHint={isLast ? 'done' : 'next'}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       autoComplete="off"
       autoCorrect={false}
-      // A browser selects a tick later, which in an empty box would catch the first digit typed.
-      selectTextOnFocus={value !== ''}
+      // A browser selects a tick later, and Android at its next layout. In an empty or focused box
+      // that would catch the first digit typed.
+      selectTextOnFocus={text !== '' && !isFocused}
       cursorColor={colors.accent}
       submitBehavior="submit"
       blurOnSubmit={false}
       maxFontSizeMultiplier={look.maxFontSizeMultiplier}
-      className={`min-h-11 rounded-lg px-2 py-0 ${frame} ${isOff ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-11 rounded-lg px-2 py-0 ${frame} ${isOff && !isFocused ? 'opacity-60' : ''} ${className}`}
       // A line height would push the text off centre on iOS.
       style={{ ...look.style, lineHeight: undefined, textAlign: 'center' }}
       onChangeText={onType ?? onChange}

@@ -3,85 +3,71 @@ import { View } from 'react-native';
 
 import AppText from '@/components/text/AppText';
 import RowGroup from '@/components/views/RowGroup';
-import { SATURDAY } from '@/lib/constants/lottery';
+import useColumnWidth from '@/hooks/useColumnWidth';
+import { GUTTER } from '@/lib/constants/layout';
+import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import type { IDrawResult } from '@/lib/types/diary/IDrawResult';
-import type { IWeekWithBalls } from '@/lib/types/diary/IWeek';
-import { compareLines, formatMatches, type IComparedBall } from '@/utils/comparisonUtils';
+import { compareLines, type IComparedLine } from '@/utils/comparisonUtils';
 
 import ComparedBall from './parts/ComparedBall';
 
 interface IComparisonProps {
-  week: IWeekWithBalls;
+  /** The week's seven slots. */
+  balls: (number | null)[];
   result: IDrawResult;
 }
 
-interface ILineColumnProps {
+interface ILineRowProps extends IComparedLine {
   title: string;
-  line: IComparedBall[];
-  seventh: IComparedBall | null;
+  hasWeekdays?: boolean;
   testID: string;
 }
 
+// The card's margins and padding, the plus, and the least gaps.
+const ROOM_AROUND_BALLS = 2 * (GUTTER + 13) + 10 + DAYS_IN_WEEK * 4;
+const LARGEST_BALL = 44;
+
 const words = WORDING.result;
 
-const LineColumn = ({ title, line, seventh, testID }: ILineColumnProps): ReactElement => (
-  <View testID={testID} className="flex-1 gap-1">
-    <AppText role="heading" variant="strong" maxScale={1.2} className="px-1 py-1">
-      {title}
-    </AppText>
-    <View className="grow gap-1">
-      {line.map((compared) => (
-        <ComparedBall key={compared.ball} {...compared} />
-      ))}
-    </View>
-    <View className="h-px bg-line" />
-    {seventh ? <ComparedBall {...seventh} /> : <View className="h-12" />}
-  </View>
-);
-
-/** The rank, over the diarist's line and the winning line side by side. */
-const Comparison = ({ week, result }: IComparisonProps): ReactElement => {
-  const { yours, winning, bonus } = compareLines(week.balls, result);
-  const saturdayBall = week.balls[SATURDAY];
+const LineRow = ({ title, main, seventh, hasWeekdays, testID }: ILineRowProps): ReactElement => {
+  const room = useColumnWidth() - ROOM_AROUND_BALLS;
+  const size = Math.min(LARGEST_BALL, Math.floor(room / DAYS_IN_WEEK));
   return (
-    <>
-      <View className="items-center">
-        <AppText
-          testID="result-rank"
-          role="heading"
-          variant="title"
-          color={result.rank === null ? 'ink' : 'accent'}
-        >
-          {words.rank(result.rank)}
-        </AppText>
-        <AppText variant="subtitle" className="text-center">
-          {formatMatches(result)}
-        </AppText>
-      </View>
-      {week.mainNumbers.length === 0 && <AppText variant="subtitle">{words.withdrawn}</AppText>}
-      <RowGroup>
-        <View className="flex-row gap-2 p-2">
-          <LineColumn
-            testID="result-yours"
-            title={words.yourLine}
-            line={yours}
-            seventh={
-              saturdayBall
-                ? { ball: saturdayBall, weekday: SATURDAY, isMatched: false, isWinningBonus: false }
-                : null
-            }
-          />
-          <LineColumn
-            testID="result-winning"
-            title={words.winningLine}
-            line={winning}
-            seventh={bonus}
-          />
+    <View testID={testID} className="gap-1">
+      <AppText role="heading" aria-level={2} variant="note" maxScale={1.6}>
+        {title}
+      </AppText>
+      <View className="flex-row justify-between">
+        {main.map((compared) => (
+          <ComparedBall key={compared.ball} {...compared} size={size} hasWeekday={hasWeekdays} />
+        ))}
+        <View aria-hidden className="justify-center" style={{ height: size }}>
+          <AppText variant="label" maxScale={1}>
+            {seventh && '+'}
+          </AppText>
         </View>
-      </RowGroup>
-      <AppText variant="note">{words.saturdayNote}</AppText>
-    </>
+        {seventh ? <ComparedBall {...seventh} size={size} /> : <View style={{ width: size }} />}
+      </View>
+    </View>
+  );
+};
+
+/** The diarist's line over the winning line. */
+const Comparison = ({ balls, result }: IComparisonProps): ReactElement => {
+  const { yours, winning } = compareLines(balls, result);
+  return (
+    <RowGroup>
+      <View className="gap-2 p-3">
+        <LineRow hasWeekdays testID="result-yours" title={words.yourLine} {...yours} />
+        <LineRow testID="result-winning" title={words.winningLine} {...winning} />
+        {result.bonusMatched && (
+          <AppText testID="result-bonus-note" variant="note" className="pt-1">
+            {(result.rank === 2 ? words.bonusCounts : words.bonusIdle)(result.winningBonus)}
+          </AppText>
+        )}
+      </View>
+    </RowGroup>
   );
 };
 

@@ -6,17 +6,23 @@ import FormBody from '@/components/fields/FormBody';
 import NumberRow from '@/components/fields/NumberRow';
 import ErrorNote from '@/components/text/ErrorNote';
 import RowGroup from '@/components/views/RowGroup';
+import SheetHeader from '@/components/views/SheetHeader';
 import usePurchaseForm from '@/hooks/results/usePurchaseForm';
+import useRouter from '@/hooks/useRouter';
 import { MAX_AMOUNT } from '@/lib/constants/purchases';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPurchase } from '@/lib/types/diary/IPurchase';
+import { formatFullWeekRange } from '@/utils/formatUtils';
 import { formatWon, parseWon } from '@/utils/numberUtils';
 
-import PurchaseHeader from './PurchaseHeader';
+import EraseQuestion from './parts/EraseQuestion';
+import PrizeSuggestion from './parts/PrizeSuggestion';
 
 interface IPurchaseFormProps {
   weekId: string;
   stored: IPurchase | null;
+  /** What the week's result came to, if it has been checked. */
+  rank: number | null;
 }
 
 const words = WORDING.purchase;
@@ -24,12 +30,19 @@ const words = WORDING.purchase;
 const getAmountNote = (text: string): string | null =>
   parseWon(text) <= MAX_AMOUNT ? formatWon(parseWon(text)) : null;
 
-const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
+/** The content of the purchase sheet. Save stands at its top, clear of the keyboard. */
+const PurchaseForm = ({ weekId, stored, rank }: IPurchaseFormProps): ReactElement => {
+  const router = useRouter();
   const form = usePurchaseForm(weekId, stored);
   const shared = { control: form.control, focus: form.focus, isOff: !form.isBought };
   return (
     <>
-      <PurchaseHeader weekId={weekId}>
+      <SheetHeader
+        title={words.title}
+        subtitle={formatFullWeekRange(weekId)}
+        // The sheet stays up behind the question about unsaved typing.
+        onClose={form.isUnsaved ? router.goBack : undefined}
+      >
         <TextButton
           testID="purchase-save"
           kind="plain"
@@ -37,7 +50,7 @@ const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
           disabled={form.isSaving}
           onPress={form.handleSave}
         />
-      </PurchaseHeader>
+      </SheetHeader>
       <FormBody isUnsaved={form.isUnsaved}>
         <ErrorNote message={form.saveError} />
         <RowGroup>
@@ -47,14 +60,12 @@ const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
             isChecked={form.isBought}
             onToggle={form.handleToggleBought}
           />
-        </RowGroup>
-        <RowGroup>
           <NumberRow
             {...shared}
             name="tickets"
             testID="purchase-tickets"
             label={words.tickets}
-            onType={form.handleTypeTickets}
+            onType={(text) => form.handleType('tickets', text)}
             onReturn={() => form.focus.moveTo('spent')}
           />
           <NumberRow
@@ -63,7 +74,7 @@ const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
             testID="purchase-spent"
             label={words.spent}
             getNote={getAmountNote}
-            onType={form.handleTypeSpent}
+            onType={(text) => form.handleType('spent', text)}
             onReturn={() => form.focus.moveTo('won')}
           />
           <NumberRow
@@ -73,10 +84,17 @@ const PurchaseForm = ({ weekId, stored }: IPurchaseFormProps): ReactElement => {
             testID="purchase-won"
             label={words.won}
             getNote={getAmountNote}
+            onType={(text) => form.handleType('won', text)}
             onReturn={form.handleSave}
           />
         </RowGroup>
+        {!form.hasWinnings && (
+          <PrizeSuggestion rank={rank} onAccept={(won) => form.handleType('won', `${won}`)} />
+        )}
       </FormBody>
+      {form.isAskingToErase && stored && (
+        <EraseQuestion logged={stored} onKeep={form.handleKeep} onErase={form.handleErase} />
+      )}
     </>
   );
 };

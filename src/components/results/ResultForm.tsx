@@ -41,7 +41,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
         <View className="gap-2 px-4 py-3">
           <View>
             <AppText maxScale={1.6}>{words.winningNumbers}</AppText>
-            <AppText variant="note">{words.typingHint}</AppText>
+            {!stored && <AppText variant="note">{words.typingHint}</AppText>}
           </View>
           <View className="flex-row flex-wrap justify-between gap-y-2">
             {Array.from({ length: MAIN_COUNT }, (_, index) => (

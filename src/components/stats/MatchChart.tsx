@@ -7,8 +7,8 @@ import TitledGroup from '@/components/views/TitledGroup';
 import { CHART_WEEKS, type IChartPage } from '@/hooks/stats/useStats';
 import { MAIN_COUNT } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
-import { getSaturday } from '@/utils/dateUtils';
-import { formatFullDate, formatMonthDay } from '@/utils/formatUtils';
+import { getCalendarDay, getSaturday } from '@/utils/dateUtils';
+import { formatFullDate, formatShortMonth } from '@/utils/formatUtils';
 
 const HEIGHT_OF_A_MATCH = 16;
 // No match still leaves a mark, so that the week is seen to be checked.
@@ -21,7 +21,7 @@ const { stats, result } = WORDING;
 const MatchChart = ({ weeks, handleEarlier, handleLater }: IChartPage): ReactElement => {
   const bars = weeks.map(({ weekId, matches }) => {
     const date = getSaturday(weekId);
-    const [month, day] = formatMonthDay(date).split(' ');
+    const [month, { day }] = [formatShortMonth(date), getCalendarDay(date)];
     return { matches, month, day, fullDate: formatFullDate(date), monthId: date.slice(0, 7) };
   });
   const isPaged = !!(handleEarlier ?? handleLater);
@@ -65,6 +65,7 @@ const MatchChart = ({ weeks, handleEarlier, handleLater }: IChartPage): ReactEle
       {isPaged && (
         <View className="flex-row items-center">
           <GlyphButton
+            isRepeatable
             testID="stats-earlier"
             icon="previous"
             label={stats.earlier}
@@ -75,6 +76,7 @@ const MatchChart = ({ weeks, handleEarlier, handleLater }: IChartPage): ReactEle
             {`${bars[0]?.fullDate} – ${bars.at(-1)?.fullDate}`}
           </AppText>
           <GlyphButton
+            isRepeatable
             testID="stats-later"
             icon="next"
             label={stats.later}

@@ -35,7 +35,7 @@ const useResultForm = (
   stored: TWinningLine | null,
   onSaved: () => void
 ): IResultForm => {
-  const { control, handleSubmit, setValue, trigger } = useForm({
+  const { control, getValues, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(createResultFormSchema(weekId)),
     defaultValues: getResultTexts(weekId, stored)
   });
@@ -49,7 +49,7 @@ const useResultForm = (
     focus.moveTo(`numbers.${Math.min(index, MAIN_COUNT)}`);
 
   const handleTypeNumber = (index: number, text: string): void => {
-    const { texts, finished } = dealNumbers(text, MAIN_COUNT + 1 - index);
+    const { texts, finished } = dealNumbers(text, getValues('numbers').slice(index));
     texts.forEach((dealt, step) =>
       setValue(`numbers.${index + step}`, dealt, { shouldDirty: true })
     );

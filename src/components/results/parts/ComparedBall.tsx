@@ -2,44 +2,64 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import Ball from '@/components/balls/Ball';
-import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
 import { WORDING } from '@/lib/constants/wording';
 import type { IComparedBall } from '@/utils/comparisonUtils';
 import { formatShortWeekday, formatWeekday } from '@/utils/formatUtils';
 
-const words = WORDING.result;
+interface IComparedBallProps extends IComparedBall {
+  size: number;
+  /** Whether a marked ball stands over the weekday that issued it. */
+  hasWeekday?: boolean;
+}
 
-/** A ball of either line. A match has a frame, a tick and the weekday that issued it. */
+const words = WORDING.result;
+const TEST_IDS = { match: 'result-match', bonus: 'result-bonus-match' };
+const SPOKEN_MARKS = { match: words.matched, bonus: words.winningBonus };
+
+/** A ball of either line. A match is lit, the winning bonus is ringed, and the rest are plain. */
 const ComparedBall = ({
   ball,
-  isMatched,
-  isWinningBonus,
-  weekday
-}: IComparedBall): ReactElement => {
-  const getLabels = (formatName: (index: number) => string): string[] => [
-    ...(weekday !== null ? [formatName(weekday)] : isMatched ? [words.deletedDay] : []),
-    ...(isWinningBonus ? [words.winningBonus] : [])
-  ];
+  mark,
+  weekday,
+  size,
+  hasWeekday
+}: IComparedBallProps): ReactElement => {
+  const formatSource = (formatName: (index: number) => string): string =>
+    weekday === null ? words.deletedDay : formatName(weekday);
   return (
     <View
       accessible
       role="img"
-      aria-label={[ball, isMatched && words.matched, ...getLabels(formatWeekday)]
-        .filter(Boolean)
-        .join(', ')}
-      testID={isMatched ? 'result-match' : undefined}
-      className={`h-12 flex-row items-center gap-2 rounded-lg border-2 px-1 ${isMatched ? 'border-accent' : 'border-transparent'}`}
+      aria-label={[ball, ...(mark ? [SPOKEN_MARKS[mark], formatSource(formatWeekday)] : [])].join(
+        ', '
+      )}
+      testID={mark ? TEST_IDS[mark] : undefined}
+      className="items-center gap-0.5"
+      style={{ width: size }}
     >
-      <Ball number={ball} size={34} />
-      <View className="flex-1">
-        {getLabels(formatShortWeekday).map((label) => (
-          <AppText key={label} variant="label" color={isMatched ? 'ink' : 'soft'} numberOfLines={1}>
-            {label}
+      {mark === 'match' ? (
+        <Ball number={ball} size={size} />
+      ) : (
+        <View
+          className={`items-center justify-center rounded-full ${mark ? 'border-2 border-dashed border-accent' : 'border border-line'}`}
+          style={{ width: size, height: size }}
+        >
+          <AppText variant="tightTitle" color={mark ? 'accent' : 'soft'}>
+            {ball}
           </AppText>
-        ))}
-      </View>
-      {isMatched && <Glyph name="check" color="accent" size={18} />}
+        </View>
+      )}
+      {mark && hasWeekday && (
+        <AppText
+          variant="label"
+          color="ink"
+          maxScale={weekday === null ? 1 : undefined}
+          className="w-14 text-center"
+        >
+          {formatSource(formatShortWeekday)}
+        </AppText>
+      )}
     </View>
   );
 };

@@ -8,6 +8,7 @@ export const envelope = {
   seeResult: 'See result',
   share: 'Share',
   brand: 'LUCKY DIARY',
+  weekday: (name: string): string => name.toUpperCase(),
   bonus: 'BONUS · SAT',
   salesOpen: (when: string): string => `Sales close ${when}, your time.`,
   salesClosed:

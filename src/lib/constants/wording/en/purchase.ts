@@ -21,6 +21,7 @@ export const purchase = {
   eraseTitle: 'Erase what you logged?',
   eraseNote: (logged: string): string =>
     `Saving this week as “not bought” erases its log: ${logged}.`,
+  keep: 'Keep it',
   erase: 'Erase and save',
 
   notTickets: 'Type a whole number of tickets, from 0 to 100.',

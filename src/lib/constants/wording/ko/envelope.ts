@@ -10,6 +10,7 @@ export const envelope: typeof english = {
   seeResult: '결과 보기',
   share: '공유',
   brand: 'LUCKY DIARY',
+  weekday: (name) => name,
   bonus: '보너스 · 토',
   salesOpen: (when) => `${when}에 판매가 마감돼요.`,
   salesClosed:

@@ -22,6 +22,7 @@ export const purchase: typeof english = {
 
   eraseTitle: '기록을 지울까요?',
   eraseNote: (logged) => `‘구매 안 함’으로 저장하면 이 기록이 지워져요.\n${logged}`,
+  keep: '그대로 두기',
   erase: '지우고 저장',
 
   notTickets: '게임 수는 0부터 100까지 숫자로 입력해 주세요.',
