@@ -126,7 +126,9 @@ test.describe('in Korean', () => {
 
     await page.getByTestId('purchase-suggestion').tap();
     await page.getByTestId('purchase-save').tap();
-    await expect(page.getByTestId('numbers-logged')).toHaveText('12게임 · 12,000원 · 당첨금 5,000원');
+    await expect(page.getByTestId('numbers-logged')).toHaveText(
+      '12게임 · 12,000원 · 당첨금 5,000원'
+    );
 
     await page.goto(`/result/${WEEK}`);
     await expect(page.getByTestId('result-rank')).toHaveText('5등');

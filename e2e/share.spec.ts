@@ -165,7 +165,11 @@ test('very long pictures are saved like any other', async ({ app, page }) => {
     { width: 1080, height: 12_000 },
     { width: 14_000, height: 3000 }
   ];
-  await app.launch({ at: AT, diary: { days: [{ date: WEEK, photos }] }, path: `/share/day/${WEEK}` });
+  await app.launch({
+    at: AT,
+    diary: { days: [{ date: WEEK, photos }] },
+    path: `/share/day/${WEEK}`
+  });
   await page.getByRole('radio', { name: 'Grid' }).tap();
   const { image } = await saveCard(page);
 
