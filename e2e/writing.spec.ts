@@ -66,7 +66,7 @@ test('composed text and a caption survive Back and a reload right after the last
       // The draft is saved and the editor drawn again in the middle of the syllable.
       await expect
         .poll(() => page.evaluate(() => localStorage['draftJournal\\journal']), { intervals: [50] })
-        .toBe('{}');
+        .toBe('[]');
     }
     await keyboard.send('Input.insertText', { text: steps.at(-1) });
   };

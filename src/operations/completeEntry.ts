@@ -1,5 +1,4 @@
 import { createId, sha256 } from '@/device/crypto';
-import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
 import type { IDraft } from '@/lib/types/diary/IDraft';
 import type { TSql } from '@/storage/database';
@@ -14,14 +13,9 @@ import { getFinishedDraft, getLockReason } from '@/utils/draftUtils';
 import { getDrawScore } from '@/utils/drawUtils';
 import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
+import { writeWithJournal } from './autosave';
+import { requirePhotoFiles } from './photoStore';
 import type { IServices } from './services';
-
-const requirePhotoFiles = async ({ device }: IServices, { photos }: IDraft): Promise<void> => {
-  const uris = await Promise.all(
-    photos.map(({ fileUri }) => device.photoFiles.getUri(fileUri, 'full'))
-  );
-  if (uris.includes(null)) throw new DiaryError(WORDING.editor.fileMissing(uris.indexOf(null) + 1));
-};
 
 /** A result outlives a deleted day, so a line that is whole again is scored again. */
 const rescoreWeek = async (sql: TSql, weekId: string): Promise<void> => {
@@ -39,15 +33,15 @@ export const completeEntry = async (services: IServices, draft: IDraft): Promise
   const { date, body, photos } = getFinishedDraft(draft);
   const weekId = getWeekId(date);
   const ballIndex = getWeekdayIndex(date);
-  await requirePhotoFiles(services, draft);
 
-  return services.database.write(async (sql) => {
+  return writeWithJournal(services, async (sql) => {
     const balls = await getWeekBalls(sql, weekId);
     const issued = balls[ballIndex];
     if (issued) return issued;
 
     const lockReason = getLockReason(date, getLocalDate(moment));
     if (lockReason) throw new DiaryError(lockReason);
+    await requirePhotoFiles(services, photos);
 
     const id = createId();
     const writtenAt = getUtcStamp(moment.instant);

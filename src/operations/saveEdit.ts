@@ -7,17 +7,20 @@ import { saveEntryPhotos } from '@/storage/photosStorage';
 import { getUtcStamp } from '@/utils/dateUtils';
 import { getFileUris, getFinishedDraft, isSameWriting } from '@/utils/draftUtils';
 
-import { deleteUnusedPhotoFiles } from './photoStore';
+import { writeWithJournal } from './autosave';
+import { deleteUnusedPhotoFiles, requirePhotoFiles } from './photoStore';
 import type { IServices } from './services';
 
 /** Gives a filled day the draft's writing and photos. Its ball and `writtenAt` stay. */
 export const saveEdit = async (services: IServices, draft: IDraft): Promise<void> => {
   const edit = getFinishedDraft(draft);
   const updatedAt = getUtcStamp(services.device.clock.getMoment().instant);
-  const before = await services.database.write(async (sql) => {
+  const before = await writeWithJournal(services, async (sql) => {
     const entry = await getEntry(sql, edit.date);
     if (!entry) throw new DiaryError(WORDING.editor.entryGone);
     if (!isSameWriting(entry, edit)) {
+      // A day that was imported without one of its files can still be edited.
+      await requirePhotoFiles(services, edit.photos, entry.photos);
       await saveEntryBody(sql, entry.id, edit.body, updatedAt);
       await saveEntryPhotos(sql, entry.id, edit.photos);
     }

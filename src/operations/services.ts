@@ -1,5 +1,6 @@
 import type { TDevice } from '@/device/device';
 import { type IDatabase, openDatabase } from '@/storage/database';
+import { openJournal } from '@/storage/draftJournal';
 
 /** What every operation works with. */
 export interface IServices {
@@ -7,9 +8,13 @@ export interface IServices {
   device: TDevice;
   /** Photo files written since launch. No record may refer to them yet, so the sweep spares them. */
   freshFiles: Set<string>;
+  /** Photo files that an Undo could still bring back. Nothing deletes them. */
+  fileHolds: Set<Set<string>>;
 }
 
 export const openServices = async (device: TDevice): Promise<IServices> => {
   await device.diaryLock.acquire();
-  return { database: await openDatabase(), device, freshFiles: new Set() };
+  const database = await openDatabase();
+  await database.read(openJournal);
+  return { database, device, freshFiles: new Set(), fileHolds: new Set() };
 };

@@ -1,4 +1,6 @@
+import { logFailure } from '@/device/log';
 import type { IDraft } from '@/lib/types/diary/IDraft';
+import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
 import type { TSql } from './database';
 import { getJournal } from './draftJournal';
@@ -26,14 +28,30 @@ const applyJournal = <TRow extends { date: string }>(
   ].sort((a, b) => (a.date < b.date ? -1 : 1));
 };
 
+/** A photo that is no longer well formed is left out, so that it cannot cost the writing. */
+const parsePhotos = async (stored: unknown[]): Promise<IPhoto[]> => {
+  if (stored.length === 0) return [];
+  const { photoSchema } = await import('@/lib/photoSchema');
+  return stored.flatMap((photo) => {
+    const { data, error } = photoSchema.safeParse(photo);
+    if (error) logFailure('Reading a draft’s photo', error);
+    return data ?? [];
+  });
+};
+
 export const getDraftsBetween = async (sql: TSql, from: string, to: string): Promise<IDraft[]> => {
   const rows = await sql.getAllAsync<Record<keyof IDraft, string>>(
     'SELECT * FROM drafts WHERE date BETWEEN ? AND ?',
     from,
     to
   );
-  const drafts = rows.map((row): IDraft => ({ ...row, photos: JSON.parse(row.photos) }));
-  return applyJournal(drafts, from, to);
+  const drafts = rows.map((row) => ({ ...row, photos: JSON.parse(row.photos) as unknown[] }));
+  return Promise.all(
+    applyJournal(drafts, from, to).map(async (draft) => ({
+      ...draft,
+      photos: await parsePhotos(draft.photos)
+    }))
+  );
 };
 
 export const getDraft = async (sql: TSql, date: string): Promise<IDraft | null> =>

@@ -4,7 +4,7 @@ import type { TSql } from './database';
 
 const ROWS_IN_A_BATCH = 100;
 
-const toBindValue = (value: unknown): SQLiteBindValue =>
+const toBindValue = (value: unknown = null): SQLiteBindValue =>
   typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SQLiteBindValue);
 
 /**

@@ -62,5 +62,12 @@ export const MIGRATIONS: string[] = [
     spent INTEGER NOT NULL CHECK (spent >= 0),
     won INTEGER NOT NULL CHECK (won >= 0)
   );
+  `,
+  `
+  -- One row: the last of the draft journal's changes that this database has taken in.
+  CREATE TABLE journal (revision INTEGER NOT NULL);
+  INSERT INTO journal VALUES (0);
+
+  ALTER TABLE photos ADD COLUMN sourceName TEXT;
   `
 ];

@@ -5,26 +5,18 @@ import type { TSql } from './database';
 import { getJournal } from './draftJournal';
 import { insertRows } from './insertRows';
 
-const COLUMNS = [
-  'id',
-  'entryId',
-  'fileUri',
-  'takenAt',
-  'lat',
-  'lng',
-  'isCover',
-  'cropRect',
-  'width',
-  'height',
-  'caption'
-] as const;
-
-type TPhotoRow = Omit<IEntryPhoto, 'isCover' | 'cropRect'> & { isCover: number; cropRect: string };
+type TPhotoRow = Omit<IEntryPhoto, 'isCover' | 'cropRect' | 'sourceName'> & {
+  isCover: number;
+  cropRect: string;
+  sourceName: string | null;
+};
 
 // Save
 
-export const saveNewPhotos = (sql: TSql, photos: IEntryPhoto[]): Promise<void> =>
-  insertRows(sql, 'photos', COLUMNS, photos);
+export const saveNewPhotos = async (sql: TSql, photos: IEntryPhoto[]): Promise<void> => {
+  const { photoSchema } = await import('@/lib/photoSchema');
+  await insertRows(sql, 'photos', ['entryId', ...photoSchema.keyof().options], photos);
+};
 
 /** Makes these the entry's only photos. */
 export const saveEntryPhotos = async (
@@ -54,8 +46,9 @@ export const getPhotosBetween = async (
     to
   );
   const byEntry = new Map<string, IPhoto[]>();
-  for (const { entryId, isCover, cropRect, ...rest } of sortByTime(rows)) {
-    const photo = { ...rest, isCover: isCover === 1, cropRect: JSON.parse(cropRect) };
+  for (const { entryId, isCover, cropRect, sourceName, ...rest } of sortByTime(rows)) {
+    const photo: IPhoto = { ...rest, isCover: isCover === 1, cropRect: JSON.parse(cropRect) };
+    if (sourceName !== null) photo.sourceName = sourceName;
     byEntry.set(entryId, [...(byEntry.get(entryId) ?? []), photo]);
   }
   return byEntry;

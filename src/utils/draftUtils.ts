@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { MAX_BODY_LENGTH, MAX_CAPTION_LENGTH, MAX_PHOTOS } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
@@ -33,7 +35,7 @@ export const getFileUris = (photos: IPhoto[]): string[] => photos.map((photo) =>
 // Writing
 
 export const isSameWriting = (a: IDraft, b: IDraft): boolean =>
-  a.body === b.body && JSON.stringify(a.photos) === JSON.stringify(b.photos);
+  a.body === b.body && isEqual(a.photos, b.photos);
 
 export const getStorableDraft = ({ date, body, photos }: IDraft): IDraft => ({
   date,

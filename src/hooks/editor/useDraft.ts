@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import type { IDraft } from '@/lib/types/diary/IDraft';
-import { createAutosave } from '@/operations/autosave';
-import { deleteUnusedPhotoFiles } from '@/operations/photoStore';
+import { createAutosave, discardDraft } from '@/operations/autosave';
+import { createFileHold } from '@/operations/photoStore';
 import { useServices } from '@/providers/ServicesProvider';
-import { getFileUris, getStorableDraft, isSameWriting } from '@/utils/draftUtils';
+import { getStorableDraft, isSameWriting } from '@/utils/draftUtils';
 
 import type { IOpenedDay } from './useOpenedDay';
 
@@ -19,7 +19,7 @@ export interface IDraftState {
   isBegun: boolean;
   saveError: unknown;
   change: (update: (draft: IDraft) => IDraft) => void;
-  /** Saves what is pending and hands the draft to `work`. If that succeeds, autosave ends. */
+  /** Hands the draft to `work`. If that succeeds, autosave ends. */
   conclude: <TResult>(work: (draft: IDraft) => Promise<TResult>) => Promise<TResult>;
   discard: () => Promise<void>;
 }
@@ -32,27 +32,29 @@ const useDraft = (day: IOpenedDay): IDraftState => {
   const [draft, setDraft] = useState(day.draft ?? base);
   const [saveError, setSaveError] = useState<unknown>(null);
   const [autosave] = useState(() => createAutosave(services, day.date, setSaveError));
+  const [fileHold] = useState(() => createFileHold(services));
 
   // Handlers can run again before the next render, so they build on this and not on the state.
   const latest = useRef(draft);
   const isConcluded = useRef(false);
-  const filesSeen = useRef(new Set(getFileUris(draft.photos)));
 
-  const { mutate: leave } = useDiaryMutation(async () => {
-    await autosave.flush();
-    await deleteUnusedPhotoFiles(services, [...filesSeen.current]);
-  });
+  const { mutate: leave } = useDiaryMutation(autosave.flush);
+
+  // Undo can bring a removed photo back for as long as the editor is open, also behind a screen.
+  useEffect(() => {
+    fileHold.add(latest.current.photos);
+    return () => void fileHold.release();
+  }, [fileHold]);
 
   useFocusEffect(
     useCallback(() => {
       const onOpening = latest.current;
-      const save = (): void => void autosave.flush().catch(() => undefined);
-      const subscription = AppState.addEventListener('change', save);
+      const subscription = AppState.addEventListener('change', autosave.flush);
       // A kill may have left the last words in the journal alone.
-      save();
+      void autosave.flush();
       return () => {
         subscription.remove();
-        if (latest.current !== onOpening || isConcluded.current) leave();
+        if (latest.current !== onOpening && !isConcluded.current) leave();
       };
     }, [autosave, leave])
   );
@@ -61,23 +63,17 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     if (isConcluded.current) return;
     const next = update(latest.current);
     latest.current = next;
-    getFileUris(next.photos).forEach((fileUri) => filesSeen.current.add(fileUri));
+    fileHold.add(next.photos);
     autosave.change(isSameWriting(next, base) ? null : getStorableDraft(next));
     setDraft(next);
   };
 
   const conclude: IDraftState['conclude'] = async (work) => {
     // A key that lands after this stays a draft, on top of the entry.
-    const finished = latest.current;
-    await autosave.flush();
-    const result = await work(finished);
+    const result = await work(latest.current);
     isConcluded.current = true;
+    setSaveError(null);
     return result;
-  };
-
-  const discard = async (): Promise<void> => {
-    await autosave.discard();
-    isConcluded.current = true;
   };
 
   return {
@@ -87,7 +83,7 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     saveError,
     change,
     conclude,
-    discard
+    discard: () => conclude(() => discardDraft(services, day.date))
   };
 };
 

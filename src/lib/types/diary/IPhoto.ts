@@ -1,25 +1,10 @@
-/** Fractions of the upright original. */
-export interface ICropRect {
-  x: number;
-  y: number;
-  w: number;
-  h: number;
-}
+import type { z } from 'zod';
 
-export interface IPhoto {
-  id: string;
-  /** Relative to the document directory, whose own path can change. */
-  fileUri: string;
-  /** ISO 8601 with the device's offset, so that the time shown stays put after travel. */
-  takenAt: string;
-  caption: string;
-  lat: number | null;
-  lng: number | null;
-  isCover: boolean;
-  cropRect: ICropRect;
-  width: number;
-  height: number;
-}
+import type { photoSchema } from '@/lib/photoSchema';
+
+export type IPhoto = z.infer<typeof photoSchema>;
+
+export type ICropRect = IPhoto['cropRect'];
 
 export interface IEntryPhoto extends IPhoto {
   entryId: string;
