@@ -14,13 +14,15 @@ import type { IServices } from './services';
 /** Gives a filled day the draft's writing and photos. Its ball and `writtenAt` stay. */
 export const saveEdit = async (services: IServices, draft: IDraft): Promise<void> => {
   const edit = getFinishedDraft(draft);
-  const updatedAt = getUtcStamp(services.device.clock.getMoment().instant);
+  const { instant } = services.device.clock.getMoment();
   const before = await writeWithJournal(services, async (sql) => {
     const entry = await getEntry(sql, edit.date);
     if (!entry) throw new DiaryError(WORDING.editor.entryGone);
     if (!isSameWriting(entry, edit)) {
       // A day that was imported without one of its files can still be edited.
       await requirePhotoFiles(services, edit.photos, entry.photos);
+      // The reader knows an edit by this stamp, so it grows even if the clock was set back.
+      const updatedAt = getUtcStamp(Math.max(instant, Date.parse(entry.updatedAt) + 1));
       await saveEntryBody(sql, entry.id, edit.body, updatedAt);
       await saveEntryPhotos(sql, entry.id, edit.photos);
     }

@@ -63,7 +63,7 @@ export const getStoredRevision = async (sql: TSql): Promise<number> =>
 const numberChanges = async (sql: TSql, journal: TJournal): Promise<IJournalChange[]> => {
   const changes: IJournalChange[] = [];
   for (const [date, draft] of Object.entries(journal)) {
-    const stored = await sql.getFirstAsync<{ body: string }>(
+    const [stored] = await sql.getAllAsync<{ body: string }>(
       'SELECT body FROM drafts WHERE date = ? UNION ALL SELECT body FROM entries WHERE date = ?',
       date,
       date

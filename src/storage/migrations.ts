@@ -69,5 +69,19 @@ export const MIGRATIONS: string[] = [
   INSERT INTO journal VALUES (0);
 
   ALTER TABLE photos ADD COLUMN sourceName TEXT;
+
+  CREATE TABLE IF NOT EXISTS importedSettings (json TEXT NOT NULL);
+
+  CREATE TABLE lastExport (exportedAt TEXT NOT NULL, via TEXT NOT NULL);
+  CREATE TABLE unexportedEntries (
+    entryId TEXT PRIMARY KEY NOT NULL REFERENCES entries (id) ON DELETE CASCADE
+  );
+  INSERT INTO unexportedEntries SELECT id FROM entries;
+  CREATE TRIGGER noteNewEntry AFTER INSERT ON entries BEGIN
+    INSERT INTO unexportedEntries VALUES (new.id);
+  END;
+  CREATE TRIGGER noteEditedEntry AFTER UPDATE OF updatedAt ON entries BEGIN
+    INSERT INTO unexportedEntries VALUES (new.id) ON CONFLICT DO NOTHING;
+  END;
   `
 ];
