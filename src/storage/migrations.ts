@@ -83,5 +83,18 @@ export const MIGRATIONS: string[] = [
   CREATE TRIGGER noteEditedEntry AFTER UPDATE OF updatedAt ON entries BEGIN
     INSERT INTO unexportedEntries VALUES (new.id) ON CONFLICT DO NOTHING;
   END;
+
+  -- Search keeps its index in memory, and learns from this which days to read again.
+  CREATE TABLE writingVersions (
+    date TEXT PRIMARY KEY NOT NULL REFERENCES entries (date) ON DELETE CASCADE,
+    version INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  INSERT INTO writingVersions SELECT date, random() FROM entries;
+  CREATE TRIGGER versionNewWriting AFTER INSERT ON entries BEGIN
+    INSERT INTO writingVersions VALUES (new.date, random());
+  END;
+  CREATE TRIGGER versionEditedWriting AFTER UPDATE OF body, updatedAt ON entries BEGIN
+    UPDATE writingVersions SET version = random() WHERE date = new.date;
+  END;
   `
 ];
