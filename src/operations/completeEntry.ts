@@ -18,7 +18,7 @@ import { requirePhotoFiles } from './photoStore';
 import type { IServices } from './services';
 
 /** A result outlives a deleted day, so a line that is whole again is scored again. */
-const rescoreWeek = async (sql: TSql, weekId: string): Promise<void> => {
+export const rescoreWeek = async (sql: TSql, weekId: string): Promise<void> => {
   const result = await getDrawResult(sql, weekId);
   if (!result) return;
   const balls = await getWeekBalls(sql, weekId);
