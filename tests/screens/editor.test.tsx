@@ -257,5 +257,7 @@ test('an edit is a draft until it is saved or discarded, and the ball stays', as
     }
   ]);
   expect(await getStoredDraft(app, MONDAY)).toBeNull();
-  expect(await app.device.photoFiles.list()).toEqual([original.photos[1].fileUri]);
+  await waitFor(async () =>
+    expect(await app.device.photoFiles.list()).toEqual([original.photos[1].fileUri])
+  );
 });

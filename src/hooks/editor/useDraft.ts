@@ -70,7 +70,11 @@ const useDraft = (day: IOpenedDay): IDraftState => {
 
   const conclude: IDraftState['conclude'] = async (work) => {
     // A key that lands after this stays a draft, on top of the entry.
-    const result = await work(latest.current);
+    const result = await work(latest.current).catch(async (error) => {
+      // It is still a draft, and the diarist must learn at once if that cannot be saved either.
+      await autosave.flush();
+      throw error;
+    });
     isConcluded.current = true;
     setSaveError(null);
     return result;
