@@ -26,3 +26,4 @@ export const disclaimerAcceptedAtom = createSettingAtom('disclaimerAccepted');
 export const fixedReadModeAtom = createSettingAtom('fixedReadMode');
 export const readerTextScaleAtom = createSettingAtom('readerTextScale');
 export const isReaderDarkAtom = createSettingAtom('isReaderDark');
+export const exportPutOffAtom = createSettingAtom('exportPutOffAt');

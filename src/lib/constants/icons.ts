@@ -8,6 +8,7 @@ export const ICONS = {
   calendar: { symbol: 'calendar', glyph: '\uebcc' },
   camera: { symbol: 'camera', glyph: '\ue412' },
   check: { symbol: 'checkmark', glyph: '\ue5ca' },
+  clear: { symbol: 'xmark.circle', glyph: '\ue888' },
   clock: { symbol: 'clock', glyph: '\ue8b5' },
   close: { symbol: 'xmark', glyph: '\ue5cd' },
   copy: { symbol: 'doc.on.doc', glyph: '\ue14d' },
