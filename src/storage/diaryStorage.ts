@@ -1,5 +1,5 @@
 import { ALL_DATES } from '@/lib/constants/dates';
-import type { IDiaryRecords, IDiarySummary } from '@/lib/types/diary/IDiaryRecords';
+import type { IDiaryRecords } from '@/lib/types/diary/IDiaryRecords';
 
 import type { TSql } from './database';
 import { getDraftsBetween, saveDrafts } from './draftsStorage';
@@ -41,8 +41,3 @@ export const getWholeDiary = async (sql: TSql): Promise<IStoredDiary> => {
     purchases: await getPurchasesBetween(sql, ...ALL_DATES)
   };
 };
-
-export const getDiarySummary = async (sql: TSql): Promise<IDiarySummary> =>
-  (await sql.getFirstAsync(
-    'SELECT count(*) AS entryCount, max(date) AS latestDate FROM entries'
-  )) as IDiarySummary;

@@ -1,12 +1,28 @@
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
 
-// How SQLite, iOS, Android and browsers each say that the disk is full.
-const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota/i;
+const { common, failure } = WORDING;
 
-/** What to tell the diarist about a failure, naming its cause. */
+// How SQLite, Android, browsers and iOS, which answers in the phone's language, say each of these.
+const DISK_FULL =
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota|공간이 (부족|없|충분)/i;
+const KINDS: [RegExp, string][] = [
+  [/malformed|not a database|SQLITE_CORRUPT/i, failure.kinds.damagedDiary],
+  [/out ?of ?memory|allocation failed|failed to allocate/i, failure.kinds.memory],
+  [/EACCES|EPERM|permission|NotAllowedError|SecurityE|권한/i, failure.kinds.denied],
+  [/ENOENT|no such file|NotFoundError|FileNotFound|파일이 없/i, failure.kinds.fileGone],
+  [/\bEIO\b|I\/O error|NotReadableError/, failure.kinds.storage]
+];
+
+/** A want of space that the app found for itself, and words better than the device would. */
+export class SpaceError extends DiaryError {}
+
+export const isOutOfSpace = (error: unknown): boolean =>
+  error instanceof DiaryError ? error instanceof SpaceError : DISK_FULL.test(String(error));
+
+/** What to tell the diarist about a failure. A library's own words are for programmers. */
 export const getErrorMessage = (error: unknown): string => {
   if (error instanceof DiaryError) return error.message;
-  if (DISK_FULL.test(String(error))) return WORDING.common.diskFull;
-  return WORDING.common.failedBecause(error instanceof Error ? error.message : String(error));
+  if (isOutOfSpace(error)) return common.diskFull;
+  return KINDS.find(([words]) => words.test(String(error)))?.[1] ?? failure.unknown;
 };

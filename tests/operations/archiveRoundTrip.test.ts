@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import { zipper } from 'react-native-zip-archive';
 
 import { exportDiary } from '@/operations/archive/exportDiary';
-import { deleteEntry } from '@/operations/deleteEntry';
+import { deleteEntry, forgetDay } from '@/operations/deleteEntry';
 import { sweepLeftovers } from '@/operations/launch';
 import { saveDrafts } from '@/storage/draftsStorage';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
@@ -92,7 +92,10 @@ test.each([
   ['an empty diary', async () => undefined],
   [
     'a result whose line was withdrawn',
-    () => seedFullDiary(services).then(() => deleteEntry(services, '2026-12-29'))
+    () =>
+      seedFullDiary(services)
+        .then(() => deleteEntry(services, '2026-12-29'))
+        .then(forgetDay)
   ],
   [
     'the longest entry, and a draft past the limits',
@@ -178,10 +181,10 @@ describe('an export that cannot be whole', () => {
   afterEach(() => expect(listLeftovers()).toEqual([]));
 
   test('is refused before anything is written when space is short', async () => {
-    phone.freeBytes = 1000;
+    phone.freeBytes = 100;
     const { steps, error } = await runWithFault({}, () => exportDiary(services, createTask()));
     expect(error.message).toMatch(/not enough space: this needs 0.1 MB/);
-    expect(steps.filter((step) => !step.includes('SELECT'))).toEqual([]);
+    expect(steps.filter((step) => /^(create|copy|write|zip)/.test(step))).toEqual([]);
   });
 
   test('is refused when the zip library reports success and leaves a photo out', async () => {
@@ -201,6 +204,16 @@ describe('an export that cannot be whole', () => {
     phone.isDiskFull = true;
     await expect(exportDiary(services, createTask())).rejects.toThrow(/ENOSPC/);
   });
+});
+
+test('an export needs the photos’ size once on iOS, which clones, and twice on Android', async () => {
+  const { photos } = await seedEntry(services, '2027-01-04');
+  writeFileSync(getPhotoPath(photos[0].fileUri), Buffer.alloc(1e6));
+  const needed = Platform.OS === 'ios' ? 1e6 : 2e6;
+  phone.freeBytes = needed;
+  await expect(exportDiary(services, createTask())).rejects.toThrow(/not enough space/);
+  phone.freeBytes = needed * 1.01;
+  expect((await exportBytes(services)).length).toBeGreaterThan(1e6);
 });
 
 test('a shared zip stays only while the receiver may be reading it', async () => {

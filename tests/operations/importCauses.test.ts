@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { provider } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { zipper } from 'react-native-zip-archive';
 
 import { getErrorMessage } from '@/utils/errorUtils';
 
 import {
   createTask,
+  exportBytes,
   getState,
   importBytes,
   listLeftovers,
@@ -17,7 +20,7 @@ import {
 } from '../support/archives';
 import { openTestServices, seedEntry } from '../support/diary';
 import { phone } from '../support/phone';
-import { readZip, writeZip } from '../support/zips';
+import { readZip, withMethod, writeZip } from '../support/zips';
 
 const FIXTURES = join(__dirname, '../fixtures/version-1');
 const ARCHIVE = readFileSync(join(FIXTURES, 'archive.zip'));
@@ -74,6 +77,7 @@ test.each([
     })
   ],
   ['zipped again on Windows', rezip((name) => `backup\\${name.replace('/', '\\')}`)],
+  ['with its names in capitals', rezip((name) => `Backup/${name.toUpperCase()}`)],
   ['beside an older copy in a folder', rezip((name) => name, { 'old/diary.json': '{}' })],
   [
     're-saved by an editor',
@@ -129,6 +133,14 @@ test.each([
   ['a text file', async () => Buffer.from('Dear diary'), /not a zip/],
   ['half an archive', async () => ARCHIVE.subarray(0, ARCHIVE.length / 2), /cut short/],
   ['another app’s zip', () => writeZip({ 'Journal.json': '{}' }), /not a Lucky Diary export/],
+  [
+    'an export inside another zip',
+    () => writeZip({ '__MACOSX/._내 일기.ZIP': 'junk', '내 일기.ZIP': ARCHIVE }),
+    /holds another zip, “내 일기.ZIP”. Unzip it/
+  ],
+  ['Deflate64', () => withMethod(ARCHIVE, 9), /compressed in a way that the app cannot read/],
+  ['bzip2', () => withMethod(ARCHIVE, 12), /compressed in a way/],
+  ['LZMA', () => withMethod(ARCHIVE, 14), /compressed in a way/],
   ['two diaries', rezip((name) => [`a/${name}`, `b/${name}`]), /more than one diary/],
   ['a password', rezip((name) => name, {}, { password: 'x', zipCrypto: true }), /has a password/],
   ['a name that climbs out', withName('photos/../../note.txt'), /leads outside/],
@@ -146,18 +158,27 @@ test.each([
     resave(({ format }) => JSON.stringify({ format, schemaVersion: 2 })),
     /Update the app/
   ],
-  ['cut JSON', resave((records) => JSON.stringify(records).slice(0, -9)), /not valid JSON/],
+  ['cut JSON', resave((records) => JSON.stringify(records).slice(0, -9)), /records cannot be read/],
   [
     'another encoding',
     resave((records) => Buffer.from(JSON.stringify(records).replace('Written', 'Café'), 'latin1')),
-    /UTF-8/
+    /saved again in another form/
   ],
   [
     'a broken record',
     change(({ entries }) => (entries[2].ball = 46)),
-    /broken: entries\[2\]\.ball/
+    /The entry of Dec 29, 2026: no valid ball/
   ],
   ['a missing photo', change((_, files) => delete files[DRAFT_PHOTO]), /missing .* Jan 5, 2027/],
+  [
+    'a photo that the zip’s own checksum gives away',
+    async () => {
+      const bytes = await rezip((name) => name)();
+      bytes[bytes.indexOf((await readZip(ARCHIVE))[DRAFT_PHOTO]) + 99] ^= 1;
+      return bytes;
+    },
+    /^A photo is damaged: Jan 5, 2027 at \d\d:\d\d\. Copy/
+  ],
   ['a shorter photo', change((_, files) => (files[DRAFT_PHOTO] = 'x')), /damaged: Jan 5, 2027/],
   ['an altered photo', change((_, files) => files[DRAFT_PHOTO][99]++), /damaged: Jan 5, 2027/]
 ])('%s is refused with its cause', (_name, create, cause) =>
@@ -174,4 +195,22 @@ test('a disk that fills meanwhile is not blamed on the archive', async () => {
   const fill = ({ stage }) =>
     stage === 'unpacking' && Object.assign(phone, { isDiskFull: true, freeBytes: 0 });
   await expectRefusal(() => stageBytes(services, ARCHIVE, createTask(fill)), /out of space/);
+});
+
+test('space that iOS would purge counts as free', async () => {
+  Object.assign(phone, { freeBytes: 1e9, purgeableBytes: 1e9 - 100 });
+  await importBytes(services, ARCHIVE);
+  await importBytes(services, await exportBytes(services));
+  expect(await getState(services)).toEqual(EXPECTED);
+});
+
+test('a file that its provider streams is read whole, or refused for that', async () => {
+  provider.isStreaming = true;
+  await importBytes(services, ARCHIVE);
+  expect(await getState(services)).toEqual(EXPECTED);
+
+  // iOS fetches the file before the picker closes.
+  if (Platform.OS === 'ios') return;
+  provider.breaksAt = 4000;
+  await expectRefusal(() => importBytes(services, ARCHIVE), /not be read in full from where/);
 });

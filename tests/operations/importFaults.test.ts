@@ -58,9 +58,9 @@ const expectUntouched = async () => {
 };
 
 test.each([
-  ['a failure', false],
-  ['a kill', true]
-])('%s at every step leaves the old diary or the new one, whole', async (_name, isKill) => {
+  ['a failure', false, 'replace'],
+  ['a kill', true, 'keep']
+])('%s at every step leaves the old diary or the new one, whole', async (_name, isKill, choice) => {
   const [oldDatabase, oldDocuments] = [databaseFile.read(), join(phone.root, 'documents')];
   const startOver = async () => {
     resetPhone();
@@ -70,13 +70,17 @@ test.each([
     services = await openTestServices();
   };
   await startOver();
-  const { steps } = await runWithFault({}, () => importBytes(services, archive));
+  const { steps } = await runWithFault({}, () => importBytes(services, archive, choice));
+  const [imported, fileCount] = [await getState(services), choice === 'keep' ? 13 : 11];
+  expect(imported.entries).toEqual(expect.arrayContaining(newDiary.entries));
   expect(steps).toEqual(expect.arrayContaining(['list zip', 'COMMIT', 'set theme']));
 
   for (let at = 0; at < steps.length; at++) {
     await startOver();
     const isSwitched = at > steps.indexOf('COMMIT');
-    const { error } = await runWithFault({ at, isKill }, () => importBytes(services, archive));
+    const { error } = await runWithFault({ at, isKill }, () =>
+      importBytes(services, archive, choice)
+    );
     // A failure to tidy is no failure to import, and "nothing changed" is said only when true.
     const isNew = isKill ? isSwitched : error === null;
     if (isSwitched) expect(error).toBeNull();
@@ -86,9 +90,9 @@ test.each([
     services = await openTestServices();
     await sweepLeftovers(services);
     if (isNew) {
-      expect(await getState(services)).toEqual(newDiary);
+      expect(await getState(services)).toEqual(imported);
       expect(getSetting('readingPosition')).toBeNull();
-      expect(listPhotoFiles()).toHaveLength(11);
+      expect(listPhotoFiles()).toHaveLength(fileCount);
     } else {
       await expectUntouched();
     }
@@ -101,6 +105,14 @@ test('imported settings are applied once, and not again at the next launch', asy
   saveSetting('theme', 'grid');
   await sweepLeftovers(await openTestServices());
   expect(getSetting('theme')).toBe('grid');
+});
+
+test('imported settings that a kill kept from the disk are applied at the next launch', async () => {
+  await importBytes(services, archive);
+  saveSetting('theme', 'retail');
+  saveSetting('appliedImport', null);
+  await openTestServices();
+  expect(getSetting('theme')).toBe('night');
 });
 
 test('the sweep spares an import that waits for its answer, and a no removes it', async () => {
@@ -190,9 +202,13 @@ test('seeded damage to the records is refused with a cause, or can be stored and
       const error = await importBytes(
         services,
         await packArchive({ records: changed, files })
-      ).catch((thrown) => thrown);
+      ).then(
+        () => null,
+        (thrown) => thrown
+      );
       if (!error) return void (await stageBytes(services, await exportBytes(services)));
       expect(error).toMatchObject({ name: 'DiaryError' });
+      expect(error.message).not.toMatch(/undefined|NaN|[[_]|[a-z][A-Z]/);
       expect(await getState(services)).toEqual(before);
     }),
     { numRuns: 60 }

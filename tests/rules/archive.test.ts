@@ -5,7 +5,8 @@ import fc from 'fast-check';
 
 import { formatBytes } from '@/utils/archive/formatArchive';
 import { checkArchive } from '@/utils/archive/parseArchive';
-import { checkPhotoSize, getZipLayout } from '@/utils/archive/zipLayout';
+import { getZipLayout } from '@/utils/archive/zipLayout';
+import { getErrorMessage } from '@/utils/errorUtils';
 
 import { readZip } from '../support/zips';
 
@@ -27,39 +28,51 @@ const addPhotos = ({ photos }, count) => {
 test.each([
   [
     ({ entries }) => entries.push({ ...entries[0], id: 'x' }),
-    'the entry of 2026-12-27 appears twice'
+    'The entry of Dec 27, 2026: it appears twice'
   ],
-  [({ entries }) => (entries[1].id = entries[0].id), /entry \S+ appears twice/],
-  [({ entries }) => (entries[1].ball = 7), 'ball 7 appears twice in the week of 2026-12-27'],
+  [({ entries }) => (entries[1].id = entries[0].id), 'The entry of Dec 28, 2026: it appears twice'],
+  [({ entries }) => (entries[1].ball = 7), 'The week of Dec 27, 2026: ball 7 appears twice'],
   [({ entries }) => (entries[1].ballIndex = 2), 'names the wrong week or weekday'],
   [({ entries }) => (entries[1].weekId = '2026-12-20'), 'names the wrong week or weekday'],
-  [({ entries }) => (entries[0].date = '2027-02-30'), 'entries[0].date'],
-  [({ entries }) => (entries[0].id = '../x'), 'entries[0].id'],
-  [({ entries }) => (entries[0].writtenAt = '2026-12-27T12:00:00'), 'entries[0].writtenAt'],
-  [({ entries }) => (entries[0].body = ' \n'), 'entries[0].body (blank)'],
+  [({ entries }) => (entries[0].date = '2027-02-30'), 'The entries, number 1: no valid date'],
+  [
+    ({ entries }) => (entries[0].id = '../x'),
+    'The entry of Dec 27, 2026: something is missing or not valid'
+  ],
+  [({ entries }) => (entries[0].writtenAt = '2026-12-27T12:00:00'), 'no valid time'],
+  [({ entries }) => (entries[0].body = ' \n'), 'its writing is blank'],
   [({ entries }) => (entries[0].body = 'x'.repeat(50_001)), 'over 50,000 characters'],
   [({ entries }) => entries.pop(), 'belongs to no entry'],
   [({ photos }) => (photos[0].caption = 'x'.repeat(2001)), 'over 2,000 characters'],
-  [({ photos }) => (photos[0].lat = 91), 'photos[0].lat'],
-  [({ photos }) => (photos[0].fileUri = 'photos/../diary.db'), 'photos[0].fileUri'],
+  [({ photos }) => (photos[0].lat = 91), 'The photo of Dec 27, 2026 at 10:00: no valid place'],
+  [
+    ({ photos }) => (photos[0].fileUri = 'photos/../diary.db'),
+    'The photo of Dec 27, 2026 at 10:00: something'
+  ],
   [({ photos }) => (photos[0].fileUri = photos[1].fileUri), 'names another photo’s file'],
-  [({ photos }) => photos.push(photos[7]), /photo \S+ appears twice/],
-  [({ photos }) => photos.shift(), '2026-12-27 needs exactly one cover'],
-  [({ photos }) => (photos[7].isCover = true), '2027-01-04 needs exactly one cover'],
+  [({ photos }) => photos.push(photos[7]), /The photo of .*: it appears twice/],
+  [({ photos }) => photos.shift(), 'Dec 27, 2026: it needs exactly one cover'],
+  [({ photos }) => (photos[7].isCover = true), 'Jan 4, 2027: it needs exactly one cover'],
   [(records) => addPhotos(records, 100), 'has over 100 photos'],
-  [({ weeks }) => (weeks[0].id = '2026-11-02'), 'not a Sunday'],
-  [({ weeks }) => weeks.push(weeks[0]), 'week 2026-11-01 appears twice'],
-  [({ weeks }) => (weeks[1].mainNumbers[0] = 1), 'the line of week 2026-12-27'],
-  [({ weeks }) => (weeks[1].bonus = 1), 'the line of week 2026-12-27'],
-  [({ weeks }) => weeks.shift(), 'unknown week 2026-11-01'],
+  [({ weeks }) => (weeks[0].id = '2026-11-02'), 'does not begin on a Sunday'],
+  [({ weeks }) => weeks.push(weeks[0]), 'The week of Nov 1, 2026: it appears twice'],
+  [({ weeks }) => (weeks[1].mainNumbers[0] = 1), 'Dec 27, 2026: its line is not'],
+  [({ weeks }) => (weeks[1].bonus = 1), 'Dec 27, 2026: its line is not'],
+  [({ weeks }) => weeks.shift(), 'Nov 1, 2026: the week is unknown'],
   [({ drawResults }) => (drawResults[0].winningBonus = 3), 'a number is repeated'],
-  [({ drawResults }) => drawResults.push(drawResults[0]), 'the result of 2026-12-27 appears twice'],
-  [({ purchases }) => (purchases[0].tickets = 101), 'purchases[0].tickets'],
-  [({ purchases }) => purchases.push(purchases[0]), 'the purchase of 2026-11-01 appears twice'],
-  [({ drafts }) => drafts.push(drafts[0]), 'the draft of 2027-01-04 appears twice'],
-  [({ drafts }) => drafts[0].photos.push(drafts[0].photos[0]), /photo \S+ appears twice/],
-  [({ settings }) => (settings.theme = 'pink'), 'settings.theme'],
-  [(records) => (records.schemaVersion = 0), 'schemaVersion']
+  [
+    ({ drawResults }) => drawResults.push(drawResults[0]),
+    'The result for the week of Dec 27, 2026: it appears twice'
+  ],
+  [({ purchases }) => (purchases[0].tickets = 101), 'no valid amount'],
+  [
+    ({ purchases }) => purchases.push(purchases[0]),
+    'The purchase for the week of Nov 1, 2026: it appears twice'
+  ],
+  [({ drafts }) => drafts.push(drafts[0]), 'The draft of Jan 4, 2027: it appears twice'],
+  [({ drafts }) => drafts[0].photos.push(drafts[0].photos[0]), 'a photo appears twice'],
+  [({ settings }) => (settings.theme = 'pink'), 'The settings: something'],
+  [(records) => (records.schemaVersion = 0), 'The export’s version']
 ])('broken records are refused with their cause (%#)', (edit, cause) => {
   const records = JSON.parse(json);
   edit(records);
@@ -68,15 +81,46 @@ test.each([
 
 test('the limits are kept to the file and the byte', () => {
   const items = [RECORDS, ...Array(199_999).fill({ name: 'x', bytes: 0 })];
-  expect(getZipLayout(items).root).toBe('');
+  expect(getZipLayout(items).records).toBe(RECORDS);
   expect(() => getZipLayout([...items, items[1]])).toThrow('past the limit of 200,000 files');
-  expect(getZipLayout([{ ...RECORDS, bytes: 256 * MB }]).root).toBe('');
+  expect(getZipLayout([{ ...RECORDS, bytes: 256 * MB }]).records.bytes).toBe(256 * MB);
   expect(() => getZipLayout([{ ...RECORDS, bytes: 256 * MB + 1 }])).toThrow('limit of 256 MB');
-  expect(() => checkPhotoSize({ name: 'a.jpg', bytes: 64 * MB + 1 })).toThrow('limit of 64 MB');
 
   const records = JSON.parse(json);
   addPhotos(records, 99);
   expect(checkArchive(records).photos).toHaveLength(108);
+});
+
+test.each([
+  ['entries', (records, items) => (records.entries = items)],
+  ['a draft’s photos', (records, items) => (records.drafts[0].photos = items)],
+  ['files', (records, items) => (records.files = { ...items })]
+])('checking stops at the first bad one of %s', (_name, put) => {
+  const seen = new Set();
+  const spy = (_, index) => new Proxy({}, { get: () => void seen.add(index) });
+  const records = JSON.parse(json);
+  put(records, Array.from({ length: 1000 }, spy));
+  expect(() => checkArchive(records)).toThrow('A record is damaged');
+  expect([...seen]).toEqual([0]);
+});
+
+test('a name’s letter case matters only where two names differ in nothing else', () => {
+  const [lower, upper, other] = ['photos/a.jpg', 'photos/A.jpg', 'PHOTOS/B.JPG'].map((name) => ({
+    name,
+    bytes: 1
+  }));
+  const { find } = getZipLayout([lower, upper, other, { ...RECORDS, name: 'DIARY.JSON' }]);
+  expect(['photos/a.jpg', 'photos/A.jpg', 'photos/b.jpg'].map(find)).toEqual([lower, upper, other]);
+});
+
+test.each([
+  ['SQLiteErrorException: database or disk is full', /out of space/],
+  ['공간이 충분하지 않기 때문에 ‘a.zip’ 파일을 저장할 수 없습니다.', /out of space/],
+  ['open failed: EACCES (Permission denied)', /did not give the app access/],
+  ['database disk image is malformed', /damaged/],
+  ['undefined is not a function', /^That did not work\. Try again/]
+])('a library’s “%s” is put in the diarist’s words', (message, words) => {
+  expect(getErrorMessage(new Error(message))).toMatch(words);
 });
 
 test('a diary is found in any folder, unless the way there leads outside', () => {
@@ -87,7 +131,7 @@ test('a diary is found in any folder, unless the way there leads outside', () =>
       const find = () =>
         getZipLayout([photo, { ...RECORDS, name: [...parts, 'diary.json'].join(slash) }]);
       if (parts.includes('..')) expect(find).toThrow('leads outside');
-      else expect(find().items.get('photos/a.jpg')).toBe(photo);
+      else expect(find().find('photos/a.jpg')).toBe(photo);
     })
   );
 });

@@ -1,11 +1,13 @@
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { chooseDocument } from 'expo-document-picker';
 import { Directory, getContentUri } from 'expo-file-system';
 import { shareAsync, sharedFiles } from 'expo-sharing';
 import { Platform } from 'react-native';
+
+import { addDays } from '@/utils/dateUtils';
 
 import {
   getPhotoPath,
@@ -29,6 +31,8 @@ const keepExport = async () => {
   if (Platform.OS === 'ios') {
     await press('export-share');
     await expectStatus(/cannot tell whether it was kept/);
+    await press('export-arrived');
+    await expectStatus(/Noted as your last export/);
     return sharedFiles[0].bytes;
   }
   const folder = join(phone.root, 'Download');
@@ -48,9 +52,12 @@ test('acceptance check 11: export, delete the app’s data and import restores e
   const before = await getState(first.services);
   await press('settings-export');
   await expectStatus(/not a backup until/);
+  await press('sheet-scrim');
   const archive = await keepExport();
+  await waitFor(() => expect(screen.getByTestId('export-close')).toBeEnabled());
   await press('export-close');
   expect(listLeftovers()).toEqual([]);
+  expect(screen.getByTestId('last-export')).toHaveTextContent(/Last export: Jan 6, 2027No day/);
 
   screen.unmount();
   resetPhone();
@@ -82,7 +89,7 @@ test('backing out, a bad file and a failed switch all leave the diary as it was'
   const before = [await getState(services), listPhotoFiles()];
 
   await press('settings-import');
-  expect(screen.queryByTestId('backup-stop')).toBeNull();
+  expect(await screen.findByTestId('import-cancelled')).toHaveTextContent(/nothing changed/);
 
   chooseDocument(Buffer.from('Dear diary'));
   await press('settings-import');
@@ -97,7 +104,7 @@ test('backing out, a bad file and a failed switch all leave the diary as it was'
     /1 entry, the latest on Jun 1, 2026/
   );
   await press('import-cancel');
-  await waitFor(() => expect(screen.queryByTestId('backup-stop')).toBeNull());
+  expect(await screen.findByTestId('import-cancelled')).toBeOnTheScreen();
 
   chooseDocument(ARCHIVE);
   await press('settings-import');
@@ -122,9 +129,38 @@ test('an export names a missing photo, and survives a share sheet that fails', a
 
   shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));
   await press('export-share');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Failed to share/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/That did not work/);
   await expectStatus(/not a backup until/);
   await press('export-share');
   await expectStatus(/cannot tell whether it was kept/);
   expect(sharedFiles).toMatchObject([{ options: { mimeType: 'application/zip' } }]);
+
+  // The sheet may have been dismissed, so without the diarist's word it does not count.
+  await waitFor(() => expect(screen.getByTestId('export-close')).toBeEnabled());
+  await press('export-close');
+  expect(screen.getByTestId('last-export')).toHaveTextContent(/No export.*1 day is not backed up/);
+});
+
+test('This Week asks for an export at 30 days, can be put off, and stops after one', async () => {
+  const seedDays = async (services, from, count) => {
+    for (let day = from; day < from + count; day++)
+      await seedEntry(services, addDays('2026-10-01', day));
+  };
+  const { services, restart } = await renderApp({ seed: (fresh) => seedDays(fresh, 0, 29) });
+  const isAskingAt = async (from, count) => {
+    await seedDays(services, from, count);
+    await restart();
+    await screen.findByTestId('slot-2027-01-06');
+    await act(() => services.database.read(() => new Promise((done) => setTimeout(done, 50))));
+    return screen.queryByTestId('week-export') !== null;
+  };
+  expect([await isAskingAt(29, 0), await isAskingAt(29, 1)]).toEqual([false, true]);
+  await press('week-export-later');
+  expect(screen.queryByTestId('week-export')).toBeNull();
+  expect([await isAskingAt(30, 13), await isAskingAt(43, 1)]).toEqual([false, true]);
+
+  expect(screen.getByTestId('week-export')).toHaveTextContent(/44 days are not backed up/);
+  await press('week-export');
+  await keepExport();
+  await waitFor(() => expect(screen.queryByTestId('week-export')).toBeNull());
 });

@@ -3,21 +3,28 @@ import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { Platform } from 'react-native';
+
 import { reachStep } from '../support/faults';
-import { onPhoneReset, phone } from '../support/phone';
+import { getFreeBytes, onPhoneReset, phone } from '../support/phone';
 
 // Android lends other apps' files under content: addresses. Here the rest is a real path.
 const CONTENT = 'content://documents';
 // A cloud provider's addresses are opaque: no name can be read from them.
 const CLOUD = 'content://cloud/';
 
-const getPath = (address) =>
+/** For tests: whether a cloud provider hands its files over through a pipe, and where that breaks. */
+export const provider = { isStreaming: false, breaksAt: Infinity };
+onPhoneReset(() => Object.assign(provider, { isStreaming: false, breaksAt: Infinity }));
+
+export const getPath = (address) =>
   address.startsWith(CLOUD)
     ? Buffer.from(address.slice(CLOUD.length), 'hex').toString()
     : fileURLToPath(address.replace(CONTENT, 'file://'));
 
-const requireSpace = () => {
-  if (phone.isDiskFull) throw new Error('ENOSPC (No space left on device)');
+export const requireSpace = (bytes = 0) => {
+  if (phone.isDiskFull || (phone.filledAt !== null && bytes > getFreeBytes()))
+    throw new Error('ENOSPC (No space left on device)');
 };
 
 class Item {
@@ -65,7 +72,9 @@ class Item {
     // A copy that runs out of space on Android leaves what it had written.
     if (phone.isDiskFull && destination.isLent) fs.writeFileSync(target, 'PK');
     requireSpace();
-    fs.cpSync(this.path, target, { recursive: true });
+    // A pipe's size is 0, and the library copies as many bytes as the size says.
+    if (this.isLent && provider.isStreaming) fs.writeFileSync(target, '');
+    else fs.cpSync(this.path, target, { recursive: true });
   }
   async move(destination, options) {
     reachStep(`move ${this.name}`);
@@ -95,7 +104,7 @@ export class File extends Item {
   }
   write(content) {
     reachStep(`write ${this.name}`);
-    requireSpace();
+    requireSpace(content.length);
     fs.writeFileSync(this.path, content);
   }
   open() {
@@ -169,6 +178,6 @@ export const Paths = {
     return new Directory(pathToFileURL(phone.root).href, 'cache');
   },
   get availableDiskSpace() {
-    return phone.freeBytes;
+    return getFreeBytes() - (Platform.OS === 'ios' ? phone.purgeableBytes : 0);
   }
 };

@@ -2,7 +2,7 @@
 import initSqlJs from 'sql.js';
 
 import { reachStep } from '../support/faults';
-import { onPhoneReset, phone } from '../support/phone';
+import { getFreeBytes, onPhoneReset, phone } from '../support/phone';
 
 const engine = initSqlJs();
 const files = new Map();
@@ -18,10 +18,16 @@ class NativeStatement {
     reachStep(this.source);
     if (phone.isDiskFull && /^\s*(INSERT|UPDATE)/i.test(this.source))
       throw new Error('database or disk is full');
+    // Even a deletion first copies the pages that it changes to a journal.
+    if (phone.filledAt !== null && !/^\s*SELECT/i.test(this.source) && getFreeBytes() < 32_768)
+      throw new Error('database or disk is full');
     bind(this.statement, params);
     this.isDone = !this.statement.step();
     const firstRowValues = this.isDone ? [] : this.statement.get();
     return { lastInsertRowId: 0, changes: db.getRowsModified(), firstRowValues };
+  }
+  async stepAsync() {
+    return !this.isDone && this.statement.step() ? this.statement.get() : null;
   }
   async getAllAsync() {
     const rows = [];

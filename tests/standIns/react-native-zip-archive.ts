@@ -43,9 +43,16 @@ const openZip = async (source) => {
   }
 };
 
+// zip4j and minizip read stored and deflated files.
+const hasUnknownMethod = ({ compressionMethod }) => ![0, 8].includes(compressionMethod);
+
 export const listContents = async (source) => {
   reachStep('list zip');
-  return (await openZip(source)).map((entry) => ({
+  const entries = await openZip(source);
+  if (Platform.OS === 'android' && entries.some(hasUnknownMethod)) {
+    fail('ERR_UNZIP', 'Unknown compression method');
+  }
+  return entries.map((entry) => ({
     path: entry.filename,
     size: entry.uncompressedSize,
     compressedSize: entry.compressedSize,
@@ -62,6 +69,7 @@ export const unzip = async (source, target, { entries }) => {
   for (const [index, entry] of chosen.entries()) {
     if (entry.directory || entry.filename === zipper.drops) continue;
     reachStep(`extract ${entry.filename}`);
+    if (hasUnknownMethod(entry)) fail('ERR_UNZIP', 'failed to open file in zip archive');
     requireSpace('ERR_UNZIP', 'failed to write extracted file');
     const name = Platform.OS === 'ios' ? entry.filename : entry.filename.replaceAll('\\', '/');
     const path = join(getPath(target), name);

@@ -27,7 +27,8 @@ export const createTask = (onProgress = () => undefined, controller = new AbortC
 export const hash = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export const getPhotoPath = (fileUri) => join(phone.root, 'documents', fileUri);
-export const listPhotoFiles = () => listFiles(join(phone.root, 'documents'));
+export const listPhotoFiles = () =>
+  listFiles(join(phone.root, 'documents')).filter((path) => path.startsWith('photos/'));
 
 /** The app's temporary copies of a diary. */
 export const listLeftovers = () =>
@@ -45,8 +46,8 @@ export const stageBytes = async (services, bytes, task = createTask()) => {
   return stageImport(services, await services.device.archiveFiles.pick(), task);
 };
 
-export const importBytes = async (services, bytes) =>
-  commitImport(services, await stageBytes(services, bytes));
+export const importBytes = async (services, bytes, choice = 'replace') =>
+  commitImport(services, await stageBytes(services, bytes), choice);
 
 export const openArchive = async (bytes) => {
   const { 'diary.json': json, ...files } = await readZip(bytes);

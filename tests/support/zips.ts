@@ -44,3 +44,16 @@ export const listFiles = (folder) =>
   readdirSync(folder, { recursive: true })
     .filter((path) => statSync(join(folder, path)).isFile())
     .sort();
+
+/** The same zip, with each file said to be compressed by a method: 9, 12 and 14 are real ones. */
+export const withMethod = async (bytes, method) => {
+  const copy = Buffer.from(bytes);
+  let listed = copy.readUInt32LE(copy.length - 6);
+  for (const { offset } of await getZipEntries(bytes)) {
+    listed = copy.indexOf('PK\x01\x02', listed, 'latin1');
+    copy.writeUInt16LE(method, offset + 8);
+    copy.writeUInt16LE(method, listed + 10);
+    listed += 46;
+  }
+  return copy;
+};

@@ -4,23 +4,44 @@ import { View } from 'react-native';
 import AppText from '@/components/text/AppText';
 import Row from '@/components/views/Row';
 import RowGroup from '@/components/views/RowGroup';
+import useBackupState from '@/hooks/archive/useBackupState';
 import useExport from '@/hooks/archive/useExport';
 import useImport from '@/hooks/archive/useImport';
 import { WORDING } from '@/lib/constants/wording';
+import { useMoment } from '@/providers/ClockProvider';
+import type { IBackupState } from '@/storage/backupStorage';
+import { getLocalDate } from '@/utils/dateUtils';
+import { formatFullDate } from '@/utils/formatUtils';
 
-import ExportReady from './parts/ExportReady';
-import ImportDone from './parts/ImportDone';
-import ImportQuestion from './parts/ImportQuestion';
-import TaskOverlay from './parts/TaskOverlay';
+import { ExportView, ImportView } from './parts/FlowViews';
 
 const { archive } = WORDING;
 
+const LastExport = ({ lastExport, unexportedDays: days }: IBackupState): ReactElement => {
+  const { zone } = useMoment();
+  if (!lastExport) {
+    const note = days > 0 ? archive.daysAtRisk(days) : undefined;
+    return <Row icon="clock" label={archive.neverExported} note={note} testID="last-export" />;
+  }
+  const day = formatFullDate(getLocalDate({ instant: Date.parse(lastExport.exportedAt), zone }));
+  return (
+    <Row
+      icon="clock"
+      label={lastExport.via === 'download' ? archive.lastDownload(day) : archive.lastExport(day)}
+      note={archive.daysSince(days)}
+      testID="last-export"
+    />
+  );
+};
+
 const BackupGroup = (): ReactElement => {
+  const backup = useBackupState();
   const exporting = useExport();
   const importing = useImport();
   return (
     <View className="gap-2">
       <RowGroup>
+        {backup && <LastExport {...backup} />}
         <Row
           icon="share"
           label={archive.exportLabel}
@@ -36,36 +57,11 @@ const BackupGroup = (): ReactElement => {
           onPress={importing.handleStart}
         />
       </RowGroup>
+      <ImportView flow={importing} />
       <AppText variant="note" className="px-4">
         {archive.onlyBackup}
       </AppText>
-
-      <TaskOverlay
-        label={archive.exportLabel}
-        failure={archive.exportFailed}
-        state={exporting.state}
-        onClose={exporting.handleClose}
-      >
-        {(ready) => <ExportReady ready={ready} flow={exporting} />}
-      </TaskOverlay>
-      <TaskOverlay
-        label={archive.importLabel}
-        failure={archive.importFailed}
-        state={importing.state}
-        onClose={importing.handleClose}
-      >
-        {({ staged, isCommitted }) =>
-          isCommitted ? (
-            <ImportDone staged={staged} onClose={importing.handleClose} />
-          ) : (
-            <ImportQuestion
-              staged={staged}
-              onConfirm={importing.handleConfirm}
-              onCancel={importing.handleClose}
-            />
-          )
-        }
-      </TaskOverlay>
+      <ExportView flow={exporting} />
     </View>
   );
 };

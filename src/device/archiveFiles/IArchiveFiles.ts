@@ -11,11 +11,11 @@ export interface IPhotoNames {
   fileUri: string;
 }
 
-/** A file that the diarist chose, which may turn out to be anything. */
+/** A file that the diarist chose, which may be anything. Only a `DiaryError` names a cause. */
 export interface IPickedZip {
   /** Free space that `load` takes. */
   loadBytes: number;
-  /** Brings the file within reach, and returns its first two bytes. */
+  /** Brings the whole file within reach, and returns its first two bytes. */
   load: () => Promise<TBytes>;
   list: () => Promise<IZipItem[]>;
   /** Makes these files, and all in these folders, readable. Success does not prove them whole. */
@@ -45,9 +45,9 @@ export interface IZipInProgress {
 export interface IArchiveFiles {
   /** Where an export can go here, the surest first. */
   destinations: TDestination[];
-  /** How many copies of the photos exist at once while a zip is written. */
+  /** How many times the photos' size must be free while a zip is written. */
   copiesWhileZipping: number;
-  /** Null where the device will not say. */
+  /** With what the system would purge to make room. Null where the device will not say. */
   getFreeBytes: () => Promise<number | null>;
   /** Null for each stored photo whose file is missing. */
   getPhotoSizes: (fileUris: string[]) => Promise<(number | null)[]>;

@@ -1,29 +1,28 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { createZip, getStoredPhoto } from './createZip';
 import type { IArchiveFiles } from './IArchiveFiles';
-import { openPickedZip } from './openPickedZip';
 import { sweepWorkFolders } from './workFolder';
 
+const isAndroid = Platform.OS === 'android';
+
+// The libraries are loaded on first use, because launch has no need of them.
 export const archiveFiles: IArchiveFiles = {
   // Android's share sheet may offer no way to save on the phone itself.
-  destinations: Platform.OS === 'android' ? ['folder', 'share'] : ['share'],
-  // The staging folder and the zip.
-  copiesWhileZipping: 2,
+  destinations: isAndroid ? ['folder', 'share'] : ['share'],
+  // The staging folder and the zip. On iOS a copy is a clone, which takes no room.
+  copiesWhileZipping: isAndroid ? 2 : 1,
 
-  getFreeBytes: async () => Paths.availableDiskSpace ?? null,
+  // On iOS `Paths.availableDiskSpace` leaves out what the system would purge. This counts it.
+  getFreeBytes: async () =>
+    (await import('expo-file-system/legacy')).getFreeDiskStorageAsync().catch(() => null),
 
   getPhotoSizes: async (fileUris) =>
-    fileUris.map(getStoredPhoto).map((file) => (file.exists ? file.size : null)),
+    fileUris
+      .map((fileUri) => new File(Paths.document, fileUri))
+      .map((file) => (file.exists ? file.size : null)),
 
-  pick: async () => {
-    // Zips come under several types. The picker's own copying would block Android's main thread.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
-    return assets?.[0] ? openPickedZip(assets[0]) : null;
-  },
-
-  create: createZip,
+  pick: async () => (await import('./pickZip')).pickZip(),
+  create: async (fileName) => (await import('./createZip')).createZip(fileName),
   sweep: sweepWorkFolders
 };

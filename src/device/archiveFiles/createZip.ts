@@ -10,8 +10,6 @@ import { getLocalPath, listZip, watchZipProgress } from './nativeZip';
 import { saveToFolder } from './saveToFolder';
 import { deleteWorkFolder, openWorkFolder, releaseWorkFolder } from './workFolder';
 
-export const getStoredPhoto = (fileUri: string): File => new File(Paths.document, fileUri);
-
 /** The library zips only whole folders, so the files are first copied under their new names. */
 export const createZip = async (fileName: string): Promise<IZipInProgress> => {
   const folder = openWorkFolder();
@@ -28,7 +26,7 @@ export const createZip = async (fileName: string): Promise<IZipInProgress> => {
   return {
     addPhotos: async (photos, onCopied) => {
       for (const { name, fileUri } of photos) {
-        const photo = getStoredPhoto(fileUri);
+        const photo = new File(Paths.document, fileUri);
         const content = await photo.bytes().catch(() => null);
         if (!content) continue;
         await photo.copy(prepareFile(name));

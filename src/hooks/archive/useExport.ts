@@ -1,49 +1,81 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { TDestination } from '@/device/archiveFiles/IArchiveFiles';
 import { logFailure } from '@/device/log';
-import { exportDiary, type IExport } from '@/operations/archive/exportDiary';
+import type { IExport } from '@/operations/archive/exportDiary';
+import type { ITask } from '@/operations/archive/task';
+import { tidyUp } from '@/operations/housekeeping';
+import type { IServices } from '@/operations/services';
 import { useServices } from '@/providers/ServicesProvider';
+import { saveLastExport } from '@/storage/backupStorage';
+import { saveSetting } from '@/storage/settingsStorage';
 import { getErrorMessage } from '@/utils/errorUtils';
 
+import useDiaryMutation from '../useDiaryMutation';
 import useArchiveTask, { type TTaskState } from './useArchiveTask';
 
 export interface IExportFlow {
   state: TTaskState<IExport> | null;
   destinations: TDestination[];
   isDelivering: boolean;
-  deliveredTo: TDestination | null;
+  /** A share sheet does not tell whether anything was sent, so the diarist is asked. */
+  delivery: TDestination | 'unconfirmed' | null;
   deliveryError: string | null;
   handleStart: () => void;
   handleDeliver: (destination: TDestination) => void;
+  handleConfirmArrival: () => void;
   handleClose: () => void;
 }
+
+// Loaded on first use, because This Week can start an export.
+const exportDiary = async (services: IServices, task: ITask): Promise<IExport> => {
+  task.onProgress({ stage: 'reading' });
+  return (await import('@/operations/archive/exportDiary')).exportDiary(services, task);
+};
 
 const useExport = (): IExportFlow => {
   const services = useServices();
   const { state, run, dismiss } = useArchiveTask<IExport>('Exporting');
+  const [delivery, setDelivery] = useState<IExportFlow['delivery']>(null);
   const ready = state?.step === 'finished' ? state.outcome : null;
-  const delivery = useMutation({
-    mutationFn: async (destination: TDestination) =>
-      (await ready?.deliver(destination)) ? destination : null,
-    onError: (error) => logFailure('Delivering an export', error)
-  });
+
+  const count = async ({ exportedAt }: IExport, via: TDestination): Promise<void> => {
+    // The export is no less safe if the note of it cannot be written.
+    await tidyUp(async () => {
+      await services.database.write((sql) => saveLastExport(sql, { exportedAt, via }));
+      saveSetting('exportPutOffAt', null);
+    });
+    setDelivery(via);
+  };
+
+  const { mutate, error, isPending, reset } = useDiaryMutation(
+    async (_services, step: TDestination | 'arrived') => {
+      if (!ready) return;
+      if (step === 'arrived') return count(ready, 'share');
+      if (!(await ready.deliver(step))) return;
+      if (step === 'share') setDelivery((known) => known ?? 'unconfirmed');
+      else await count(ready, step);
+    }
+  );
 
   const handleClose = (): void => {
-    if (delivery.isPending) return;
+    if (isPending) return;
     void ready?.close();
-    delivery.reset();
+    setDelivery(null);
+    reset();
     dismiss();
   };
 
   return {
     state,
     destinations: services.device.archiveFiles.destinations,
-    isDelivering: delivery.isPending,
-    deliveredTo: delivery.data ?? null,
-    deliveryError: delivery.error && getErrorMessage(delivery.error),
+    isDelivering: isPending,
+    delivery,
+    deliveryError: error && getErrorMessage(error),
     handleStart: () => void run((task) => exportDiary(services, task)),
-    handleDeliver: delivery.mutate,
+    handleDeliver: (destination) =>
+      mutate(destination, { onError: (cause) => logFailure('Delivering an export', cause) }),
+    handleConfirmArrival: () => mutate('arrived'),
     handleClose
   };
 };

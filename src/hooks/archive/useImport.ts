@@ -1,56 +1,85 @@
-import { commitImport } from '@/operations/archive/commitImport';
-import { discardImport, type IStagedImport, stageImport } from '@/operations/archive/stageImport';
-import { useServices } from '@/providers/ServicesProvider';
+import { useState } from 'react';
 
+import type * as TCommit from '@/operations/archive/commitImport';
+import type * as TStage from '@/operations/archive/stageImport';
+import { useServices } from '@/providers/ServicesProvider';
+import type { IKeptDay } from '@/utils/archive/keepDays';
+
+import useDeletedDays from '../deletion/useDeletedDays';
 import useDiaryMutation from '../useDiaryMutation';
 import useArchiveTask, { type TTaskState } from './useArchiveTask';
 
 interface IImportOutcome {
-  staged: IStagedImport;
-  isCommitted: boolean;
+  staged: TStage.IStagedImport;
+  /** Null until the question has been answered. */
+  kept: IKeptDay[] | null;
 }
 
-interface IImportFlow {
+export interface IImportFlow {
   state: TTaskState<IImportOutcome> | null;
+  /** The last import was given up, at any step. */
+  isCancelled: boolean;
   handleStart: () => void;
-  handleConfirm: () => void;
+  handleConfirm: (choice: TCommit.TImportChoice) => void;
   handleClose: () => void;
 }
 
-const useImport = (): IImportFlow => {
-  const services = useServices();
-  const { state, run, dismiss } = useArchiveTask<IImportOutcome>('Importing');
-  const { mutateAsync: commit } = useDiaryMutation(commitImport);
+// Loaded on first use, because the first launch can start an import.
+const loadStaging = (): Promise<typeof TStage> => import('@/operations/archive/stageImport');
+const loadCommit = (): Promise<typeof TCommit> => import('@/operations/archive/commitImport');
 
-  const waiting =
-    state?.step === 'finished' && !state.outcome.isCommitted ? state.outcome.staged : null;
+/** `onImported` is called as the sheet that says so is closed. */
+const useImport = (onImported?: () => void): IImportFlow => {
+  const services = useServices();
+  const { forget } = useDeletedDays();
+  const { state, run, dismiss } = useArchiveTask<IImportOutcome>('Importing');
+  const [isGivenUp, setIsGivenUp] = useState(false);
+
+  const outcome = state?.step === 'finished' ? state.outcome : null;
+  const waiting = outcome && !outcome.kept ? outcome.staged : null;
+
+  const { mutateAsync: commit } = useDiaryMutation(
+    async (_services, choice: TCommit.TImportChoice): Promise<IImportOutcome | null> => {
+      if (!waiting) return null;
+      const kept = await (await loadCommit()).commitImport(services, waiting, choice);
+      // A day that was deleted from the old diary has no place in this one.
+      await forget();
+      return { staged: waiting, kept };
+    }
+  );
 
   const handleStart = (): void =>
     void run(async (task) => {
+      setIsGivenUp(false);
       const zip = await services.device.archiveFiles.pick();
-      return zip && { staged: await stageImport(services, zip, task), isCommitted: false };
+      if (!zip) {
+        setIsGivenUp(true);
+        return null;
+      }
+      return { staged: await (await loadStaging()).stageImport(services, zip, task), kept: null };
     });
 
-  const handleConfirm = (): void =>
-    void run(async (task) => {
-      if (!waiting) return null;
+  const handleConfirm = (choice: TCommit.TImportChoice): void =>
+    void run((task) => {
+      setIsGivenUp(false);
       task.onProgress({ stage: 'replacing' });
-      await commit(waiting);
-      return { staged: waiting, isCommitted: true };
+      return commit(choice);
     });
 
   const handleClose = (): void => {
     if (state?.step === 'working' && state.progress.stage === 'replacing') return;
+    setIsGivenUp(state?.step === 'working' || waiting !== null);
+    if (outcome?.kept) onImported?.();
     if (!waiting) return dismiss();
     // As a task, so that it cannot run beside a confirmation and take the photos from under it.
     void run(async (task) => {
       task.onProgress({ stage: 'stopping' });
-      await discardImport(services, waiting);
+      await (await loadStaging()).discardImport(services, waiting);
       return null;
     });
   };
 
-  return { state, handleStart, handleConfirm, handleClose };
+  return { state, isCancelled: isGivenUp && !state, handleStart, handleConfirm, handleClose };
 };
 
 export default useImport;

@@ -19,15 +19,18 @@ import {
 import { checkArchive } from '@/utils/archive/parseArchive';
 import { checkSpace, getTotalBytes, getZipLayout } from '@/utils/archive/zipLayout';
 import { getLocalTime, getUtcStamp } from '@/utils/dateUtils';
+import { SpaceError } from '@/utils/errorUtils';
 import { createWeek } from '@/utils/weekUtils';
 
+import { tidyUp, withRoom } from '../housekeeping';
 import type { IServices } from '../services';
-import { forEachBatch, getFileFacts, type ITask, throwIfStopped, tidyUp } from './task';
+import { forEachBatch, getFileFacts, type ITask, throwIfStopped } from './task';
 
 /** A photo's headers in the zip and its row in `files`, with room to spare. */
 const BYTES_BESIDE_A_PHOTO = 512;
 
 export interface IExport extends Pick<IZipInProgress, 'deliver' | 'close'> {
+  exportedAt: string;
   fileName: string;
   bytes: number;
   summary: IDiarySummary;
@@ -65,14 +68,13 @@ const encode = (records: TArchive): Uint8Array<ArrayBuffer> =>
 
 /** A zip library can report success for a file that a full disk cut short. */
 const checkWritten = (written: IZipItem[], expected: Record<string, { bytes: number }>): void => {
-  const { items } = getZipLayout(written);
-  if (Object.entries(expected).some(([name, { bytes }]) => items.get(name)?.bytes !== bytes)) {
-    throw new DiaryError(WORDING.archive.incomplete);
+  const sizes = new Map(written.map(({ name, bytes }) => [name, bytes]));
+  if (Object.entries(expected).some(([name, { bytes }]) => sizes.get(name) !== bytes)) {
+    throw new SpaceError(WORDING.archive.incomplete);
   }
 };
 
-/** Writes the whole diary to a temporary zip, which the caller delivers and then closes. */
-export const exportDiary = async (
+const writeZip = async (
   { database, device: { archiveFiles, clock } }: IServices,
   task: ITask
 ): Promise<IExport> => {
@@ -104,10 +106,18 @@ export const exportDiary = async (
     task.onProgress({ stage: 'packing' });
     const json = encode(records);
     await zip.addBytes(RECORDS_FILE, json);
-    const written = await zip.finish((fraction) => task.onProgress({ stage: 'packing', fraction }));
+    const written = await zip
+      .finish((fraction) => task.onProgress({ stage: 'packing', fraction }))
+      // iOS does not say why it could not write.
+      .catch((error): never => {
+        throw error instanceof DiaryError ? error : new SpaceError(WORDING.archive.incomplete);
+      });
     checkWritten(written, { ...records.files, [RECORDS_FILE]: { bytes: json.length } });
+    // An import would refuse a zip that is past a limit.
+    getZipLayout(written);
     throwIfStopped(task);
     return {
+      exportedAt: records.exportedAt,
       fileName,
       bytes: getTotalBytes(written),
       summary: getSummary(records.entries),
@@ -122,3 +132,7 @@ export const exportDiary = async (
     throw error;
   }
 };
+
+/** Writes the whole diary to a temporary zip, which the caller delivers and then closes. */
+export const exportDiary = (services: IServices, task: ITask): Promise<IExport> =>
+  withRoom(services, () => writeZip(services, task));

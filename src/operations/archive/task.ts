@@ -1,6 +1,5 @@
 import type { TBytes } from '@/device/archiveFiles/IArchiveFiles';
 import { sha256 } from '@/device/crypto';
-import { logFailure } from '@/device/log';
 import { MEGABYTE } from '@/lib/constants/archive';
 import type { WORDING } from '@/lib/constants/wording';
 import type { TFileFacts } from '@/utils/archive/archiveSchema';
@@ -51,7 +50,3 @@ export const getFileFacts = async (content: TBytes): Promise<TFileFacts> => ({
     byte.toString(16).padStart(2, '0')
   ).join('')
 });
-
-/** A failure to tidy must not hide the outcome. The next sweep takes what is left. */
-export const tidyUp = (work: () => Promise<void>): Promise<void> =>
-  work().catch((error) => logFailure('Deleting temporary files', error));

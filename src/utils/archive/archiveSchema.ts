@@ -1,15 +1,19 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { ARCHIVE_FOLDERS, ARCHIVE_FORMAT, SCHEMA_VERSION } from '@/lib/constants/archive';
 import { MAX_BODY_LENGTH, MAX_CAPTION_LENGTH } from '@/lib/constants/limits';
 import { MAIN_COUNT, SATURDAY } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
+import { photoSchema } from '@/lib/photoSchema';
 
 import { isWeekId } from '../dateUtils';
 import { amountSchema, ballSchema, ticketsSchema } from '../recordSchemas';
 import { countCharacters, getStorableText, isBlank } from '../textUtils';
 
-const { faults } = WORDING.archive;
+type TRawIssue = z.core.$ZodRawIssue;
+
+const { faults } = WORDING.failure;
 
 const ID = '[A-Za-z0-9_-]{1,64}';
 const FOLDER = Object.values(ARCHIVE_FOLDERS).join('|');
@@ -27,8 +31,24 @@ const datetime = z
 const text = z.string().overwrite(getStorableText);
 const getLimitedText = (limit: number): z.ZodString =>
   text.refine((value) => countCharacters(value) <= limit, faults.tooLong(limit));
-// A crop's arithmetic can end a hair outside the picture.
-const fraction = z.number().min(-0.01).max(1.01);
+
+/** A list that stops at its first bad item. zod's own would describe a million of them. */
+const list = <TItem>(item: z.ZodType<TItem>): z.ZodType<TItem[]> =>
+  z.custom<unknown[]>(Array.isArray, faults.invalid).transform((items, context) => {
+    const parsed: TItem[] = [];
+    for (const [index, each] of items.entries()) {
+      const result = item.safeParse(each);
+      if (!result.success) {
+        const [issue] = result.error.issues as [z.core.$ZodIssue];
+        context.issues.push({ ...issue, input: each, path: [index, ...issue.path] } as TRawIssue);
+        return z.NEVER;
+      }
+      parsed.push(result.data);
+    }
+    return parsed;
+  });
+
+const balls = list(ballSchema);
 
 const entry = z.object({
   id,
@@ -44,23 +64,17 @@ const entry = z.object({
 });
 
 // A draft may be past the limits on text: the editor says so, and cuts nothing.
-const draftPhoto = z.object({
+const draftPhoto = photoSchema.extend({
   id,
   fileUri: z.string().regex(new RegExp(`^(${FOLDER})/${ID}\\.jpg$`)),
   takenAt: datetime,
-  caption: text,
-  lat: z.number().min(-90).max(90).nullable(),
-  lng: z.number().min(-180).max(180).nullable(),
-  isCover: z.boolean(),
-  cropRect: z.object({ x: fraction, y: fraction, w: fraction, h: fraction }),
-  width: z.int().positive(),
-  height: z.int().positive()
+  caption: text
 });
 
 const week = z.object({
   id: weekId,
   status: z.enum(['open', 'complete', 'incomplete', 'delivered']),
-  mainNumbers: z.array(ballSchema),
+  mainNumbers: balls,
   bonus: ballSchema.nullable(),
   deliveredAt: datetime.nullable(),
   isOpened: z.boolean().default(false)
@@ -70,9 +84,9 @@ const drawResult = z
   .object({
     weekId,
     drawNo: z.int(),
-    winning: z.array(ballSchema).length(MAIN_COUNT),
+    winning: balls.pipe(z.array(z.number()).length(MAIN_COUNT)),
     winningBonus: ballSchema,
-    matchedMain: z.array(ballSchema).max(MAIN_COUNT),
+    matchedMain: balls.pipe(z.array(z.number()).max(MAIN_COUNT)),
     bonusMatched: z.boolean(),
     rank: z.int().min(1).max(5).nullable(),
     checkedAt: datetime
@@ -101,18 +115,22 @@ export const headerSchema = z.object({
 export const archiveSchema = headerSchema.extend({
   schemaVersion: z.literal(SCHEMA_VERSION),
   exportedAt: datetime,
-  entries: z.array(entry),
-  photos: z.array(draftPhoto.extend({ entryId: id, caption: getLimitedText(MAX_CAPTION_LENGTH) })),
-  weeks: z.array(week),
-  drawResults: z.array(drawResult),
-  purchases: z.array(purchase),
-  drafts: z.array(z.object({ date, body: text, photos: z.array(draftPhoto) })).default([]),
+  entries: list(entry),
+  photos: list(draftPhoto.extend({ entryId: id, caption: getLimitedText(MAX_CAPTION_LENGTH) })),
+  weeks: list(week),
+  drawResults: list(drawResult),
+  purchases: list(purchase),
+  drafts: list(z.object({ date, body: text, photos: list(draftPhoto) })).default([]),
   settings: z.object({
     theme: z.enum(['retail', 'night', 'grid']),
     reminderOn: z.boolean(),
     disclaimerAccepted: z.boolean()
   }),
-  files: z.record(z.string(), fileFacts)
+  files: z
+    .custom<object>(isPlainObject, faults.invalid)
+    .transform((files): unknown => Object.entries(files))
+    .pipe(list(z.tuple([z.string(), fileFacts])))
+    .transform((rows) => Object.fromEntries(rows))
 });
 
 export type TArchive = z.infer<typeof archiveSchema>;

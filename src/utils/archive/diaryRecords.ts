@@ -19,6 +19,14 @@ export const getBallsByWeek = (entries: IEntry[]): Map<string, (number | null)[]
   return weeks;
 };
 
+export const groupPhotosByEntry = ({ photos }: IDiaryRecords): Map<string, IPhoto[]> => {
+  const groups = new Map<string, IPhoto[]>();
+  for (const { entryId, ...photo } of photos) {
+    groups.set(entryId, [...(groups.get(entryId) ?? []), photo]);
+  }
+  return groups;
+};
+
 export const getSummary = (entries: IEntry[]): IDiarySummary => ({
   entryCount: entries.length,
   latestDate:

@@ -7,6 +7,8 @@ import type { IDatedPhoto } from './diaryRecords';
 
 const { archive } = WORDING;
 
+const MOST_NAMED = 10;
+
 /** 0.4 MB, 256 MB, 1.5 GB */
 export const formatBytes = (bytes: number): string => {
   const megabytes = bytes / MEGABYTE;
@@ -19,5 +21,9 @@ export const formatSummary = ({ entryCount, latestDate }: IDiarySummary): string
   archive.summary(entryCount, latestDate && formatFullDate(latestDate));
 
 /** Jan 3, 2027 at 14:02 */
-export const formatPhoto = ({ date, takenAt }: IDatedPhoto): string =>
+export const formatPhoto = ({ date, takenAt }: Pick<IDatedPhoto, 'date' | 'takenAt'>): string =>
   archive.photoOfDay(formatFullDate(date), formatStoredTime(takenAt));
+
+/** The first few by name, and how many more there are. */
+export const formatSome = <TItem>(items: TItem[], format: (item: TItem) => string): string =>
+  archive.list(items.slice(0, MOST_NAMED).map(format), items.length - MOST_NAMED);

@@ -1,20 +1,21 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { SCHEMA_VERSION } from '@/lib/constants/archive';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
 
 import { archiveSchema, headerSchema, type TArchive } from './archiveSchema';
+import { describeIssue } from './recordFaults';
 import { findRecordFault } from './recordRules';
 
-const { causes, faults } = WORDING.archive;
+const { causes } = WORDING.archive;
 
 const parseJson = (bytes: Uint8Array): unknown => {
   try {
     // Strict, or text that was saved in another encoding would be imported garbled.
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
-    throw new DiaryError(causes.brokenRecords(faults.notJson));
+    throw new DiaryError(causes.unreadableRecords);
   }
 };
 
@@ -25,12 +26,9 @@ export const checkArchive = (records: unknown): TArchive => {
   if (Number(header.data.schemaVersion) > SCHEMA_VERSION) throw new DiaryError(causes.newerVersion);
 
   const { data, error } = archiveSchema.safeParse(records);
-  if (error) {
-    const [{ path, message }] = error.issues as [z.core.$ZodIssue];
-    throw new DiaryError(causes.brokenRecords(faults.field(z.core.toDotPath(path), message)));
-  }
+  if (error) throw new DiaryError(describeIssue(records, error.issues[0] as z.core.$ZodIssue));
   const fault = findRecordFault(data);
-  if (fault) throw new DiaryError(causes.brokenRecords(fault));
+  if (fault) throw new DiaryError(fault);
   return data;
 };
 

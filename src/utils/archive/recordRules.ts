@@ -6,8 +6,9 @@ import { getWeekdayIndex, getWeekId } from '../dateUtils';
 import { getSixNumbers } from '../weekUtils';
 import type { TArchive } from './archiveSchema';
 import { getArchivePath, getBallsByWeek } from './diaryRecords';
+import { describeFault, type TRecordKind } from './recordFaults';
 
-const { faults } = WORDING.archive;
+const { faults } = WORDING.failure;
 
 type TRule = (archive: TArchive) => string | undefined;
 
@@ -19,63 +20,71 @@ const findRepeat = <TRecord>(
   return records.find((record) => seen.size === seen.add(getKey(record)).size);
 };
 
-const findRepeatedKey = <TRecord>(
-  what: string,
-  records: TRecord[],
-  key: keyof TRecord
-): string | undefined => {
-  const repeat = findRepeat(records, (record) => record[key]);
-  return repeat ? faults.repeated(what, String(repeat[key])) : undefined;
+const findKeyFault: TRule = (archive) => {
+  const findRepeated = <TKind extends TRecordKind>(
+    kind: TKind,
+    key: keyof TArchive[TKind][number]
+  ): string | undefined => {
+    const repeat = findRepeat<TArchive[TKind][number]>(archive[kind], (record) => record[key]);
+    return repeat && describeFault(kind, repeat, faults.repeated);
+  };
+  const draft = archive.drafts.find(({ photos }) => findRepeat(photos, ({ id }) => id));
+  return (
+    findRepeated('entries', 'id') ??
+    findRepeated('entries', 'date') ??
+    findRepeated('photos', 'id') ??
+    findRepeated('weeks', 'id') ??
+    findRepeated('drawResults', 'weekId') ??
+    findRepeated('purchases', 'weekId') ??
+    findRepeated('drafts', 'date') ??
+    (draft && describeFault('drafts', draft, faults.repeatedPhoto))
+  );
 };
-
-const findKeyFault: TRule = ({ entries, photos, weeks, drawResults, purchases, drafts }) =>
-  findRepeatedKey('entry', entries, 'id') ??
-  findRepeatedKey('the entry of', entries, 'date') ??
-  findRepeatedKey('photo', photos, 'id') ??
-  findRepeatedKey('week', weeks, 'id') ??
-  findRepeatedKey('the result of', drawResults, 'weekId') ??
-  findRepeatedKey('the purchase of', purchases, 'weekId') ??
-  findRepeatedKey('the draft of', drafts, 'date') ??
-  drafts.map((draft) => findRepeatedKey('photo', draft.photos, 'id')).find(Boolean);
 
 const findEntryFault: TRule = ({ entries }) => {
   const misplaced = entries.find(
     ({ date, weekId, ballIndex }) =>
       weekId !== getWeekId(date) || ballIndex !== getWeekdayIndex(date)
   );
-  if (misplaced) return faults.wrongWeek(misplaced.date);
+  if (misplaced) return describeFault('entries', misplaced, faults.wrongWeek);
   const repeat = findRepeat(entries, ({ weekId, ball }) => `${weekId} ${ball}`);
-  return repeat && faults.repeatedBall(repeat.ball, repeat.weekId);
+  return repeat && describeFault('weeks', { id: repeat.weekId }, faults.repeatedBall(repeat.ball));
 };
 
 const findPhotoFault: TRule = ({ entries, photos }) => {
   const tallies = new Map(entries.map(({ id, date }) => [id, { date, total: 0, covers: 0 }]));
-  for (const { id, entryId, fileUri, isCover } of photos) {
-    const tally = tallies.get(entryId);
-    if (!tally) return faults.orphanPhoto(id);
-    if (fileUri !== getArchivePath(id)) return faults.wrongFile(id);
+  for (const photo of photos) {
+    const tally = tallies.get(photo.entryId);
+    if (!tally) return describeFault('photos', photo, faults.orphanPhoto);
+    if (photo.fileUri !== getArchivePath(photo.id)) {
+      return describeFault('photos', photo, faults.wrongFile);
+    }
     tally.total++;
-    tally.covers += Number(isCover);
+    tally.covers += Number(photo.isCover);
   }
-  for (const { date, total, covers } of tallies.values()) {
-    if (covers !== 1) return faults.covers(date);
-    if (total > MAX_PHOTOS) return faults.tooManyPhotos(date, MAX_PHOTOS);
+  for (const day of tallies.values()) {
+    if (day.covers !== 1) return describeFault('entries', day, faults.covers);
+    if (day.total > MAX_PHOTOS) {
+      return describeFault('entries', day, faults.tooManyPhotos(MAX_PHOTOS));
+    }
   }
   return undefined;
 };
 
-const findWeekFault: TRule = ({ entries, weeks, drawResults, purchases }) => {
-  const ballsByWeek = getBallsByWeek(entries);
-  for (const { id, mainNumbers, bonus } of weeks) {
+const findWeekFault: TRule = (archive) => {
+  const ballsByWeek = getBallsByWeek(archive.entries);
+  const wrong = archive.weeks.find(({ id, mainNumbers, bonus }) => {
     const balls = ballsByWeek.get(id) ?? [];
-    const isLineRight =
-      mainNumbers.length === 0 ||
-      (mainNumbers.join() === getSixNumbers(balls).join() && bonus === balls[SATURDAY]);
-    if (!isLineRight) return faults.wrongLine(id);
+    const isRight = mainNumbers.join() === getSixNumbers(balls).join() && bonus === balls[SATURDAY];
+    return mainNumbers.length > 0 && !isRight;
+  });
+  if (wrong) return describeFault('weeks', wrong, faults.wrongLine);
+  const known = new Set([...ballsByWeek.keys(), ...archive.weeks.map(({ id }) => id)]);
+  for (const kind of ['drawResults', 'purchases'] as const) {
+    const orphan = archive[kind].find(({ weekId }) => !known.has(weekId));
+    if (orphan) return describeFault(kind, orphan, faults.orphanOfWeek);
   }
-  const known = new Set([...ballsByWeek.keys(), ...weeks.map(({ id }) => id)]);
-  const orphan = [...drawResults, ...purchases].find(({ weekId }) => !known.has(weekId));
-  return orphan && faults.orphanOfWeek(orphan.weekId);
+  return undefined;
 };
 
 /** The first rule between records that an archive breaks, in words. */

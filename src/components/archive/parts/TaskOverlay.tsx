@@ -1,33 +1,82 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
+import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import Overlay from '@/components/views/Overlay';
 import Prompt from '@/components/views/Prompt';
 import type { TTaskState } from '@/hooks/archive/useArchiveTask';
 import { WORDING } from '@/lib/constants/wording';
+import type { IProgress } from '@/operations/archive/task';
+import { useTheme } from '@/providers/ThemeContext';
 
-import TaskProgress from './TaskProgress';
+const { archive, common } = WORDING;
+
+interface ITaskProgressProps {
+  progress: IProgress;
+  onCancel: () => void;
+}
 
 interface ITaskOverlayProps<TOutcome> {
   label: string;
   /** What a failure says before its cause. */
   failure: string;
-  state: TTaskState<TOutcome> | null;
+  state: TTaskState<TOutcome>;
+  /** Closing would lose nothing. */
+  isSettled: boolean;
   onClose: () => void;
   children: (outcome: TOutcome) => ReactElement;
 }
+
+const TaskProgress = ({ progress, onCancel }: ITaskProgressProps): ReactElement => {
+  const { colors } = useTheme();
+  const { stage, fraction } = progress;
+  const title = archive.stages[stage];
+  const percent = Math.floor((fraction ?? 0) * 100);
+  return (
+    <Prompt title={title}>
+      <View className="h-6 justify-center">
+        {fraction === undefined ? (
+          <ActivityIndicator aria-label={title} color={colors.accent} />
+        ) : (
+          <View
+            accessible
+            role="progressbar"
+            aria-label={title}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            className="h-2 overflow-hidden rounded-full border border-line bg-ground"
+          >
+            <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
+          </View>
+        )}
+      </View>
+      <AppText variant="note">{archive.keepOpen}</AppText>
+      <TextButton
+        kind="secondary"
+        label={common.cancel}
+        testID="backup-stop"
+        disabled={stage === 'replacing' || stage === 'stopping'}
+        onPress={onCancel}
+      />
+    </Prompt>
+  );
+};
 
 const TaskOverlay = <TOutcome,>({
   label,
   failure,
   state,
+  isSettled,
   onClose,
   children
-}: ITaskOverlayProps<TOutcome>): ReactElement | null =>
-  state && (
-    // A stray tap outside must not throw minutes of work away.
-    <Overlay label={label} onClose={state.step === 'working' ? () => undefined : onClose}>
+}: ITaskOverlayProps<TOutcome>): ReactElement => {
+  // A stray tap, pull or Back must not throw minutes of work away.
+  const isPinned = state.step !== 'failed' && !isSettled;
+  return (
+    <Overlay label={label} isPinned={isPinned} onClose={isPinned ? () => undefined : onClose}>
       {state.step === 'working' && <TaskProgress progress={state.progress} onCancel={onClose} />}
       {state.step === 'finished' && children(state.outcome)}
       {state.step === 'failed' && (
@@ -35,7 +84,7 @@ const TaskOverlay = <TOutcome,>({
           <ErrorNote message={`${failure}. ${state.cause}`} />
           <TextButton
             kind="secondary"
-            label={WORDING.common.close}
+            label={common.close}
             testID="backup-close"
             onPress={onClose}
           />
@@ -43,5 +92,6 @@ const TaskOverlay = <TOutcome,>({
       )}
     </Overlay>
   );
+};
 
 export default TaskOverlay;

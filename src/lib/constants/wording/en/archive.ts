@@ -1,20 +1,34 @@
 const count = (amount: number, one: string, many: string): string =>
   `${amount.toLocaleString('en-US')} ${amount === 1 ? one : many}`;
 
+const ZIP_AGAIN = 'Choose the file that Export made, or';
+
 export const archive = {
   onlyBackup:
     'Your diary is only on this device. An export is its only backup, so keep one somewhere else.',
   exportLabel: 'Export',
   exportNote: 'Every entry and photo, in one zip file',
   importLabel: 'Import',
-  importNote: 'Replace this diary with an export',
+  importNote: 'Bring back a diary from an export',
+  restoreLabel: 'Restore from an export',
   done: 'Done',
 
+  neverExported: 'No export has been kept yet',
+  lastExport: (day: string): string => `Last export: ${day}`,
+  lastDownload: (day: string): string => `Last export: download started on ${day}`,
+  daysSince: (days: number): string =>
+    days === 0
+      ? 'No day written or edited since'
+      : `${count(days, 'day', 'days')} written or edited since`,
+  daysAtRisk: (days: number): string => `${count(days, 'day is', 'days are')} not backed up`,
+  exportNow: 'Export now',
+  later: 'Later',
+
   stages: {
-    opening: 'Opening the archive',
+    opening: 'Opening the export',
     unpacking: 'Unpacking',
     checking: 'Checking photos',
-    replacing: 'Replacing the diary',
+    replacing: 'Importing the diary',
     reading: 'Reading the diary',
     copying: 'Adding photos',
     packing: 'Packing',
@@ -24,68 +38,75 @@ export const archive = {
 
   summary: (entries: number, latest: string | null): string =>
     latest ? `${count(entries, 'entry', 'entries')}, the latest on ${latest}` : 'No entries',
-  missingPhotos: (amount: number, named: string[]): string =>
-    `${count(amount, 'photo has', 'photos have')} no file, and will come back as a placeholder: ` +
-    `${named.join('; ')}${amount > named.length ? `; and ${amount - named.length} more` : ''}.`,
+  list: (named: string[], others: number): string =>
+    [...named, ...(others > 0 ? [`and ${others.toLocaleString('en-US')} more`] : [])].join('; '),
+  missingPhotos: (amount: number, list: string): string =>
+    `${count(amount, 'photo has', 'photos have')} no file, and will come back as a placeholder: ${list}.`,
   photoOfDay: (day: string, time: string): string => `${day} at ${time}`,
 
   readyTitle: 'Your export is ready',
   notSavedYet: 'It is not a backup until you keep it somewhere else.',
   destinations: { share: 'Share or save…', folder: 'Save to a folder', download: 'Download' },
+  unconfirmed: 'The app cannot tell whether it was kept. Check that it arrived where you sent it.',
+  confirmArrival: 'It has arrived',
   delivered: {
-    share: 'The app cannot tell whether it was kept. Check that it arrived where you sent it.',
+    share: 'Noted as your last export.',
     folder: 'Saved to the folder that you chose. Keep a copy off this device too.',
     download: 'The download has started. Check that it finishes.'
   },
   exportFailed: 'Export failed',
   incomplete: 'The file could not be written in full. Free some space and try again.',
 
+  restoreTitle: 'Restore this diary?',
+  restoreNote: 'Its theme and reminder setting come with it.',
+  restore: 'Restore',
   confirmTitle: 'Replace this diary?',
-  inArchive: 'In the archive',
+  inArchive: 'In the export',
   onDevice: 'On this device',
   confirmNote:
-    'Every entry, photo, draft, result and setting here will be replaced. This cannot be undone.',
-  confirm: 'Replace with the archive',
+    'Replacing puts the export in place of every entry, photo, draft, result and setting here. It cannot be undone.',
+  confirm: 'Replace everything',
+  keepTitle: (days: number): string =>
+    `Keep ${days === 1 ? 'the day' : `the ${count(days, 'day', 'days')}`} that the export lacks?`,
+  keep: (days: number): string => `Import and keep ${days === 1 ? 'this day' : 'these days'}`,
+  keptAs: {
+    entry: 'Kept whole, ball included',
+    ballTaken: 'Kept as a draft: the export has the same ball in that week',
+    otherWriting: 'Kept as a draft: the export has other writing on that day',
+    draft: 'Unfinished writing, kept as a draft'
+  },
+  kept: (days: number): string => `${count(days, 'day was', 'days were')} kept from this device.`,
   importedTitle: 'Diary imported',
   importFailed: 'Import failed, nothing changed',
+  importCancelled: 'Import cancelled, nothing changed.',
 
   causes: {
     notZip: 'This is not a zip file. Choose the file that Export made.',
     cutShort: 'The file is cut short or damaged. Copy or download it again.',
+    notFetched:
+      'The file could not be read in full from where it is kept. Download it to this device, then choose it there.',
     otherApp: 'This zip is not a Lucky Diary export.',
+    zipInside: (name: string): string =>
+      `This zip holds another zip, “${name}”. Unzip it, and import the file that is inside.`,
+    compression: `This zip is compressed in a way that the app cannot read. ${ZIP_AGAIN} unzip this one and zip it again with no compression.`,
     severalDiaries: 'This zip holds more than one diary. Zip just one of them.',
     encrypted: 'This zip has a password. Unzip it, and zip it again without one.',
     newerVersion: 'It was made by a newer version. Update the app, then import it again.',
-    unsafeName: (name: string): string => `The name “${name}” leads outside the archive.`,
+    unsafeName: (name: string): string =>
+      `The name “${name}” leads outside the zip, so it is not safe to open.`,
     tooManyFiles: (limit: number): string =>
-      `The archive is past the limit of ${count(limit, 'file', 'files')}.`,
-    tooLarge: (name: string, limit: string): string => `${name} is past the limit of ${limit}.`,
+      `The zip is past the limit of ${count(limit, 'file', 'files')}.`,
+    recordsTooLarge: (limit: string): string => `Its records are past the limit of ${limit}.`,
+    photoTooLarge: (photo: string, limit: string): string =>
+      `A photo is past the limit of ${limit}: ${photo}.`,
     noSpace: (needed: string, free: string): string =>
       `There is not enough space: this needs ${needed}, and ${free} is free.`,
-    missingPhoto: (photo: string): string => `A photo is missing from the archive: ${photo}.`,
-    damagedPhoto: (photo: string): string => `A photo is damaged: ${photo}.`,
-    damagedFile: 'A photo or another file in the archive is damaged.',
-    brokenRecords: (detail: string): string => `The records in diary.json are broken: ${detail}.`
-  },
-
-  faults: {
-    notJson: 'it is not valid JSON in UTF-8',
-    field: (path: string, problem: string): string => `${path} (${problem})`,
-    notSunday: 'not a Sunday',
-    tooLong: (limit: number): string => `over ${count(limit, 'character', 'characters')}`,
-    blank: 'blank',
-    repeatedNumber: 'a number is repeated',
-    repeated: (what: string, key: string): string => `${what} ${key} appears twice`,
-    repeatedBall: (ball: number, weekId: string): string =>
-      `ball ${ball} appears twice in the week of ${weekId}`,
-    wrongWeek: (date: string): string => `the entry of ${date} names the wrong week or weekday`,
-    covers: (date: string): string => `the entry of ${date} needs exactly one cover photo`,
-    tooManyPhotos: (date: string, limit: number): string =>
-      `the entry of ${date} has over ${limit} photos`,
-    orphanPhoto: (id: string): string => `photo ${id} belongs to no entry`,
-    wrongFile: (id: string): string => `photo ${id} names another photo’s file`,
-    orphanOfWeek: (weekId: string): string =>
-      `a result or purchase names the unknown week ${weekId}`,
-    wrongLine: (weekId: string): string => `the line of week ${weekId} is not its entries’ balls`
+    missingPhoto: (photo: string): string =>
+      `A photo is missing from the zip: ${photo}. ${ZIP_AGAIN} another export.`,
+    damagedPhoto: (photo: string): string =>
+      `A photo is damaged: ${photo}. Copy or download the file again.`,
+    unreadableRecords: `Its records cannot be read: they are cut short, or were saved again in another form. ${ZIP_AGAIN} another export.`,
+    brokenRecord: (record: string, fault: string): string =>
+      `A record is damaged. ${record}: ${fault}.`
   }
 };

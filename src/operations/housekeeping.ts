@@ -1,0 +1,33 @@
+import { logFailure } from '@/device/log';
+import { isOutOfSpace } from '@/utils/errorUtils';
+
+import type { IServices } from './services';
+
+/** A failure to tidy must not hide the outcome. The next sweep takes what is left. */
+export const tidyUp = (work: () => Promise<void>): Promise<void> =>
+  work().catch((error) => logFailure('Tidying up', error));
+
+/** Deletes the copies of the diary that were made to be sent: zips and cards. */
+export const deleteSentCopies = async ({ device }: IServices): Promise<void> => {
+  await tidyUp(device.archiveFiles.sweep);
+  await tidyUp(device.cardImages.sweep);
+};
+
+/** Runs work, and once more after giving up the app's own caches if storage was full. */
+export const withRoom = async <TResult>(
+  services: IServices,
+  work: () => Promise<TResult>,
+  freeMore?: () => Promise<void>
+): Promise<TResult> => {
+  try {
+    return await work();
+  } catch (error) {
+    if (!isOutOfSpace(error)) throw error;
+  }
+  // First, since a browser needs room even to empty a cache.
+  if (freeMore) await tidyUp(freeMore);
+  await deleteSentCopies(services);
+  await tidyUp(services.device.photoLibrary.sweep);
+  await tidyUp(services.device.photoFiles.clearCaches);
+  return work();
+};
