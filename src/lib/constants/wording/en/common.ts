@@ -20,7 +20,6 @@ export const common = {
   discard: 'Discard',
 
   diskFull: 'This device is out of space. Free some and try again. Nothing was lost.',
-  failedBecause: (cause: string): string => `That did not work: ${cause}`,
   crashTitle: 'This screen stopped working',
   crashNote: 'Your diary is safe.',
   cannotOpenTitle: 'The diary could not be opened',

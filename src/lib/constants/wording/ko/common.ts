@@ -22,7 +22,6 @@ export const common: typeof english = {
   discard: '버리기',
 
   diskFull: '기기에 저장 공간이 부족해요. 공간을 비운 뒤 다시 시도해 주세요. 기록은 그대로예요.',
-  failedBecause: (cause) => `문제가 생겼어요: ${cause}`,
   crashTitle: '화면을 표시하지 못했어요',
   crashNote: '일기는 안전해요.',
   cannotOpenTitle: '일기장을 열지 못했어요',
