@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { disclaimerAcceptedAtom } from '@/atoms/settingAtoms';
+import UndoBar from '@/components/deletion/UndoBar';
 import { WORDING } from '@/lib/constants/wording';
 import { useTheme } from '@/providers/ThemeContext';
 
@@ -33,6 +34,7 @@ const Navigation = (): ReactElement => {
       }}
     >
       <RootStack />
+      <UndoBar />
     </NavigationContainer>
   );
 };
