@@ -32,7 +32,14 @@ test('the calendar turns by swipe, by drag and by button, and opens a day', asyn
   await day('2026-12-15').tap();
   await expect(page).toHaveURL('/read/2026-12-15');
   await page.goBack();
+  await page.getByTestId('calendar-view-week').tap();
+  await expect(period).toHaveText('Dec 13 – Dec 19, 2026');
+  await page.getByTestId('calendar-view-month').tap();
   await page.getByTestId('calendar-today').tap();
+
+  await page.setViewportSize({ width: 375, height: 667 });
+  await day('2027-01-02').tap();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await day('2027-01-04').tap();
   await expect(page).toHaveURL('/write/2027-01-04');
 });

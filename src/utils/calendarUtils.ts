@@ -1,7 +1,7 @@
 import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 
 import { addDays, getCalendarDay, getDateOf, getSaturday, getWeekId } from './dateUtils';
-import { formatFullWeekRange, formatMonth } from './formatUtils';
+import { formatFullWeekRange, formatMonthYear } from './formatUtils';
 
 export type TCalendarView = 'week' | 'month';
 
@@ -33,4 +33,4 @@ export const getPeriodWeekIds = ({ from, to }: IPeriod): string[] => {
 
 /** January 2027, or Jan 3 – Jan 9, 2027 */
 export const formatPeriod = (view: TCalendarView, { from }: IPeriod): string =>
-  view === 'week' ? formatFullWeekRange(from) : `${formatMonth(from)} ${getCalendarDay(from).year}`;
+  view === 'week' ? formatFullWeekRange(from) : formatMonthYear(from);

@@ -1,23 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@/components/text/AppText';
-import ErrorNote from '@/components/text/ErrorNote';
-import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
+import type { ICalendarPlace, TPressDay } from '@/hooks/calendar/useCalendar';
 import useColumnWidth from '@/hooks/useColumnWidth';
-import useDayOpener from '@/hooks/week/useDayOpener';
 import { GUTTER, TOUCH_TARGET } from '@/lib/constants/layout';
 import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
-import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
-import { type IPeriod, isInPeriod } from '@/utils/calendarUtils';
-import { formatMonthDay, formatShortWeekday } from '@/utils/formatUtils';
+import { formatShortWeekday } from '@/utils/formatUtils';
 
 import PagedDays from './parts/PagedDays';
 
 interface IDaySheetProps {
   place: ICalendarPlace;
-  period: IPeriod;
+  onPressDay: TPressDay;
   onTurnTo: (page: number) => void;
 }
 
@@ -25,14 +21,9 @@ interface IDaySheetProps {
 const FRAME = 6;
 
 /** The weekdays' names over the pages of days. */
-const DaySheet = ({ place, period, onTurnTo }: IDaySheetProps): ReactElement => {
-  const openDay = useDayOpener();
+const DaySheet = ({ place, onTurnTo, onPressDay }: IDaySheetProps): ReactElement => {
   // On a narrow phone the margins give way before the days shrink below a thumb.
   const width = Math.max(useColumnWidth() - 2 * GUTTER - FRAME, DAYS_IN_WEEK * TOUCH_TARGET);
-  const [locked, setLocked] = useState<{ date: string; why: string | null } | null>(null);
-
-  const handlePressDay = (slot: IDaySlot): void =>
-    setLocked({ date: slot.date, why: openDay(slot, formatMonthDay(slot.date)) });
 
   return (
     <View
@@ -42,7 +33,7 @@ const DaySheet = ({ place, period, onTurnTo }: IDaySheetProps): ReactElement => 
       <View aria-hidden className="flex-row py-1">
         {WORDING.common.weekdays.map((name, index) => (
           <AppText key={name} variant="label" className="flex-1 text-center">
-            {formatShortWeekday(index).toUpperCase()}
+            {formatShortWeekday(index)}
           </AppText>
         ))}
       </View>
@@ -51,11 +42,7 @@ const DaySheet = ({ place, period, onTurnTo }: IDaySheetProps): ReactElement => 
         {...place}
         width={width}
         onTurnTo={onTurnTo}
-        onPressDay={handlePressDay}
-      />
-      <ErrorNote
-        message={locked && isInPeriod(locked.date, period) ? locked.why : null}
-        className="p-3"
+        onPressDay={onPressDay}
       />
     </View>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import Glyph from '@/components/icons/Glyph';
-import Row from '@/components/views/Row';
 import TitledGroup from '@/components/views/TitledGroup';
+import useWeekStandings from '@/hooks/calendar/useWeekStandings';
 import { WORDING } from '@/lib/constants/wording';
 import { useToday } from '@/providers/ClockProvider';
 import { getPeriodWeekIds, type IPeriod } from '@/utils/calendarUtils';
-import { formatWeekRange } from '@/utils/formatUtils';
+
+import WeekRow from './parts/WeekRow';
 
 interface IMonthWeeksProps {
   period: IPeriod;
@@ -16,19 +16,18 @@ interface IMonthWeeksProps {
 /** Those of a month's weeks that have started. */
 const MonthWeeks = ({ period, onOpenWeek }: IMonthWeeksProps): ReactElement | null => {
   const today = useToday();
+  const getStanding = useWeekStandings(period);
   const weekIds = getPeriodWeekIds(period).filter((weekId) => weekId <= today);
   if (weekIds.length === 0) return null;
   return (
     <TitledGroup title={WORDING.calendar.weeks}>
       {weekIds.map((weekId) => (
-        <Row
+        <WeekRow
           key={weekId}
-          testID={`calendar-week-${weekId}`}
-          label={formatWeekRange(weekId)}
+          weekId={weekId}
+          standing={getStanding?.(weekId)}
           onPress={() => onOpenWeek(weekId)}
-        >
-          <Glyph name="next" color="soft" />
-        </Row>
+        />
       ))}
     </TitledGroup>
   );

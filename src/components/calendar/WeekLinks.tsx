@@ -8,45 +8,38 @@ import useWeekRecords from '@/hooks/results/useWeekRecords';
 import useRouter from '@/hooks/useRouter';
 import useWeek from '@/hooks/useWeek';
 import { WORDING } from '@/lib/constants/wording';
-import type { IPurchase } from '@/lib/types/diary/IPurchase';
 import { useToday } from '@/providers/ClockProvider';
 import { formatMatches } from '@/utils/comparisonUtils';
-import { formatWon } from '@/utils/numberUtils';
+import { formatPurchase } from '@/utils/outcomeUtils';
+import { canHaveLine } from '@/utils/weekStanding';
 
 const words = WORDING.calendar;
-
-const formatPurchase = (purchase: IPurchase | null): string => {
-  if (!purchase) return words.notLogged;
-  return purchase.bought
-    ? words.bought(purchase.tickets, formatWon(purchase.spent))
-    : words.notBought;
-};
 
 /** The ways to a week's envelope, result and purchase, each with how it stands. */
 const WeekLinks = ({ weekId }: { weekId: string }): ReactElement | null => {
   const router = useRouter();
   const week = useWeek(weekId);
   const records = useWeekRecords(weekId);
-  const hasStarted = weekId <= useToday();
+  const today = useToday();
 
-  if (!hasStarted) return <EmptyLine message={words.notStarted} />;
+  if (weekId > today) return <EmptyLine message={words.notStarted} />;
   if (!week || !records) return null;
 
   const { result, purchase } = records;
+  const isBroken = !canHaveLine(week, today);
+  const unchecked = isBroken ? words.nothingToCheck : words.notChecked;
   const links = [
     {
       screen: 'Envelope',
       icon: 'envelope',
       label: words.envelope,
-      note: words.envelopeStates[week.status]
+      note: words.envelopeStates[isBroken ? 'incomplete' : week.status]
     },
     {
       screen: 'Result',
       icon: 'trophy',
       label: WORDING.result.title,
-      note: result
-        ? `${WORDING.result.rank(result.rank)} · ${formatMatches(result)}`
-        : words.notChecked
+      note: result ? `${WORDING.result.rank(result.rank)} · ${formatMatches(result)}` : unchecked
     },
     {
       screen: 'Purchase',

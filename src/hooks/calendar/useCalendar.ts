@@ -1,7 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import useDayOpener from '@/hooks/week/useDayOpener';
+import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { useToday } from '@/providers/ClockProvider';
 import { getPeriod, type IPeriod, isInPeriod, type TCalendarView } from '@/utils/calendarUtils';
+import { isDate } from '@/utils/dateUtils';
+import { formatMonthDay } from '@/utils/formatUtils';
 
 /** Pages are counted from the one that holds `origin`. */
 export interface ICalendarPlace {
@@ -10,32 +14,77 @@ export interface ICalendarPlace {
   page: number;
 }
 
+/** A written day brings its own way into the reader. */
+export type TPressDay = (slot: IDaySlot, openReader?: () => void) => void;
+
 interface ICalendar {
   place: ICalendarPlace;
   period: IPeriod;
+  /** Why the day that was last tapped did not open. */
+  whyLocked: string | undefined;
+  handlePressDay: TPressDay;
   handleTurnTo: (page: number) => void;
   handleChooseView: (view: TCalendarView) => void;
   handleOpenWeek: (weekId: string) => void;
   handleToday: () => void;
 }
 
-const useCalendar = (): ICalendar => {
+/** Each new `request` turns the calendar to its date. */
+const useCalendar = (request: { date: string } | undefined): ICalendar => {
   const today = useToday();
+  const openDay = useDayOpener();
+  // A ref, so that the calendar is not drawn again while the reader opens.
+  const opened = useRef<{ date: string; on: string } | null>(null);
   const [place, setPlace] = useState<ICalendarPlace>({ view: 'month', origin: today, page: 0 });
+  const [heeded, setHeeded] = useState<{ today: string; request?: object }>({ today });
+  const [refusal, setRefusal] = useState<{ why: string; place: ICalendarPlace } | null>(null);
 
   const period = getPeriod(place.view, place.origin, place.page);
-  // What a change of view keeps in sight.
-  const focus = [place.origin, today].find((date) => isInPeriod(date, period)) ?? period.from;
+  const showDate = (origin: string, view: TCalendarView = place.view): void =>
+    setPlace({ view, origin, page: 0 });
+
+  if (heeded.today !== today || heeded.request !== request) {
+    setHeeded({ today, request });
+    setRefusal(null);
+    if (heeded.request !== request && request && isDate(request.date))
+      showDate(request.date, 'month');
+    // A calendar that was left on another page is being browsed, and stays.
+    else if (heeded.today !== today && isInPeriod(heeded.today, period)) showDate(today);
+  }
+
+  const handlePressDay: TPressDay = (slot, openReader) => {
+    const why = openReader ? null : openDay(slot, formatMonthDay(slot.date));
+    setRefusal(why ? { why, place } : null);
+    if (!why) opened.current = { date: slot.date, on: today };
+    openReader?.();
+  };
+
+  const handleChooseView = (view: TCalendarView): void => {
+    const lastOpened = opened.current?.on === today ? [opened.current.date] : [];
+    const kept = [...lastOpened, place.origin, today].find((date) => isInPeriod(date, period));
+    showDate(kept ?? period.from, view);
+  };
+
+  const handleOpenWeek = (weekId: string): void => {
+    opened.current = null;
+    // A month's first week may begin in the month before, which is not the one to return to.
+    showDate(weekId < period.from ? period.from : weekId, 'week');
+  };
+
+  const handleToday = (): void => {
+    opened.current = null;
+    showDate(today);
+  };
 
   return {
     place,
     period,
+    whyLocked: refusal?.place === place ? refusal.why : undefined,
+    handlePressDay,
     handleTurnTo: (page) => setPlace((current) => ({ ...current, page })),
-    handleChooseView: (view) => setPlace({ view, origin: focus, page: 0 }),
-    // A month's first week may begin in the month before, which is not the one to return to.
-    handleOpenWeek: (weekId) =>
-      setPlace({ view: 'week', origin: weekId < period.from ? period.from : weekId, page: 0 }),
-    handleToday: () => setPlace({ view: place.view, origin: today, page: 0 })
+    handleChooseView,
+    handleOpenWeek,
+    handleToday
   };
 };
 

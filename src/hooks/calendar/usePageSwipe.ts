@@ -3,6 +3,8 @@ import { type SharedValue, useSharedValue, withTiming } from 'react-native-reani
 import type { CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getSettlingPage } from '@/utils/motionUtils';
+
 interface IPageSwipe {
   offset: SharedValue<number>;
   handleConfigurePan: (pan: CarouselPanGesture) => void;
@@ -11,8 +13,6 @@ interface IPageSwipe {
 }
 
 const SWIPE_SLOP = 12;
-/** How long a flick is taken to coast, in seconds. */
-const COAST = 0.3;
 const SLIDE = { duration: 200 };
 
 /**
@@ -57,10 +57,10 @@ const usePageSwipe = (
         'worklet';
         // From the first touch: a busy browser recognises a swipe when most of it is over.
         const distance = absoluteX - pressedAt.get();
-        const direction = Math.sign(distance);
         // Speed only ever helps: from few samples a browser can get even its sign wrong.
-        const travel = Math.abs(distance) + Math.max(0, direction * velocityX) * COAST;
-        const landing = target.get() - (travel > width / 2 ? direction : 0);
+        const speed = velocityX * distance > 0 ? velocityX : 0;
+        const from = target.get();
+        const landing = getSettlingPage(from, from - distance / width, distance, speed);
         target.set(landing);
         offset.set(withTiming(-landing * width, SLIDE));
         scheduleOnRN(handleRelease, landing);

@@ -6,6 +6,8 @@ import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
+import type { TPressDay } from '@/hooks/calendar/useCalendar';
+import useReaderLink from '@/hooks/reader/useReaderLink';
 import { WORDING } from '@/lib/constants/wording';
 import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { formatDay } from '@/utils/formatUtils';
@@ -13,7 +15,7 @@ import { isFillable } from '@/utils/weekUtils';
 
 interface IDayCellProps {
   slot: IDaySlot;
-  onPress: (slot: IDaySlot) => void;
+  onPress: TPressDay;
 }
 
 const { calendar, common, week } = WORDING;
@@ -22,6 +24,7 @@ const IN_CORNER = { position: 'absolute', bottom: 2, right: 2 } as const;
 
 const DayCell = ({ slot, onPress }: IDayCellProps): ReactElement => {
   const { date, entry, access, hasDraft } = slot;
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date });
   const isToday = access === 'empty';
   const isOpen = isFillable(access);
   const state = entry ? common.ball(entry.ball) : week.slotState[access];
@@ -32,7 +35,8 @@ const DayCell = ({ slot, onPress }: IDayCellProps): ReactElement => {
         .filter(Boolean)
         .join(', ')}
       className="flex-1 gap-0.5 p-0.5"
-      onPress={() => onPress(slot)}
+      onPressIn={entry && handlePressIn}
+      onPress={() => onPress(slot, entry && handlePress)}
     >
       <AppText
         variant="label"
@@ -43,7 +47,11 @@ const DayCell = ({ slot, onPress }: IDayCellProps): ReactElement => {
       </AppText>
       {entry && (
         <>
-          <Thumbnail fileUri={entry.coverFileUri} className="flex-1 rounded-lg" />
+          <Thumbnail
+            ref={thumbnailRef}
+            fileUri={entry.coverFileUri}
+            className="flex-1 rounded-lg"
+          />
           <Ball number={entry.ball} size={22} style={IN_CORNER} />
         </>
       )}

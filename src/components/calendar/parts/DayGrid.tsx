@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
+import type { TPressDay } from '@/hooks/calendar/useCalendar';
 import useDaySlots from '@/hooks/week/useDaySlots';
-import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { getPeriodWeekIds, type IPeriod, isInPeriod } from '@/utils/calendarUtils';
 import { getWeekDates } from '@/utils/dateUtils';
 
@@ -10,7 +10,7 @@ import DayCell from './DayCell';
 
 interface IDayGridProps extends IPeriod {
   isInView: boolean;
-  onPressDay: (slot: IDaySlot) => void;
+  onPressDay: TPressDay;
 }
 
 /** One page of days, a week to a row. */

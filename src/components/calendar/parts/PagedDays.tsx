@@ -4,10 +4,9 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import useLatestCallback from 'use-latest-callback';
 
 import { COVERED_PROPS } from '@/device/views/views';
-import type { ICalendarPlace } from '@/hooks/calendar/useCalendar';
+import type { ICalendarPlace, TPressDay } from '@/hooks/calendar/useCalendar';
 import useNeighbourPages from '@/hooks/calendar/useNeighbourPages';
 import usePageSwipe from '@/hooks/calendar/usePageSwipe';
-import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { getPeriod } from '@/utils/calendarUtils';
 
 import DayGrid from './DayGrid';
@@ -15,7 +14,7 @@ import DayGrid from './DayGrid';
 interface IPagedDaysProps extends ICalendarPlace {
   width: number;
   onTurnTo: (page: number) => void;
-  onPressDay: (slot: IDaySlot) => void;
+  onPressDay: TPressDay;
 }
 
 /** Pages to either side of the origin: 28 years of weeks. */
@@ -35,8 +34,8 @@ const PagedDays = ({
   const swipe = usePageSwipe(REACH + page, width, (index) => onTurnTo(index - REACH));
   const isDrawn = useNeighbourPages(page, getPeriod(view, origin, page));
 
-  const handlePressDay = useLatestCallback((slot: IDaySlot): void => {
-    if (!swipe.isEndingDrag()) onPressDay(slot);
+  const handlePressDay = useLatestCallback<TPressDay>((slot, openReader) => {
+    if (!swipe.isEndingDrag()) onPressDay(slot, openReader);
   });
 
   return (

@@ -3,20 +3,23 @@ export const calendar = {
   views: { week: 'Week', month: 'Month' },
   previous: { week: 'Previous week', month: 'Previous month' },
   next: { week: 'Next week', month: 'Next month' },
+  find: 'find a month or a word',
   today: 'Today',
   isToday: 'today',
-  weeks: 'Envelopes, results and purchases',
+  weeks: 'Week by week',
+  line: (numbers: number[], bonus: number): string => `${numbers.join(', ')}, bonus ${bonus}`,
+  written: (count: number): string => `${count} of 7 days written`,
+  unwritten: 'No entries',
+  noLine: 'No line',
+  envelopeDue: 'The envelope arrives on Saturday at 21:00',
   envelope: 'Envelope',
   envelopeStates: {
-    open: 'Not here yet',
+    open: 'Needs all seven days',
     complete: 'Arrives on Saturday at 21:00',
     incomplete: 'No line this week',
     delivered: 'Delivered'
   },
-  notChecked: 'Not checked',
-  notLogged: 'Not logged',
-  notBought: 'Not bought',
-  bought: (tickets: number, spent: string): string =>
-    `${tickets === 1 ? '1 ticket' : `${tickets} tickets`} · ${spent}`,
+  notChecked: 'Result not checked',
+  nothingToCheck: 'No line to check',
   notStarted: 'This week has not started'
 };
