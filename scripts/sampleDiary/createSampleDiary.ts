@@ -1,5 +1,6 @@
 import { addDays, getSaturday, getWeekdayIndex } from '@/utils/dateUtils';
 
+import { createMadeUpSentence } from './createMadeUpSentence';
 import type { ISampleDay, ISampleDiary } from './ISampleDiary';
 import { createRandom, type IRandom } from './random';
 
@@ -9,6 +10,8 @@ interface ISampleOptions {
   seed: number;
   /** How many of the latest days get 2,560-pixel photos. Earlier ones get small ones. */
   fullSizeDays: number;
+  /** Fills each day's writing up to this length with made-up words. */
+  characters?: number;
 }
 
 const SENTENCES = [
@@ -36,6 +39,17 @@ const SHAPES = [
   [3, 2]
 ] as const;
 
+const fillUp = (
+  random: IRandom,
+  { body = '', ...day }: ISampleDay,
+  characters: number
+): ISampleDay => {
+  let longer = body;
+  while (longer.length < characters)
+    longer += random.pick([' ', ' ', ' ', '\n\n']) + createMadeUpSentence(random);
+  return { ...day, body: longer.slice(0, Math.max(characters, body.length)) };
+};
+
 const createDay = (random: IRandom, date: string, edge: number): ISampleDay => {
   const writeParagraph = (): string =>
     Array.from({ length: random.between(1, 3) }, () => random.pick(SENTENCES)).join(' ');
@@ -61,7 +75,8 @@ export const createSampleDiary = ({
   days,
   lastDate,
   seed,
-  fullSizeDays
+  fullSizeDays,
+  characters = 0
 }: ISampleOptions): ISampleDiary => {
   const dates = Array.from({ length: days }, (_, index) => addDays(lastDate, index + 1 - days));
   const weekIds = dates.filter(
@@ -70,13 +85,11 @@ export const createSampleDiary = ({
   const random = createRandom(seed);
   return {
     // Seeded by distance from the end, so that diaries of any length share their latest days.
-    days: dates.map((date, index) =>
-      createDay(
-        createRandom(seed * 100_000 + days - index),
-        date,
-        days - index <= fullSizeDays ? 2560 : 160
-      )
-    ),
+    days: dates.map((date, index) => {
+      const own = createRandom(seed * 100_000 + days - index);
+      const day = createDay(own, date, days - index <= fullSizeDays ? 2560 : 160);
+      return fillUp(own, day, characters);
+    }),
     draws: weekIds.map((weekId) => {
       const drawn = new Set<number>();
       while (drawn.size < 7) drawn.add(random.between(1, 45));
