@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 
 // No pattern here has the u flag, which Babel rewrites into something that splits emoji.
 

@@ -52,6 +52,17 @@ const getSource = (clusters: ICluster[], offset: number): ITextRange => {
   return { start, end: start + 1 };
 };
 
+/** Where a folded word first stands in a text. */
+export const getFirstMatch = (text: string, word: string): ITextRange | null => {
+  const at = foldText(text).indexOf(word);
+  if (at < 0) return null;
+  const clusters = getUnevenClusters(text);
+  return {
+    start: getSource(clusters, at).start,
+    end: getSource(clusters, at + word.length - 1).end
+  };
+};
+
 /** Where any of a query's words stands in a text: in order, merged, and never inside a character. */
 export const getMatchRanges = (text: string, query: string): ITextRange[] => {
   const words = getQueryWords(query);

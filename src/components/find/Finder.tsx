@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import AppText from '@/components/text/AppText';
+import useMemories from '@/hooks/find/useMemories';
+import useSearch, { type ISearch } from '@/hooks/find/useSearch';
+import { WORDING } from '@/lib/constants/wording';
+
+import FindBar from './parts/FindBar';
+import Memories from './parts/Memories';
+import Results from './parts/Results';
+
+interface IFinderProps {
+  /** Without it, a month opens in the reader. */
+  onTurnCalendar?: (date: string) => void;
+}
+
+const words = WORDING.find;
+
+const formatStatus = ({ days, isExact, isWhole }: ISearch): string => {
+  if (!isWhole) return words.searching;
+  if (days.length === 0) return words.nothingFound;
+  return isExact ? words.found(days.length) : words.foundSimilar(days.length);
+};
+
+/** The content of the Find sheet: a field, over what it finds or the diary's months. */
+const Finder = ({ onTurnCalendar }: IFinderProps): ReactElement => {
+  const [typed, setTyped] = useState('');
+  // First, so that the months are read before the index is begun.
+  const memories = useMemories();
+  const search = useSearch(typed);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+
+  const status = search ? formatStatus(search) : '';
+
+  return (
+    <>
+      <FindBar
+        hasText={typed !== ''}
+        onChange={setTyped}
+        onSubmit={() => AccessibilityInfo.announceForAccessibility(status)}
+      />
+      <View role="status" aria-live="polite">
+        {search && (
+          <AppText testID="find-status" variant="subtitle" maxScale={1.5} className="px-4 pb-2">
+            {status}
+          </AppText>
+        )}
+      </View>
+      {search && <Results search={search} bottomInset={keyboardHeight} />}
+      {!search && memories && (
+        <Memories {...memories} bottomInset={keyboardHeight} onTurnCalendar={onTurnCalendar} />
+      )}
+    </>
+  );
+};
+
+export default Finder;

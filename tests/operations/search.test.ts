@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+
+import { advanceSearchIndex } from '@/operations/advanceSearchIndex';
+import { deleteEntry } from '@/operations/deleteEntry';
+import { saveEdit } from '@/operations/saveEdit';
+import { getWholeDiary, saveWholeDiary } from '@/storage/diaryStorage';
+import { getEntry } from '@/storage/entriesStorage';
+import { addDays } from '@/utils/dateUtils';
+import { searchDays } from '@/utils/find/searchDays';
+
+import { openTestServices, seedEntry } from '../support/diary';
+
+const readWhole = async (database, previous = undefined) => {
+  let index = await advanceSearchIndex(database, previous);
+  while (index.unreadDates.length > 0) index = await advanceSearchIndex(database, index);
+  return index;
+};
+const getDates = ({ days }) => days.map(({ date }) => date);
+
+test('the index follows any run of writing, edits, deletion and import, even half built', async () => {
+  const services = await openTestServices();
+  const { database } = services;
+  const word = fc.constantFrom('북한산에', '바다', 'Café', '🌇', 'rain');
+  const step = fc.record({
+    act: fc.constantFrom('write', 'write', 'delete', 'import'),
+    date: fc.nat(5).map((day) => addDays('2026-12-28', day)),
+    // Two long days fill a batch.
+    body: fc.tuple(word, fc.constantFrom(0, 45_000)).map(([text, size]) => text.padEnd(size, '.')),
+    caption: word
+  });
+  let index;
+
+  for (const { act, date, body, caption } of fc.sample(step, { seed: 15, numRuns: 40 })) {
+    const entry = await database.read((sql) => getEntry(sql, date));
+    if (act === 'delete') await deleteEntry(services, date);
+    else if (act === 'import')
+      await database.write(async (sql) => {
+        // The same ids and stamps, over other words.
+        const diary = await getWholeDiary(sql);
+        const photos = diary.photos.map((photo) => ({ ...photo, caption }));
+        await saveWholeDiary(sql, { ...diary, photos });
+      });
+    else if (!entry) await seedEntry(services, date, { body, photos: [{ caption }] });
+    else await saveEdit(services, { ...entry, body, photos: [{ ...entry.photos[0], caption }] });
+
+    index = await advanceSearchIndex(database, index);
+    const { entries, photos } = await database.read(getWholeDiary);
+    const expected = entries
+      .map(({ id, date, body }) => [date, body, photos.find((one) => one.entryId === id).caption])
+      .reverse();
+    const describe = ({ days }) => days.map((day) => [day.date, day.body, day.captions[0].text]);
+    expect(expected).toEqual(expect.arrayContaining(describe(index)));
+    expect(describe(await readWhole(database, index))).toEqual(expected);
+  }
+});
+
+test('days are read newest first in short jobs, and an edit reads only its own day again', async () => {
+  const services = await openTestServices();
+  const dates = ['2027-01-05', '2027-01-04', '2027-01-03', '2027-01-02'];
+  for (const date of dates) await seedEntry(services, date, { body: '산'.repeat(50_000) });
+
+  const begun = await advanceSearchIndex(services.database, undefined);
+  expect(getDates(searchDays(begun.days, '산'))).toEqual(dates.slice(0, 2));
+  const whole = await readWhole(services.database, begun);
+
+  const entry = await services.database.read((sql) => getEntry(sql, dates[2]));
+  await saveEdit(services, { ...entry, body: '바다' });
+  const edited = await advanceSearchIndex(services.database, whole);
+  expect(edited.days.map((day, at) => day === whole.days[at])).toEqual([true, true, false, true]);
+  expect(getDates(searchDays(edited.days, '바다'))).toEqual([dates[2]]);
+});
