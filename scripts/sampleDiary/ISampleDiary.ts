@@ -7,6 +7,8 @@ export interface ISamplePhoto {
   caption?: string;
   lat?: number;
   lng?: number;
+  /** A JPEG of that size, in place of a generated picture. */
+  jpeg?: Buffer;
   /** Leaves its file out of the archive. */
   isMissing?: boolean;
 }

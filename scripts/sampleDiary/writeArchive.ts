@@ -80,7 +80,7 @@ export const writeArchive = async (path: string, diary: ISampleDiary): Promise<v
         height
       });
       if (outline.isMissing) continue;
-      const picture = await createDayPicture(date, index, width, height);
+      const picture = outline.jpeg ?? (await createDayPicture(date, index, width, height));
       files[fileUri] = {
         bytes: picture.length,
         sha256: createHash('sha256').update(picture).digest('hex')
