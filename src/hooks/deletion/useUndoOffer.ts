@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
@@ -84,12 +84,7 @@ const useUndoOffer = (): IUndoOffer => {
     if (route?.name === 'Editor' && (route.params as { date: string }).date === date) {
       navigation?.goBack();
     }
-    undo.mutate(day, {
-      onSuccess: (as) => {
-        if (as !== 'entry' || navigation?.getCurrentRoute()?.name !== 'Reader') return;
-        navigation.dispatch(StackActions.replace('Reader', { date }));
-      }
-    });
+    undo.mutate(day);
   };
 
   return {
