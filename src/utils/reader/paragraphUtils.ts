@@ -1,8 +1,9 @@
 // A phone cannot draw one text view of any height, so longer runs are cut.
-const MAX_CHARACTERS = 2000;
-const MAX_LINES = 60;
+const MAX_CHARACTERS = 1000;
+const MAX_LINES = 30;
 // Very short paragraphs of a long text share a block, to bound the number of views.
 const USUAL_MOST_BLOCKS = 150;
+const SHORT = { characters: 100, lines: 5 };
 
 // A sentence's end, else a space, else anything but the middle of an emoji or an accented letter.
 const BREAKS = [
@@ -48,3 +49,42 @@ export const getParagraphs = (body: string): string[] => {
   // A last line with nothing on it would not be drawn.
   return blocks.map((lines) => lines.join('\n') + (lines.at(-1) === '' ? '\u00A0' : ''));
 };
+
+export interface IParagraph {
+  /** Where it begins in the body, as stored. */
+  start: number;
+  text: string;
+}
+
+/**
+ * Cuts writing at its line breaks into pieces that, drawn one under another, show every line and
+ * blank line of it. A blank line stays with the paragraph before it.
+ */
+export const cutParagraphs = (body: string): IParagraph[] => {
+  const written = body.trimEnd();
+  const hasManyLines = written.split(/\r\n?|\n/).length > USUAL_MOST_BLOCKS;
+  const shortest = hasManyLines ? written.length / USUAL_MOST_BLOCKS : 0;
+  const blocks: { start: number; lines: string[] }[] = [];
+  for (const { 1: line = '', index } of written.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
+    if (index === written.length && index > 0) break;
+    let start = index;
+    for (const piece of cutLongLine(line)) {
+      const block = start === index ? blocks.at(-1) : undefined;
+      const length = start - (block?.start ?? 0);
+      const isJoining =
+        piece === '' || (length < shortest && length + piece.length < MAX_CHARACTERS);
+      if (block && isJoining && block.lines.length < MAX_LINES) block.lines.push(piece);
+      else blocks.push({ start, lines: [piece] });
+      start += piece.length;
+    }
+  }
+  // A last line with nothing on it would not be drawn.
+  return blocks.map(({ start, lines }) => ({
+    start,
+    text: lines.join('\n') + (lines.at(-1) === '' ? '\u00A0' : '')
+  }));
+};
+
+/** Whether it would look lost on a page at the usual size. */
+export const isShortWriting = (body: string): boolean =>
+  body.length <= SHORT.characters && body.trimEnd().split('\n').length <= SHORT.lines;

@@ -1,0 +1,64 @@
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { jumpsAtom, moveAtom, pageAtom, pagesAtom, positionAtom } from '@/atoms/readerAtoms';
+import { type IChrome, showChrome } from '@/hooks/reader/chrome';
+import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
+import { BAR_HEIGHT } from '@/lib/constants/layout';
+import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
+import type { IReading } from '@/utils/reader/continuous/IStrip';
+import { getPin, getPosition, getRows, isEndInView } from '@/utils/reader/continuous/rows';
+import type { TRow } from '@/utils/reader/continuous/TRow';
+
+import StackedRow from './StackedRow';
+import Strip from './strip/Strip';
+
+/** So much stays in view at the very end, which lets the last page reach the reading line. */
+const LAST_IN_VIEW = 160;
+
+/** The diary as one scroll. It opens at the reader's position, and from then on moves it. */
+const ContinuousMode = ({ chrome }: { chrome: IChrome }): ReactElement => {
+  const store = useReaderStore();
+  const pages = useReaderValue(pagesAtom);
+  const guessHeight = useRowGuess();
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [jumps] = useState(() => store.get(jumpsAtom));
+  const wasOnwards = useRef(false);
+
+  const rows = pages.flatMap(getRows);
+  const content = {
+    rows,
+    guessHeight,
+    hasStart: !!pages[0]?.isDiaryStart,
+    head: BAR_HEIGHT,
+    tail: height - top - BAR_HEIGHT - LAST_IN_VIEW
+  };
+
+  useLayoutEffect(() => () => scheduleOnUI(showChrome, chrome, true), [chrome]);
+
+  const handleRead = (reading: IReading<TRow>): void => {
+    // A fling may still be coasting when the reader is sent elsewhere.
+    if (store.get(jumpsAtom) !== jumps) return;
+    const { direction, isOnwards } = reading;
+    store.set(moveAtom, getPosition(reading), { direction, isEndInView: isEndInView(reading) });
+    if (isOnwards !== wasOnwards.current) scheduleOnUI(showChrome, chrome, !isOnwards);
+    wasOnwards.current = isOnwards;
+  };
+
+  return (
+    <Strip
+      isActive
+      testID="reader-scroller"
+      style={{ marginTop: top }}
+      content={content}
+      RowView={StackedRow}
+      getStart={() => getPin(rows, store.get(pageAtom), store.get(positionAtom))}
+      onRead={handleRead}
+    />
+  );
+};
+
+export default ContinuousMode;

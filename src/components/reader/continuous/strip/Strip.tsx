@@ -1,0 +1,82 @@
+import { type ReactElement, useRef } from 'react';
+import { type ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import useStrip, { type IStripOptions } from '@/hooks/reader/continuous/useStrip';
+import useKeys from '@/hooks/reader/useKeys';
+import type { IPlacedRow } from '@/utils/reader/continuous/IStrip';
+import type { TRow } from '@/utils/reader/continuous/TRow';
+
+import StripRow, { across, type TRowView } from './StripRow';
+import StripScrollView from './StripScrollView';
+
+interface IStripProps extends IStripOptions<TRow>, Pick<ScrollViewProps, 'style' | 'testID'> {
+  RowView: TRowView;
+  /** Whether it lies in a pager, which then has the sideways touches and the keys that turn. */
+  isPaged?: boolean;
+}
+
+const KEY_LINE = 80;
+const KEY_PAGE_SHARE = 0.8;
+// Above 16, Android drops events, the last one too.
+const EVERY_FRAME = 16;
+
+/** Scrolls any number of rows, and mounts those near the view. */
+const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): ReactElement => {
+  const scroller = useRef<ScrollView>(null);
+  const isAnimated = !useReducedMotion();
+  const { frame, getView, handleScroll, handleRest, handleLayout, handleRowHeight } =
+    useStrip(options);
+
+  const scrollBy = (distance: number, animated: boolean): void =>
+    scroller.current?.scrollTo({ y: getView().offset + distance, animated });
+  const back = (): void => scrollBy(-getView().height * KEY_PAGE_SHARE, isAnimated);
+  const on = (): void => scrollBy(getView().height * KEY_PAGE_SHARE, isAnimated);
+  useKeys(
+    options.isActive
+      ? {
+          ArrowUp: () => scrollBy(-KEY_LINE, false),
+          ArrowDown: () => scrollBy(KEY_LINE, false),
+          ...(!isPaged && { PageUp: back, ArrowLeft: back, PageDown: on, ArrowRight: on })
+        }
+      : {}
+  );
+
+  const renderRow = (placed: IPlacedRow<TRow>): ReactElement => (
+    <StripRow key={placed.row.key} {...placed} RowView={RowView} onHeight={handleRowHeight} />
+  );
+
+  return (
+    <StripScrollView
+      ref={scroller}
+      origin={frame.origin}
+      contentHeight={frame.contentHeight}
+      testID={testID}
+      style={style}
+      className={isPaged ? 'touch-pan-y' : undefined}
+      tabIndex={options.isActive ? 0 : -1}
+      showsVerticalScrollIndicator={!!isPaged}
+      scrollEventThrottle={EVERY_FRAME}
+      onScroll={handleScroll}
+      onScrollEndDrag={handleRest}
+      onMomentumScrollEnd={handleRest}
+      onLayout={handleLayout}
+    >
+      {frame.sections.flatMap(({ group, rows }) =>
+        group ? (
+          <View
+            key={group.testID}
+            testID={group.testID}
+            style={[across, { top: group.top, height: group.height }]}
+          >
+            {rows.map(renderRow)}
+          </View>
+        ) : (
+          rows.map(renderRow)
+        )
+      )}
+    </StripScrollView>
+  );
+};
+
+export default Strip;

@@ -1,0 +1,35 @@
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+
+import type { IStripScrollViewProps } from './IStripScrollViewProps';
+
+const styles = StyleSheet.create({
+  // The browser's own anchoring would add to ours, and rows may lie past the content's end.
+  content: { overflowAnchor: 'none', overflow: 'clip' } as object as ViewStyle
+});
+
+/** A browser has neither an opening offset nor a marker to follow, but scrolls before it paints. */
+const StripScrollView = ({
+  ref,
+  origin,
+  contentHeight,
+  ...rest
+}: IStripScrollViewProps): ReactElement => {
+  const followed = useRef(0);
+
+  useLayoutEffect(() => {
+    const element: HTMLElement | undefined = ref.current?.getScrollableNode();
+    element?.scrollBy(0, followed.current - origin);
+    followed.current = origin;
+  }, [ref, origin]);
+
+  return (
+    <ScrollView
+      {...rest}
+      ref={ref}
+      contentContainerStyle={[styles.content, { height: contentHeight }]}
+    />
+  );
+};
+
+export default StripScrollView;

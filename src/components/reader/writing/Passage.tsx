@@ -1,0 +1,41 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import type { TextProps } from 'react-native';
+
+import { marksAtom } from '@/atoms/readerAtoms';
+import { readerTextScaleAtom } from '@/atoms/settingAtoms';
+import AppText from '@/components/text/AppText';
+import MarkedText from '@/components/text/MarkedText';
+import { getTextLength } from '@/device/views/views';
+import { MAX_TEXT_SCALE, TYPE_SCALE } from '@/lib/constants/typeScale';
+import { useReaderValue } from '@/providers/ReaderContext';
+
+interface IPassageProps extends TextProps {
+  text: string;
+  variant?: 'prose' | 'caption';
+  enlargement?: number;
+}
+
+/** The diarist's words, at the reader's text size, with those that Find matched marked. */
+const Passage = ({
+  text,
+  variant = 'prose',
+  enlargement = 1,
+  style,
+  ...rest
+}: IPassageProps): ReactElement => {
+  const marks = useReaderValue(marksAtom);
+  const scale = useAtomValue(readerTextScaleAtom) * enlargement;
+  const { size, leading } = TYPE_SCALE[variant];
+  const scaled = scale !== 1 && {
+    fontSize: getTextLength(size * scale, MAX_TEXT_SCALE),
+    lineHeight: getTextLength(Math.round(leading * scale), MAX_TEXT_SCALE)
+  };
+  return (
+    <AppText variant={variant} style={[scaled, style]} {...rest}>
+      {marks ? <MarkedText text={text} marks={marks} /> : text}
+    </AppText>
+  );
+};
+
+export default Passage;

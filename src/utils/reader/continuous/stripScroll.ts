@@ -1,0 +1,87 @@
+import { clamp } from 'es-toolkit/math';
+
+import type { IStrip, IStripRow } from './IStrip';
+import { getContentHeight } from './stripFrame';
+import { findRow, getBestOrigin, getHeight, getOverrun, getTop, layOut } from './stripLayout';
+
+/** What a scroll event says. */
+export interface IScroll {
+  offset: number;
+  contentHeight: number;
+  viewHeight: number;
+  time: number;
+}
+
+/** Less than this is rounding to pixels. */
+const ROUNDING = 1;
+/** A scroll has changed direction once it has come back this far. */
+const TURN = 24;
+// In points a millisecond. Photos that rush past are not worth decoding at full size.
+const RUSHING_FROM = 1.5;
+const RUSHING_UNTIL = 0.5;
+/** In screens from the top of the content. */
+const NEAR_THE_TOP = 1.5;
+
+/**
+ * Moves the content's top to the start as that comes near, or further up when the runway is used
+ * up. The content keeps its length meanwhile, because a phone clamps the offset to shorter content
+ * before it makes up for the move. The odd length also tells later scroll events from earlier ones.
+ * Only a scroll event leads here: before one, the view may not be mounted, and would not follow.
+ */
+const shiftOrigin = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => {
+  const origin = getBestOrigin(strip);
+  const room = strip.viewTop - Math.max(origin, strip.origin);
+  if (strip.shift || origin === strip.origin || room > NEAR_THE_TOP * strip.viewHeight)
+    return strip;
+  const shifted = { ...strip, origin };
+  const longest = Math.max(getContentHeight(strip), getContentHeight(shifted));
+  const contentHeight = longest + Math.round(1.5 * strip.viewHeight);
+  return { ...shifted, shift: { from: strip.origin, contentHeight } };
+};
+
+const followMotion = <TRow>(strip: IStrip<TRow>, viewTop: number, time: number): IStrip<TRow> => {
+  const limit = strip.focus === strip.viewTop ? RUSHING_FROM : RUSHING_UNTIL;
+  const isRushing = Math.abs(viewTop - strip.viewTop) > limit * (time - strip.scrolledAt);
+  const gain = (viewTop - strip.furthest) * strip.direction;
+  const isTurning = gain < -TURN;
+  return {
+    ...strip,
+    viewTop,
+    scrolledAt: time,
+    focus: isRushing ? strip.focus : viewTop,
+    furthest: gain > 0 || isTurning ? viewTop : strip.furthest,
+    direction: isTurning ? (-strip.direction as 1 | -1) : strip.direction
+  };
+};
+
+/** The strip after a scroll event. Its pin is a new object only if the diarist has moved. */
+export const followScroll = <TRow extends IStripRow>(
+  before: IStrip<TRow>,
+  { offset, contentHeight, viewHeight, time }: IScroll
+): IStrip<TRow> => {
+  const isShifted = Math.abs(contentHeight - (before.shift?.contentHeight ?? 0)) <= ROUNDING;
+  const shift = isShifted ? null : before.shift;
+  const end = Math.max(0, contentHeight - viewHeight);
+  // A bounce past either end is no move.
+  const reported = (shift?.from ?? before.origin) + clamp(offset, 0, end);
+  const isStill = Math.abs(reported - before.viewTop) < ROUNDING;
+  const viewTop = isStill ? before.viewTop : reported;
+  // The view has grown, and the scroll view has pulled its offset back.
+  const isClamped = offset >= end - ROUNDING && viewTop < before.viewTop;
+  if (isClamped) {
+    const pushed = { ...before, shift, viewTop, focus: viewTop, furthest: viewTop };
+    return shiftOrigin(layOut(pushed));
+  }
+
+  const moved = followMotion({ ...before, shift }, viewTop, time);
+  const index = findRow(moved, viewTop + moved.head);
+  const fraction = (viewTop + moved.head - getTop(moved, index)) / getHeight(moved, index);
+  const pinned = isStill ? moved : { ...moved, pin: { index, fraction } };
+  return shiftOrigin(getOverrun(pinned) > ROUNDING ? layOut(pinned) : pinned);
+};
+
+/** The finger has lifted, or a fling has ended. */
+export const comeToRest = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => ({
+  ...strip,
+  focus: strip.viewTop
+});
