@@ -8,6 +8,8 @@ interface ITappableProps extends PressableProps {
   isRepeatable?: boolean;
 }
 
+// A browser's Pressable would wait 50 ms before it reports a touch. A phone's does not.
+const PROMPT_PRESS = { delayPressIn: 0 };
 const CHOICE_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** Anything that can be tapped: a button by default, dimmed while pressed or disabled. */
@@ -31,6 +33,7 @@ const Tappable = ({
       role={role}
       className={`active:opacity-60 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
       onPress={handlePress}
+      {...PROMPT_PRESS}
       {...rest}
     />
   );
