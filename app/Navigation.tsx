@@ -3,7 +3,11 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { disclaimerAcceptedAtom } from '@/atoms/settingAtoms';
+<<<<<<< Updated upstream
 import UndoBar from '@/components/deletion/UndoBar';
+=======
+import useAppIcon from '@/hooks/settings/useAppIcon';
+>>>>>>> Stashed changes
 import { WORDING } from '@/lib/constants/wording';
 import { useTheme } from '@/providers/ThemeContext';
 
@@ -14,6 +18,7 @@ import RootStack from './RootStack';
 const Navigation = (): ReactElement => {
   const { colors, isDark } = useTheme();
   const [isWelcomed, setIsWelcomed] = useState(useAtomValue(disclaimerAcceptedAtom));
+  useAppIcon();
 
   if (!isWelcomed) return <WelcomePage onDone={() => setIsWelcomed(true)} />;
   return (
