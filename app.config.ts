@@ -1,21 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
 
 import FONTS from './assets/fonts.json';
+import ENGLISH from './locales/en.json';
 
 const APP_ID = 'app.luckydiary.lottery';
 const IMAGES = './assets/icons/rendered';
 // The splash shows before the theme is known, so its colour belongs to none of the three.
 const NEUTRAL = '#303030';
 
-const READ_PHOTOS =
-  'Lucky Diary lists the photos that you took on a day, with their time and place, so that you can add them to its entry. They stay on this phone.';
-const SAVE_PHOTOS = 'Lucky Diary saves the share cards that you make to your photos.';
+// What the system shows in the app's name. English also serves every other language.
+const LOCALES = { en: './locales/en.json', ko: './locales/ko.json' };
+const TEXTS = ENGLISH.ios;
 
 // Libraries, or their own dependencies, would bring these in.
 const BLOCKED_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.CAMERA',
   'android.permission.READ_MEDIA_AUDIO',
   'android.permission.READ_MEDIA_VIDEO',
   'android.permission.RECORD_AUDIO',
@@ -39,10 +39,12 @@ const getIcon = (theme: string): IThemeIcon => ({
 });
 
 const config: ExpoConfig = {
-  name: 'Lucky Diary',
+  name: TEXTS.CFBundleDisplayName,
   slug: 'lucky-diary-lottery',
   version: '1.0.0',
-  orientation: 'portrait',
+  // The app starts upright, and only the reader turns.
+  orientation: 'default',
+  locales: LOCALES,
   // The diarist chooses the theme, so the system's dark mode is not followed.
   userInterfaceStyle: 'light',
   icon: getIcon('retail').ios,
@@ -60,6 +62,12 @@ const config: ExpoConfig = {
     './plugins/withLauncherAliases',
     './plugins/withPrivateAndroid',
     './plugins/withPrivateIos',
+    './plugins/withSwitcherCover',
+    './plugins/withUprightStart',
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
+    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     ['@howincodes/expo-dynamic-app-icon', { night: getIcon('night'), grid: getIcon('grid') }],
     [
       'expo-splash-screen',
@@ -77,8 +85,8 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: READ_PHOTOS,
-        savePhotosPermission: SAVE_PHOTOS,
+        photosPermission: TEXTS.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: TEXTS.NSPhotoLibraryAddUsageDescription,
         granularPermissions: ['photo'],
         isAccessMediaLocationEnabled: true,
         // The photo sheet has its own button for sharing more.
@@ -87,7 +95,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-image-picker',
-      { photosPermission: READ_PHOTOS, cameraPermission: false, microphonePermission: false }
+      {
+        photosPermission: TEXTS.NSPhotoLibraryUsageDescription,
+        cameraPermission: TEXTS.NSCameraUsageDescription,
+        microphonePermission: false
+      }
     ]
   ]
 };

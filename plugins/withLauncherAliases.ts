@@ -7,33 +7,49 @@ import {
 
 type TIntentFilter = AndroidConfig.Manifest.ManifestIntentFilter;
 
-const ACTIVITY = 'DiaryActivity';
+const DIARY = 'DiaryActivity';
+// Its source is in plugins/android/.
+const LAUNCHER = '.LauncherActivity';
 
 const isLauncher = ({ category = [] }: TIntentFilter): boolean =>
   category.some(({ $ }) => $['android:name'] === 'android.intent.category.LAUNCHER');
 
 /**
  * To change the icon, the icon library disables every other component whose name starts with
- * MainActivity. Were that the activity itself, Android would close the app, even under a file picker
- * or a permission question. So the activity gets another name, and each icon is an alias of it.
+ * MainActivity. Android then removes the task that was started through it, even from under a file
+ * picker. So the diary's activity gets another name, and each icon is an alias of a small activity
+ * in a task of its own, which starts the diary and finishes.
  */
 const withLauncherAliases: ConfigPlugin = (base) => {
   const renamed = withMainActivity(base, (config) => {
-    config.modResults.contents = config.modResults.contents.replaceAll('MainActivity', ACTIVITY);
+    config.modResults.contents = config.modResults.contents
+      .replaceAll('MainActivity', DIARY)
+      // From Android 12 the template leaves Back to the system, which spares only a launcher's activity.
+      .replace('Build.VERSION.SDK_INT <= Build.VERSION_CODES.R', 'isTaskRoot');
     return config;
   });
 
   return withAndroidManifest(renamed, (config) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
-    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(config.modResults);
-    const filters = activity['intent-filter'] ?? [];
+    const diary = AndroidConfig.Manifest.getMainActivityOrThrow(config.modResults);
+    const filters = diary['intent-filter'] ?? [];
     const defaultIcon = { 'android:name': '.MainActivity', 'android:exported': 'true' } as const;
     const otherIcons = (application['activity-alias'] ?? []).flatMap(({ $ }) => $ ?? []);
 
-    activity.$['android:name'] = `.${ACTIVITY}`;
-    activity['intent-filter'] = filters.filter((filter) => !isLauncher(filter));
+    diary.$['android:name'] = `.${DIARY}`;
+    diary['intent-filter'] = filters.filter((filter) => !isLauncher(filter));
+    application.activity?.push({
+      $: {
+        'android:name': LAUNCHER,
+        'android:exported': 'true',
+        'android:taskAffinity': `${config.android?.package}.launcher`,
+        'android:excludeFromRecents': 'true',
+        'android:noHistory': 'true',
+        'android:theme': '@android:style/Theme.Translucent.NoTitleBar'
+      }
+    });
     application['activity-alias'] = [defaultIcon, ...otherIcons].map((attributes) => ({
-      $: { ...attributes, 'android:targetActivity': `.${ACTIVITY}` },
+      $: { ...attributes, 'android:targetActivity': LAUNCHER },
       'intent-filter': filters.filter(isLauncher)
     }));
     return config;

@@ -8,7 +8,7 @@ import {
   withDangerousMod
 } from 'expo/config-plugins';
 
-/** Adds the files in plugins/android/: no backup or transfer, and no network in a release. */
+/** Adds the files in plugins/android/: no cloud backup, no network in a release, and the launcher. */
 const withPrivateAndroid: ConfigPlugin = (base) => {
   const copied = withDangerousMod(base, [
     'android',

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math';
 
 import { type ISizeRule, MAX_DECODED_PIXELS } from '@/lib/constants/limits';
 import type { ICropRect } from '@/lib/types/diary/IPhoto';

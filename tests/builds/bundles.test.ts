@@ -54,7 +54,7 @@ for (const platform of ['ios', 'android']) {
       const own = modules.filter((path) => !/node_modules|^\0/.test(path));
 
       assert.deepEqual(
-        own.filter((path) => !/^\/(app\/|src\/|index\.ts|global\.css)/.test(path)),
+        own.filter((path) => !/^\/(app\/|assets\/|src\/|index\.ts|global\.css)/.test(path)),
         []
       );
       assert.deepEqual(

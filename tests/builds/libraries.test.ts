@@ -3,7 +3,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { createTemporaryFolder, getLinkedLibraries, readJson, ROOT, run } from './tools';
+import { createTemporaryFolder, getLinkedLibraries, readJson, readText, ROOT, run } from './tools';
 
 const { dependencies } = readJson(ROOT, 'package.json');
 const NOT_LINKED = {
@@ -49,6 +49,29 @@ test('each library is of the release line that this Expo SDK was built with', ()
   }
 });
 
+// A precompiled module that is newer than the core stops an iOS release at launch.
+test('each precompiled Expo module is the very release that this Expo SDK names', () => {
+  const expected = readPackage('expo', 'bundledNativeModules.json');
+  const precompiled = Object.keys(expected).filter((name) =>
+    existsSync(join(ROOT, 'node_modules', name, 'prebuilds'))
+  );
+
+  assert.ok(precompiled.includes('expo-modules-core'));
+  for (const name of precompiled) assert.equal(`~${readPackage(name).version}`, expected[name]);
+});
+
+test("Android links the app's own module, under the name that the app asks for", () => {
+  const [name] = readJson(ROOT, 'modules/whiten/expo-module.config.json').android.modules;
+  const source = readText(
+    ROOT,
+    'modules/whiten/android/src/main/java',
+    `${name.replaceAll('.', '/')}.kt`
+  );
+
+  assert.ok(getLinkedLibraries('android').includes('whiten'));
+  assert.match(source, /Name\("Whiten"\)[^]*AsyncFunction\("whitenAsync"\)/);
+});
+
 test('MMKV gets the Nitro that its native code was generated for', () => {
   assert.equal(
     getMinor(readPackage('react-native-nitro-modules').version),
@@ -73,4 +96,22 @@ test("React Native's code generator accepts the native interface of every librar
     if (!codegenConfig || codegenConfig.includesGeneratedCode) continue;
     assert.ok(generated.includes(codegenConfig.name), name);
   }
+});
+
+test('Nitro hands Swift no call that is missing before iOS 18', () => {
+  const header = readText(
+    ROOT,
+    'node_modules/react-native-nitro-modules/ios/utils/RuntimeError.hpp'
+  );
+
+  assert.doesNotMatch(header, /make_exception_ptr/, 'npm ci applies patches/');
+});
+
+test('the icon library names no private iOS method', () => {
+  const source = readText(
+    ROOT,
+    'node_modules/@howincodes/expo-dynamic-app-icon/ios/ExpoDynamicAppIconModule.swift'
+  );
+
+  assert.doesNotMatch(source, /_setAlternateIconName/, 'npm ci applies patches/');
 });

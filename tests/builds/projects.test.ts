@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readdirSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
@@ -21,6 +22,8 @@ const PREBUILD_INPUTS = [
   'package.json',
   'react-native.config.js',
   'assets',
+  'locales',
+  'modules',
   'plugins'
 ];
 
@@ -31,6 +34,14 @@ const ios = join(project, 'ios/LuckyDiary');
 const readManifest = async (...path) =>
   (await AndroidConfig.Manifest.readAndroidManifestAsync(join(...path, 'AndroidManifest.xml')))
     .manifest;
+
+// The parser that Expo's own plugins use.
+const readPlist = () =>
+  createRequire(require.resolve('expo/config-plugins'))('@expo/plist').default.parse(
+    readText(ios, 'Info.plist')
+  );
+
+const readKotlin = (name) => readText(android, `main/java/app/luckydiary/lottery/${name}.kt`);
 
 const readApplication = async () => (await readManifest(android, 'main')).application[0];
 
@@ -85,10 +96,11 @@ test('each project embeds the fonts that it draws', () => {
 });
 
 describe('the Android project', () => {
-  test('a release asks for photos and notifications, and cannot reach the network', async () => {
+  test('a release asks for photos, the camera and notifications, and cannot reach the network', async () => {
     assert.deepEqual(await getPermissions('release'), [
       'ACCESS_MEDIA_LOCATION',
       'ACCESS_NETWORK_STATE',
+      'CAMERA',
       'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
@@ -103,30 +115,49 @@ describe('the Android project', () => {
     assert.ok((await getPermissions('debug')).includes('INTERNET'));
   });
 
-  test('nothing is backed up or copied to a new phone', async () => {
+  test('nothing goes to the cloud, and the whole diary goes straight to a new phone', async () => {
     const { $ } = await readApplication();
     assert.equal($['android:allowBackup'], 'false');
 
     const path = join(android, 'main/res', `${$['android:dataExtractionRules'].slice(1)}.xml`);
     const rules = (await XML.readXMLAsync({ path }))['data-extraction-rules'];
-    for (const mode of ['cloud-backup', 'device-transfer']) {
-      assert.deepEqual(
-        rules[mode][0].exclude.map((rule) => `${rule.$.domain} ${rule.$.path}`),
-        ['root .', 'file .', 'database .', 'sharedpref .', 'external .']
-      );
-    }
+    const list = (mode, kind) => rules[mode][0][kind]?.map(({ $ }) => `${$.domain} ${$.path}`);
+    assert.deepEqual(list('cloud-backup', 'exclude'), [
+      'root .',
+      'file .',
+      'database .',
+      'sharedpref .',
+      'external .'
+    ]);
+    assert.equal(list('cloud-backup', 'include'), undefined);
+    assert.deepEqual(list('device-transfer', 'include'), ['file .']);
+    assert.equal(list('device-transfer', 'exclude'), undefined);
   });
 
-  test('each icon is an alias, so that changing it never disables the running activity', async () => {
+  test('SQLite and MMKV keep their files in the folder that is copied', () => {
+    for (const source of [
+      'expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt',
+      'react-native-mmkv/android/src/main/java/com/margelo/nitro/mmkv/HybridMMKVPlatformContext.kt'
+    ])
+      assert.match(readText(ROOT, 'node_modules', source), /context\.filesDir.*(SQLite|mmkv)"/);
+  });
+
+  test("each icon starts a task of its own, so that changing it never removes the diary's", async () => {
     const { activity, 'activity-alias': aliases } = await readApplication();
-    const source = readText(android, 'main/java/app/luckydiary/lottery/MainActivity.kt');
+    const [diary, launcher] = activity.map(({ $ }) => $);
 
     assert.deepEqual(
       activity.map(({ $ }) => $['android:name']),
-      ['.DiaryActivity']
+      ['.DiaryActivity', '.LauncherActivity']
     );
-    assert.match(source, /class DiaryActivity : ReactActivity/);
     assert.doesNotMatch(JSON.stringify(activity), /LAUNCHER/);
+    assert.equal(launcher['android:taskAffinity'], 'app.luckydiary.lottery.launcher');
+    assert.equal(launcher['android:excludeFromRecents'], 'true');
+    assert.match(readKotlin('LauncherActivity'), /DiaryActivity::class.*NEW_TASK[^]*finish\(\)/);
+    // An icon, and a notification, which asks for the icon's intent, find the running diary.
+    assert.equal(diary['android:launchMode'], 'singleTask');
+    assert.match(readKotlin('MainActivity'), /class DiaryActivity : ReactActivity/);
+    assert.match(readKotlin('MainActivity'), /if \(isTaskRoot\) \{\s*if \(!moveTaskToBack/);
     assert.deepEqual(
       aliases.map(({ $ }) => [$['android:name'].split('.').at(-1), $['android:enabled'] ?? 'true']),
       [
@@ -136,7 +167,7 @@ describe('the Android project', () => {
       ]
     );
     for (const alias of aliases) {
-      assert.equal(alias.$['android:targetActivity'], '.DiaryActivity');
+      assert.equal(alias.$['android:targetActivity'], '.LauncherActivity');
       assert.match(JSON.stringify(alias['intent-filter']), /LAUNCHER/);
     }
   });
@@ -153,6 +184,30 @@ describe('the Android project', () => {
     assert.ok(existsSync(join(res, 'drawable-xhdpi/notification_icon.png')));
   });
 
+  test('the switcher gets no picture, and screenshots are barred only while the app is away', () => {
+    const source = readKotlin('MainActivity');
+
+    assert.match(source, /^import android.os.Build$/m);
+    assert.match(
+      source,
+      /ReactActivity\(\) \{[^]*onResume[^]*setRecentsScreenshotEnabled\(false\)[^]*clearFlags.*FLAG_SECURE[^]*onPause[^]*addFlags.*FLAG_SECURE/
+    );
+    assert.equal(source.match(/fun on(Resume|Pause)\b/g).length, 2);
+  });
+
+  test('it starts upright, and turns without restarting', async () => {
+    const [{ $ }] = (await readApplication()).activity;
+
+    assert.equal($['android:screenOrientation'], 'portrait');
+    assert.match($['android:configChanges'], /orientation\|screenSize/);
+  });
+
+  test("it declares English and Korean, for the app's own language setting", async () => {
+    assert.equal((await readApplication()).$['android:localeConfig'], '@xml/locales_config');
+    assert.match(readText(android, 'main/res/xml/locales_config.xml'), /"en"[^]*"ko"/);
+    assert.match(readText(android, 'main/res/values-b+ko/strings.xml'), /name="app_name"/);
+  });
+
   test('it runs Hermes on the new architecture', () => {
     const properties = readText(project, 'android/gradle.properties');
 
@@ -167,7 +222,7 @@ describe('the iOS project', () => {
     assert.doesNotMatch(readText(ios, 'Info.plist'), /UIBackgroundModes|UIFileSharingEnabled/);
   });
 
-  test('it asks only for photos, and says truly what for', () => {
+  test('it asks only for photos and the camera, and says truly what for', () => {
     const found = readText(ios, 'Info.plist').matchAll(
       /<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g
     );
@@ -175,9 +230,10 @@ describe('the iOS project', () => {
       [...found].map((match) => match.slice(1))
     );
 
-    assert.deepEqual(Object.keys(texts).sort(), ['PhotoLibrary', 'PhotoLibraryAdd']);
+    assert.deepEqual(Object.keys(texts).sort(), ['Camera', 'PhotoLibrary', 'PhotoLibraryAdd']);
     assert.match(texts.PhotoLibrary, /time and place.*stay on this phone/);
-    assert.match(texts.PhotoLibraryAdd, /share cards/);
+    assert.match(texts.PhotoLibraryAdd, /photos that you take.*share cards/);
+    assert.match(texts.Camera, /take a photo/);
     // The development client's own, which its build phase removes from a release by these words.
     assert.match(LocalNetwork, /Expo Dev Launcher/);
     assert.match(
@@ -186,10 +242,49 @@ describe('the iOS project', () => {
     );
   });
 
+  test('it declares English and Korean, and has every text in both', () => {
+    const keys = Object.keys(readJson(ROOT, 'locales/en.json').ios);
+    const korean = readText(ios, 'Supporting/ko.lproj/InfoPlist.strings');
+
+    assert.deepEqual(readPlist().CFBundleLocalizations, ['en', 'ko']);
+    for (const key of keys)
+      assert.match(korean, new RegExp(`${key}"? = "${key.startsWith('NS') ? '[가-힣]' : ''}`));
+    assert.match(readText(`${ios}.xcodeproj/project.pbxproj`), /ko\.lproj/);
+  });
+
+  test('it has the scene life cycle, and only the scene starts React Native', () => {
+    const [scene] =
+      readPlist().UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    const source = readText(ios, 'AppDelegate.swift');
+
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+    assert.match(source, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(source, /startReactNative/);
+  });
+
+  test('the window is covered while the app is not active', () => {
+    assert.match(
+      readText(ios, 'AppDelegate.swift'),
+      /class AppDelegate[^]*applicationWillResignActive[^]*addSubview[^]*applicationDidBecomeActive[^]*removeFromSuperview[^]*class ReactNativeDelegate/
+    );
+    assert.match(
+      readText(ROOT, 'node_modules/expo/ios/AppDelegates/SceneEventForwarder.swift'),
+      /\.applicationDidBecomeActive\([^]*\.applicationWillResignActive\(/
+    );
+  });
+
+  test('it starts upright, and may turn', () => {
+    const plist = readPlist();
+
+    assert.equal(plist.EXDefaultScreenOrientationMask, 'UIInterfaceOrientationMaskPortrait');
+    assert.match(plist.UISupportedInterfaceOrientations.join(), /LandscapeLeft.*LandscapeRight/);
+  });
+
   test('Documents is excluded from iCloud backup before the app starts', () => {
     assert.match(
       readText(ios, 'AppDelegate.swift'),
-      /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/
+      /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*ExpoReactNativeFactory\(/
     );
   });
 

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
-import { deleteEntry } from '@/operations/deleteEntry';
+import { deleteEntry, forgetDay } from '@/operations/deleteEntry';
 import { sweepPhotoFiles } from '@/operations/photoStore';
 import { saveDrafts } from '@/storage/draftsStorage';
 
@@ -60,7 +60,7 @@ test('deleting a day deletes its files and no others', async () => {
   await seedEntry(services, '2027-01-04', { photos: [{}, {}] });
   const kept = await seedEntry(services, '2027-01-05');
 
-  await deleteEntry(services, '2027-01-04');
+  await forgetDay(await deleteEntry(services, '2027-01-04'));
 
   expect(await services.device.photoFiles.list()).toEqual([kept.photos[0].fileUri]);
 });

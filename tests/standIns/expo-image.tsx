@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { NativeImage } from '../support/nativeImage';
 import { onPhoneReset } from '../support/phone';
@@ -25,6 +25,14 @@ Image.loadAsync = async (source, { maxWidth = undefined, maxHeight = undefined }
   // The copy is written only after the promise has resolved.
   setImmediate(() => diskCache.add(source));
   return image;
+};
+
+/** For tests: the limits given to the cache. Only iOS has the call. */
+export const cacheConfig = {};
+
+Image.configureCache = (config) => {
+  if (Platform.OS !== 'ios') throw new TypeError('ImageModule.configureCache is not a function');
+  Object.assign(cacheConfig, config);
 };
 
 Image.clearMemoryCache = async () => true;

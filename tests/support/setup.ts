@@ -1,3 +1,4 @@
+import './worklets';
 import 'react-native-gesture-handler/jestSetup';
 
 import { readdirSync } from 'node:fs';

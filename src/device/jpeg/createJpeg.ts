@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import { requireOptionalNativeModule } from 'expo';
 import { Directory, Paths } from 'expo-file-system';
 import { Image, type ImageRef } from 'expo-image';
