@@ -1,3 +1,6 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { launcher, setAppIcon } from '@howincodes/expo-dynamic-app-icon';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
@@ -5,6 +8,8 @@ import { StatusBar } from 'expo-status-bar';
 import { getFontFamily } from '@/lib/constants/fonts';
 import { saveSetting } from '@/storage/settingsStorage';
 
+import { seedEntry } from '../support/diary';
+import { phone } from '../support/phone';
 import { press, renderApp, setAppState } from '../support/renderApp';
 
 const NIGHT_TITLE = { color: '#ECE6D8', fontFamily: getFontFamily('GowunBatangBold') };
@@ -43,4 +48,21 @@ test('the icon follows a theme that an import sets, and a refusal is shown and r
   await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
   launcher.leaveApp();
   expect(launcher.icon).toBe('grid');
+});
+
+test('a diary copied to a new phone without some photos opens, and brings its icon', async () => {
+  await renderApp({
+    seed: async (services) => {
+      saveSetting('theme', 'night');
+      const { photos } = await seedEntry(services, '2027-01-05', { photos: [{}, {}] });
+      rmSync(join(phone.root, 'documents', photos[0].fileUri));
+    }
+  });
+
+  await press('slot-2027-01-05');
+
+  expect(await screen.findByTestId('reader-menu')).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
+  launcher.leaveApp();
+  expect(launcher.icon).toBe('night');
 });
