@@ -3,11 +3,8 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { disclaimerAcceptedAtom } from '@/atoms/settingAtoms';
-<<<<<<< Updated upstream
 import UndoBar from '@/components/deletion/UndoBar';
-=======
 import useAppIcon from '@/hooks/settings/useAppIcon';
->>>>>>> Stashed changes
 import { WORDING } from '@/lib/constants/wording';
 import { useTheme } from '@/providers/ThemeContext';
 
