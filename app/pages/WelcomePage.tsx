@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { disclaimerAcceptedAtom } from '@/atoms/settingAtoms';
+import RestoreButton from '@/components/archive/RestoreButton';
 import Ball from '@/components/balls/Ball';
 import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
 import Disclaimer from '@/components/welcome/Disclaimer';
+import PointList from '@/components/welcome/PointList';
 import ReminderStep from '@/components/welcome/ReminderStep';
 import { WORDING } from '@/lib/constants/wording';
 
@@ -25,23 +27,36 @@ const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
           <ReminderStep onDone={onDone} />
         ) : (
           <>
-            <View className="grow justify-center gap-4 py-4">
+            <View className="grow justify-center gap-4">
               <View aria-hidden className="flex-row gap-2">
                 {ONE_OF_EACH_COLOR.map((number) => (
-                  <Ball key={number} number={number} />
+                  <Ball key={number} number={number} size={36} />
                 ))}
               </View>
-              <AppText role="heading" variant="title">
-                {words.title}
-              </AppText>
-              <AppText>{words.tagline}</AppText>
+              <View className="gap-1">
+                <AppText role="heading" variant="title">
+                  {words.title}
+                </AppText>
+                <AppText variant="subtitle">{words.tagline}</AppText>
+              </View>
+              <PointList
+                points={[
+                  ['camera', words.week.photo],
+                  ['lock', words.week.locks],
+                  ['envelope', words.week.envelope]
+                ]}
+              />
               <Disclaimer />
+              <AppText variant="subtitle">{WORDING.archive.onlyBackup}</AppText>
             </View>
-            <TextButton
-              testID="welcome-accept"
-              label={words.accept}
-              onPress={() => setIsAccepted(true)}
-            />
+            <View className="gap-1">
+              <TextButton
+                testID="welcome-accept"
+                label={words.accept}
+                onPress={() => setIsAccepted(true)}
+              />
+              <RestoreButton />
+            </View>
           </>
         )}
       </ScrollBody>

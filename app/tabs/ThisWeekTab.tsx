@@ -1,51 +1,50 @@
 import type { ReactElement } from 'react';
 
+import ExportNudge from '@/components/archive/ExportNudge';
 import TitleHeader from '@/components/headers/TitleHeader';
-import Glyph from '@/components/icons/Glyph';
-import Row from '@/components/views/Row';
 import RowGroup from '@/components/views/RowGroup';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
-import DaySlot from '@/components/week/DaySlot';
-import EnvelopeStatus from '@/components/week/EnvelopeStatus';
-import SixNumbers from '@/components/week/SixNumbers';
-import useRouter from '@/hooks/useRouter';
+import LastWeekLink from '@/components/week/LastWeekLink';
+import LineRow from '@/components/week/LineRow';
+import StatusRow from '@/components/week/StatusRow';
+import UnwrittenDayRow from '@/components/week/UnwrittenDayRow';
+import WrittenDayRow from '@/components/week/WrittenDayRow';
 import useThisWeek from '@/hooks/week/useThisWeek';
 import { WORDING } from '@/lib/constants/wording';
 import { getDrawNumber } from '@/utils/drawUtils';
 import { formatWeekRange } from '@/utils/formatUtils';
-import { getSixNumbers } from '@/utils/weekUtils';
 
 const ThisWeekTab = (): ReactElement => {
-  const router = useRouter();
-  const { weekId, week, slots, lastEnvelopeId } = useThisWeek();
+  const { weekId, weeks, slots } = useThisWeek();
   return (
     <Screen isTab>
       <TitleHeader
         title={WORDING.week.title}
         subtitle={`${formatWeekRange(weekId)} · ${WORDING.common.draw(getDrawNumber(weekId))}`}
       />
-      {week && slots && (
+      {weeks && (
         <ScrollBody>
           <RowGroup>
-            <EnvelopeStatus week={week} />
-            {getSixNumbers(week.balls).length > 0 && <SixNumbers week={week} />}
-            {lastEnvelopeId !== null && (
-              <Row
-                icon="ticket"
-                label={WORDING.week.lastEnvelope}
-                testID="week-last-envelope"
-                onPress={() => router.navigate('Envelope', { weekId: lastEnvelopeId })}
-              >
-                <Glyph name="next" color="soft" />
-              </Row>
-            )}
+            <LineRow week={weeks.thisWeek} />
+            <StatusRow weeks={weeks} />
           </RowGroup>
           <RowGroup>
-            {slots.map((slot) => (
-              <DaySlot key={slot.date} slot={slot} />
-            ))}
+            {slots.map((slot) =>
+              slot.entry ? (
+                <WrittenDayRow
+                  key={slot.date}
+                  entry={slot.entry}
+                  note={slot.hasDraft ? WORDING.week.unsavedEdit : undefined}
+                  testID={`slot-${slot.date}`}
+                />
+              ) : (
+                <UnwrittenDayRow key={slot.date} slot={slot} />
+              )
+            )}
           </RowGroup>
+          <LastWeekLink week={weeks.lastWeek} />
+          <ExportNudge />
         </ScrollBody>
       )}
     </Screen>

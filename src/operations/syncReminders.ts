@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import { logFailure } from '@/device/log';
 import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
-import type { INotice, TReminderFault } from '@/lib/types/IReminder';
+import type { IWordedNotice, TReminderFault } from '@/lib/types/IReminder';
 import type { TSql } from '@/storage/database';
 import { getEntrySummaries } from '@/storage/entriesStorage';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
@@ -10,6 +10,7 @@ import { getDeliveriesBetween } from '@/storage/weeksStorage';
 import { addDays, getLocalDate, getSaturday, getWeekId } from '@/utils/dateUtils';
 import {
   createNotices,
+  getNoticeTopic,
   getReminderDates,
   getShownNotices,
   REMINDER_DAYS
@@ -35,7 +36,7 @@ export const getReminderFacts = async (sql: TSql, today: string): Promise<IRemin
   return { writtenDates, isEnvelopeAwaited: isWhole && deliveries.length === 0 };
 };
 
-const planNotices = async ({ database, device }: IServices): Promise<INotice[]> => {
+const planNotices = async ({ database, device }: IServices): Promise<IWordedNotice[]> => {
   const today = getLocalDate(device.clock.getMoment());
   const facts = await database.read((sql) => getReminderFacts(sql, today));
   // Read again, since the database may have kept this waiting, and iOS rejects a time that is past.
@@ -46,10 +47,10 @@ const planNotices = async ({ database, device }: IServices): Promise<INotice[]> 
   return [
     ...createNotices('envelope', envelopeDates, shown, moment),
     ...createNotices('reminder', reminderDates, shown, moment)
-  ];
+  ].map((notice) => ({ ...notice, topic: getNoticeTopic(notice, facts.writtenDates) }));
 };
 
-const schedule = ({ device }: IServices, pending: INotice[]): Promise<void> => {
+const schedule = ({ device }: IServices, pending: IWordedNotice[]): Promise<void> => {
   const shown = getShownNotices(getSetting('noticeLedger'), device.clock.getMoment().instant);
   // Noted first: a kill in between may then cost a reminder, but never repeats one.
   saveSetting('noticeLedger', { pending, shown });

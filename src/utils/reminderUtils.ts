@@ -1,8 +1,15 @@
-import { EVENING_HOUR } from '@/lib/constants/lottery';
+import { EVENING_HOUR, MAIN_COUNT, SATURDAY } from '@/lib/constants/lottery';
 import type { IMoment } from '@/lib/types/IMoment';
-import type { INotice, INoticeLedger, TNoticeKind } from '@/lib/types/IReminder';
+import type { INotice, INoticeLedger, TNoticeKind, TNoticeTopic } from '@/lib/types/IReminder';
 
-import { addDays, getInstantAt, getLocalDate } from './dateUtils';
+import {
+  addDays,
+  getInstantAt,
+  getLocalDate,
+  getWeekDates,
+  getWeekdayIndex,
+  getWeekId
+} from './dateUtils';
 
 /** iOS keeps 64 pending notifications. */
 export const REMINDER_DAYS = 56;
@@ -36,3 +43,14 @@ export const getReminderDates = (today: string, writtenDates: string[]): string[
   Array.from({ length: REMINDER_DAYS }, (_, index) => addDays(today, index)).filter(
     (date) => !writtenDates.includes(date)
   );
+
+/** Still true when it fires: nothing can be written without the notices being planned again. */
+export const getNoticeTopic = ({ kind, date }: INotice, writtenDates: string[]): TNoticeTopic => {
+  if (kind === 'envelope') return kind;
+  const weekday = getWeekdayIndex(date);
+  if (weekday !== SATURDAY) return weekday === SATURDAY - 1 ? 'friday' : kind;
+  const earlierDates = getWeekDates(getWeekId(date)).slice(0, MAIN_COUNT);
+  return earlierDates.every((each) => writtenDates.includes(each))
+    ? 'saturday'
+    : 'saturdayWithoutLine';
+};

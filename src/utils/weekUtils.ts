@@ -1,9 +1,16 @@
 import { DAYS_IN_WEEK, EVENING_HOUR, MAIN_COUNT, SATURDAY } from '@/lib/constants/lottery';
-import type { TDayAccess } from '@/lib/types/diary/IDaySlot';
+import type { IDaySlot, IStoredDays, TDayAccess } from '@/lib/types/diary/IDaySlot';
 import type { IWeekWithBalls, TWeekStatus } from '@/lib/types/diary/IWeek';
 import type { IMoment } from '@/lib/types/IMoment';
 
-import { getInstantAt, getLocalDate, getSaturday, getWeekdayIndex, getWeekId } from './dateUtils';
+import {
+  addDays,
+  getInstantAt,
+  getLocalDate,
+  getSaturday,
+  getWeekdayIndex,
+  getWeekId
+} from './dateUtils';
 
 export const getDayAccess = (date: string, today: string): TDayAccess => {
   if (date === today) return 'empty';
@@ -14,6 +21,22 @@ export const getDayAccess = (date: string, today: string): TDayAccess => {
 
 export const isFillable = (access: TDayAccess): access is 'empty' | 'backfillable' =>
   access === 'empty' || access === 'backfillable';
+
+/** Whether a day that is open now closes at the coming midnight. */
+export const isLockingTonight = (date: string, today: string): boolean =>
+  isFillable(getDayAccess(date, today)) && !isFillable(getDayAccess(date, addDays(today, 1)));
+
+export const createDaySlot = (
+  { entries, draftDates, diaryStart }: IStoredDays,
+  date: string,
+  today: string
+): IDaySlot => ({
+  date,
+  entry: entries.find((entry) => entry.date === date),
+  access: getDayAccess(date, today),
+  hasDraft: draftDates.includes(date),
+  isBeforeDiary: diaryStart === null || date < diaryStart
+});
 
 export const getEnvelopeInstant = (weekId: string, zone: string): number =>
   getInstantAt(getSaturday(weekId), EVENING_HOUR, zone);

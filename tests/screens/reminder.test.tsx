@@ -6,7 +6,7 @@ import { logFailure } from '@/device/log';
 import { ALL_DATES } from '@/lib/constants/dates';
 import { saveDrafts } from '@/storage/draftsStorage';
 import { getEntrySummaries } from '@/storage/entriesStorage';
-import { saveSetting } from '@/storage/settingsStorage';
+import { getSetting, saveSetting } from '@/storage/settingsStorage';
 
 import ReaderPage from '../../app/pages/ReaderPage';
 import { createPhoto, seedWeek } from '../support/diary';
@@ -64,6 +64,18 @@ test('the toggle shows off with a hint while denied, and on once allowed', async
   await press('settings-reminder');
   await expectNext(undefined);
   expect(getToggle()).not.toBeChecked();
+});
+
+test('a reminder that was denied can be turned off, and stays off once allowed', async () => {
+  const { scheduler } = await start({ permission: 'denied' }, { path: 'settings', seed: turnOn });
+  await press('reminder-turn-off');
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+
+  scheduler.permission = 'granted';
+  await setAppState('active');
+  expect(getSetting('reminderOn')).toBe(false);
+  expect(getToggle()).not.toBeChecked();
+  expect(scheduler.pending).toEqual([]);
 });
 
 test('a failure to schedule is logged and shows the toggle off, until a retry works', async () => {

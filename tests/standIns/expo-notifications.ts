@@ -41,8 +41,8 @@ export const setNotificationHandler = (next) => {
 
 export const setNotificationChannelAsync = async (id, channel) => {
   if (!isAndroid) return null;
-  // Once a channel exists, its importance is the user's to change.
-  if (!center.channels.has(id)) center.channels.set(id, { id, ...channel });
+  // Once a channel exists, its importance is the user's to change. Its name stays the app's.
+  center.channels.set(id, { id, ...channel, ...center.channels.get(id), name: channel.name });
   return center.channels.get(id);
 };
 

@@ -8,6 +8,7 @@ import { GUTTER } from '@/lib/constants/layout';
 import { DAYS_IN_WEEK, SATURDAY } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import { formatShortWeekday, formatWeekday } from '@/utils/formatUtils';
+import { getSixNumbers } from '@/utils/weekUtils';
 
 import Ball from './Ball';
 
@@ -18,6 +19,8 @@ interface IWeekLineProps {
   marked?: number;
   /** Draws over the marked place, given its size. */
   renderOverMarked?: (size: number) => ReactNode;
+  /** Once Sunday to Friday are all there, puts them in ascending order, as on a ticket. */
+  isSorted?: boolean;
   /** Each day's cover, to stand over its ball. */
   covers?: (string | null)[];
   /** How much of the column's width is not the line's. By default, a card's margins and padding. */
@@ -32,11 +35,12 @@ const ROOM_BETWEEN = 10 + DAYS_IN_WEEK * 4;
 
 const words = WORDING.week.line;
 
-/** A week as seven places that fill, in the order of its days. It is read out as one. */
+/** A week as seven places that fill. It is read out as one. */
 const WeekLine = ({
   balls,
   marked,
   renderOverMarked,
+  isSorted = false,
   covers,
   inset = CARD_INSET,
   testID
@@ -45,14 +49,19 @@ const WeekLine = ({
 
   const size = Math.min(LARGEST_PLACE, Math.floor(room / DAYS_IN_WEEK));
   const square = { width: size, height: size };
-  const spoken = balls.flatMap((ball, weekday) =>
+  const sixNumbers = isSorted ? getSixNumbers(balls) : [];
+  const places = balls.map((ball, index) => {
+    const number = sixNumbers[index];
+    return number ? { ball: number, weekday: balls.indexOf(number) } : { ball, weekday: index };
+  });
+  const spoken = places.flatMap(({ ball, weekday }) =>
     ball === null ? [] : [`${formatWeekday(weekday)} ${ball}`]
   );
 
   return (
     <View accessible role="img" aria-label={words.label(spoken)} testID={testID}>
       <View aria-hidden className="flex-row items-end justify-between">
-        {balls.map((ball, weekday) => (
+        {places.map(({ ball, weekday }) => (
           <Fragment key={weekday}>
             {weekday === SATURDAY && (
               <AppText variant="label" maxScale={1} style={{ marginBottom: 12 + size / 2 }}>

@@ -1,17 +1,26 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import Row from '@/components/views/Row';
 import RowGroup from '@/components/views/RowGroup';
 import { WORDING } from '@/lib/constants/wording';
+
+import PointList from './PointList';
 
 const { disclaimer } = WORDING.welcome;
 
 const Disclaimer = (): ReactElement => (
   <RowGroup>
-    <Row icon="ticket" label={disclaimer.tickets} />
-    <Row icon="stats" label={disclaimer.prediction} />
-    <Row icon="lock" label={disclaimer.age} />
-    <Row icon="info" label={disclaimer.help} />
+    <View className="p-3">
+      <PointList
+        isSmall
+        points={[
+          ['ticket', disclaimer.tickets],
+          ['stats', disclaimer.prediction],
+          ['warning', disclaimer.age],
+          ['info', disclaimer.help]
+        ]}
+      />
+    </View>
   </RowGroup>
 );
 

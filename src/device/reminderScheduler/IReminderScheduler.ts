@@ -1,4 +1,4 @@
-import type { INotice } from '@/lib/types/IReminder';
+import type { INotice, IWordedNotice } from '@/lib/types/IReminder';
 
 export type TNoticePermission = 'granted' | 'denied';
 
@@ -13,7 +13,7 @@ export interface IReminderScheduler {
    * Makes these the only pending notifications. They are dated one by one because no code runs when
    * one fires, so a repeating one could not skip a written day.
    */
-  scheduleDaily: (notices: INotice[]) => Promise<void>;
+  scheduleDaily: (notices: IWordedNotice[]) => Promise<void>;
   cancel: () => Promise<void>;
   /** Reports each tap once, including one that started the app. Returns the function that stops. */
   watchTaps: (onTap: (tap: TNoticeTap) => void) => () => void;

@@ -69,11 +69,12 @@ export const reminderScheduler: IReminderScheduler = {
     for (const { identifier } of await getAllScheduledNotificationsAsync()) {
       if (!wanted.includes(identifier)) await cancelScheduledNotificationAsync(identifier);
     }
-    // Listed ones are set again too, since a force stop on Android drops the alarm but not the entry.
+    // Listed ones are set again too: their words or language may have changed, and a force stop on
+    // Android drops the alarm but not the entry.
     for (const notice of notices) {
       await scheduleNotificationAsync({
         identifier: getIdentifier(notice),
-        content: { ...words.notices[notice.kind], sound: true },
+        content: { ...words.notices[notice.topic], sound: true },
         trigger: {
           type: SchedulableTriggerInputTypes.DATE,
           date: notice.instant,

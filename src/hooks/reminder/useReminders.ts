@@ -23,7 +23,8 @@ const useReminders = (): void => {
       // However old the reminder is, it leads to today.
       const date = getLocalDate(device.clock.getMoment());
       const entry = await database.read((sql) => getEntry(sql, date));
-      router.navigate(entry ? 'Reader' : 'Editor', { date });
+      if (entry) router.push('Reader', { date });
+      else router.navigate('Editor', { date });
     };
     return device.reminderScheduler.watchTaps((tap) => {
       open(tap).catch((error) => logFailure('Following a notification', error));

@@ -1,35 +1,27 @@
 import useReaderWarmUp from '@/hooks/reader/useReaderWarmUp';
-import useWeek from '@/hooks/useWeek';
-import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
+import useDiaryQuery from '@/hooks/useDiaryQuery';
 import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
-import type { IWeekWithBalls } from '@/lib/types/diary/IWeek';
+import type { IRecentWeeks } from '@/lib/types/diary/IRecentWeeks';
 import { useToday } from '@/providers/ClockProvider';
-import { addDays, getSaturday, getWeekDates, getWeekId } from '@/utils/dateUtils';
-
-import useDaySlots from './useDaySlots';
+import { getRecentWeeks } from '@/storage/week/weekReads';
+import { getWeekDates, getWeekId } from '@/utils/dateUtils';
+import { createDaySlot } from '@/utils/weekUtils';
 
 interface IThisWeek {
   weekId: string;
-  week: IWeekWithBalls | undefined;
-  slots: IDaySlot[] | undefined;
-  /** Last week's id, if it has an envelope. */
-  lastEnvelopeId: string | null;
+  /** Undefined while it loads. */
+  weeks: IRecentWeeks | undefined;
+  slots: IDaySlot[];
 }
 
 const useThisWeek = (): IThisWeek => {
-  const weekId = getWeekId(useToday());
-  const getSlot = useDaySlots(weekId, getSaturday(weekId));
-  const week = useWeek(weekId);
-  const lastWeek = useWeek(addDays(weekId, -DAYS_IN_WEEK));
+  const today = useToday();
+  const weekId = getWeekId(today);
+  const weeks = useDiaryQuery(['recentWeeks', weekId], (sql) => getRecentWeeks(sql, weekId));
   useReaderWarmUp(weekId);
 
-  return {
-    weekId,
-    week,
-    // They wait for last week, whose link would otherwise push them down.
-    slots: getSlot && lastWeek && getWeekDates(weekId).map(getSlot),
-    lastEnvelopeId: lastWeek?.status === 'delivered' ? lastWeek.id : null
-  };
+  const slots = weeks ? getWeekDates(weekId).map((date) => createDaySlot(weeks, date, today)) : [];
+  return { weekId, weeks, slots };
 };
 
 export default useThisWeek;

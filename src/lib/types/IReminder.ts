@@ -10,6 +10,13 @@ export interface INotice {
   instant: number;
 }
 
+/** What a notification says. Friday's and Saturday's reminders name what is at stake. */
+export type TNoticeTopic = TNoticeKind | 'friday' | 'saturday' | 'saturdayWithoutLine';
+
+export interface IWordedNotice extends INotice {
+  topic: TNoticeTopic;
+}
+
 /** A phone does not say what it has shown, so the app remembers what it asked for. */
 export interface INoticeLedger {
   pending: INotice[];

@@ -11,3 +11,11 @@ export interface IDaySlot {
   /** No entry is as old as this day, so it was never missed. */
   isBeforeDiary: boolean;
 }
+
+/** What is stored about a range of days. */
+export interface IStoredDays {
+  entries: IEntrySummary[];
+  draftDates: string[];
+  /** The date of the whole diary's oldest entry. */
+  diaryStart: string | null;
+}

@@ -1,36 +1,71 @@
+const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 export const week = {
   title: 'This Week',
   line: {
     label: (days: string[]): string =>
-      days.length > 0 ? `The week’s balls: ${days.join(', ')}` : 'No balls yet'
+      days.length > 0 ? `The week’s balls: ${days.join(', ')}` : 'No balls yet',
+    openNumbers: (numbers: string): string => `Your six numbers: ${numbers}`
   },
-  countdown: (days: number, hours: number, minutes: number): string => {
-    if (days > 0) return `Envelope in ${days}\u00A0d ${hours}\u00A0h`;
-    return hours > 0
-      ? `Envelope in ${hours}\u00A0h ${minutes}\u00A0min`
-      : `Envelope in ${minutes}\u00A0min`;
+  status: {
+    days: (count: number): string => `${count}\u00A0d`,
+    hours: (count: number): string => `${count}\u00A0h`,
+    minutes: (count: number): string => `${count}\u00A0min`,
+    left: (time: string): string => `${time} left`,
+    today: 'today',
+    tomorrow: 'tomorrow',
+    at: (day: string, time: string): string => `${day} at ${time}`,
+    earlierDays: (count: number): string => `${count} earlier days`,
+    andToday: (days: string[]): string => `${days.join(', ')} and today`,
+
+    yesterday: (weekday: string): string => `${weekday} is still unwritten`,
+    yesterdayNote: 'It is past midnight. Tap to write yesterday.',
+    locking: (days: string, count: number): string =>
+      `${capitalize(days)} ${count === 1 ? 'locks' : 'lock'} at midnight`,
+    lockingNote: (time: string): string => `${time} left, or no line this week`,
+    sales: (when: string): string => `Sales close ${when}`,
+    saturdayNeeded: 'The envelope and result need Saturday too',
+    saturdayToday: 'The envelope and result need today’s entry by midnight',
+    saturday: 'Write today by midnight',
+    saturdayNote: (time: string): string => `${time} left, or no envelope or result`,
+    countdown: (time: string): string => `Envelope in ${time}`,
+    writeToday: 'Write today to get its ball',
+    owed: (days: string): string => `Write ${days} before Saturday`,
+    written: (count: number): string => `${count} of 7 days written`,
+    noLine: {
+      label: 'No line this week',
+      note: 'An earlier day is missing. A new line begins tomorrow.',
+      todayOpen: 'An earlier day is missing. Today can still be written.'
+    },
+    firstLine: {
+      label: 'Your first line can begin tomorrow',
+      note: 'No line this week: a line runs from Sunday.',
+      todayOpen: 'No line this week, but today can be written.'
+    },
+    arrived: 'Your envelope has arrived',
+    lastArrived: 'Last week’s envelope has arrived',
+    arrivedNote: 'Tap to open it',
+    awaitingDraw: (when: string): string => `The draw is ${when}`,
+    awaitingDrawNote: 'Your result can be checked after it',
+    unchecked: 'Check your result',
+    lastUnchecked: 'Check last week’s result',
+    uncheckedNote: (draw: string): string => `${draw} · Type in the winning numbers`,
+    lastResult: (outcome: string): string => `Last week: ${outcome}`
   },
-  written: (count: number): string => `${count} of 7 days written`,
-  noLine: 'No line this week',
-  noLineNote: 'An earlier day is missing. Saturday can still be written.',
-  awaitingSaturday: 'Write today to get your envelope',
-  arrived: 'Your envelope has arrived',
-  arrivedNote: 'Tap to open it',
   lastEnvelope: 'Last week’s envelope',
-  sixNumbers: 'Your six numbers',
-  salesClose: (when: string): string => `Sales close ${when}, your time`,
-  salesClosed: (when: string): string => `Sales closed ${when}, your time`,
   draft: 'Draft',
+  unsavedEdit: 'Unsaved edit',
   slot: {
     empty: 'Write today',
     backfillable: 'Fill in before Saturday',
-    future: 'Not yet',
+    lastChance: 'Fill in by midnight',
     bonus: 'Bonus ball',
-    closed: 'Missed'
+    closed: 'Missed',
+    beforeDiary: 'Before your diary began'
   },
   slotState: { empty: 'empty', backfillable: 'backfillable', future: 'locked', closed: 'locked' },
   whyLocked: {
-    future: (day: string): string => `${day} has not come yet. It opens at midnight on that day.`,
+    future: (day: string): string => `${day} has not come yet. It can be written on the day.`,
     beforeDiary: (day: string): string => `${day} is locked. It came before your diary began.`,
     closed: (day: string): string =>
       `${day} is locked. A missed day can be filled in only before its week’s Saturday.`

@@ -1,6 +1,11 @@
 export const welcome = {
   title: 'Lucky Diary',
   tagline: 'Write a day, get a ball. Seven days make a Lotto 6/45 line.',
+  week: {
+    photo: 'Each day takes a few words and a photo from that day.',
+    locks: 'Missed days can be filled in until Friday ends. Then they lock.',
+    envelope: 'Write all seven, and your envelope comes on Saturday at 21:00.'
+  },
   disclaimer: {
     tickets:
       'This app sells no tickets and brokers no purchases. Tickets are bought in person, at a retailer.',
@@ -9,9 +14,9 @@ export const welcome = {
     help: 'If gambling is becoming a problem, call the help line: 1336.'
   },
   accept: 'I understand',
-  reminderTitle: 'A nudge at 9 pm?',
+  reminderTitle: 'A reminder at 9 pm?',
   reminderNote:
-    'One reminder, only on days that you have not written. You can change this in Settings.',
+    'At most one a day, and only if that day is unwritten. You can change this in Settings.',
   reminderEnable: 'Turn on the reminder',
   reminderSkip: 'Not now',
   carryOn: 'Continue'

@@ -1,1 +1,33 @@
-export { reminder } from '../en/reminder';
+import type { reminder as english } from '../en/reminder';
+
+export const reminder: typeof english = {
+  label: '밤 9시 알림',
+  note: '일기를 쓰지 않은 날에만 알려 드려요',
+  browserNote: '브라우저에서는 알림이 오지 않아요. 이 설정은 내보내기에 담겨 휴대폰에서 적용돼요.',
+  browserEnable: '휴대폰에서 알림 받기',
+  faults: {
+    denied: 'Lucky Diary 알림이 꺼져 있어요. 휴대폰 설정에서 허용하면 알림이 시작돼요.',
+    failed: '알림을 예약하지 못했어요. 알림을 켜면 다시 시도해요.'
+  },
+  turnOff: '알림 받지 않기',
+  channel: '일기 알림과 봉투 도착',
+  notices: {
+    reminder: {
+      title: '오늘 일기가 아직 비어 있어요',
+      body: '글과 사진을 남기고 오늘의 공을 받아 보세요.'
+    },
+    friday: {
+      title: '오늘 일기가 자정에 잠겨요',
+      body: '빠진 날이 있다면 함께 잠겨요. 모두 써야 이번 주 한 줄을 만들 수 있어요.'
+    },
+    saturday: {
+      title: '오늘 일기만 쓰면 봉투가 와요',
+      body: '자정을 넘기면 이번 주는 봉투도 당첨 확인도 없어요.'
+    },
+    saturdayWithoutLine: {
+      title: '오늘 일기가 자정에 잠겨요',
+      body: '아직 쓸 시간이 있어요. 새 줄은 내일 시작돼요.'
+    },
+    envelope: { title: '봉투가 도착했어요', body: '열어서 한 주의 번호를 확인해 보세요.' }
+  }
+};

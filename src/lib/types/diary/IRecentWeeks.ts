@@ -1,0 +1,20 @@
+import type { IDrawResult } from './IDrawResult';
+import type { IPurchase } from './IPurchase';
+
+/** All that is stored about a week. None of it depends on the clock. */
+export interface IWeekFacts {
+  id: string;
+  /** Seven slots from Sunday; null where the day is unwritten. */
+  balls: (number | null)[];
+  deliveredAt: string | null;
+  isOpened: boolean;
+  result: IDrawResult | null;
+  purchase: IPurchase | null;
+}
+
+export interface IRecentWeeks {
+  thisWeek: IWeekFacts;
+  lastWeek: IWeekFacts;
+  /** The date of the oldest entry. */
+  diaryStart: string | null;
+}

@@ -1,0 +1,119 @@
+import { WORDING } from '@/lib/constants/wording';
+import type { IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
+import type { THomeStatus } from '@/lib/types/diary/THomeStatus';
+import type { IMoment } from '@/lib/types/IMoment';
+import { addDays, getLocalDate, getWeekdayIndex } from '@/utils/dateUtils';
+import { getDrawNumber } from '@/utils/drawUtils';
+import { formatList, formatLocalTime, formatWeekday } from '@/utils/formatUtils';
+import { formatOutcome } from '@/utils/outcomeUtils';
+import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
+
+export interface IStatusWords {
+  label: string;
+  note: string;
+}
+
+const MOST_NAMED_DAYS = 2;
+const MINUTES_IN_DAY = 24 * 60;
+
+const words = WORDING.week.status;
+
+const formatWeekdayOf = (date: string): string => formatWeekday(getWeekdayIndex(date));
+
+/** 2 h 50 min */
+const formatTimeLeft = (until: number, { instant }: IMoment): string => {
+  const minutes = Math.ceil((until - instant) / 60_000);
+  const days = Math.floor(minutes / MINUTES_IN_DAY);
+  const hours = Math.floor((minutes % MINUTES_IN_DAY) / 60);
+  const [inDays, inHours, inMinutes] = [
+    days > 0 && words.days(days),
+    hours > 0 && words.hours(hours),
+    minutes % 60 > 0 && words.minutes(minutes % 60)
+  ];
+  return (inDays ? [inDays, inHours] : [inHours, inMinutes]).filter(Boolean).join(' ');
+};
+
+/** "tomorrow at 20:00", on the diarist's clock. */
+const formatSoon = (instant: number, now: IMoment): string => {
+  const then = { instant, zone: now.zone };
+  const [date, today] = [getLocalDate(then), getLocalDate(now)];
+  const nearDay = { [today]: words.today, [addDays(today, 1)]: words.tomorrow }[date];
+  return words.at(nearDay ?? formatWeekdayOf(date), formatLocalTime(then));
+};
+
+/** "Tuesday and today", or "4 earlier days and today" */
+const formatDays = (dates: string[], today: string): string => {
+  const earlier = dates.filter((date) => date !== today);
+  const names =
+    earlier.length > MOST_NAMED_DAYS
+      ? [words.earlierDays(earlier.length)]
+      : earlier.map(formatWeekdayOf);
+  if (!dates.includes(today)) return formatList(names);
+  return names.length > 0 ? words.andToday(names) : words.today;
+};
+
+export const formatHomeStatus = (
+  status: THomeStatus,
+  thisWeek: Pick<IWeekFacts, 'id' | 'balls'>,
+  moment: IMoment
+): IStatusWords => {
+  const { owedDates, locksAt } = status;
+  const today = getLocalDate(moment);
+  const owedDays = formatDays(owedDates, today);
+  const owed = owedDates[0] === today ? words.writeToday : words.owed(owedDays);
+  const locking = words.locking(owedDays, owedDates.length);
+  const timeLeft = locksAt === null ? '' : formatTimeLeft(locksAt, moment);
+  const written = getIssuedBalls(thisWeek.balls).length;
+  const needsOnlySaturday = getSixNumbers(thisWeek.balls).length === written && written > 0;
+  const progress = needsOnlySaturday ? words.saturdayNeeded : words.written(written);
+  const getDraw = (weekId: string): string => WORDING.common.draw(getDrawNumber(weekId));
+
+  switch (status.kind) {
+    case 'yesterday':
+      return {
+        label: words.yesterday(formatWeekdayOf(status.date)),
+        note: locksAt === null ? words.yesterdayNote : `${locking} · ${words.left(timeLeft)}`
+      };
+    case 'locking':
+      return { label: locking, note: words.lockingNote(timeLeft) };
+    case 'sales':
+      return {
+        label: words.sales(formatSoon(status.closesAt, moment)),
+        note: locksAt === null ? progress : words.saturdayToday
+      };
+    case 'saturday':
+      return { label: words.saturday, note: words.saturdayNote(timeLeft) };
+    case 'countdown':
+      return {
+        label: words.countdown(formatTimeLeft(status.arrivesAt, moment)),
+        note: owedDates.length > 0 ? owed : progress
+      };
+    case 'noLine':
+    case 'firstLine': {
+      const { label, note, todayOpen } = words[status.kind];
+      return { label, note: status.target ? todayOpen : note };
+    }
+    case 'envelope':
+      return {
+        label: status.weekId === thisWeek.id ? words.arrived : words.lastArrived,
+        note: words.arrivedNote
+      };
+    case 'awaitingDraw':
+      return {
+        label: words.awaitingDraw(formatSoon(status.drawAt, moment)),
+        note: words.awaitingDrawNote
+      };
+    case 'unchecked':
+      return {
+        label: status.weekId === thisWeek.id ? words.unchecked : words.lastUnchecked,
+        note: words.uncheckedNote(getDraw(status.weekId))
+      };
+    case 'result': {
+      const outcome = formatOutcome(status.result.rank, status.won);
+      return {
+        label: status.weekId === thisWeek.id ? outcome : words.lastResult(outcome),
+        note: `${getDraw(status.weekId)} · ${WORDING.result.matches(status.result.matchedMain.length)}`
+      };
+    }
+  }
+};

@@ -1,0 +1,89 @@
+import type { IRecentWeeks, IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
+import type { THomeStatus, THomeTarget, TNextStep } from '@/lib/types/diary/THomeStatus';
+import type { IMoment } from '@/lib/types/IMoment';
+import { addDays, getInstantAt, getLocalDate, getLocalTime, getWeekDates } from '@/utils/dateUtils';
+import { getSalesCloseInstant } from '@/utils/drawUtils';
+import {
+  createWeek,
+  getDayAccess,
+  getEnvelopeInstant,
+  getSixNumbers,
+  isFillable,
+  isLockingTonight
+} from '@/utils/weekUtils';
+
+const SMALL_HOURS_END = 4;
+const DRAW_AFTER_CLOSING_MS = 35 * 60_000;
+
+const isDelivered = ({ id, balls, deliveredAt }: IWeekFacts, moment: IMoment): boolean =>
+  createWeek(id, balls, deliveredAt, moment).status === 'delivered';
+
+const write = (date: string | undefined): THomeTarget | null =>
+  date === undefined ? null : { screen: 'Editor', date };
+
+/** A delivered week goes from its envelope to its result. */
+const getDeliveredStep = (week: IWeekFacts, { instant }: IMoment): TNextStep => {
+  const { id: weekId, result, purchase } = week;
+  const toResult = { screen: 'Result', weekId } as const;
+  const toEnvelope = { screen: 'Envelope', weekId } as const;
+  if (result) return { kind: 'result', weekId, result, won: purchase?.won ?? 0, target: toResult };
+  if (!week.isOpened) return { kind: 'envelope', weekId, target: toEnvelope };
+  // East of Korea the envelope comes before the draw.
+  const drawAt = getSalesCloseInstant(weekId) + DRAW_AFTER_CLOSING_MS;
+  return instant < drawAt
+    ? { kind: 'awaitingDraw', weekId, drawAt, target: toEnvelope }
+    : { kind: 'unchecked', weekId, target: toResult };
+};
+
+/** What a line that can still be finished needs next. The first case that fits is the most urgent. */
+const getOpenStep = (
+  { thisWeek, lastWeek }: IRecentWeeks,
+  { owedDates, locksAt }: Pick<THomeStatus, 'owedDates' | 'locksAt'>,
+  moment: IMoment
+): TNextStep => {
+  const today = getLocalDate(moment);
+  const yesterday = addDays(today, -1);
+  const hasSixNumbers = getSixNumbers(thisWeek.balls).length > 0;
+  const toNumbers = { screen: 'Numbers', weekId: thisWeek.id } as const;
+  const closesAt = getSalesCloseInstant(thisWeek.id);
+
+  if (getLocalTime(moment).hour < SMALL_HOURS_END && owedDates.includes(yesterday)) {
+    return { kind: 'yesterday', date: yesterday, target: write(yesterday) };
+  }
+  const canBuy = hasSixNumbers && moment.instant < closesAt && !thisWeek.purchase?.bought;
+  if (canBuy && closesAt < (locksAt ?? Infinity))
+    return { kind: 'sales', closesAt, target: toNumbers };
+  if (locksAt !== null) {
+    return { kind: hasSixNumbers ? 'saturday' : 'locking', target: write(owedDates[0]) };
+  }
+  if (isDelivered(lastWeek, moment)) {
+    // A result that is known stays only until the new line has its first ball, or its first day ends.
+    const isNewWeekUntouched = today === thisWeek.id && owedDates.length > 0;
+    if (!lastWeek.result || isNewWeekUntouched) return getDeliveredStep(lastWeek, moment);
+  }
+  return {
+    kind: 'countdown',
+    arrivesAt: getEnvelopeInstant(thisWeek.id, moment.zone),
+    target: hasSixNumbers ? toNumbers : write(owedDates.includes(today) ? today : owedDates[0])
+  };
+};
+
+/** The next thing to do in the week that holds `moment`, with its real deadline. */
+export const getHomeStatus = (weeks: IRecentWeeks, moment: IMoment): THomeStatus => {
+  const { thisWeek, diaryStart } = weeks;
+  const today = getLocalDate(moment);
+  const tomorrow = addDays(today, 1);
+  const unwritten = getWeekDates(thisWeek.id).filter((_, day) => thisWeek.balls[day] === null);
+  const nothingOwed = { owedDates: [], locksAt: null };
+
+  if (isDelivered(thisWeek, moment))
+    return { ...nothingOwed, ...getDeliveredStep(thisWeek, moment) };
+  if (unwritten.some((date) => getDayAccess(date, today) === 'closed')) {
+    const kind = (diaryStart ?? today) < today ? 'noLine' : 'firstLine';
+    return { ...nothingOwed, kind, target: write(unwritten.find((date) => date === today)) };
+  }
+  const owedDates = unwritten.filter((date) => isFillable(getDayAccess(date, today)));
+  const isLocking = owedDates.some((date) => isLockingTonight(date, today));
+  const owed = { owedDates, locksAt: isLocking ? getInstantAt(tomorrow, 0, moment.zone) : null };
+  return { ...owed, ...getOpenStep(weeks, owed, moment) };
+};
