@@ -1,4 +1,5 @@
-import { clamp, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 

@@ -40,6 +40,8 @@ export const getCardPhoto = ({ fileUri, takenAt, caption, width, height }: IPhot
 
 export interface ITypeRange {
   sizes: [least: number, most: number];
+  /** Only every so many sizes will do, as on ruled paper. */
+  step?: number;
   /** Line height, as a multiple of the size. */
   leading: number;
   /** The usual width of a Latin letter and of a Hangul syllable, in ems. */
@@ -81,7 +83,7 @@ const countWrappedLines = (words: number[], space: number, lineEms: number): num
 export const getFittedType = (
   text: string,
   box: ISize,
-  { sizes: [least, most], leading, widths }: ITypeRange
+  { sizes: [least, most], step = 1, leading, widths }: ITypeRange
 ): IFittedType => {
   const words = text.split(' ').map((word) => measureEms(word, widths));
   const getLines = (size: number): number =>
@@ -91,6 +93,6 @@ export const getFittedType = (
     countWrappedLines(words, widths[0], box.width / size) <= getLines(size);
 
   let size = most;
-  while (size > least && !fits(size)) size--;
+  while (size > least && !fits(size)) size -= step;
   return { size, lines: getLines(size), isCut: !fits(size) };
 };

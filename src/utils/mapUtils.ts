@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array';
 
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 

@@ -1,4 +1,4 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 

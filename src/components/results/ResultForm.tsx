@@ -8,6 +8,7 @@ import NumberRow from '@/components/fields/NumberRow';
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import RowGroup from '@/components/views/RowGroup';
+import TopFade from '@/components/views/TopFade';
 import useResultForm from '@/hooks/results/useResultForm';
 import { MAIN_COUNT } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
@@ -26,60 +27,63 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
   const form = useResultForm(weekId, stored, onDone);
   const shared = { control: form.control, focus: form.focus };
   return (
-    <FormBody isUnsaved={form.isDirty}>
-      <AppText variant="subtitle">{words.intro}</AppText>
-      <RowGroup>
-        <NumberRow
-          {...shared}
-          name="drawNo"
-          testID="result-draw"
-          label={words.drawNumber}
-          onReturn={() => form.handleFocusNumber(0)}
-        />
-      </RowGroup>
-      <RowGroup>
-        <View className="gap-2 px-4 py-3">
-          <View>
-            <AppText maxScale={1.6}>{words.winningNumbers}</AppText>
-            {!stored && <AppText variant="note">{words.typingHint}</AppText>}
+    <View className="flex-1">
+      <FormBody isUnsaved={form.isDirty}>
+        <AppText variant="subtitle">{words.intro}</AppText>
+        <RowGroup>
+          <NumberRow
+            {...shared}
+            name="drawNo"
+            testID="result-draw"
+            label={words.drawNumber}
+            onReturn={() => form.handleFocusNumber(0)}
+          />
+        </RowGroup>
+        <RowGroup>
+          <View className="gap-2 px-4 py-3">
+            <View>
+              <AppText maxScale={1.6}>{words.winningNumbers}</AppText>
+              {!stored && <AppText variant="note">{words.typingHint}</AppText>}
+            </View>
+            <View className="flex-row flex-wrap justify-between gap-y-2">
+              {Array.from({ length: MAIN_COUNT }, (_, index) => (
+                <NumberBox
+                  key={index}
+                  {...shared}
+                  name={`numbers.${index}`}
+                  testID={`result-number-${index}`}
+                  label={words.winningNumber(index + 1)}
+                  className="w-[31.5%]"
+                  onType={(text) => form.handleTypeNumber(index, text)}
+                  onReturn={() => form.handleFocusNumber(index + 1)}
+                />
+              ))}
+            </View>
+            <ErrorNote message={form.winningError} />
           </View>
-          <View className="flex-row flex-wrap justify-between gap-y-2">
-            {Array.from({ length: MAIN_COUNT }, (_, index) => (
-              <NumberBox
-                key={index}
-                {...shared}
-                name={`numbers.${index}`}
-                testID={`result-number-${index}`}
-                label={words.winningNumber(index + 1)}
-                className="w-[31.5%]"
-                onType={(text) => form.handleTypeNumber(index, text)}
-                onReturn={() => form.handleFocusNumber(index + 1)}
-              />
-            ))}
-          </View>
-          <ErrorNote message={form.winningError} />
+          <NumberRow
+            isLast
+            {...shared}
+            name={`numbers.${MAIN_COUNT}`}
+            testID="result-bonus"
+            label={words.bonusNumber}
+            onType={(text) => form.handleTypeNumber(MAIN_COUNT, text)}
+            onReturn={form.handleSave}
+          />
+        </RowGroup>
+        <ErrorNote message={form.saveError} />
+        <View className="gap-2">
+          <TextButton
+            testID="result-save"
+            label={words.save}
+            disabled={form.isSaving}
+            onPress={form.handleSave}
+          />
+          {stored && <TextButton kind="secondary" label={WORDING.common.cancel} onPress={onDone} />}
         </View>
-        <NumberRow
-          isLast
-          {...shared}
-          name={`numbers.${MAIN_COUNT}`}
-          testID="result-bonus"
-          label={words.bonusNumber}
-          onType={(text) => form.handleTypeNumber(MAIN_COUNT, text)}
-          onReturn={form.handleSave}
-        />
-      </RowGroup>
-      <ErrorNote message={form.saveError} />
-      <View className="gap-2">
-        <TextButton
-          testID="result-save"
-          label={words.save}
-          disabled={form.isSaving}
-          onPress={form.handleSave}
-        />
-        {stored && <TextButton kind="secondary" label={WORDING.common.cancel} onPress={onDone} />}
-      </View>
-    </FormBody>
+      </FormBody>
+      <TopFade />
+    </View>
   );
 };
 

@@ -17,14 +17,14 @@ const ReceiptLine = ({ week }: ILine): ReactElement => {
   return (
     <>
       <Paper />
-      <Box x={24} y={184} h={56} radius={20} fill={colors.accent} isLifted>
+      <Box x={24} y={216} h={56} radius={20} fill={colors.accent} isLifted>
         <Box x={18} y={22} radius={6} fill={ink} />
       </Box>
       <View
         style={{
           position: 'absolute',
           left: 120,
-          top: 212,
+          top: 244,
           width: 300,
           transformOrigin: 'top',
           transform: [{ scale: 1.46 }]

@@ -6,12 +6,14 @@ import { getFittedType, type ITypeRange } from '@/utils/cardUtils';
 import Box from './Box';
 import Lettering, { type ILetteringProps } from './Lettering';
 
-interface IPassageProps extends Pick<ILetteringProps, 'font' | 'color' | 'align' | 'leading'> {
+interface IPassageProps
+  extends
+    Pick<ILetteringProps, 'font' | 'color' | 'align' | 'leading'>,
+    Pick<ITypeRange, 'sizes' | 'step'> {
   x: number;
   y: number;
   w: number;
   h: number;
-  sizes: ITypeRange['sizes'];
   /** Where text that leaves room sits in the box. */
   anchor?: keyof typeof ANCHORS;
   children: string;
@@ -29,6 +31,7 @@ const Passage = ({
   w,
   h,
   sizes,
+  step,
   anchor = 'top',
   leading = 1.45,
   ...lettering
@@ -36,7 +39,7 @@ const Passage = ({
   const { isCut, ...type } = getFittedType(
     lettering.children,
     { width: w, height: h },
-    { sizes, leading, widths: getWidths(lettering.font) }
+    { sizes, step, leading, widths: getWidths(lettering.font) }
   );
   // Centred, a full last line would push its ellipsis out of the box.
   const align = isCut ? 'left' : lettering.align;

@@ -22,7 +22,7 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
   const titleSize = Math.min(124, Math.floor(780 / title.length));
   return (
     <>
-      <Backdrop photos={photos} clearing={{ y: 312, w: 508, h: 338 }} topShade={0.55} />
+      <Backdrop photos={photos} clearing={{ y: 312, w: 508, h: 332 }} topShade={0.55} />
       <Label x={36} y={132} font="PretendardBold" size={15} tracking={3} color={white}>
         {print.capitals(print.issue(formatMonth(date)))}
       </Label>
@@ -51,7 +51,7 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
       </Label>
       <Passage
         x={36}
-        {...(isTooWideToFill(photos[0]) ? { y: 654, w: 468, h: 102 } : { y: 586, w: 420, h: 160 })}
+        {...(isTooWideToFill(photos[0]) ? { y: 654, w: 468, h: 100 } : { y: 586, w: 420, h: 160 })}
         font="GowunBatangBold"
         sizes={[28, 52]}
         leading={1.2}

@@ -15,7 +15,8 @@ import Tape from '../parts/Tape';
 
 const { white, red, navy } = CARD_COLORS;
 const RULING = 38;
-const FEW_CHARACTERS = 20;
+/** The size that fills one rule. Writing that has the room goes across two. */
+const HAND = 32;
 const RULES = Array.from({ length: 23 }, (_, rule) => `M0 ${100 + rule * RULING}H540`).join('');
 
 /** A ruled page in handwriting, with the cover taped in. */
@@ -23,8 +24,6 @@ const NotebookStory = ({ date, ball, text, photos }: IStory): ReactElement => {
   // Whole rules, so that the writing under the photo sits on the lines.
   const rules = Math.round(getFrameHeight(photos[0], 370, [190, 342]) / RULING);
   const writingTop = 256 + rules * RULING;
-  // A few words are written large, across two rules.
-  const hand = text.length <= FEW_CHARACTERS ? 64 : 32;
   return (
     <Box fill="#FDFBF3">
       <Svg width={540} height={960}>
@@ -48,8 +47,9 @@ const NotebookStory = ({ date, ball, text, photos }: IStory): ReactElement => {
         w={424}
         h={826 - writingTop}
         font="NanumPenScript"
-        sizes={[hand, hand]}
-        leading={RULING / 32}
+        sizes={[HAND, 2 * HAND]}
+        step={HAND}
+        leading={RULING / HAND}
         color={navy}
       >
         {text}

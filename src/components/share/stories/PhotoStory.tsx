@@ -14,7 +14,7 @@ const { white } = CARD_COLORS;
 /** The cover from edge to edge, with the first words at its foot. */
 const PhotoStory = ({ date, ball, headline, photos }: IStory): ReactElement => (
   <>
-    <Backdrop photos={photos} clearing={{ y: 150, w: 540, h: 436 }} />
+    <Backdrop photos={photos} clearing={{ y: 190, w: 540, h: 400 }} />
     <Passage
       x={40}
       y={596}

@@ -26,7 +26,7 @@ const RecordStory = ({ date, ball, headline, photos }: IStory): ReactElement => 
   );
   return (
     <Box fill="#E2703A">
-      <Box x={196} y={170} w={380} h={380} radius={190} fill="#141212" isLifted>
+      <Box x={236} y={170} w={380} h={380} radius={190} fill="#141212" isLifted>
         <Svg width={380} height={380}>
           {GROOVES.map((radius) => (
             <Circle key={radius} cx={190} cy={190} r={radius} fill="none" stroke="#3A3636" />
@@ -34,7 +34,7 @@ const RecordStory = ({ date, ball, headline, photos }: IStory): ReactElement => 
         </Svg>
         <PlacedBall x={128} y={128} size={124} number={ball} turn={18} />
       </Box>
-      <Box x={-58} y={160} w={400} h={400} fill={ink} isLifted>
+      <Box x={-10} y={164} w={392} h={392} fill={ink} isLifted>
         <Picture photos={photos} />
       </Box>
       <Label

@@ -46,7 +46,7 @@ export const share: typeof english = {
     number: (ball) => `${ball}번`,
     issue: (month) => `${month}호`,
     postcard: '우편엽서',
-    greetings: (weekday) => `${weekday}에서 보내는 안부`,
+    greetings: (weekday) => `${weekday}에 보내는 안부`,
     admit: '1인 입장권',
     date: '날짜',
     day: '요일',
