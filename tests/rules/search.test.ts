@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { addDays } from '@/utils/dateUtils';
 import { getExcerpts } from '@/utils/find/excerpts';
 import { createIndexedDay, searchDays } from '@/utils/find/searchDays';
-import { createSignature, getRuns, mayHaveRuns } from '@/utils/find/signature';
+import { createSignature, getNeededBits, hasBits } from '@/utils/find/signature';
 
 import { createSampleDiary } from '../../scripts/sampleDiary/createSampleDiary';
 
@@ -52,6 +52,7 @@ test('search equals a plain scan, over Korean, English and emoji', () => {
       const found = searchDays(days, query.join(''));
       expect(found?.isExact ? found.days : []).toEqual(scanned);
       expect(searchDays(days, `${query.join('')} `).days).toEqual(scanned);
+      expect(searchDays(days, `${query.join('')} `, 2).days).toEqual(scanned.slice(0, 2));
       for (const day of found?.days ?? [])
         expect(getExcerpts(day, found.getWords(day))).not.toEqual([]);
       foundCount += scanned.length;
@@ -108,7 +109,7 @@ test('signatures spare most days from being read for a word that they lack', () 
   });
   const signatures = days.map(({ body }) => createSignature(body));
   for (const stem of ['설악', '고양이털', 'rainforest', '7']) {
-    const passed = signatures.filter((signature) => mayHaveRuns(signature, getRuns({ stem })));
+    const passed = signatures.filter((signature) => hasBits(signature, getNeededBits({ stem })));
     expect(passed.length).toBeLessThan(25);
   }
 });

@@ -18,10 +18,11 @@ interface IFinderProps {
 
 const words = WORDING.find;
 
-const formatStatus = ({ days, isExact, isWhole }: ISearch): string => {
-  if (!isWhole) return words.searching;
+const formatStatus = ({ days, isExact, isWhole, hasMore }: ISearch): string => {
+  if (!isWhole && !hasMore) return words.searching;
   if (days.length === 0) return words.nothingFound;
-  return isExact ? words.found(days.length) : words.foundSimilar(days.length);
+  const count = hasMore ? words.foundOver(days.length) : words.found(days.length);
+  return isExact ? count : words.similar(count);
 };
 
 /** The content of the Find sheet: a field, over what it finds or the diary's months. */

@@ -1,8 +1,8 @@
 // Unicode orders the syllables by initial consonant, then by vowel, then by final consonant.
-const FIRST_SYLLABLE = 0xac00;
-const SYLLABLE_COUNT = 11_172;
-const PER_VOWEL = 28;
-const PER_INITIAL = 588;
+export const FIRST_SYLLABLE = 0xac00;
+export const LAST_SYLLABLE = 0xd7a3;
+export const PER_VOWEL = 28;
+export const PER_INITIAL = 588;
 
 const INITIALS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
 // As they are typed on the standard keyboard, a key at a time.
@@ -26,17 +26,6 @@ export interface IWordReading {
   next?: { first: number; last: number };
 }
 
-export const isSyllable = (code: number): boolean =>
-  code >= FIRST_SYLLABLE && code < FIRST_SYLLABLE + SYLLABLE_COUNT;
-
-/** The first syllable that begins with the same consonant: 가 for 곰. */
-export const getInitialGroup = (syllable: number): number =>
-  syllable - ((syllable - FIRST_SYLLABLE) % PER_INITIAL);
-
-/** The same syllable without its final consonant: 고 for 곰. */
-export const getVowelGroup = (syllable: number): number =>
-  syllable - ((syllable - FIRST_SYLLABLE) % PER_VOWEL);
-
 const createReading = (stem: string, first: number, count: number): IWordReading => ({
   stem,
   next: { first, last: first + count - 1 }
@@ -51,15 +40,15 @@ export const dropBegunSyllable = (query: string): string => query.replace(BEGUN_
 /** What a word may yet become, if its last syllable is still being composed. */
 export const getUnfinishedReadings = (word: string): IWordReading[] => {
   const code = word.charCodeAt(word.length - 1);
-  if (!isSyllable(code)) return [];
+  if (code < FIRST_SYLLABLE || code > LAST_SYLLABLE) return [];
+  const pastInitial = (code - FIRST_SYLLABLE) % PER_INITIAL;
   // Ten-key keyboards pass through other vowels and finals, so only the initial is sure.
-  if (word.length > 1)
-    return [createReading(word.slice(0, -1), getInitialGroup(code), PER_INITIAL)];
+  if (word.length > 1) return [createReading(word.slice(0, -1), code - pastInitial, PER_INITIAL)];
 
   // Alone, that would match nearly every day, so the syllable may only grow: 고 to 곰 or 과.
-  const final = code - getVowelGroup(code);
+  const final = pastInitial % PER_VOWEL;
   if (final === 0) {
-    const steps = [0, ...getLonger(VOWELS, (code - getInitialGroup(code)) / PER_VOWEL)];
+    const steps = [0, ...getLonger(VOWELS, pastInitial / PER_VOWEL)];
     return steps.map((step) => createReading('', code + step * PER_VOWEL, PER_VOWEL));
   }
 

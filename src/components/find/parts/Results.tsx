@@ -31,6 +31,7 @@ const Results = ({ search, bottomInset }: IResultsProps): ReactElement => {
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <ResultRow day={item} marks={getWords(item).join(' ')} />}
       ListEmptyComponent={isWhole ? <EmptyLine message={WORDING.find.tryOtherWords} /> : null}
+      onEndReached={search.handleReachEnd}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
