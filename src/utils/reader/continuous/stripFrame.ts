@@ -36,10 +36,11 @@ const getDrawnRange = <TRow>(strip: IStrip<TRow>): [first: number, last: number]
 /** It always reaches the bottom of the view, so the scroll view has no cause to clamp its offset. */
 export const getContentHeight = <TRow>(strip: IStrip<TRow>): number => {
   const { rows, tail, viewTop, viewHeight, origin } = strip;
-  const height = Math.max(getTop(strip, rows.length) + tail, viewTop + viewHeight) - origin;
+  const length = getTop(strip, rows.length) + tail - origin;
   // A far end is rough, so that measuring a row need not commit a new height.
-  const unit = getDrawnRange(strip)[1] === rows.length - 1 ? 1 : Math.round(viewHeight);
-  return Math.floor(height / unit) * unit;
+  const isFar = length + origin - viewTop > (DRAWN.ahead + 2) * viewHeight;
+  const unit = isFar ? Math.round(viewHeight) : 1;
+  return Math.max(Math.floor(length / unit) * unit, Math.floor(viewTop + viewHeight - origin));
 };
 
 export const getFrame = <TRow extends IStripRow>(strip: IStrip<TRow>): IStripFrame<TRow> => {

@@ -54,6 +54,13 @@ const followMotion = <TRow>(strip: IStrip<TRow>, viewTop: number, time: number):
   };
 };
 
+const pinToLine = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => {
+  const line = strip.viewTop + strip.head;
+  const index = findRow(strip, line);
+  const fraction = (line - getTop(strip, index)) / getHeight(strip, index);
+  return { ...strip, pin: { index, fraction } };
+};
+
 /** The strip after a scroll event. Its pin is a new object only if the diarist has moved. */
 export const followScroll = <TRow extends IStripRow>(
   before: IStrip<TRow>,
@@ -74,10 +81,9 @@ export const followScroll = <TRow extends IStripRow>(
   }
 
   const moved = followMotion({ ...before, shift }, viewTop, time);
-  const index = findRow(moved, viewTop + moved.head);
-  const fraction = (viewTop + moved.head - getTop(moved, index)) / getHeight(moved, index);
-  const pinned = isStill ? moved : { ...moved, pin: { index, fraction } };
-  return shiftOrigin(getOverrun(pinned) > ROUNDING ? layOut(pinned) : pinned);
+  if (isStill) return shiftOrigin(moved);
+  const pinned = pinToLine(moved);
+  return shiftOrigin(getOverrun(pinned) > ROUNDING ? pinToLine(layOut(pinned)) : pinned);
 };
 
 /** The finger has lifted, or a fling has ended. */
