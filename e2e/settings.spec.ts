@@ -90,3 +90,12 @@ test('the first launch says that a browser cannot remind, and leads on in one ta
   await toggle.tap();
   await expect(toggle).not.toBeChecked();
 });
+
+test('This Week does not wait for the fonts of writing and receipts', async ({ app, page }) => {
+  // These requests are never answered.
+  await page.route(/GowunBatang|NanumGothicCoding/, () => undefined);
+
+  await app.launch();
+
+  await expect(page.getByTestId('week-status')).toBeVisible();
+});
