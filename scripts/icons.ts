@@ -25,7 +25,7 @@ const GRAIN = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="860">
   <filter id="grain" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
     <feTurbulence type="fractalNoise" baseFrequency=".3 .75" numOctaves="3" seed="645" />
     <feColorMatrix values="1 0 0 0 0  1 0 0 0 0  1 0 0 0 0  0 0 0 0 1" />
-    <feComposite in2="SourceGraphic" operator="arithmetic" k2=".1" k3="1" k4="-.05" />
+    <feComposite in2="SourceGraphic" operator="arithmetic" k2=".07" k3="1" k4="-.035" />
   </filter>
   <rect width="400" height="860" fill="${THEMES.retail.colors.ground}" filter="url(#grain)" />
 </svg>`;
