@@ -53,5 +53,5 @@ test('after a kill, a journal that lags neither shortens a draft nor brings one 
   await startWithLag(EDITOR);
   await expect(page.getByTestId('editor-body')).toHaveValue(TEXT);
   await expect(page.getByText('Editing. The ball stays')).toBeVisible();
-  await expect(page.getByTestId('editor-photo').locator('img')).toBeVisible();
+  await expect(page.getByTestId('editor-photo').locator('img').last()).toBeVisible();
 });

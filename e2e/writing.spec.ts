@@ -9,6 +9,15 @@ const MONDAY = '2027-01-04';
 const WEDNESDAY = '2027-01-06';
 const WRITING = { at: '2027-01-06T21:00', path: `/write/${WEDNESDAY}` };
 
+const getSlotBall = (page, date) => page.getByTestId(`slot-${date}`).getByTestId('ball');
+
+/** A point in a control, once it has stopped moving and nothing covers it. */
+const getPoint = async (control, across = 0.5) => {
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  return [x + width * across, y + height / 2];
+};
+
 const asJpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
 test('acceptance check 2 and acceptance check 3: Wednesday and a backfilled Monday get different balls', async ({
@@ -20,14 +29,14 @@ test('acceptance check 2 and acceptance check 3: Wednesday and a backfilled Mond
   const wednesday = await writeDay(page, WEDNESDAY, { body: 'The same words' });
   expect(wednesday).toBeGreaterThanOrEqual(1);
   expect(wednesday).toBeLessThanOrEqual(45);
-  await expect(page.getByTestId('ball')).toHaveText([String(wednesday)]);
 
   await expect(page.getByTestId(`slot-${MONDAY}`)).toHaveAccessibleName(/backfillable$/);
   const monday = await writeDay(page, MONDAY, { body: 'The same words' });
   expect(monday).not.toBe(wednesday);
 
   await page.reload();
-  await expect(page.getByTestId('ball')).toHaveText([monday, wednesday].map(String));
+  await expect(getSlotBall(page, MONDAY)).toHaveText(String(monday));
+  await expect(getSlotBall(page, WEDNESDAY)).toHaveText(String(wednesday));
 });
 
 test('acceptance check 9: removing the starred photo makes the earliest the cover', async ({
@@ -83,12 +92,13 @@ test('composed text and a caption survive Back and a reload right after the last
   await slot.tap();
   await expect(body).toHaveValue('Changed before Back');
   await expect(page.getByTestId('editor-caption')).toHaveValue('저녁상');
-  await expect(page.getByTestId('editor-photo').locator('img')).toBeVisible();
+  await expect(page.getByTestId('editor-photo').locator('img').last()).toBeVisible();
 });
 
 test('a day begun at 23:59 is still that day at 00:01, unless Saturday has come', async ({
   app,
-  page
+  page,
+  context
 }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.launch({ at: '2027-01-05T23:59', path: '/write/2027-01-05' });
@@ -98,7 +108,7 @@ test('a day begun at 23:59 is still that day at 00:01, unless Saturday has come'
   await page.getByTestId('editor-complete').evaluate((button) => [1, 2].map(() => button.click()));
   await expect(page.getByRole('heading', { name: 'This Week' })).toBeVisible();
   await expect(page.getByTestId('slot-2027-01-05')).toHaveAccessibleName(/just, ball \d+$/);
-  await expect(page.getByTestId('ball')).toHaveCount(1);
+  await expect(page.getByTestId(/^slot-/).getByTestId('ball')).toHaveCount(1);
 
   await app.setTime('2027-01-08T23:50');
   await page.goto('/write/2027-01-08');
@@ -107,6 +117,15 @@ test('a day begun at 23:59 is still that day at 00:01, unless Saturday has come'
   await app.setTime('2027-01-09T00:01');
   await expect(page.getByText('Friday is locked')).toBeVisible();
   await expect(page.getByTestId('editor-complete')).toHaveCount(0);
+  await expect(page.getByTestId('editor-body')).not.toBeEditable();
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.getByTestId('editor-copy').tap();
+  await expect(page.getByTestId('editor-copy')).toHaveText('Copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Friday, too late');
+
+  await page.getByTestId('editor-move').tap();
+  await page.getByTestId('move-to-2027-01-09').tap();
+  await expect(page.getByRole('heading', { name: 'Saturday, Jan 9' })).toBeVisible();
   await expect(page.getByTestId('editor-body')).toHaveValue('Friday, too late');
 });
 
@@ -154,4 +173,84 @@ test('bad picks are refused by name, and a drag and a pinch choose what is kept'
   expect(width).toBeLessThan(600);
   expect(Math.abs(width - (800 * 358) / shown.height)).toBeLessThan(2);
   expect([red.max < 40, blue.min > 215]).toEqual([true, true]);
+});
+
+test('the second half of a double tap skips no crop, removes no photo and issues no ball', async ({
+  app,
+  page,
+  fingers
+}) => {
+  const doubleTap = async (testID, across) =>
+    fingers.doubleTap(await getPoint(page.getByTestId(testID).first(), across));
+  const photos = page.getByTestId('editor-photo');
+  await app.launch(WRITING);
+  await page.getByTestId('editor-body').fill('Half a sen');
+  await page.getByTestId('editor-add-photos').tap();
+  const cells = [];
+  for (const index of [0, 1, 2])
+    cells.push(await getPoint(page.getByTestId('sheet-photo').nth(index)));
+  // Choosing is meant to be quick: on, off and on again all count.
+  await fingers.tap(cells[0], 3);
+  for (const cell of cells.slice(1)) await fingers.tap(cell);
+  await expect(page.getByTestId('sheet-confirm')).toHaveText('Add 3');
+
+  await doubleTap('sheet-confirm');
+  for (const position of [1, 2, 3]) {
+    await getPoint(page.getByTestId('crop-whole'));
+    await expect(page.getByText(`${position} of 3`)).toBeVisible();
+    await doubleTap('crop-whole', 0.75);
+    await expect(photos).toHaveCount(position);
+  }
+  await getPoint(page.getByTestId('editor-complete'), 0.6);
+  await expect(page.getByText('Draft saved')).toBeVisible();
+
+  await doubleTap('editor-remove');
+  await getPoint(page.getByTestId('editor-remove').first());
+  await expect(photos).toHaveCount(2);
+
+  await page.getByTestId('editor-view').first().tap();
+  await expect(page.getByTestId('editor-whole').locator('img')).toBeVisible();
+  await fingers.doubleTap(await getPoint(page.getByRole('button', { name: 'Close' })));
+  await expect(page.getByTestId('editor-whole')).toHaveCount(0);
+
+  // The ball reaches its place only if its arrival was not skipped.
+  const placed = page.getByTestId('arrival-line').getByTestId('ball').waitFor();
+  await doubleTap('editor-complete');
+  await placed;
+});
+
+test('with a shot and three samples, nine taps make the entry, and no photo is added twice', async ({
+  app,
+  page
+}) => {
+  const shot = asJpeg('shot.jpg', await createCapturedPicture('2027:01:06 20:58:00', 80, 60));
+  await app.launch(WRITING);
+  await page.getByTestId('editor-add-photos').tap();
+  const [camera] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByTestId('sheet-camera').tap()
+  ]);
+  await camera.setFiles(shot);
+  await expect(page.getByText('1 of 1')).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await page.getByRole('button', { name: 'Back' }).tap();
+
+  const photo = page.getByTestId('sheet-photo');
+  await page.getByTestId(`slot-${WEDNESDAY}`).tap();
+  await page.getByTestId('editor-body').fill('Four photos');
+  const taps = [
+    page.getByTestId('editor-add-photos'),
+    ...[0, 1, 2, 3].map((index) => photo.nth(index)),
+    ...['sheet-confirm', 'crop-all', 'editor-complete'].map((id) => page.getByTestId(id))
+  ];
+  for (const control of taps) await control.tap();
+  await expect(getSlotBall(page, WEDNESDAY)).toHaveCount(1);
+
+  await page.goto(WRITING.path);
+  await expect(page.getByTestId('editor-photo')).toHaveCount(4);
+  await page.getByTestId('editor-add-photos').tap();
+  await browseFor(page, [shot]);
+  await expect(page.getByRole('alert')).toHaveText('shot.jpg is in this entry already.');
+  await expect(photo).toHaveText(Array(3).fill(/Added/));
+  await expect(page.getByTestId('sheet-confirm')).toBeDisabled();
 });

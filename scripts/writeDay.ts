@@ -20,32 +20,31 @@ export const browseFor = async (page: Page, files: TFiles): Promise<void> => {
 /** Confirms the sheet's selection of `count` photos, and keeps each one uncropped. */
 export const keepSelection = async (page: Page, count: number): Promise<void> => {
   await page.getByTestId('sheet-confirm').click();
-  for (let position = 1; position <= count; position++) {
-    await page.getByText(`${position} of ${count}`, { exact: true }).waitFor();
-    await page.getByTestId('crop-confirm').click();
-  }
+  await page.getByTestId(count > 1 ? 'crop-all' : 'crop-confirm').click();
   await page.getByTestId('crop-confirm').waitFor({ state: 'detached' });
 };
 
-/** Adds the first photos of the sheet to the open editor. */
+/** Adds the first photos that the sheet still offers to the open editor. */
 export const addPhotos = async (page: Page, count: number = 1): Promise<void> => {
   await page.getByTestId('editor-add-photos').click();
-  for (let index = 0; index < count; index++) {
-    await page.getByTestId('sheet-photo').nth(index).click();
-  }
+  const offered = page.getByTestId('sheet-photo').and(page.locator(':not([aria-disabled=true])'));
+  for (let index = 0; index < count; index++) await offered.nth(index).click();
   await keepSelection(page, count);
+};
+
+/** Goes on from the ball's arrival. On a busy machine that may be over already, so it waits for nothing. */
+export const skipArrival = async (page: Page): Promise<void> => {
+  const arrival = page.getByTestId('ball-arrival');
+  await arrival.evaluateAll((found) => found.forEach((each) => (each as HTMLElement).click()));
+  await arrival.waitFor({ state: 'detached' });
 };
 
 /** Taps Complete, and resolves with the day's ball once This Week shows it. */
 export const completeDay = async (page: Page, date: string): Promise<number> => {
   await page.getByTestId('editor-complete').click();
-  const ball = page.getByTestId(`slot-${date}`).getByTestId('ball');
-  const arrival = page.getByTestId('ball-arrival');
-  await ball.waitFor({ state: 'attached' });
-  // On a busy machine the animation may be over already, so the tap that skips it waits for nothing.
-  await arrival.evaluateAll((found) => found.forEach((each) => (each as HTMLElement).click()));
-  await arrival.waitFor({ state: 'detached' });
-  return Number(await ball.textContent());
+  await page.getByTestId('editor-complete').waitFor({ state: 'detached' });
+  await skipArrival(page);
+  return Number(await page.getByTestId(`slot-${date}`).getByTestId('ball').textContent());
 };
 
 /** Writes and completes a day from This Week, and resolves there with its ball. */

@@ -22,5 +22,5 @@ export const photoSchema = z.object({
   width: z.int().positive(),
   height: z.int().positive(),
   /** The original's file name, which tells apart photos that were taken in the same second. */
-  sourceName: z.string().max(255).optional()
+  sourceName: z.string().max(1024).optional()
 });

@@ -11,9 +11,7 @@ import { savePhotoFile } from './photoStore';
 import type { IServices } from './services';
 
 /** A library photo that is on the device and can be decoded. */
-export interface IOpenedPhoto {
-  uri: string;
-  instant: number;
+export interface IOpenedPhoto extends ILibraryPhoto {
   place: TPlace;
   shape: ISize;
 }
@@ -24,7 +22,7 @@ export const openPhoto = async (
 ): Promise<IOpenedPhoto> => {
   try {
     const { uri, place } = await device.photoLibrary.open(photo);
-    return { uri, place, instant: photo.instant, shape: await device.photoCropper.getShape(uri) };
+    return { ...photo, uri, place, shape: await device.photoCropper.getShape(uri) };
   } catch (error) {
     logFailure('Loading a photo', error);
     throw new DiaryError(WORDING.photos.cannotLoad);
@@ -34,13 +32,14 @@ export const openPhoto = async (
 /** Stores the diary's own cropped copy of a photo, and returns its record for a draft. */
 export const keepPhoto = async (
   services: IServices,
-  { uri, instant, place, shape }: IOpenedPhoto,
+  { uri, instant, name, place, shape }: IOpenedPhoto,
   cropRect: ICropRect
 ): Promise<IPhoto> => {
   const { clock, photoCropper } = services.device;
   const { uri: temporaryUri, width, height } = await photoCropper.crop(uri, shape, cropRect);
   const time = getLocalTime({ instant, zone: clock.getMoment().zone });
-  return {
+  const { photoSchema } = await import('@/lib/photoSchema');
+  return photoSchema.parse({
     id: createId(),
     fileUri: await savePhotoFile(services, temporaryUri),
     takenAt: time.toFormat("yyyy-MM-dd'T'HH:mm:ss.SSSZZ"),
@@ -49,6 +48,7 @@ export const keepPhoto = async (
     isCover: false,
     cropRect,
     width,
-    height
-  };
+    height,
+    ...(name && { sourceName: name })
+  });
 };

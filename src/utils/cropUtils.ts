@@ -1,93 +1,70 @@
-import { MAX_CROP_ZOOM, MAX_DECODED_PIXELS } from '@/lib/constants/cropping';
-import { MAX_PHOTO_EDGE } from '@/lib/constants/limits';
+import { clamp } from 'es-toolkit/math';
+
+import { MAX_CROP_ZOOM, MAX_STAGE_PIXELS } from '@/lib/constants/cropping';
 import type { ICropRect } from '@/lib/types/diary/IPhoto';
 
+import { clampTo, type IZoom, keepInFrame, zoomAround } from './motionUtils';
 import type { ISize } from './photoUtils';
 
-/** How a photo lies under the crop frame. At rest it is centred and just covers the frame. */
-interface ICropView {
-  scale: number;
-  translateX: number;
-  translateY: number;
+// Lengths here are in widths of the frame, so that a crop holds when the screen's layout changes.
+
+/** How a photo lies under the frame. At rest it is centred and just covers it. */
+export interface ICrop {
+  /** Null is the photo's own shape. */
+  frameShape: ISize | null;
+  zoom: IZoom;
 }
 
-/** Measured from the middle of the frame. */
-interface IPoint {
-  x: number;
-  y: number;
+export interface ICropLayout {
+  picture: ISize;
+  frame: ISize;
 }
 
-export const AT_REST: ICropView = { scale: 1, translateX: 0, translateY: 0 };
+export const UNCROPPED: ICrop = { frameShape: null, zoom: { scale: 1, x: 0, y: 0 } };
 
-const clamp = (value: number, low: number, high: number): number => {
-  'worklet';
-  return Math.min(high, Math.max(low, value));
-};
-
-/** The size of a photo at rest under a frame. */
-export const getCoveringSize = (shape: ISize, frame: ISize): ISize => {
+export const getCropLayout = (shape: ISize, frameShape: ISize | null): ICropLayout => {
+  const { width, height } = frameShape ?? shape;
+  const frame = { width: 1, height: height / width };
   const scale = Math.max(frame.width / shape.width, frame.height / shape.height);
-  return { width: shape.width * scale, height: shape.height * scale };
+  return { frame, picture: { width: shape.width * scale, height: shape.height * scale } };
 };
 
 /** Moves the picture as far as it can go with the frame still covered. */
-export const moveView = (view: ICropView, by: IPoint, picture: ISize, frame: ISize): ICropView => {
+export const moveCrop = (zoom: IZoom, x: number, y: number, layout: ICropLayout): IZoom => {
   'worklet';
-  const slackX = Math.max(0, picture.width * view.scale - frame.width) / 2;
-  const slackY = Math.max(0, picture.height * view.scale - frame.height) / 2;
-  return {
-    scale: view.scale,
-    translateX: clamp(view.translateX + by.x, -slackX, slackX),
-    translateY: clamp(view.translateY + by.y, -slackY, slackY)
-  };
+  const moved = { scale: zoom.scale, x: zoom.x + x, y: zoom.y + y };
+  return keepInFrame(moved, layout.picture, layout.frame);
 };
 
-/** Zooms so that what lies under `focus` stays there. */
-export const zoomView = (
-  view: ICropView,
+/** Zooms around a point that is measured from the middle of the frame. */
+export const zoomCrop = (
+  zoom: IZoom,
   factor: number,
-  focus: IPoint,
-  picture: ISize,
-  frame: ISize
-): ICropView => {
+  { x, y }: { x: number; y: number },
+  layout: ICropLayout
+): IZoom => {
   'worklet';
-  const scale = clamp(view.scale * factor, 1, MAX_CROP_ZOOM);
-  const growth = scale / view.scale - 1;
-  const by = { x: (view.translateX - focus.x) * growth, y: (view.translateY - focus.y) * growth };
-  return moveView({ ...view, scale }, by, picture, frame);
+  const scale = clampTo(zoom.scale * factor, [1, MAX_CROP_ZOOM]);
+  return keepInFrame(zoomAround(zoom, scale, x, y), layout.picture, layout.frame);
 };
 
-/** The part of the picture that the frame shows. */
-export const getCropRect = (view: ICropView, picture: ISize, frame: ISize): ICropRect => {
+/** The part of a photo that the frame shows. */
+export const getCropRect = (shape: ISize, { frameShape, zoom }: ICrop): ICropRect => {
+  const { picture, frame } = getCropLayout(shape, frameShape);
   const getSpan = (side: keyof ISize, shift: number): [start: number, length: number] => {
-    const whole = picture[side] * view.scale;
+    const whole = picture[side] * zoom.scale;
     // Rounding must not turn a whole side into a hair more or less than 1.
     const length = Number((frame[side] / whole).toPrecision(9));
     return [clamp((1 - length) / 2 - shift / whole, 0, 1 - length), length];
   };
-  const [x, w] = getSpan('width', view.translateX);
-  const [y, h] = getSpan('height', view.translateY);
+  const [x, w] = getSpan('width', zoom.x);
+  const [y, h] = getSpan('height', zoom.y);
   return { x, y, w, h };
 };
 
-/** Whole pixels inside the image, and at least one: Android throws at anything else. */
-export const getPixelRect = (
-  { x, y, w, h }: ICropRect,
-  image: ISize
-): ISize & { originX: number; originY: number } => {
-  const width = clamp(Math.round(w * image.width), 1, image.width);
-  const height = clamp(Math.round(h * image.height), 1, image.height);
-  return {
-    originX: clamp(Math.round(x * image.width), 0, image.width - width),
-    originY: clamp(Math.round(y * image.height), 0, image.height - height),
-    width,
-    height
-  };
-};
-
-/** The long edge at which to decode a photo, so that its crop is sharp and memory is bounded. */
-export const getDecodeEdge = ({ width, height }: ISize, { w, h }: ICropRect): number => {
-  const sharpEnough = MAX_PHOTO_EDGE / Math.max(w * width, h * height);
-  const affordable = Math.sqrt(MAX_DECODED_PIXELS / (width * height));
-  return Math.ceil(Math.max(width, height) * Math.min(sharpEnough, affordable));
-};
+/**
+ * How many times its resting size, in points, to lay a picture out before scaling it back down.
+ * A phone decodes only the pixels that the layout needs, and zooming would stretch those.
+ */
+export const getOversize = ({ width, height }: ISize, pixelRatio: number): number =>
+  clamp(Math.sqrt(MAX_STAGE_PIXELS / (width * height)) / pixelRatio, 1, MAX_CROP_ZOOM);

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 
 import { MAX_BODY_LENGTH, MAX_CAPTION_LENGTH, MAX_PHOTOS } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
@@ -30,9 +30,19 @@ export const arrangePhotos = (photos: IPhoto[]): IPhoto[] => {
   return starPhoto(sorted, (photos.findLast((photo) => photo.isCover) ?? sorted[0])?.id);
 };
 
+/** Tells one original from another. A file's time is known only to the second. */
+export const getSourceKey = (instant: number, name?: string | null): string =>
+  `${Math.floor(instant / 1000)} ${name ?? ''}`;
+
+export const getSourceKeyOf = ({ takenAt, sourceName }: IPhoto): string =>
+  getSourceKey(Date.parse(takenAt), sourceName);
+
 export const getFileUris = (photos: IPhoto[]): string[] => photos.map((photo) => photo.fileUri);
 
 // Writing
+
+export const joinTexts = (texts: string[]): string =>
+  texts.filter((text) => !isBlank(text)).join('\n\n');
 
 export const isSameWriting = (a: IDraft, b: IDraft): boolean =>
   a.body === b.body && isEqual(a.photos, b.photos);
@@ -42,6 +52,10 @@ export const getStorableDraft = ({ date, body, photos }: IDraft): IDraft => ({
   body: getStorableText(body),
   photos: photos.map((photo) => ({ ...photo, caption: getStorableText(photo.caption) }))
 });
+
+/** The writing and the captions, as one text to copy. */
+export const getAllText = ({ body, photos }: IDraft): string =>
+  joinTexts([body, ...photos.map(({ caption }) => caption)]);
 
 /** What to say beside a field that is past its limit. */
 export const getLengthProblem = (text: string, limit: number): string | null => {

@@ -10,6 +10,7 @@ import { photoSchema } from '@/lib/photoSchema';
 import { createAutosave, discardDraft, storeJournal } from '@/operations/autosave';
 import { completeEntry } from '@/operations/completeEntry';
 import { deleteEntry } from '@/operations/deleteEntry';
+import { moveWriting } from '@/operations/moveWriting';
 import { createFileHold, deleteUnusedPhotoFiles, sweepPhotoFiles } from '@/operations/photoStore';
 import { saveEdit } from '@/operations/saveEdit';
 import { getJournal, saveToJournal } from '@/storage/draftJournal';
@@ -129,15 +130,39 @@ test('a save that queues behind a discard does not bring the draft back', async 
   expect(await readDraft(services)).toBeNull();
 });
 
-test('a discarded draft leaves no bytes in the journal’s file', async () => {
+test.each([
+  ['discarded draft', discardDraft],
+  ['deleted day', deleteEntry]
+])('a %s leaves no bytes in the journal’s file', async (_, erase) => {
   const services = await openTestServices();
+  await seedEntry(services, DAY);
   type(DAY, 'A secret. '.repeat(5000));
   await storeJournal(services);
   expect(journalFile.readFile()).toContain('secret');
 
-  await discardDraft(services, DAY);
+  await erase(services, DAY);
 
   expect(journalFile.readFile()).not.toContain('secret');
+});
+
+test('moved writing follows the other draft once, and its photos stay with their day', async () => {
+  const services = await openTestServices();
+  const [monday, tuesday] = ['2027-01-04', '2027-01-05'];
+  const photos = [await createPhoto(services)];
+  await seedEntry(services, monday);
+  type(tuesday, 'Begun');
+  type(DAY, 'Went on', photos);
+
+  await expect(moveWriting(services, DAY, monday)).rejects.toThrow(/written already/);
+  await expect(moveWriting(services, DAY, '2027-01-07')).rejects.toThrow(/Thursday/);
+  await Promise.all([1, 2].map(() => moveWriting(services, DAY, tuesday)));
+
+  expect(await readDraft(services, tuesday)).toEqual({
+    date: tuesday,
+    body: 'Begun\n\nWent on',
+    photos: []
+  });
+  expect(await readDraft(services)).toEqual({ date: DAY, body: '', photos });
 });
 
 test('an edit cannot gain a photo without its file, but may keep one that it never had', async () => {

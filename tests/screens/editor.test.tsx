@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
 
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { ALL_DATES } from '@/lib/constants/dates';
 import { getDraft, saveDrafts } from '@/storage/draftsStorage';
 import { getEntriesBetween } from '@/storage/entriesStorage';
 
-import { createPhoto, seedEntry } from '../support/diary';
+import { createPhoto, seedEntry, seedWeek } from '../support/diary';
 import { heldReferences } from '../support/nativeImage';
 import { phone } from '../support/phone';
 import { press, renderApp, setAppState } from '../support/renderApp';
@@ -32,6 +34,7 @@ const getStars = () =>
   screen.getAllByTestId('editor-cover').map((star) => star.props.accessibilityState.checked);
 const expectAlert = (text) =>
   waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(text));
+const countTaps = () => trigger.mock.calls.filter(([kind]) => kind === 'impactMedium').length;
 const goBack = () => act(async () => fireEvent.press(screen.getByLabelText('Back')));
 
 /** Opens the editor on a draft that is ready to complete. */
@@ -70,7 +73,7 @@ test('acceptance check 2: text and a photo on Wednesday issue one ball, by the f
     }
   ]);
   expect(await getStoredDraft(app, WEDNESDAY)).toBeNull();
-  expect(trigger).toHaveBeenCalledTimes(1);
+  expect(countTaps()).toBe(1);
   await waitFor(() => expect(heldReferences.size).toBe(0));
 });
 
@@ -107,6 +110,13 @@ test('acceptance check 9: removing the starred photo makes the earliest the cove
   expect(getStars()).toEqual([false, true, false]);
   expect(screen.getAllByTestId('editor-caption')[1].props.defaultValue).toBe('Noon');
 
+  // Undo leaves a newer star where it is.
+  await pressNth('editor-remove', 1);
+  await pressNth('editor-cover', 1);
+  await press('editor-undo');
+  expect(getStars()).toEqual([false, false, true]);
+
+  await pressNth('editor-cover', 1);
   await pressNth('editor-remove', 1);
   await completeDay(WEDNESDAY);
   const [{ photos }] = await getEntries(app);
@@ -154,7 +164,7 @@ test('started on Tuesday 23:59 and completed twice at 00:01, it is one entry for
   // Left alone, the animation leads back by itself.
   expect(await screen.findByTestId(`slot-${TUESDAY}`)).toBeOnTheScreen();
   expect(await getStoredDraft(app, TUESDAY)).toBeNull();
-  expect(trigger).toHaveBeenCalledTimes(1);
+  expect(countTaps()).toBe(1);
 });
 
 test('from Friday into Saturday there is no ball, and the text stays until discarded', async () => {
@@ -162,6 +172,7 @@ test('from Friday into Saturday there is no ball, and the text stays until disca
   const app = await openDraft(friday, { at: '2027-01-08T23:45' });
   await expectAlert(/locks at midnight/);
   await type('editor-body', 'Too late');
+  await type('editor-caption', 'Dinner');
 
   app.device.clock.set('2027-01-09T00:01');
   await press('editor-complete');
@@ -174,6 +185,12 @@ test('from Friday into Saturday there is no ball, and the text stays until disca
   await app.restart();
   await press(`slot-${friday}`);
   expect(await getText('editor-body')).toBe('Too late');
+  for (const field of ['editor-body', 'editor-caption'])
+    expect(screen.getByTestId(field).props.readOnly).toBe(true);
+  expect(screen.queryByTestId('editor-remove')).toBeNull();
+  await press('editor-copy');
+  expect(await getStringAsync()).toBe('Too late\n\nDinner');
+
   await press('editor-discard');
   await press('editor-agree');
   await waitFor(async () => expect(await app.device.photoFiles.list()).toEqual([]));
@@ -260,4 +277,65 @@ test('an edit is a draft until it is saved or discarded, and the ball stays', as
   await waitFor(async () =>
     expect(await app.device.photoFiles.list()).toEqual([original.photos[1].fileUri])
   );
+});
+
+test('a photo that was removed from an edit keeps its file behind another screen', async () => {
+  await takePhoto('2027-01-04T18:00');
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  const app = await renderApp({
+    path: `write/${MONDAY}`,
+    seed: (services) => seedEntry(services, MONDAY)
+  });
+  await addPhotos();
+  await pressNth('editor-remove', 1);
+
+  await act(async () => listen.mock.lastCall[1]({ url: `test://map/${MONDAY}` }));
+  await screen.findByText('No locations for this day');
+  await goBack();
+  await press('editor-undo');
+  await press('editor-complete');
+  await waitUntilGone('editor-body');
+
+  const [{ photos }] = await getEntries(app);
+  expect(photos).toHaveLength(2);
+  expect((await app.device.photoFiles.list()).sort()).toEqual(photos.map((p) => p.fileUri).sort());
+});
+
+test('writing begun at 00:30 moves to yesterday, which says that it has no photo', async () => {
+  const app = await renderApp({ at: '2027-01-06T00:30', path: `write/${WEDNESDAY}` });
+  await type('editor-body', 'About Tuesday');
+  expect(screen.queryByTestId('editor-no-photo')).toBeNull();
+  await press('editor-move');
+  expect(screen.getAllByTestId(/^move-to/).map((row) => row.props.testID.slice(-2))).toEqual([
+    '05',
+    '04',
+    '03'
+  ]);
+  await press(`move-to-${TUESDAY}`);
+
+  expect(await screen.findByTestId('editor-no-photo')).toHaveTextContent(/no photo from Tuesday/);
+  expect(await getText('editor-body')).toBe('About Tuesday');
+  expect(await getStoredDraft(app, WEDNESDAY)).toBeNull();
+
+  await takePhoto('2027-01-05T12:00');
+  await waitUntilGone('editor-no-photo');
+});
+
+test('the ball that fills the last gap is the sixth, and leads to the six numbers', async () => {
+  await takePhoto('2027-01-04T12:00');
+  await renderApp({
+    at: '2027-01-08T21:00',
+    path: `write/${MONDAY}`,
+    seed: (services) => seedWeek(services, '2027-01-03', [1, null, 3, 4, 5, 6])
+  });
+  await type('editor-body', 'Monday at last');
+  await addPhotos();
+  await press('editor-complete');
+
+  expect((await screen.findByTestId('ball-arrival')).props.accessibilityLabel).toMatch(
+    /^The sixth ball: \d+/
+  );
+  await press('arrival-next');
+  await screen.findByRole('heading', { name: /six numbers/i });
+  expect(screen.queryByTestId('ball-arrival')).toBeNull();
 });

@@ -8,18 +8,43 @@ import { Platform } from 'react-native';
 import { gallery } from '../support/gallery';
 import { phone } from '../support/phone';
 
+const copyToCache = (path) => {
+  const folder = join(phone.root, 'cache/ImagePicker');
+  mkdirSync(folder, { recursive: true });
+  const copy = join(folder, randomUUID() + extname(path));
+  copyFileSync(path, copy);
+  return copy;
+};
+
+const getResult = (assets) =>
+  assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+
 /** Copies `gallery.picks` into the cache, as the library does. Android names no asset. */
-export const launchImageLibraryAsync = async () => {
-  const assets = gallery.picks.splice(0).map(({ path, assetId = null }) => {
-    const folder = join(phone.root, 'cache/ImagePicker');
-    mkdirSync(folder, { recursive: true });
-    const copy = join(folder, randomUUID() + extname(path));
-    copyFileSync(path, copy);
-    return {
-      uri: pathToFileURL(copy).href,
-      fileName: basename(path),
+export const launchImageLibraryAsync = async () =>
+  getResult(
+    gallery.picks.splice(0).map(({ path, assetId = null, fileName = basename(path) }) => ({
+      uri: pathToFileURL(copyToCache(path)).href,
+      fileName,
       assetId: Platform.OS === 'ios' ? assetId : null
-    };
-  });
-  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+    }))
+  );
+
+export const requestCameraPermissionsAsync = async () => {
+  gallery.wasAskedForCamera = true;
+  const granted = gallery.allowsCamera;
+  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted };
+};
+
+/** The picture lies only in the cache. Android asks for the camera by itself, and iOS does not. */
+export const launchCameraAsync = async () => {
+  if (Platform.OS === 'android') await requestCameraPermissionsAsync();
+  if (!gallery.wasAskedForCamera || !gallery.allowsCamera)
+    throw new Error('Missing camera or camera roll permission');
+  return getResult(
+    gallery.shots.splice(0, 1).map(({ path, creationTime }) => {
+      const copy = copyToCache(path);
+      gallery.shotTimes.set(copy, creationTime);
+      return { uri: pathToFileURL(copy).href, fileName: null, assetId: null };
+    })
+  );
 };

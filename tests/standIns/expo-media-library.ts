@@ -1,11 +1,11 @@
 // The Query and Asset API over `gallery`, in the library's units.
-import { readFileSync } from 'node:fs';
-import { basename } from 'node:path';
+import { copyFileSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { Platform } from 'react-native';
 
-import { gallery, galleryListeners, getReadableAssets } from '../support/gallery';
+import { addToGallery, gallery, galleryListeners, getReadableAssets } from '../support/gallery';
 import { phone } from '../support/phone';
 
 export const AssetField = {
@@ -18,18 +18,22 @@ export const MediaType = { IMAGE: 'image', VIDEO: 'video' };
 export const getPermissionsAsync = async (writeOnly = false) => {
   const wasAsked = writeOnly ? gallery.wasAskedToSave : gallery.wasAskedToRead;
   const granted = wasAsked && (writeOnly ? gallery.allowsSaving : gallery.readAnswer !== 'none');
-  const refusal = wasAsked ? 'denied' : 'undetermined';
+  // Android records a dismissed prompt as a final refusal, though the system will show it again.
+  const seemsAnswered = wasAsked || (gallery.wasDismissed && Platform.OS === 'android');
+  const refusal = seemsAnswered ? 'denied' : 'undetermined';
   return {
     granted,
     status: granted ? 'granted' : refusal,
-    canAskAgain: granted || !wasAsked,
+    canAskAgain: granted || !seemsAnswered,
     expires: 'never',
     accessPrivileges: granted ? (writeOnly ? 'all' : gallery.readAnswer) : 'none'
   };
 };
 
 export const requestPermissionsAsync = (writeOnly = false) => {
-  gallery[writeOnly ? 'wasAskedToSave' : 'wasAskedToRead'] = true;
+  if (gallery.dismissesPrompt)
+    Object.assign(gallery, { dismissesPrompt: false, wasDismissed: true });
+  else gallery[writeOnly ? 'wasAskedToSave' : 'wasAskedToRead'] = true;
   return getPermissionsAsync(writeOnly);
 };
 
@@ -79,7 +83,11 @@ export class Asset {
     // A bare path throws.
     const path = fileURLToPath(uri);
     gallery.saved.push({ name: basename(path), bytes: readFileSync(path) });
-    return new Asset(`saved://${gallery.saved.length}`);
+    const copy = join(phone.root, basename(path));
+    copyFileSync(path, copy);
+    return new Asset(
+      addToGallery({ path: copy, creationTime: gallery.shotTimes.get(path) ?? null }).id
+    );
   }
 
   constructor(id) {
@@ -93,6 +101,9 @@ export class Asset {
   async getUri() {
     if (!this.record.path) throw new Error('Missing content editing input for image');
     return pathToFileURL(this.record.path).href;
+  }
+  async getFilename() {
+    return basename(this.record.path);
   }
   async getCreationTime() {
     return this.record.creationTime;

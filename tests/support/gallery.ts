@@ -7,13 +7,22 @@ const createGallery = () => ({
   readAnswer: 'all',
   /** Whether the diarist lets the app add photos. */
   allowsSaving: true,
+  allowsCamera: true,
+  /** The next prompt for photos is closed with Back, unanswered. */
+  dismissesPrompt: false,
+  wasDismissed: false,
+  wasAskedForCamera: false,
   wasAskedToRead: false,
   wasAskedToSave: false,
   assets: [],
   /** What the app has saved, as `{ name, bytes }`. */
   saved: [],
   /** What the system picker returns next, as `{ path, assetId }`. With none it is cancelled. */
-  picks: []
+  picks: [],
+  /** What the camera returns next, as `{ path, creationTime }`. With none it is cancelled. */
+  shots: [],
+  /** When each of the camera's files was taken, by its path. */
+  shotTimes: new Map()
 });
 
 /** The pretend phone's photo library. */

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
 
 import { createPicture } from '../../scripts/sampleDiary/pictures';
@@ -25,22 +25,23 @@ export const pressNth = async (testID, index) => {
 export const type = async (testID, text, index = 0) =>
   fireEvent.changeText((await screen.findAllByTestId(testID))[index], text);
 
-/** Confirms the crop of the photo that the cropper shows as `progress`, such as "1 of 2". */
-export const confirmCrop = async (progress) => {
-  await screen.findByText(progress);
-  await waitFor(() => expect(screen.getByTestId('crop-confirm')).toBeEnabled());
-  await press('crop-confirm');
+export const pressWhenEnabled = async (testID) => {
+  await waitFor(() => expect(screen.getByTestId(testID)).toBeEnabled());
+  await press(testID);
 };
 
 export const waitUntilGone = (testID) =>
   waitFor(() => expect(screen.queryAllByTestId(testID).length).toBe(0));
 
-/** Adds the sheet's first photos to the open editor. */
+/** Adds the first photos that the sheet still offers to the open editor, whole. */
 export const addPhotos = async (count = 1) => {
   await press('editor-add-photos');
-  for (let index = 0; index < count; index++) await pressNth('sheet-photo', index);
+  const offered = (await screen.findAllByTestId('sheet-photo')).filter(
+    (cell) => !cell.props.accessibilityState.checked
+  );
+  await act(async () => offered.slice(0, count).forEach((cell) => fireEvent.press(cell)));
   await press('sheet-confirm');
-  for (let index = 1; index <= count; index++) await confirmCrop(`${index} of ${count}`);
+  await pressWhenEnabled(count > 1 ? 'crop-all' : 'crop-confirm');
   await waitUntilGone('crop-confirm');
 };
 
@@ -51,7 +52,6 @@ export const completeDay = async (date) => {
   // On a busy machine the animation may be over already.
   const arrival = screen.queryByTestId('ball-arrival');
   if (arrival) await act(async () => fireEvent.press(arrival));
-  return waitFor(() =>
-    Number(screen.getByTestId(`slot-${date}`).props.accessibilityLabel.match(/ball (\d+)$/)[1])
-  );
+  const ball = await waitFor(() => within(screen.getByTestId(`slot-${date}`)).getByTestId('ball'));
+  return Number(ball.props['aria-label'].match(/\d+/)[0]);
 };

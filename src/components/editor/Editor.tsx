@@ -9,9 +9,10 @@ import useEditor from '@/hooks/editor/useEditor';
 import type { IOpenedDay } from '@/hooks/editor/useOpenedDay';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
-import { formatDay } from '@/utils/formatUtils';
+import { useToday } from '@/providers/ClockProvider';
+import { formatDayFrom } from '@/utils/formatUtils';
 
-import BallArrival from './parts/BallArrival';
+import BallArrival from './arrival/BallArrival';
 import EditorFooter from './parts/EditorFooter';
 import EditorPage from './parts/EditorPage';
 import EditorQuestion from './parts/EditorQuestion';
@@ -20,6 +21,7 @@ const words = WORDING.editor;
 
 const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
   const router = useRouter();
+  const today = useToday();
   const editor = useEditor(day);
 
   const [isPicking, setIsPicking] = useState(false);
@@ -34,18 +36,12 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
   };
 
   if (issuedBall !== undefined) {
-    return (
-      <BallArrival
-        date={date}
-        ball={issuedBall}
-        onDone={() => router.isFocused() && router.popTo('Tabs', { screen: 'ThisWeek' })}
-      />
-    );
+    return <BallArrival date={date} ball={issuedBall} balls={day.balls} />;
   }
   return (
     <>
       <BarHeader
-        title={formatDay(date)}
+        title={formatDayFrom(date, today)}
         subtitle={words.status[editor.status]}
         onLeave={router.goBack}
       >
@@ -63,12 +59,18 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
           </View>
         )}
       </BarHeader>
-      <EditorPage editor={editor} footerHeight={footerHeight} onAddPhotos={handleAddPhotos} />
+      <EditorPage
+        editor={editor}
+        footerHeight={footerHeight}
+        isCovered={isPicking}
+        onAddPhotos={handleAddPhotos}
+      />
       <EditorFooter editor={editor} onAddPhotos={handleAddPhotos} onHeight={setFooterHeight} />
-      {isPicking && (
+      {isPicking && !editor.lockReason && (
         <PhotoPicker
           date={date}
-          photoCount={editor.draft.photos.length}
+          held={editor.draft.photos}
+          warning={editor.warning}
           onAdd={editor.photos.handleAdd}
           onClose={() => setIsPicking(false)}
         />

@@ -1,6 +1,11 @@
 import { trigger } from 'react-native-haptic-feedback';
 
-import type { IHaptics } from './IHaptics';
+export interface IHaptics {
+  /** A ball landing. */
+  tap: () => void;
+  /** A scrubber passing a mark. */
+  tick: () => void;
+}
 
 export const haptics: IHaptics = {
   tap: () => trigger('impactMedium'),

@@ -1,4 +1,4 @@
-import type { IHaptics } from './IHaptics';
+import type { IHaptics } from './haptics';
 
 const vibrate = (milliseconds: number): void => {
   // Only some browsers can, and only once the page has been touched.

@@ -1,3 +1,4 @@
+import type { IMoment } from '@/lib/types/IMoment';
 import type { TPlace } from '@/utils/photoUtils';
 
 export type TLibraryAccess = 'all' | 'limited' | 'none';
@@ -15,12 +16,12 @@ export interface ILibraryPhoto {
 
 export interface IPicks {
   photos: ILibraryPhoto[];
-  /** A message for each pick that is of no use. */
+  /** A message for each pick that something went wrong with. */
   refusals: string[];
 }
 
 export interface IPhotoLibrary {
-  /** Asks the diarist, if the system still allows that. */
+  /** Asks the diarist, unless access has been given. */
   requestAccess: () => Promise<void>;
   getAccess: () => Promise<TLibraryAccess>;
   /** Under limited access, lets the diarist share more photos. */
@@ -29,6 +30,8 @@ export interface IPhotoLibrary {
   listDay: (date: string, zone: string) => Promise<ILibraryPhoto[]>;
   /** Opens the system's picker, which offers every day. */
   browse: (zone: string) => Promise<IPicks>;
+  /** Opens the system's camera, asking for it first, and saves the picture to the library. */
+  takePhoto: (getMoment: () => IMoment) => Promise<IPicks | 'denied'>;
   /** A file to crop from, downloaded if need be, and where it was taken. */
   open: (photo: ILibraryPhoto) => Promise<{ uri: string; place: TPlace }>;
   /** Deletes the copies of originals that the system's picker has made. */

@@ -17,9 +17,10 @@ import { Platform } from 'react-native';
 import { logFailure } from '@/device/log';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
-import { readCapture } from '@/utils/exifUtils';
+import { getLocalDate } from '@/utils/dateUtils';
 import { getDayBounds, getPlace, type TPlace } from '@/utils/photoUtils';
 
+import { takePhoto } from './camera';
 import type { ILibraryPhoto, IPhotoLibrary } from './IPhotoLibrary';
 import { readPicks } from './readPicks';
 
@@ -48,29 +49,60 @@ const readPlace = async (asset: Asset): Promise<TPlace> => {
   }
 };
 
+const getLibraryPhoto = (asset: AssetMetadata): ILibraryPhoto => ({
+  uri: asset.id,
+  instant: asset.creationTime || (asset.modificationTime ?? 0),
+  name: asset.filename ?? asset.id
+});
+
+const listDay: IPhotoLibrary['listDay'] = async (date, zone) => {
+  const bounds = getDayBounds(date, zone);
+  const [taken, modified] = await Promise.all([
+    findImages(AssetField.CREATION_TIME, bounds),
+    findImages(AssetField.MODIFICATION_TIME, bounds)
+  ]);
+  return [...taken, ...modified.filter(({ creationTime }) => !creationTime)].map(getLibraryPhoto);
+};
+
 /** The library's own record of a pick. Only iOS names one, and limited access may hide it. */
-const findInLibrary = async ({ assetId }: ImagePickerAsset): Promise<ILibraryPhoto | null> => {
-  if (!assetId || Platform.OS !== 'ios') return null;
-  const uri = `ph://${assetId}`;
-  const instant = await new Asset(uri).getCreationTime().catch(() => null);
-  return instant === null ? null : { uri, instant };
+const findById = async (assetId: string): Promise<ILibraryPhoto | null> => {
+  const asset = new Asset(`ph://${assetId}`);
+  const instant = await asset.getCreationTime();
+  return instant === null ? null : { uri: asset.id, instant, name: await asset.getFilename() };
+};
+
+/** Android's picker calls a pick by its file's name, or by its id in the library. */
+const findByName = async (
+  name: string,
+  date: string,
+  zone: string
+): Promise<ILibraryPhoto | null> => {
+  const id = `/${name.split('.')[0]}`;
+  const photos = await listDay(date, zone);
+  return photos.find((photo) => photo.name === name || photo.uri.endsWith(id)) ?? null;
 };
 
 const readPick = async (pick: ImagePickerAsset, zone: string): Promise<ILibraryPhoto> => {
-  const known = await findInLibrary(pick);
-  if (known) return { ...known, name: pick.fileName };
+  const { assetId, uri, fileName: name } = pick;
+  const isIos = Platform.OS === 'ios';
+  const known = isIos && assetId && (await findById(assetId).catch(() => null));
+  if (known) return known;
+
+  const { readCapture } = await import('@/utils/exifUtils');
   // The picker hands over a fresh copy, whose file date says nothing of the photo.
-  const capture = readCapture(await new File(pick.uri).arrayBuffer(), NaN, zone);
-  if (Number.isNaN(capture.instant))
-    throw new DiaryError(words.undated(pick.fileName ?? words.unnamed));
-  return { uri: pick.uri, name: pick.fileName, ...capture };
+  const capture = readCapture(await new File(uri).arrayBuffer(), NaN, zone);
+  if (Number.isNaN(capture.instant)) throw new DiaryError(words.undated(name ?? words.unnamed));
+  const date = getLocalDate({ instant: capture.instant, zone });
+  const listed = !isIos && name && (await findByName(name, date, zone).catch(() => null));
+  return listed || { uri, name, ...capture };
 };
 
 export const photoLibrary: IPhotoLibrary = {
   requestAccess: async () => {
     // Under limited access, Android would put its picker up at every request.
-    const { granted, canAskAgain } = await getPermissionsAsync(false, ['photo']);
-    if (!granted && canAskAgain) await requestPermissionsAsync(false, ['photo']);
+    const { granted } = await getPermissionsAsync(false, ['photo']);
+    // Whatever `canAskAgain` says: Android takes a prompt that was dismissed for a final refusal.
+    if (!granted) await requestPermissionsAsync(false, ['photo']);
   },
 
   getAccess: async () => {
@@ -81,18 +113,9 @@ export const photoLibrary: IPhotoLibrary = {
 
   widenAccess: () => presentPermissionsPicker(['photo']),
 
-  listDay: async (date, zone) => {
-    const bounds = getDayBounds(date, zone);
-    const [taken, modified] = await Promise.all([
-      findImages(AssetField.CREATION_TIME, bounds),
-      findImages(AssetField.MODIFICATION_TIME, bounds)
-    ]);
-    const undated = modified.filter(({ creationTime }) => !creationTime);
-    return [...taken, ...undated].map(({ id, creationTime, modificationTime }) => ({
-      uri: id,
-      instant: creationTime || (modificationTime ?? 0)
-    }));
-  },
+  listDay,
+
+  takePhoto,
 
   browse: async (zone) => {
     const { assets } = await launchImageLibraryAsync({

@@ -1,26 +1,47 @@
 import type { ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { type AnimatedStyle, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import {
+  type AnimatedStyle,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue
+} from 'react-native-reanimated';
 
-import type { ICropRect } from '@/lib/types/diary/IPhoto';
-import { AT_REST, getCropRect, moveView, zoomView } from '@/utils/cropUtils';
+import { type ICropLayout, moveCrop, zoomCrop } from '@/utils/cropUtils';
+import type { IZoom } from '@/utils/motionUtils';
 import type { ISize } from '@/utils/photoUtils';
+
+interface ICropScene {
+  layout: ICropLayout;
+  /** In points, as is `room`, in whose middle the frame lies. */
+  frameWidth: number;
+  room: ISize;
+  /** How many times its resting size the picture is laid out. */
+  oversize: number;
+}
 
 interface ICropGestures {
   gesture: ComposedGesture;
   pictureStyle: AnimatedStyle<ViewStyle>;
-  getRect: () => ICropRect;
   handleZoom: (factor: number) => void;
 }
 
-/** Drag and pinch for a picture under a frame. Both lie in the middle of `room`. */
-const useCropGestures = (picture: ISize, frame: ISize, room: ISize): ICropGestures => {
-  const view = useSharedValue(AT_REST);
+/** Drag and pinch for a picture under a frame. */
+const useCropGestures = (
+  zoom: SharedValue<IZoom>,
+  { layout, frameWidth, room, oversize }: ICropScene
+): ICropGestures => {
   const focus = useSharedValue({ x: 0, y: 0 });
 
   const pictureStyle = useAnimatedStyle(() => {
-    const { translateX, translateY, scale } = view.get();
-    return { transform: [{ translateX }, { translateY }, { scale }] };
+    const { x, y, scale } = zoom.get();
+    return {
+      transform: [
+        { translateX: x * frameWidth },
+        { translateY: y * frameWidth },
+        { scale: scale / oversize }
+      ]
+    };
   });
 
   const drag = Gesture.Pan()
@@ -28,7 +49,7 @@ const useCropGestures = (picture: ISize, frame: ISize, room: ISize): ICropGestur
     .averageTouches(true)
     .minDistance(1)
     .onChange(({ changeX, changeY }) => {
-      view.set(moveView(view.get(), { x: changeX, y: changeY }, picture, frame));
+      zoom.set(moveCrop(zoom.get(), changeX / frameWidth, changeY / frameWidth, layout));
     });
 
   const pinch = Gesture.Pinch()
@@ -36,19 +57,18 @@ const useCropGestures = (picture: ISize, frame: ISize, room: ISize): ICropGestur
     .onTouchesMove(({ allTouches: [first, second] }) => {
       if (!first || !second) return;
       focus.set({
-        x: (first.x + second.x - room.width) / 2,
-        y: (first.y + second.y - room.height) / 2
+        x: (first.x + second.x - room.width) / 2 / frameWidth,
+        y: (first.y + second.y - room.height) / 2 / frameWidth
       });
     })
     .onChange(({ scaleChange }) => {
-      view.set(zoomView(view.get(), scaleChange, focus.get(), picture, frame));
+      zoom.set(zoomCrop(zoom.get(), scaleChange, focus.get(), layout));
     });
 
   return {
     gesture: Gesture.Simultaneous(drag, pinch),
     pictureStyle,
-    getRect: () => getCropRect(view.get(), picture, frame),
-    handleZoom: (factor) => view.set(zoomView(view.get(), factor, { x: 0, y: 0 }, picture, frame))
+    handleZoom: (factor) => zoom.set(zoomCrop(zoom.get(), factor, { x: 0, y: 0 }, layout))
   };
 };
 

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import type { IDraft } from '@/lib/types/diary/IDraft';
-import { createAutosave, discardDraft } from '@/operations/autosave';
+import { createAutosave } from '@/operations/autosave';
 import { createFileHold } from '@/operations/photoStore';
 import { useServices } from '@/providers/ServicesProvider';
 import { getStorableDraft, isSameWriting } from '@/utils/draftUtils';
@@ -21,7 +21,6 @@ export interface IDraftState {
   change: (update: (draft: IDraft) => IDraft) => void;
   /** Hands the draft to `work`. If that succeeds, autosave ends. */
   conclude: <TResult>(work: (draft: IDraft) => Promise<TResult>) => Promise<TResult>;
-  discard: () => Promise<void>;
 }
 
 /** A day's writing as it stands in the editor. Every change saves itself. */
@@ -62,6 +61,8 @@ const useDraft = (day: IOpenedDay): IDraftState => {
   const change: IDraftState['change'] = (update) => {
     if (isConcluded.current) return;
     const next = update(latest.current);
+    // A keyboard repeats its text as it closes, which must not make an edit of a finished entry.
+    if (isSameWriting(next, latest.current)) return;
     latest.current = next;
     fileHold.add(next.photos);
     autosave.change(isSameWriting(next, base) ? null : getStorableDraft(next));
@@ -86,8 +87,7 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     isBegun: draft !== base,
     saveError,
     change,
-    conclude,
-    discard: () => conclude(() => discardDraft(services, day.date))
+    conclude
   };
 };
 

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
-import { arrangePhotos, starPhoto } from '@/utils/draftUtils';
+import { arrangePhotos, getSourceKeyOf, starPhoto } from '@/utils/draftUtils';
 
 import type { IDraftState } from './useDraft';
 
 export interface IDraftPhotos {
   canUndo: boolean;
+  /** Another crop of an original takes the earlier one's place and caption, even if it was removed. */
   handleAdd: (photo: IPhoto) => void;
   handleCaption: (id: string, caption: string) => void;
   handleStar: (id: string) => void;
   handleRemove: (photo: IPhoto) => void;
-  /** Brings back the photo that was removed last, with its caption and star. */
+  /** Brings back the photo that was removed last, with its star unless another has been starred. */
   handleUndo: () => void;
 }
 
@@ -21,8 +22,19 @@ const useDraftPhotos = (change: IDraftState['change']): IDraftPhotos => {
   const changePhotos = (update: (photos: IPhoto[]) => IPhoto[]): void =>
     change((draft) => ({ ...draft, photos: update(draft.photos) }));
 
-  const handleAdd = (photo: IPhoto): void =>
-    changePhotos((photos) => arrangePhotos([...photos.filter(({ id }) => id !== photo.id), photo]));
+  const handleAdd = (photo: IPhoto): void => {
+    const isTwin = (other: IPhoto): boolean => getSourceKeyOf(other) === getSourceKeyOf(photo);
+    changePhotos((photos) =>
+      arrangePhotos(
+        photos.some(isTwin)
+          ? photos.map((old) =>
+              isTwin(old) ? { ...photo, caption: old.caption, isCover: old.isCover } : old
+            )
+          : [...photos, { ...photo, caption: removed.find(isTwin)?.caption ?? '' }]
+      )
+    );
+    setRemoved((earlier) => earlier.filter((old) => !isTwin(old)));
+  };
 
   return {
     canUndo: removed.length > 0,
@@ -31,14 +43,20 @@ const useDraftPhotos = (change: IDraftState['change']): IDraftPhotos => {
       changePhotos((photos) =>
         photos.map((photo) => (photo.id === id ? { ...photo, caption } : photo))
       ),
-    handleStar: (id) => changePhotos((photos) => starPhoto(photos, id)),
+    handleStar: (id) => {
+      changePhotos((photos) => starPhoto(photos, id));
+      setRemoved((earlier) => starPhoto(earlier, id));
+    },
     handleRemove: (photo) => {
       changePhotos((photos) => arrangePhotos(photos.filter(({ id }) => id !== photo.id)));
-      setRemoved((earlier) => [...earlier, photo]);
+      setRemoved((earlier) => [...earlier.filter(({ id }) => id !== photo.id), photo]);
     },
     handleUndo: () => {
       const photo = removed.at(-1);
-      if (photo) handleAdd(photo);
+      if (!photo) return;
+      changePhotos((photos) =>
+        arrangePhotos([...photos.filter(({ id }) => id !== photo.id), photo])
+      );
       setRemoved(removed.slice(0, -1));
     }
   };

@@ -4,9 +4,11 @@ import { Keyboard } from 'react-native';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useRouter from '@/hooks/useRouter';
-import type { WORDING } from '@/lib/constants/wording';
+import { WORDING } from '@/lib/constants/wording';
 import type { IDraft } from '@/lib/types/diary/IDraft';
+import { discardDraft } from '@/operations/autosave';
 import { completeEntry } from '@/operations/completeEntry';
+import { moveWriting } from '@/operations/moveWriting';
 import { saveEdit } from '@/operations/saveEdit';
 import { useMoment, useToday } from '@/providers/ClockProvider';
 import { getLockReason, isAboutToLock } from '@/utils/draftUtils';
@@ -18,6 +20,8 @@ import type { IOpenedDay } from './useOpenedDay';
 
 export type TEditorQuestion = 'discardDraft' | 'discardEdit' | 'leaveUnsaved';
 
+type TEnding = { kind: 'complete' | 'save' | 'discard' } | { kind: 'move'; to: string };
+
 export interface IEditor {
   draft: IDraft;
   photos: IDraftPhotos;
@@ -27,7 +31,8 @@ export interface IEditor {
   /** The ball that Complete has just stored. */
   issuedBall: number | undefined;
   lockReason: string | null;
-  locksSoon: boolean;
+  /** That the day is about to lock. */
+  warning: string | null;
   /** False for a locked day without a draft. */
   hasPage: boolean;
   canDiscard: boolean;
@@ -35,6 +40,7 @@ export interface IEditor {
   question: TEditorQuestion | null;
   handleBody: (body: string) => void;
   handleFinish: () => void;
+  handleMove: (to: string) => void;
   handleAskToDiscard: () => void;
   handleAnswer: (isAgreed: boolean) => void;
 }
@@ -43,7 +49,7 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const router = useRouter();
   const moment = useMoment();
   const today = useToday();
-  const { draft, hasChanges, isBegun, saveError, change, conclude, discard } = useDraft(day);
+  const { draft, hasChanges, isBegun, saveError, change, conclude } = useDraft(day);
   const photos = useDraftPhotos(change);
 
   // Complete fills the day, and must not turn this into the editor of a filled day.
@@ -51,37 +57,42 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   const [issuedBall, setIssuedBall] = useState<number>();
-  const [isOver, setIsOver] = useState(false);
+  const [ended, setEnded] = useState<TEnding | null>(null);
+
+  const ending = useDiaryMutation(async (services, how: TEnding & { of: IDraft }) => {
+    await conclude(async (latest) => {
+      if (how.kind === 'complete') setIssuedBall(await completeEntry(services, latest));
+      else if (how.kind === 'save') await saveEdit(services, latest);
+      else if (how.kind === 'move') await moveWriting(services, day.date, how.to);
+      else await discardDraft(services, day.date);
+    });
+    Keyboard.dismiss();
+    if (how.kind !== 'complete') setEnded(how);
+  });
 
   const isEdit = keptBall !== undefined;
-  const ending = useDiaryMutation(
-    async (services, { isDiscard }: { isDiscard: boolean; of: IDraft }) => {
-      if (isDiscard) await discard();
-      else if (isEdit) await conclude((edit) => saveEdit(services, edit));
-      else setIssuedBall(await conclude((fresh) => completeEntry(services, fresh)));
-      Keyboard.dismiss();
-      setIsOver(isDiscard || isEdit);
-    }
-  );
-
   const lockReason = isEdit ? null : getLockReason(day.date, today);
   // A refusal is about the draft as it was, so the next change clears it.
   const error = saveError ?? (ending.variables?.of === draft ? ending.error : null);
   const problem = error ? getErrorMessage(error) : null;
   const discardQuestion = isEdit ? 'discardEdit' : 'discardDraft';
 
-  usePreventRemove(saveError !== null && !isOver, ({ data }) => setHeldExit(data.action));
+  usePreventRemove(saveError !== null && !ended, ({ data }) => setHeldExit(data.action));
 
   useEffect(() => {
-    if (isOver && router.isFocused()) router.goBack();
-  }, [isOver, router]);
+    if (!ended || !router.isFocused()) return;
+    if (ended.kind === 'move') router.replace('Editor', { date: ended.to });
+    else router.goBack();
+  }, [ended, router]);
+
+  const end = (how: TEnding): void => ending.mutate({ ...how, of: draft });
 
   const handleAnswer = (isAgreed: boolean): void => {
     setHeldExit(null);
     setIsAskingToDiscard(false);
     if (!isAgreed) return;
     if (heldExit) router.dispatch(heldExit);
-    else ending.mutate({ isDiscard: true, of: draft });
+    else end({ kind: 'discard' });
   };
 
   const getStatus = (): IEditor['status'] => {
@@ -98,13 +109,14 @@ const useEditor = (day: IOpenedDay): IEditor => {
     keptBall,
     issuedBall,
     lockReason,
-    locksSoon: !isEdit && isAboutToLock(day.date, moment),
+    warning: !isEdit && isAboutToLock(day.date, moment) ? WORDING.editor.locksSoon : null,
     hasPage: lockReason === null || isBegun,
     canDiscard: hasChanges,
     problem: problem === lockReason ? null : problem,
     question: heldExit ? 'leaveUnsaved' : isAskingToDiscard ? discardQuestion : null,
     handleBody: (body) => change((current) => ({ ...current, body })),
-    handleFinish: () => ending.mutate({ isDiscard: false, of: draft }),
+    handleFinish: () => end({ kind: isEdit ? 'save' : 'complete' }),
+    handleMove: (to) => end({ kind: 'move', to }),
     handleAskToDiscard: () => setIsAskingToDiscard(true),
     handleAnswer
   };

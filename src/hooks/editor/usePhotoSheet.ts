@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit/array';
 import { useState } from 'react';
 
 import type { ILibraryPhoto, TLibraryAccess } from '@/device/photoLibrary/IPhotoLibrary';
 import { WORDING } from '@/lib/constants/wording';
-import { useMoment } from '@/providers/ClockProvider';
+import type { IPhoto } from '@/lib/types/diary/IPhoto';
+import { useMoment, useToday } from '@/providers/ClockProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { getLocalDate } from '@/utils/dateUtils';
-import { getPhotoCountProblem } from '@/utils/draftUtils';
+import { getPhotoCountProblem, getSourceKey, getSourceKeyOf } from '@/utils/draftUtils';
 import { getErrorMessage } from '@/utils/errorUtils';
 import { formatFullDate } from '@/utils/formatUtils';
 
@@ -16,19 +18,31 @@ const REFUSALS_SHOWN = 2;
 
 const words = WORDING.photos;
 
-interface IPhotoSheet {
+export interface IListedPhoto extends ILibraryPhoto {
+  /** The same for one original, whether it was listed, picked or taken. */
+  key: string;
+  /** The entry has it already. */
+  isAdded: boolean;
+}
+
+export interface IPhotoSheet {
   access: TLibraryAccess | undefined;
   zone: string;
-  /** Earliest first, as is `selected`. */
-  photos: ILibraryPhoto[];
-  selected: ILibraryPhoto[];
-  selectedUris: ReadonlySet<string>;
+  /** Earliest first. */
+  photos: IListedPhoto[];
+  selectedKeys: ReadonlySet<string>;
+  selectedCount: number;
   isLoading: boolean;
   canConfirm: boolean;
+  /** Only a photo of today can be taken. */
+  canTakePhoto: boolean;
+  isCameraDenied: boolean;
   problem: string | null;
-  handleToggle: (uri: string) => void;
+  handleToggle: (key: string) => void;
   handleBrowse: () => void;
+  handleTakePhoto: () => void;
   handleWiden: () => void;
+  handleConfirm: () => void;
 }
 
 const summarise = (refusals: string[]): string | null => {
@@ -37,34 +51,60 @@ const summarise = (refusals: string[]): string | null => {
   return [...lines, ...(hidden > 0 ? [words.moreRefused(hidden)] : [])].join('\n') || null;
 };
 
-const merge = (photos: ILibraryPhoto[]): ILibraryPhoto[] =>
-  [...new Map(photos.map((photo) => [photo.uri, photo])).values()].sort(
-    (a, b) => a.instant - b.instant
-  );
+/** Earliest first, and each original once. A photo that kept no name is known by its time alone. */
+const listPhotos = (photos: ILibraryPhoto[], held: IPhoto[]): IListedPhoto[] => {
+  const heldKeys = new Set(held.map(getSourceKeyOf));
+  const listed = photos.map((photo) => {
+    const key = getSourceKey(photo.instant, photo.name);
+    const isAdded = heldKeys.has(key) || heldKeys.has(getSourceKey(photo.instant));
+    return { ...photo, key, isAdded };
+  });
+  return uniqBy(listed, ({ key }) => key).sort((a, b) => a.instant - b.instant);
+};
 
-/** Choosing among a day's photos, for an entry that holds `photoCount` already. */
-const usePhotoSheet = (date: string, photoCount: number): IPhotoSheet => {
-  const { photoLibrary } = useServices().device;
+/** Choosing among a day's photos, for an entry that has those in `held` already. */
+const usePhotoSheet = (
+  date: string,
+  held: IPhoto[],
+  onChoose: (photos: ILibraryPhoto[]) => void
+): IPhotoSheet => {
+  const { clock, photoLibrary } = useServices().device;
   const { zone } = useMoment();
+  const today = useToday();
   const library = useDayLibrary(date, zone);
 
   const [picked, setPicked] = useState<ILibraryPhoto[]>([]);
-  const [selectedUris, setSelectedUris] = useState<ReadonlySet<string>>(new Set());
+  const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(new Set());
 
-  const browsing = useMutation({
-    mutationFn: async () => {
-      const { photos: picks, refusals } = await photoLibrary.browse(zone);
-      const accepted: ILibraryPhoto[] = [];
-      const strays: string[] = [];
-      for (const pick of picks) {
-        const day = getLocalDate({ instant: pick.instant, zone });
-        const name = pick.name ?? words.unnamed;
-        if (day === date) accepted.push(pick);
-        else strays.push(words.otherDay(name, formatFullDate(day), formatFullDate(date)));
-      }
+  const photos = listPhotos([...(library.photos ?? []), ...picked], held);
+  const selected = photos.filter(({ key, isAdded }) => selectedKeys.has(key) && !isAdded);
+  const countProblem = getPhotoCountProblem(held.length + selected.length);
+
+  const getRefusal = ({ instant, name, isAdded }: IListedPhoto): string | null => {
+    const day = getLocalDate({ instant, zone });
+    if (day === date) return isAdded ? words.twice(name ?? words.unnamed) : null;
+    return words.otherDay(name ?? words.unnamed, formatFullDate(day), formatFullDate(date));
+  };
+
+  const fetching = useMutation({
+    mutationFn: async (source: 'library' | 'camera') => {
+      const outcome = await (source === 'camera'
+        ? photoLibrary.takePhoto(clock.getMoment)
+        : photoLibrary.browse(zone));
+      if (outcome === 'denied') return words.cameraDenied;
+
+      const picks = listPhotos(outcome.photos, held);
+      const accepted = picks.filter((pick) => !getRefusal(pick));
       setPicked((earlier) => [...earlier, ...accepted]);
-      setSelectedUris((uris) => new Set([...uris, ...accepted.map(({ uri }) => uri)]));
-      return summarise([...refusals, ...strays]);
+      setSelectedKeys((keys) => new Set([...keys, ...accepted.map(({ key }) => key)]));
+      const problem = summarise([
+        ...outcome.refusals,
+        ...picks.flatMap((p) => getRefusal(p) ?? [])
+      ]);
+      // A shot by itself needs no confirming.
+      const isAlone = selected.length === 0 && !getPhotoCountProblem(held.length + 1);
+      if (source === 'camera' && isAlone && !problem) onChoose(accepted);
+      return problem;
     }
   });
   const widening = useMutation({
@@ -72,15 +112,12 @@ const usePhotoSheet = (date: string, photoCount: number): IPhotoSheet => {
     onSuccess: library.refresh
   });
 
-  const photos = merge([...picked, ...(library.photos ?? [])]);
-  const selected = photos.filter(({ uri }) => selectedUris.has(uri));
-  const error = library.error ?? browsing.error ?? widening.error;
-  const countProblem = getPhotoCountProblem(photoCount + selected.length);
+  const error = library.error ?? fetching.error ?? widening.error;
 
-  const handleToggle = (uri: string): void =>
-    setSelectedUris((uris) => {
-      const next = new Set(uris);
-      if (!next.delete(uri)) next.add(uri);
+  const handleToggle = (key: string): void =>
+    setSelectedKeys((keys) => {
+      const next = new Set(keys);
+      if (!next.delete(key)) next.add(key);
       return next;
     });
 
@@ -88,14 +125,18 @@ const usePhotoSheet = (date: string, photoCount: number): IPhotoSheet => {
     access: library.access,
     zone,
     photos,
-    selected,
-    selectedUris,
-    isLoading: browsing.isPending || (!library.photos && !library.error),
+    selectedKeys,
+    selectedCount: selected.length,
+    isLoading: fetching.isPending || (!library.photos && !library.error),
     canConfirm: selected.length > 0 && !countProblem,
-    problem: countProblem ?? (error ? getErrorMessage(error) : (browsing.data ?? null)),
+    canTakePhoto: date === today && library.access !== 'none',
+    isCameraDenied: fetching.data === words.cameraDenied,
+    problem: countProblem ?? (error ? getErrorMessage(error) : (fetching.data ?? null)),
     handleToggle,
-    handleBrowse: () => browsing.mutate(),
-    handleWiden: () => widening.mutate()
+    handleBrowse: () => fetching.mutate('library'),
+    handleTakePhoto: () => fetching.mutate('camera'),
+    handleWiden: () => widening.mutate(),
+    handleConfirm: () => onChoose(selected)
   };
 };
 

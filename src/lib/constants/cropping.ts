@@ -10,6 +10,5 @@ export const CROP_SHAPES = [
 ];
 
 export const MAX_CROP_ZOOM = 5;
-export const PHOTO_QUALITY = 0.88;
-/** A phone decodes no more than this for a crop: about 100 MB. */
-export const MAX_DECODED_PIXELS = 25_000_000;
+/** The cropper draws this much of a photo at most, so that it is sharp when zoomed: about 50 MB. */
+export const MAX_STAGE_PIXELS = 12_500_000;

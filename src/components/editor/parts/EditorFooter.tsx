@@ -5,10 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Tappable from '@/components/buttons/Tappable';
 import TextButton from '@/components/buttons/TextButton';
+import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
 import FooterError from '@/components/text/FooterError';
 import type { IEditor } from '@/hooks/editor/useEditor';
+import useCopy from '@/hooks/useCopy';
 import { WORDING } from '@/lib/constants/wording';
+import { getAllText } from '@/utils/draftUtils';
 
 interface IEditorFooterProps {
   editor: IEditor;
@@ -25,15 +28,20 @@ const EditorFooter = ({
   onHeight
 }: IEditorFooterProps): ReactElement | null => {
   const { bottom } = useSafeAreaInsets();
-  if (editor.lockReason && !editor.problem && !editor.photos.canUndo) return null;
+  const { outcome, handleCopy } = useCopy();
+
+  const isLocked = editor.lockReason !== null;
+  const textToCopy = isLocked ? getAllText(editor.draft) : '';
+
+  if (isLocked && !editor.problem && !textToCopy) return null;
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View
-        className="gap-2 border-t border-line bg-ground px-4 py-2"
+        className="gap-2 bg-ground px-4 py-2"
         onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       >
-        <FooterError message={editor.problem ?? (editor.locksSoon ? words.locksSoon : null)} />
-        {editor.photos.canUndo && (
+        <FooterError message={editor.problem ?? editor.warning} />
+        {editor.photos.canUndo && !isLocked && (
           <Tappable
             testID="editor-undo"
             className="min-h-11 flex-row items-center justify-between gap-2 rounded-xl border border-line bg-surface px-4"
@@ -47,15 +55,26 @@ const EditorFooter = ({
             </AppText>
           </Tappable>
         )}
-        {!editor.lockReason && (
+        {!!textToCopy && (
+          <TextButton
+            testID="editor-copy"
+            label={outcome?.message ?? words.copy}
+            onPress={() => handleCopy(textToCopy)}
+          />
+        )}
+        {!isLocked && (
           <View className="flex-row gap-2">
-            <TextButton
+            <Tappable
               testID="editor-add-photos"
-              kind="secondary"
-              className="flex-1"
-              label={words.addPhotos}
+              aria-label={words.addPhotos}
+              className="min-w-32 flex-row items-center justify-center gap-2 rounded-xl border border-ink px-3"
               onPress={onAddPhotos}
-            />
+            >
+              <Glyph name="camera" size={22} />
+              <AppText variant="strong" maxScale={1.4}>
+                {words.photos}
+              </AppText>
+            </Tappable>
             <TextButton
               testID="editor-complete"
               className="flex-1"

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef
@@ -14,95 +14,107 @@ import type { IEditor } from '@/hooks/editor/useEditor';
 import { GUTTER } from '@/lib/constants/layout';
 import { MAX_BODY_LENGTH } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
+import { useToday } from '@/providers/ClockProvider';
+import { isBlank } from '@/utils/textUtils';
 
-import PhotoCard from './PhotoCard';
+import MoveWriting from './MoveWriting';
+import NoPhotoNote from './NoPhotoNote';
+import PhotoStrip from './PhotoStrip';
 import WritingField from './WritingField';
 
 interface IEditorPageProps {
   editor: IEditor;
   /** The caret is kept above the footer, which rides on the keyboard. */
   footerHeight: number;
+  /** The photo sheet lies over it. */
+  isCovered: boolean;
   onAddPhotos: () => void;
 }
 
-const BLANK_PAGE_HEIGHT = 220;
 const CONTENT = { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER, paddingTop: 12 };
+const PAGE = { minHeight: 220, paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 14 };
 
 const words = WORDING.editor;
 
 /** The writing, and below it the photos. */
-const EditorPage = ({ editor, footerHeight, onAddPhotos }: IEditorPageProps): ReactElement => {
-  const { draft, photos, lockReason, hasPage } = editor;
+const EditorPage = ({
+  editor,
+  footerHeight,
+  isCovered,
+  onAddPhotos
+}: IEditorPageProps): ReactElement => {
+  const today = useToday();
+  const { draft, lockReason, hasPage } = editor;
 
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const photoCount = useRef(draft.photos.length);
   const [startsBlank] = useState(editor.status === 'fresh');
+  // A day that ends under the diarist's hands must not put up a question for access.
+  const [isEarlierDay] = useState(draft.date < today);
 
-  // Photos that arrive below a long text would otherwise seem not to have come.
-  const handlePhotosLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
-    const hasGained = draft.photos.length > photoCount.current;
-    photoCount.current = draft.photos.length;
-    if (!hasGained) return;
-    const y = Math.max(0, nativeEvent.layout.y - BLANK_PAGE_HEIGHT - 2 * GUTTER);
-    scroller.current?.scrollTo({ y, animated: false });
-  };
+  const isNew = editor.keptBall === undefined;
+  const isLocked = lockReason !== null;
+  const needsPhoto = draft.photos.length === 0 && !isLocked;
 
   return (
     <View className="flex-1">
       <KeyboardAwareScrollView
         ref={scroller}
+        tabIndex={isLocked ? 0 : undefined}
         bottomOffset={footerHeight + GUTTER}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={CONTENT}
       >
-        {lockReason && (
+        {isLocked && (
           <View className="gap-2 rounded-xl border border-line bg-surface p-4">
             <ErrorNote message={lockReason} />
             {hasPage && <AppText variant="subtitle">{words.lockedDraft}</AppText>}
           </View>
         )}
+        {isNew && isEarlierDay && needsPhoto && (
+          <NoPhotoNote date={draft.date} onPress={onAddPhotos} />
+        )}
         {hasPage && (
-          <WritingField
-            testID="editor-body"
-            variant="prose"
-            label={words.body}
-            hint={words.bodyHint}
-            text={draft.body}
-            limit={MAX_BODY_LENGTH}
-            minHeight={BLANK_PAGE_HEIGHT}
-            autoFocus={startsBlank}
-            onChange={editor.handleBody}
+          <View className="rounded-xl border border-line bg-surface">
+            <WritingField
+              testID="editor-body"
+              variant="prose"
+              label={words.body}
+              hint={words.bodyHint}
+              text={draft.body}
+              limit={MAX_BODY_LENGTH}
+              frame={PAGE}
+              autoFocus={startsBlank}
+              readOnly={isLocked}
+              onChange={editor.handleBody}
+            />
+          </View>
+        )}
+        <PhotoStrip
+          photos={draft.photos}
+          actions={editor.photos}
+          isLocked={isLocked}
+          isCovered={isCovered}
+          onGain={() => scroller.current?.scrollToEnd({ animated: false })}
+        />
+        {needsPhoto && (
+          <Tappable
+            className="items-center gap-2 rounded-xl border border-dashed border-soft px-6 py-10"
+            onPress={onAddPhotos}
+          >
+            <Glyph name="photos" color="soft" size={28} />
+            <AppText variant="subtitle" className="text-center">
+              {words.photosHint}
+            </AppText>
+          </Tappable>
+        )}
+        {isNew && !isBlank(draft.body) && (
+          <MoveWriting
+            date={draft.date}
+            hasPhotos={draft.photos.length > 0}
+            onMove={editor.handleMove}
           />
         )}
-        <View
-          role="radiogroup"
-          aria-label={words.coverGroup}
-          className="gap-3"
-          onLayout={handlePhotosLayout}
-        >
-          {draft.photos.map((photo, index) => (
-            <PhotoCard
-              key={photo.id}
-              photo={photo}
-              position={index + 1}
-              onCaption={photos.handleCaption}
-              onStar={photos.handleStar}
-              onRemove={photos.handleRemove}
-            />
-          ))}
-          {draft.photos.length === 0 && !lockReason && (
-            <Tappable
-              className="items-center gap-2 rounded-xl border border-dashed border-soft p-6"
-              onPress={onAddPhotos}
-            >
-              <Glyph name="photos" color="soft" size={28} />
-              <AppText variant="subtitle" className="text-center">
-                {words.photosHint}
-              </AppText>
-            </Tappable>
-          )}
-        </View>
       </KeyboardAwareScrollView>
       <TopFade />
     </View>

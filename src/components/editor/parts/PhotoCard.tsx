@@ -1,93 +1,118 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import GlyphButton from '@/components/buttons/GlyphButton';
 import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
+import PictureLayer from '@/components/photos/PictureLayer';
 import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
-import Chip from '@/components/text/Chip';
+import type { IDraftPhotos } from '@/hooks/editor/useDraftPhotos';
+import usePhotoUri from '@/hooks/usePhotoUri';
+import { TOUCH_TARGET } from '@/lib/constants/layout';
 import { MAX_CAPTION_LENGTH } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 import { formatPlace, formatStoredTime } from '@/utils/formatUtils';
-import { getFittedSize } from '@/utils/photoUtils';
 
 import WritingField from './WritingField';
 
 interface IPhotoCardProps {
   photo: IPhoto;
-  position: number;
-  onCaption: (id: string, caption: string) => void;
-  onStar: (id: string) => void;
-  onRemove: (photo: IPhoto) => void;
+  index: number;
+  width: number;
+  actions: IDraftPhotos;
+  isLocked: boolean;
+  /** In view or next to it. The others are only thumbnails, to bound memory. */
+  isNear: boolean;
+  onView: (index: number) => void;
 }
 
-const PICTURE_BOX = { width: 104, height: 104 };
+const PICTURE = { height: 240 };
+const CAPTION = {
+  minHeight: TOUCH_TARGET,
+  paddingHorizontal: 12,
+  paddingTop: 6,
+  paddingBottom: 12
+};
+const CORNER = 'absolute top-0 p-2';
+const BADGE = 'h-9 min-w-9 flex-row items-center justify-center gap-1 rounded-full';
 
 const words = WORDING.editor;
 
 const PhotoCard = ({
   photo,
-  position,
-  onCaption,
-  onStar,
-  onRemove
+  index,
+  width,
+  actions,
+  isLocked,
+  isNear,
+  onView
 }: IPhotoCardProps): ReactElement => {
-  const { id, isCover, lat, lng } = photo;
+  const { id, fileUri, isCover, lat, lng } = photo;
+  const sharpUri = usePhotoUri(isNear ? fileUri : null, 'full');
+
   const time = formatStoredTime(photo.takenAt);
-  const name = words.photoName(position, time);
+  const name = words.photoName(index + 1, time);
+
   return (
-    <View testID="editor-photo" className="gap-2 rounded-xl border border-line bg-surface p-2">
-      <View className="flex-row gap-3">
-        <View className="items-center justify-center" style={PICTURE_BOX}>
-          <Thumbnail
-            fileUri={photo.fileUri}
-            className="rounded-lg"
-            style={getFittedSize(photo, PICTURE_BOX)}
-          />
-        </View>
-        <View className="flex-1 justify-between gap-1">
-          <View className="items-start gap-1">
-            <Chip icon="clock" label={time} />
-            {lat !== null && lng !== null && <Chip icon="place" label={formatPlace(lat, lng)} />}
-          </View>
-          <View className="flex-row items-center justify-between">
-            <Tappable
-              testID="editor-cover"
-              role="radio"
-              aria-checked={isCover}
-              aria-label={words.coverOf(name)}
-              className="min-h-11 shrink justify-center"
-              onPress={() => onStar(id)}
-            >
-              <View
-                className={`min-h-8 flex-row items-center gap-1 rounded-full border px-3 ${isCover ? 'border-accent bg-accent' : 'border-line bg-surface'}`}
-              >
-                <Glyph name="star" color={isCover ? 'onAccent' : 'soft'} size={18} />
-                <AppText variant="label" color={isCover ? 'onAccent' : 'soft'}>
-                  {isCover ? words.cover : words.makeCover}
+    <View
+      testID="editor-photo"
+      className="overflow-hidden rounded-xl border border-line bg-surface"
+      style={{ width }}
+    >
+      <Tappable
+        testID="editor-view"
+        aria-label={words.view(name)}
+        style={PICTURE}
+        onPress={() => onView(index)}
+      >
+        <Thumbnail fileUri={fileUri} className="absolute inset-0" />
+        {!!sharpUri && <PictureLayer uri={sharpUri} fit="cover" />}
+      </Tappable>
+      {!isLocked && (
+        <>
+          <Tappable
+            testID="editor-cover"
+            role="radio"
+            aria-checked={isCover}
+            aria-label={words.coverOf(name)}
+            className={`${CORNER} left-0`}
+            onPress={() => actions.handleStar(id)}
+          >
+            <View className={`${BADGE} ${isCover ? 'bg-accent px-3' : 'bg-surface px-0'}`}>
+              <Glyph name="star" color={isCover ? 'onAccent' : 'ink'} size={20} />
+              {isCover && (
+                <AppText variant="label" color="onAccent">
+                  {words.cover}
                 </AppText>
-              </View>
-            </Tappable>
-            <GlyphButton
-              testID="editor-remove"
-              icon="close"
-              color="soft"
-              label={words.remove(name)}
-              onPress={() => onRemove(photo)}
-            />
-          </View>
-        </View>
-      </View>
+              )}
+            </View>
+          </Tappable>
+          <Tappable
+            testID="editor-remove"
+            aria-label={words.remove(name)}
+            className={`${CORNER} right-0`}
+            onPress={() => actions.handleRemove(photo)}
+          >
+            <View className={`${BADGE} bg-surface`}>
+              <Glyph name="close" size={20} />
+            </View>
+          </Tappable>
+        </>
+      )}
+      <AppText variant="chip" className="px-3 pt-2">
+        {lat === null || lng === null ? time : `${time} · ${formatPlace(lat, lng)}`}
+      </AppText>
       <WritingField
         testID="editor-caption"
-        variant="body"
+        variant="caption"
         label={words.captionOf(name)}
         hint={words.captionHint}
         text={photo.caption}
         limit={MAX_CAPTION_LENGTH}
-        onChange={(caption) => onCaption(id, caption)}
+        frame={CAPTION}
+        readOnly={isLocked}
+        onChange={(caption) => actions.handleCaption(id, caption)}
       />
     </View>
   );

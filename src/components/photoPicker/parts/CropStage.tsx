@@ -1,29 +1,28 @@
 import { Image } from 'expo-image';
 import { type ReactElement, type Ref, useImperativeHandle } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 
 import Tappable from '@/components/buttons/Tappable';
 import AppText from '@/components/text/AppText';
 import useCropGestures from '@/hooks/editor/useCropGestures';
 import { GUTTER } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
-import type { ICropRect } from '@/lib/types/diary/IPhoto';
-import { getCoveringSize } from '@/utils/cropUtils';
+import { getCropLayout, getOversize, type ICrop } from '@/utils/cropUtils';
 import { getFittedSize, type ISize } from '@/utils/photoUtils';
 
 import CropFrame from './CropFrame';
 
 export interface ICropStage {
-  getRect: () => ICropRect;
+  getCrop: () => ICrop;
 }
 
 interface ICropStageProps {
   ref: Ref<ICropStage>;
   uri: string;
   shape: ISize;
-  frameShape: ISize;
+  start: ICrop;
   room: ISize;
 }
 
@@ -34,6 +33,11 @@ const STAGE = {
   justifyContent: 'center'
 } as const;
 
+const scaleSize = ({ width, height }: ISize, factor: number): ISize => ({
+  width: width * factor,
+  height: height * factor
+});
+
 const words = WORDING.photos;
 
 // For a mouse, and for anyone who cannot pinch.
@@ -43,25 +47,31 @@ const ZOOM_STEPS = [
 ];
 
 /** The photo, which is dragged and pinched under a fixed frame. */
-const CropStage = ({ ref, uri, shape, frameShape, room }: ICropStageProps): ReactElement => {
-  const frame = getFittedSize(frameShape, {
+const CropStage = ({ ref, uri, shape, start, room }: ICropStageProps): ReactElement => {
+  const zoom = useSharedValue(start.zoom);
+
+  const layout = getCropLayout(shape, start.frameShape);
+  const frame = getFittedSize(layout.frame, {
     width: Math.max(1, room.width - 2 * GUTTER),
     height: Math.max(1, room.height - 2 * GUTTER)
   });
-  const picture = getCoveringSize(shape, frame);
-  const { gesture, pictureStyle, getRect, handleZoom } = useCropGestures(picture, frame, room);
+  const picture = scaleSize(layout.picture, frame.width);
+  const oversize = getOversize(picture, PixelRatio.get());
+  const scene = { layout, frameWidth: frame.width, room, oversize };
+  const { gesture, pictureStyle, handleZoom } = useCropGestures(zoom, scene);
 
-  useImperativeHandle(ref, () => ({ getRect }));
+  useImperativeHandle(ref, () => ({ getCrop: () => ({ ...start, zoom: zoom.get() }) }));
 
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={STAGE}>
-          <Animated.View style={[picture, pictureStyle]}>
+          <Animated.View style={[scaleSize(picture, oversize), pictureStyle]}>
             <Image
               source={{ uri }}
               accessibilityLabel={words.cropArea}
               cachePolicy="memory"
+              enforceEarlyResizing
               draggable={false}
               style={StyleSheet.absoluteFill}
             />
@@ -73,6 +83,7 @@ const CropStage = ({ ref, uri, shape, frameShape, room }: ICropStageProps): Reac
         {ZOOM_STEPS.map(({ sign, label, factor }) => (
           <Tappable
             key={sign}
+            isRepeatable
             aria-label={label}
             className="h-11 w-11 items-center justify-center rounded-full bg-surface"
             onPress={() => handleZoom(factor)}

@@ -1,18 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking, ScrollView, View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
-import BarHeader from '@/components/headers/BarHeader';
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import FooterError from '@/components/text/FooterError';
-import EmptyLine from '@/components/views/EmptyLine';
-import ScrollBody from '@/components/views/ScrollBody';
-import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
-import usePhotoSheet from '@/hooks/editor/usePhotoSheet';
+import SheetHeader from '@/components/views/SheetHeader';
+import type { IPhotoSheet } from '@/hooks/editor/usePhotoSheet';
 import { WORDING } from '@/lib/constants/wording';
-import { formatShortDay } from '@/utils/formatUtils';
+import { formatDay } from '@/utils/formatUtils';
 
 import ConfirmButton from './ConfirmButton';
 import SheetPhoto from './SheetPhoto';
@@ -20,83 +17,95 @@ import Spinner from './Spinner';
 
 interface IPhotoSheetProps {
   date: string;
-  photoCount: number;
-  onConfirm: (photos: ILibraryPhoto[]) => void;
-  onClose: () => void;
+  sheet: IPhotoSheet;
+  warning: string | null;
 }
 
 const GRID = { paddingHorizontal: 14, paddingVertical: 4 };
 
 const words = WORDING.photos;
 
-const PhotoSheet = ({ date, photoCount, onConfirm, onClose }: IPhotoSheetProps): ReactElement => {
-  const sheet = usePhotoSheet(date, photoCount);
-  const { access, photos, selectedUris, zone, handleToggle } = sheet;
+const PhotoSheet = ({ date, sheet, warning }: IPhotoSheetProps): ReactElement => {
+  const { access, photos, selectedKeys, zone, handleToggle } = sheet;
+
+  const isEmpty = photos.length === 0 && access !== undefined;
+  const takeButton = sheet.canTakePhoto && (
+    <TextButton
+      testID="sheet-camera"
+      kind={isEmpty ? 'primary' : 'secondary'}
+      className="grow"
+      label={words.take}
+      disabled={sheet.isLoading}
+      onPress={sheet.handleTakePhoto}
+    />
+  );
+
   return (
     <>
-      <BarHeader
-        leave="close"
-        title={words.title}
-        subtitle={formatShortDay(date)}
-        onLeave={onClose}
-      >
+      <SheetHeader title={words.title} subtitle={formatDay(date)}>
         <ConfirmButton
           testID="sheet-confirm"
-          label={words.add(sheet.selected.length)}
+          label={words.add(sheet.selectedCount)}
           disabled={!sheet.canConfirm}
-          onPress={() => onConfirm(sheet.selected)}
+          onPress={sheet.handleConfirm}
         />
-      </BarHeader>
+      </SheetHeader>
       <View className="flex-1">
         {photos.length > 0 && (
           <FlashList
             numColumns={3}
             data={photos}
-            extraData={selectedUris}
-            keyExtractor={(photo) => photo.uri}
+            extraData={selectedKeys}
+            keyExtractor={(photo) => photo.key}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={GRID}
             renderItem={({ item }) => (
               <SheetPhoto
                 photo={item}
                 zone={zone}
-                isSelected={selectedUris.has(item.uri)}
+                isSelected={selectedKeys.has(item.key)}
                 onToggle={handleToggle}
               />
             )}
           />
         )}
-        {photos.length === 0 && access && (
-          <ScrollBody>
+        {isEmpty && (
+          <ScrollView contentContainerClassName="grow justify-center gap-4 p-8">
             {access === 'none' ? (
-              <View className="grow justify-center">
-                <ErrorNote message={words.denied} />
-              </View>
+              <ErrorNote message={words.denied} />
             ) : (
-              <EmptyLine message={access === 'limited' ? words.noneShared : words.none} />
+              <AppText color="soft" className="text-center">
+                {access === 'limited' ? words.noneShared : words.none}
+              </AppText>
             )}
-          </ScrollBody>
+            <View className="flex-row">{takeButton}</View>
+          </ScrollView>
         )}
         {sheet.isLoading && <Spinner />}
       </View>
       <View className="gap-2 px-4 py-2">
-        <FooterError message={sheet.problem} />
+        <FooterError message={sheet.problem ?? warning} />
         {access === 'limited' && (
           <>
-            {photos.length > 0 && <AppText variant="label">{words.limited}</AppText>}
+            {!isEmpty && <AppText variant="label">{words.limited}</AppText>}
             <TextButton kind="secondary" label={words.shareMore} onPress={sheet.handleWiden} />
           </>
         )}
-        {access === 'none' ? (
+        {(access === 'none' || sheet.isCameraDenied) && (
           <TextButton label={WORDING.common.openSettings} onPress={() => Linking.openSettings()} />
-        ) : (
-          <TextButton
-            testID="sheet-browse"
-            kind="secondary"
-            label={words.browse}
-            disabled={sheet.isLoading}
-            onPress={sheet.handleBrowse}
-          />
+        )}
+        {access !== 'none' && (
+          <View className="flex-row flex-wrap gap-2">
+            {!isEmpty && takeButton}
+            <TextButton
+              testID="sheet-browse"
+              kind="secondary"
+              className="shrink grow"
+              label={words.browse}
+              disabled={sheet.isLoading}
+              onPress={sheet.handleBrowse}
+            />
+          </View>
         )}
       </View>
     </>

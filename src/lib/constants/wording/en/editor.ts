@@ -10,18 +10,31 @@ export const editor = {
   body: 'Your day',
   bodyHint: 'How was the day?',
   photosHint: 'Add at least one photo taken on this day.',
+  photos: 'Photos',
   addPhotos: 'Add photos',
   complete: 'Complete',
   coverGroup: 'Photos, and which is the cover',
   cover: 'Cover',
-  makeCover: 'Set cover',
   coverOf: (photo: string): string => `Cover: ${photo}`,
   photoName: (position: number, time: string): string => `photo ${position}, ${time}`,
+  photoTitle: (position: number, count: number): string => `Photo ${position} of ${count}`,
+  view: (photo: string): string => `See all of ${photo}`,
   captionOf: (photo: string): string => `Caption of ${photo}`,
   captionHint: 'Add a caption',
   remove: (photo: string): string => `Remove ${photo}`,
   removed: 'Photo removed',
   undo: 'Undo',
+
+  noPhoto: {
+    all: (day: string): string =>
+      `Your library has no photo from ${day}. Without one, this day cannot be completed.`,
+    limited: (day: string): string =>
+      `No photo from ${day} is shared with the app. Without one, this day cannot be completed.`,
+    none: (day: string): string =>
+      `This entry needs a photo from ${day}, and the app is not allowed to see your photos.`,
+    samples: (day: string): string =>
+      `This entry needs a photo from ${day}, and there is none yet. In a browser, a sample picture will do.`
+  },
 
   needsBoth: 'Write a few words and add a photo first.',
   needsText: 'Write a few words first.',
@@ -39,7 +52,18 @@ export const editor = {
 
   locksSoon: 'This day locks at midnight. Complete it before then to get its ball.',
   lockedDraft: 'Your draft stays here to read and copy until you discard it.',
+  copy: 'Copy',
+  copied: 'Copied',
+  notCopied: 'That could not be copied.',
 
+  move: {
+    action: 'Move the writing to another day',
+    question: 'Which day is it for?',
+    photosStay: 'The photos stay here, since each belongs to the day it was taken.',
+    today: (day: string): string => `${day} (today)`,
+    hasDraft: 'It is added to this day’s draft',
+    filled: (day: string): string => `${day} has been written already.`
+  },
   discardDraft: {
     action: 'Discard draft',
     question: 'Discard this draft?',
@@ -56,11 +80,19 @@ export const editor = {
     note: 'If you leave now, your latest changes may be lost. Stay to copy them or try again.'
   },
   keep: 'Keep it',
-  copy: 'Copy',
-  copied: 'Copied',
-  notCopied: 'That could not be copied.',
 
-  ballOf: (weekday: string): string => `Your ${weekday} ball`,
-  bonusBall: 'The bonus ball',
-  tapToContinue: 'Tap to continue'
+  arrival: {
+    ballOf: (day: string): string => `Your ${day} ball`,
+    toGo: (count: number): string =>
+      `${count} more ${count === 1 ? 'day' : 'days'} for your six numbers.`,
+    noLine: 'A day is missing, so this week has no line. Your entry and its ball are kept.',
+    sixth: 'The sixth ball',
+    sixNumbers: 'Your six numbers are all here. Write on Saturday too, to get the envelope.',
+    seeNumbers: 'See the six numbers',
+    seventh: 'The seventh ball',
+    envelopeComing: 'The line is complete. Your envelope comes on Saturday at 21:00.',
+    envelopeHere: 'The line is complete, and your envelope is here.',
+    openEnvelope: 'Open the envelope',
+    tapToContinue: 'Tap to continue'
+  }
 };

@@ -2,7 +2,10 @@ export const photos = {
   title: 'Photos',
   add: (count: number): string => (count > 0 ? `Add ${count}` : 'Add'),
   browse: 'Choose from library',
+  take: 'Take a photo',
   sample: 'Sample',
+  added: 'Added',
+  addedAlready: (photo: string): string => `${photo}, already in the entry`,
   photoAt: (time: string): string => `Photo taken at ${time}`,
   sampleAt: (time: string): string => `Sample picture, ${time}`,
   none: 'Your library has no photo from this day.',
@@ -10,7 +13,10 @@ export const photos = {
   limited: 'The app sees only the photos that you have shared with it.',
   shareMore: 'Share more photos',
   denied:
-    'An entry needs a photo from its day, and the app may not see your photos. Allow access in the system settings. Your draft is kept.',
+    'An entry needs a photo from its day, and the app is not allowed to see your photos. Allow access in the system settings. Your draft is kept.',
+  cameraDenied: 'The app is not allowed to use the camera. Allow it in the system settings.',
+  noCamera: 'The camera could not be opened.',
+  shotNotSaved: 'The photo could not be saved to your library. You can still add it to this entry.',
 
   otherDay: (name: string, taken: string, wanted: string): string =>
     `${name} is from ${taken}. Only photos from ${wanted} can be added.`,
@@ -19,6 +25,7 @@ export const photos = {
   notPicture: (name: string): string => `${name} is not a picture that can be opened.`,
   noHeic: (name: string): string =>
     `This browser cannot open HEIC pictures such as ${name}. Convert it to JPEG first.`,
+  twice: (name: string): string => `${name} is in this entry already.`,
   moreRefused: (count: number): string => `${count} more could not be added.`,
   unnamed: 'That photo',
   cannotLoad:
@@ -28,7 +35,11 @@ export const photos = {
   progress: (position: number, count: number): string => `${position} of ${count}`,
   next: 'Next',
   done: 'Done',
+  previous: 'Previous photo',
+  backToSheet: 'Back to choosing photos',
   keepWhole: 'Keep the whole photo',
+  keepAll: 'Keep all whole',
+  keepRest: 'Keep the rest whole',
   skip: 'Skip this photo',
   shape: 'Shape',
   original: 'Original',
