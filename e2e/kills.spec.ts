@@ -9,7 +9,7 @@ const AT = `${DAY}T21:00`;
 const JOURNAL = 'draftJournal\\journal';
 const TEXT = 'We left before the others woke, and the wind was kind. '.repeat(2);
 
-const getJournal = (page) => page.evaluate((key) => localStorage[key], JOURNAL);
+const getJournal = (page) => page.evaluate((key) => localStorage[key] ?? '[]', JOURNAL);
 
 test('after a kill, a journal that lags neither shortens a draft nor brings one back', async ({
   killable
@@ -27,20 +27,28 @@ test('after a kill, a journal that lags neither shortens a draft nor brings one 
   }, JOURNAL);
   expect(lagging).toContain('We left');
   await expect.poll(() => getJournal(page)).toBe('[]');
-  await page.evaluate(([key, value]) => (localStorage[key] = value), [JOURNAL, lagging]);
+  const freezeJournal = () =>
+    page.evaluate(
+      ([key, value]) => {
+        localStorage[key] = value;
+        Storage.prototype.setItem = (name, text) => name === key && (window.lastWritten = text);
+        Storage.prototype.removeItem = () => undefined;
+      },
+      [JOURNAL, lagging]
+    );
+  await freezeJournal();
   await killable.quit();
 
   const startWithLag = async (path) => {
     page = await killable.start(path, AT);
     expect(await getJournal(page)).toBe(lagging);
-    await page.evaluate(() => {
-      Storage.prototype.setItem = (_key, value) => (window.lastWritten = value);
-      Storage.prototype.removeItem = () => undefined;
-    });
+    await freezeJournal();
+    await page.getByTestId('editor-body').waitFor({ timeout: 30_000 });
   };
 
   await startWithLag(EDITOR);
   await page.getByTestId('editor-body').fill(TEXT);
+  // The journal is emptied once the database has the text.
   await expect.poll(() => page.evaluate(() => window.lastWritten)).toBe('[]');
   await killable.kill();
 

@@ -5,7 +5,7 @@ const fraction = z.number().min(-0.01).max(1.01);
 
 /**
  * A photo, as an entry, a draft and an archive hold it. Its type and its columns follow from this.
- * Whatever launch loads must reach it through `import()`, since zod is slow to start.
+ * Launch must not load it, since zod is slow to start.
  */
 export const photoSchema = z.object({
   id: z.string(),

@@ -38,8 +38,8 @@ export const keepPhoto = async (
   const { clock, photoCropper } = services.device;
   const { uri: temporaryUri, width, height } = await photoCropper.crop(uri, shape, cropRect);
   const time = getLocalTime({ instant, zone: clock.getMoment().zone });
-  const { photoSchema } = await import('@/lib/photoSchema');
-  return photoSchema.parse({
+  const { parsePhoto } = await import('@/storage/photoRecords');
+  return parsePhoto({
     id: createId(),
     fileUri: await savePhotoFile(services, temporaryUri),
     takenAt: time.toFormat("yyyy-MM-dd'T'HH:mm:ss.SSSZZ"),

@@ -1,4 +1,3 @@
-import { logFailure } from '@/device/log';
 import type { IDraft } from '@/lib/types/diary/IDraft';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
@@ -28,16 +27,8 @@ const applyJournal = <TRow extends { date: string }>(
   ].sort((a, b) => (a.date < b.date ? -1 : 1));
 };
 
-/** A photo that is no longer well formed is left out, so that it cannot cost the writing. */
-const parsePhotos = async (stored: unknown[]): Promise<IPhoto[]> => {
-  if (stored.length === 0) return [];
-  const { photoSchema } = await import('@/lib/photoSchema');
-  return stored.flatMap((photo) => {
-    const { data, error } = photoSchema.safeParse(photo);
-    if (error) logFailure('Reading a draft’s photo', error);
-    return data ?? [];
-  });
-};
+const parsePhotos = async (stored: unknown[]): Promise<IPhoto[]> =>
+  stored.length === 0 ? [] : (await import('./photoRecords')).parseDraftPhotos(stored);
 
 export const getDraftsBetween = async (sql: TSql, from: string, to: string): Promise<IDraft[]> => {
   const rows = await sql.getAllAsync<Record<keyof IDraft, string>>(

@@ -14,8 +14,8 @@ type TPhotoRow = Omit<IEntryPhoto, 'isCover' | 'cropRect' | 'sourceName'> & {
 // Save
 
 export const saveNewPhotos = async (sql: TSql, photos: IEntryPhoto[]): Promise<void> => {
-  const { photoSchema } = await import('@/lib/photoSchema');
-  await insertRows(sql, 'photos', ['entryId', ...photoSchema.keyof().options], photos);
+  const { PHOTO_COLUMNS } = await import('./photoRecords');
+  await insertRows(sql, 'photos', ['entryId', ...PHOTO_COLUMNS], photos);
 };
 
 /** Makes these the entry's only photos. */
