@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -40,7 +41,7 @@ const EditorFooter = ({
         className="gap-2 bg-ground px-4 py-2"
         onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       >
-        <FooterError message={editor.problem ?? editor.warning} />
+        <FooterError message={compact([editor.problem, editor.warning]).join('\n')} />
         {editor.photos.canUndo && !isLocked && (
           <Tappable
             testID="editor-undo"

@@ -100,7 +100,7 @@ const PhotoCard = ({
           </Tappable>
         </>
       )}
-      <AppText variant="chip" className="px-3 pt-2">
+      <AppText variant="chip" maxScale={1.4} className="px-3 pt-2">
         {lat === null || lng === null ? time : `${time} · ${formatPlace(lat, lng)}`}
       </AppText>
       <WritingField

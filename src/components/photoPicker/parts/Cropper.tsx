@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -75,7 +76,7 @@ const Cropper = ({
         {isBusy && <Spinner />}
       </View>
       <View className="gap-2 px-4 py-2">
-        <FooterError message={problem ?? warning} />
+        <FooterError message={compact([problem, warning]).join('\n')} />
         {problem && (
           <TextButton
             testID="crop-skip"

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { Linking, ScrollView, View } from 'react-native';
 
@@ -84,7 +85,7 @@ const PhotoSheet = ({ date, sheet, warning }: IPhotoSheetProps): ReactElement =>
         {sheet.isLoading && <Spinner />}
       </View>
       <View className="gap-2 px-4 py-2">
-        <FooterError message={sheet.problem ?? warning} />
+        <FooterError message={compact([sheet.problem, warning]).join('\n')} />
         {access === 'limited' && (
           <>
             {!isEmpty && <AppText variant="label">{words.limited}</AppText>}

@@ -50,7 +50,7 @@ export const editor = {
     `The file of photo ${position} is missing. Remove that photo and add it again.`,
   entryGone: 'This day has been deleted. Your writing is kept as its draft.',
 
-  locksSoon: 'This day locks at midnight. Complete it before then to get its ball.',
+  locksSoon: 'This day locks at midnight. Complete it soon.',
   lockedDraft: 'Your draft stays here to read and copy until you discard it.',
   copy: 'Copy',
   copied: 'Copied',

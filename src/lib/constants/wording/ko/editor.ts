@@ -49,7 +49,7 @@ export const editor: typeof english = {
   fileMissing: (position) => `${position}번째 사진의 파일이 없어요. 사진을 빼고 다시 넣어 주세요.`,
   entryGone: '이날 일기는 삭제됐어요. 쓰던 글은 임시 저장해 두었어요.',
 
-  locksSoon: '이날 일기는 자정에 잠겨요. 그 전에 완료해야 공을 받아요.',
+  locksSoon: '자정에 잠겨요. 그 전에 완료해 주세요.',
   lockedDraft: '임시 저장한 글은 버리기 전까지 여기서 읽고 복사할 수 있어요.',
   copy: '복사',
   copied: '복사했어요',
