@@ -29,6 +29,7 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
 
   const { date } = day;
   const { keptBall, issuedBall } = editor;
+  const isCovered = isPicking && !editor.lockReason;
 
   const handleAddPhotos = (): void => {
     Keyboard.dismiss();
@@ -62,11 +63,11 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
       <EditorPage
         editor={editor}
         footerHeight={footerHeight}
-        isCovered={isPicking}
+        isCovered={isCovered}
         onAddPhotos={handleAddPhotos}
       />
       <EditorFooter editor={editor} onAddPhotos={handleAddPhotos} onHeight={setFooterHeight} />
-      {isPicking && !editor.lockReason && (
+      {isCovered && (
         <PhotoPicker
           date={date}
           held={editor.draft.photos}

@@ -30,6 +30,8 @@ const FALL_MS = 900;
 const LANDING_MS = FALL_MS / 2.75;
 const DROP_AT_MS = 1250;
 const DROP_MS = 420;
+// The drop starts a frame or two after its timer.
+const PLACED_AT_MS = DROP_AT_MS + DROP_MS + 50;
 const REVEAL_MS = 900;
 
 /** A ball bounces in and rests, and then drops into its place. With reduced motion it is there. */
@@ -93,7 +95,7 @@ const useBallDrop = (): IBallDrop => {
     const timers = [
       setTimeout(() => onLanding(), LANDING_MS),
       setTimeout(() => onDrop(), DROP_AT_MS),
-      setTimeout(() => onPlaced(), DROP_AT_MS + DROP_MS)
+      setTimeout(() => onPlaced(), PLACED_AT_MS)
     ];
     return () => timers.forEach(clearTimeout);
   }, [fall, isMotionReduced, roll]);

@@ -10,6 +10,7 @@ import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import TopFade from '@/components/views/TopFade';
+import { COVERED_PROPS } from '@/device/views/views';
 import type { IEditor } from '@/hooks/editor/useEditor';
 import { GUTTER } from '@/lib/constants/layout';
 import { MAX_BODY_LENGTH } from '@/lib/constants/limits';
@@ -56,7 +57,7 @@ const EditorPage = ({
   const needsPhoto = draft.photos.length === 0 && !isLocked;
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" {...(isCovered && COVERED_PROPS)}>
       <KeyboardAwareScrollView
         ref={scroller}
         tabIndex={isLocked ? 0 : undefined}
