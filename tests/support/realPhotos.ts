@@ -21,7 +21,8 @@ export const REAL_PHOTOS = (
   const time = row.takenAtLocal
     ? DateTime.fromISO(row.takenAtLocal, { zone })
     : DateTime.fromMillis(Math.floor(statSync(path).mtimeMs), { zone });
-  const scale = Math.min(1, 2560 / Math.max(row.width, row.height));
+  const [short, long] = [row.width, row.height].sort((a, b) => a - b);
+  const scale = Math.min(1, Math.max(2560 / long, 1440 / short));
   const size = { width: Math.round(row.width * scale), height: Math.round(row.height * scale) };
   return { ...row, path, zone, time, size, isHeic: row.file.endsWith('.heic') };
 });
