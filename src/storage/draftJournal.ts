@@ -9,9 +9,9 @@ import type { TSql } from './database';
 // behind after a kill. So changes are numbered, and the database notes the last that it took in.
 
 /** Changes that the drafts table has yet to get, by date. Null is a draft that has gone. */
-export type TJournal = Record<string, IDraft | null>;
+type TJournal = Record<string, IDraft | null>;
 
-export interface IJournalChange {
+interface IJournalChange {
   revision: number;
   date: string;
   draft: IDraft | null;
