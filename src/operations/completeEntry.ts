@@ -4,7 +4,7 @@ import type { IDraft } from '@/lib/types/diary/IDraft';
 import type { TSql } from '@/storage/database';
 import { deleteDraftRow } from '@/storage/draftsStorage';
 import { getWeekBalls, saveNewEntries } from '@/storage/entriesStorage';
-import { saveEntryPhotos } from '@/storage/photosStorage';
+import { saveNewPhotos } from '@/storage/photosStorage';
 import { getDrawResult, saveDrawResults } from '@/storage/resultsStorage';
 import { getSetting } from '@/storage/settingsStorage';
 import { createBall } from '@/utils/ballUtils';
@@ -62,7 +62,10 @@ export const completeEntry = async (services: IServices, draft: IDraft): Promise
         updatedAt: writtenAt
       }
     ]);
-    await saveEntryPhotos(sql, id, photos);
+    await saveNewPhotos(
+      sql,
+      photos.map((photo) => ({ ...photo, entryId: id }))
+    );
     await rescoreWeek(sql, weekId);
     return ball;
   });

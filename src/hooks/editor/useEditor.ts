@@ -1,5 +1,5 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
@@ -58,22 +58,30 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   const [issuedBall, setIssuedBall] = useState<number>();
   const [ended, setEnded] = useState<TEnding | null>(null);
+  const [refusal, setRefusal] = useState<{ error: unknown; of: IDraft } | null>(null);
 
-  const ending = useDiaryMutation(async (services, how: TEnding & { of: IDraft }) => {
-    await conclude(async (latest) => {
+  const { mutate: end } = useDiaryMutation(async (services, how: TEnding) => {
+    const write = async (latest: IDraft): Promise<void> => {
       if (how.kind === 'complete') setIssuedBall(await completeEntry(services, latest));
       else if (how.kind === 'save') await saveEdit(services, latest);
       else if (how.kind === 'move') await moveWriting(services, day.date, how.to);
       else await discardDraft(services, day.date);
-    });
+    };
+    await conclude((latest) =>
+      write(latest).catch((error) => {
+        setRefusal({ error, of: latest });
+        throw error;
+      })
+    );
     Keyboard.dismiss();
     if (how.kind !== 'complete') setEnded(how);
   });
 
   const isEdit = keptBall !== undefined;
   const lockReason = isEdit ? null : getLockReason(day.date, today);
+  const locksSoon = useMemo(() => isAboutToLock(day.date, moment), [day.date, moment]);
   // A refusal is about the draft as it was, so the next change clears it.
-  const error = saveError ?? (ending.variables?.of === draft ? ending.error : null);
+  const error = saveError ?? (refusal?.of === draft ? refusal.error : null);
   const problem = error ? getErrorMessage(error) : null;
   const discardQuestion = isEdit ? 'discardEdit' : 'discardDraft';
 
@@ -84,8 +92,6 @@ const useEditor = (day: IOpenedDay): IEditor => {
     if (ended.kind === 'move') router.replace('Editor', { date: ended.to });
     else router.goBack();
   }, [ended, router]);
-
-  const end = (how: TEnding): void => ending.mutate({ ...how, of: draft });
 
   const handleAnswer = (isAgreed: boolean): void => {
     setHeldExit(null);
@@ -109,7 +115,7 @@ const useEditor = (day: IOpenedDay): IEditor => {
     keptBall,
     issuedBall,
     lockReason,
-    warning: !isEdit && isAboutToLock(day.date, moment) ? WORDING.editor.locksSoon : null,
+    warning: !isEdit && locksSoon ? WORDING.editor.locksSoon : null,
     hasPage: lockReason === null || isBegun,
     canDiscard: hasChanges,
     problem: problem === lockReason ? null : problem,

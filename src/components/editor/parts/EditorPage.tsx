@@ -55,6 +55,7 @@ const EditorPage = ({
   const isNew = editor.keptBall === undefined;
   const isLocked = lockReason !== null;
   const needsPhoto = draft.photos.length === 0 && !isLocked;
+  const canMove = isNew && !isBlank(draft.body);
 
   return (
     <View className="flex-1" {...(isCovered && COVERED_PROPS)}>
@@ -109,7 +110,7 @@ const EditorPage = ({
             </AppText>
           </Tappable>
         )}
-        {isNew && !isBlank(draft.body) && (
+        {canMove && (
           <MoveWriting
             date={draft.date}
             hasPhotos={draft.photos.length > 0}
