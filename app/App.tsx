@@ -15,6 +15,7 @@ import FailureView from '@/components/views/FailureView';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
 import ThemeScope from '@/components/views/ThemeScope';
 import { device as realDevice, type TDevice } from '@/device/device';
+import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import useLaunch from '@/hooks/useLaunch';
 import { THEMES } from '@/lib/constants/themes';
 import { WORDING } from '@/lib/constants/wording';
@@ -29,6 +30,7 @@ void preventAutoHideAsync();
 
 const Diary = ({ device }: { device: TDevice }): ReactElement => {
   const { services, error, handleRetry } = useLaunch(device);
+  const width = useReaderWidth();
   const theme = THEMES[useAtomValue(themeNameAtom)];
 
   // The window shows behind the keyboard and between screens.
@@ -39,7 +41,8 @@ const Diary = ({ device }: { device: TDevice }): ReactElement => {
   return (
     <ThemeScope theme={theme} className="flex-1 bg-ground">
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <Column>
+      {/* As wide as a sideways reader. Every other screen keeps to a column of its own. */}
+      <Column maxWidth={width}>
         {error !== undefined && (
           <FailureView title={common.cannotOpenTitle} note={common.cannotOpenNote} error={error}>
             <TextButton label={common.tryAgain} onPress={handleRetry} />

@@ -1,12 +1,18 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import {
+  createStackNavigator,
+  type StackNavigationOptions,
+  TransitionSpecs
+} from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import OpeningLayer from '@/components/reader/opening/OpeningLayer';
+import Column from '@/components/views/Column';
 import Coverable from '@/components/views/Coverable';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
 import useReminders from '@/hooks/reminder/useReminders';
-import { BACK_EDGE } from '@/lib/constants/reader';
+import { BACK_EDGE, TURNING_SCREENS } from '@/lib/constants/reader';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
 import EditorModal from './modals/EditorModal';
@@ -36,6 +42,15 @@ const SEE_THROUGH: StackNavigationOptions = {
   cardOverlayEnabled: false
 };
 
+// The opening stage shows the reader's arrival, so the navigator animates only its leaving.
+const ARRIVED: StackNavigationOptions['transitionSpec'] = {
+  open: { animation: 'timing', config: { duration: 0 } },
+  close:
+    Platform.OS === 'ios'
+      ? TransitionSpecs.TransitionIOSSpec
+      : TransitionSpecs.FadeOutToBottomAndroidSpec
+};
+
 // The sheet slides and dims the screen beneath by itself.
 const SHEET: StackNavigationOptions = {
   presentation: 'transparentModal',
@@ -63,9 +78,17 @@ const RootStack = (): ReactElement => {
         cardStyle: { flex: 1 },
         ...(isMotionReduced && { animation: 'none' })
       }}
-      screenLayout={({ navigation, children }) => (
+      layout={({ state, children }) => (
+        <>
+          {children}
+          <OpeningLayer frontScreen={state.routes[state.index]?.name ?? ''} />
+        </>
+      )}
+      screenLayout={({ navigation, route, children }) => (
         <ScreenBoundary onGoHome={() => navigation.popTo('Tabs', { screen: 'ThisWeek' })}>
-          <Coverable>{children}</Coverable>
+          <Coverable>
+            {TURNING_SCREENS.includes(route.name) ? children : <Column>{children}</Column>}
+          </Coverable>
         </ScreenBoundary>
       )}
     >
@@ -73,10 +96,7 @@ const RootStack = (): ReactElement => {
       <Stack.Screen
         name="Reader"
         component={ReaderPage}
-        // A search result opens over Find, even if that day's reader lies beneath it.
-        getId={({ params }) => (params.marks === undefined ? params.date : undefined)}
-        // A browser would pay for the screen beneath in every frame of reading.
-        options={Platform.OS === 'web' ? undefined : getSeeThrough('slide_from_right')}
+        options={{ ...getSeeThrough('slide_from_right'), transitionSpec: ARRIVED }}
       />
       <Stack.Screen name="Photo" component={PhotoModal} options={getSeeThrough('fade')} />
       <Stack.Screen name="Editor" component={EditorModal} getId={getDayId} />

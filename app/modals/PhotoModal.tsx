@@ -7,7 +7,9 @@ import useKeys from '@/hooks/reader/useKeys';
 import useReaderWindow from '@/hooks/reader/useReaderWindow';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
+import { useToday } from '@/providers/ClockProvider';
 import { getWeekId } from '@/utils/dateUtils';
+import { createPages, findPlace } from '@/utils/reader/windowUtils';
 
 const PhotoModal = ({
   route,
@@ -15,10 +17,12 @@ const PhotoModal = ({
 }: StackScreenProps<TRoutes, 'Photo'>): ReactElement | null => {
   const { date, photoId } = route.params;
   const loaded = useReaderWindow(getWeekId(date));
+  const today = useToday();
   useKeys({ Escape: navigation.goBack });
 
-  const page = loaded?.pages.find(({ photo }) => photo?.id === photoId);
-  if (page?.photo) return <PhotoViewer page={page} photo={page.photo} />;
+  const pages = loaded ? createPages(loaded, today) : [];
+  const page = pages[findPlace(pages, { date, photoId })];
+  if (page?.kind === 'photo' && page.photo.id === photoId) return <PhotoViewer page={page} />;
   return loaded ? <UnwrittenDay date={date} message={WORDING.reader.noSuchPhoto} /> : null;
 };
 

@@ -1,25 +1,29 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import Reader from '@/components/reader/Reader';
 import UnwrittenDay from '@/components/reader/UnwrittenDay';
 import Paper from '@/components/views/Paper';
+import { useArrival, useHandOver } from '@/hooks/reader/opening/useArrival';
 import useKeys from '@/hooks/reader/useKeys';
-import useOpening from '@/hooks/reader/useOpening';
+import useStart from '@/hooks/reader/useStart';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
 const ReaderPage = ({
   route: { params },
   navigation
-}: StackScreenProps<TRoutes, 'Reader'>): ReactElement => {
-  const opening = useOpening(params.date);
+}: StackScreenProps<TRoutes, 'Reader'>): ReactElement | null => {
+  const opening = useArrival(params.date);
+  const start = useStart(params);
+  // Drawn in slices, between which the stage goes on answering the finger.
+  const isDrawn = useDeferredValue(start !== undefined, false);
+  useHandOver(opening, isDrawn);
   useKeys({ Escape: navigation.goBack });
 
-  if (opening === undefined) return <Paper />;
-  if (opening === null)
-    return <UnwrittenDay date={params.date} message={WORDING.reader.unwritten} />;
-  return <Reader firstDay={opening.day} firstMode={opening.mode} />;
+  if (!isDrawn) return opening ? null : <Paper />;
+  if (!start) return <UnwrittenDay date={params.date} message={WORDING.reader.unwritten} />;
+  return <Reader start={start} opening={opening} />;
 };
 
 export default ReaderPage;

@@ -6,7 +6,7 @@ import type { IWindow } from '@/lib/types/reader/IWindow';
 import type { TPage } from '@/lib/types/reader/TPage';
 import { getWeekId } from '@/utils/dateUtils';
 import { carryOffset, carryPosition } from '@/utils/reader/carryUtils';
-import { createPages, findPlace } from '@/utils/reader/windowUtils';
+import { createPages, findPlace, getPageStart } from '@/utils/reader/windowUtils';
 
 // Each open reader keeps these in a store of its own.
 
@@ -27,6 +27,8 @@ export const modeAtom = atom<TReadMode>('swipe');
 export const marksAtom = atom('');
 export const pagesAtom = atom<TPage[]>([]);
 
+/** The index of swipe mode's page: pages turned since the last jump, less those turned back. */
+const turnsAtom = atom(0);
 /** How far each day's writing was read, and the text that this refers to. */
 const bookmarksAtom = atom<Record<string, { offset: number; fraction?: number; body: string }>>({});
 /** The position in a day that was deleted while it was being read. Undo leads back there. */
@@ -63,17 +65,52 @@ export const moveAtom = atom(
 /** Sends the mode in view to a position. */
 export const jumpAtom = atom(null, (_get, set, position: IPosition) => {
   set(moveAtom, position, { direction: 1 });
+  set(turnsAtom, 0);
   set(jumpsAtom, (count) => count + 1);
+});
+
+export const switchModeAtom = atom(null, (get, set, mode: TReadMode) => {
+  if (mode === get(modeAtom)) return;
+  set(modeAtom, mode);
+  set(jumpAtom, get(positionAtom));
+});
+
+/** What swipe mode draws: one page behind and two ahead. An index keeps its page as the window moves. */
+export const slidesAtom = atom((get) => {
+  const [pages, place, current] = [get(pagesAtom), get(placeAtom), get(turnsAtom)];
+  const steps = get(directionAtom) > 0 ? [-1, 0, 1, 2] : [-2, -1, 0, 1];
+  return {
+    current,
+    first: current - place,
+    last: current - place + pages.length - 1,
+    slides: steps.flatMap((step) => {
+      const page = pages[place + step];
+      return page ? [{ page, index: current + step }] : [];
+    })
+  };
+});
+
+/** Swipe mode has turned to an index. Returns the page, if it is another. */
+export const turnAtom = atom(null, (get, set, index: number): TPage | undefined => {
+  const step = index - get(turnsAtom);
+  const page = get(pagesAtom)[get(placeAtom) + step];
+  if (!page || step === 0) return undefined;
+  const position = page.kind === 'writing' ? get(getBookmarkAtom)(page) : getPageStart(page);
+  set(moveAtom, position, { direction: step > 0 ? 1 : -1 });
+  set(turnsAtom, index);
+  return page;
 });
 
 /** Takes a fresh read of the diary, and follows an edit, a delete or its Undo. False if it is empty. */
 export const showWindowAtom = atom(null, (get, set, window: IWindow, today: string): boolean => {
   const [position, before, deleted] = [get(positionAtom), get(pageAtom), get(deletedAtom)];
-  const pages = createPages(window, today, get(pagesAtom));
+  const known = get(pagesAtom);
+  const pages = createPages(window, today, known);
   const isLoaded = findPlace(pages, position) >= 0;
   // Reading has outrun this read, and the next is on its way.
   if (!isLoaded && window.weekId !== get(weekIdAtom)) return true;
-  set(pagesAtom, pages);
+  const isSame = pages.length === known.length && pages.every((page, at) => page === known[at]);
+  if (!isSame) set(pagesAtom, pages);
 
   const isUndone = deleted !== null && findPlace(pages, deleted) >= 0;
   if (isUndone || !isLoaded) set(deletedAtom, isUndone ? null : position);

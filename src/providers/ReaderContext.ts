@@ -1,16 +1,13 @@
-import { type Atom, type createStore, useAtomValue } from 'jotai';
+import { type Atom, createStore, useAtomValue } from 'jotai';
 import { createContext, use } from 'react';
 
 export type TReaderStore = ReturnType<typeof createStore>;
 
 // Not jotai's own provider, which would also cut the reader off from the app's atoms.
-export const ReaderContext = createContext<TReaderStore | null>(null);
+// The zoom view lies outside any reader, and sees an empty store.
+export const ReaderContext = createContext<TReaderStore>(createStore());
 
-export const useReaderStore = (): TReaderStore => {
-  const store = use(ReaderContext);
-  if (!store) throw new Error('useReaderStore needs a ReaderContext');
-  return store;
-};
+export const useReaderStore = (): TReaderStore => use(ReaderContext);
 
 export const useReaderValue = <TValue>(atom: Atom<TValue>): Awaited<TValue> =>
   useAtomValue(atom, { store: useReaderStore() });

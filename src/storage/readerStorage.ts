@@ -1,41 +1,27 @@
-import type { IEntryWithPhotos } from '@/lib/types/diary/IEntry';
+import type { IWindow } from '@/lib/types/reader/IWindow';
+import { getSaturday } from '@/utils/dateUtils';
 
 import type { TSql } from './database';
 import { getEntriesBetween } from './entriesStorage';
 
-interface IEntriesAround {
-  entries: IEntryWithPhotos[];
-  hasEarlier: boolean;
-  hasLater: boolean;
-}
-
-/** A range of days and `margin` written days on each side, however far off those lie. */
-export const getEntriesAround = async (
-  sql: TSql,
-  from: string,
-  to: string,
-  margin: number
-): Promise<IEntriesAround> => {
-  const getDates = async (condition: string, date: string): Promise<string[]> => {
-    const rows = await sql.getAllAsync<{ date: string }>(
-      `SELECT date FROM entries WHERE ${condition} LIMIT ?`,
-      date,
-      margin + 1
-    );
-    return rows.map((row) => row.date);
-  };
-  const [earlier, later] = await Promise.all([
-    getDates('date < ? ORDER BY date DESC', from),
-    getDates('date > ? ORDER BY date', to)
-  ]);
+/** A week, and the weeks of `margin` written days on each side, however far off those lie. */
+export const getWindow = async (sql: TSql, weekId: string, margin: number): Promise<IWindow> => {
+  const reach = await sql.getFirstAsync<Record<'first' | 'last' | 'start' | 'end', string | null>>(
+    `SELECT
+       (SELECT min(weekId) FROM (SELECT weekId FROM entries WHERE date < ?1 ORDER BY date DESC LIMIT ?3)) AS first,
+       (SELECT max(weekId) FROM (SELECT weekId FROM entries WHERE date > ?2 ORDER BY date LIMIT ?3)) AS last,
+       (SELECT min(date) FROM entries) AS start,
+       (SELECT max(date) FROM entries) AS end`,
+    weekId,
+    getSaturday(weekId),
+    margin
+  );
+  const [from, to] = [reach?.first ?? weekId, getSaturday(reach?.last ?? weekId)];
   return {
-    entries: await getEntriesBetween(
-      sql,
-      earlier.slice(0, margin).at(-1) ?? from,
-      later.slice(0, margin).at(-1) ?? to
-    ),
-    hasEarlier: earlier.length > margin,
-    hasLater: later.length > margin
+    weekId,
+    days: await getEntriesBetween(sql, from, to),
+    hasEarlier: (reach?.start ?? from) < from,
+    hasLater: (reach?.end ?? to) > to
   };
 };
 

@@ -27,33 +27,20 @@ export const zoomAround = (zoom: IZoom, scale: number, x: number, y: number): IZ
   return { scale, x: x - growth * (x - zoom.x), y: y - growth * (y - zoom.y) };
 };
 
-/**
- * How far a zoomed picture may move each way before an edge of it would leave an edge of the frame.
- * At rest its centre is the frame's, or lies at the height `centerY` in it.
- */
+/** How far a zoomed picture may move from the middle of a frame before it would leave a gap. */
 export const getPanRanges = (
-  picture: ISize & { centerY?: number },
+  picture: ISize,
   frame: ISize,
   scale: number
 ): { x: TRange; y: TRange } => {
   'worklet';
-  const centerY = picture.centerY ?? frame.height / 2;
-  const spare = Math.max(0, (picture.width * scale - frame.width) / 2);
-  const topAligned = (picture.height * scale) / 2 - centerY;
-  const bottomAligned = frame.height - centerY - (picture.height * scale) / 2;
-  const resting = clampTo(0, [topAligned, bottomAligned]);
-  return {
-    x: [-spare, spare],
-    y: topAligned > bottomAligned ? [bottomAligned, topAligned] : [resting, resting]
-  };
+  const across = Math.max(0, picture.width * scale - frame.width) / 2;
+  const down = Math.max(0, picture.height * scale - frame.height) / 2;
+  return { x: [-across, across], y: [-down, down] };
 };
 
 /** The nearest zoom of the same scale that leaves no needless gap in the frame. */
-export const keepInFrame = (
-  { scale, x, y }: IZoom,
-  picture: ISize & { centerY?: number },
-  frame: ISize
-): IZoom => {
+export const keepInFrame = ({ scale, x, y }: IZoom, picture: ISize, frame: ISize): IZoom => {
   'worklet';
   const ranges = getPanRanges(picture, frame, scale);
   return { scale, x: clampTo(x, ranges.x), y: clampTo(y, ranges.y) };

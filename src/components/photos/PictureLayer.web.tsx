@@ -1,12 +1,23 @@
+import { noop } from 'es-toolkit/function';
 import type { ReactElement } from 'react';
 
 import type { IPictureLayerProps } from './IPictureLayerProps';
 
 const FITS = { contain: 'object-contain', cover: 'object-cover' };
 
+// A failure reaches `onError` too.
+const decode = (image: HTMLImageElement | null): void => void image?.decode().catch(noop);
+
 // In a browser expo-image renders three times for each picture, and holds the frame to decode it.
-const PictureLayer = ({ uri, fit, testID, onError }: IPictureLayerProps): ReactElement => (
+const PictureLayer = ({
+  uri,
+  fit,
+  testID,
+  isUrgent,
+  onError
+}: IPictureLayerProps): ReactElement => (
   <img
+    ref={isUrgent ? decode : undefined}
     alt=""
     src={uri}
     data-testid={testID}

@@ -1,16 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BarHeader from '@/components/headers/BarHeader';
-import { createChrome } from '@/hooks/reader/chrome';
-import usePager from '@/hooks/reader/pager/usePager';
+import ThemeScope from '@/components/views/ThemeScope';
+import { createPagerState } from '@/hooks/reader/pager/pagerState';
+import useDismissal from '@/hooks/reader/pager/useDismissal';
+import useChrome from '@/hooks/reader/useChrome';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
+import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
-import type { IPhoto } from '@/lib/types/diary/IPhoto';
-import type { IReaderPage } from '@/lib/types/reader/IReaderPage';
+import { STAGE_VEIL } from '@/lib/constants/reader';
+import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { formatDay } from '@/utils/formatUtils';
-import { getPageName } from '@/utils/reader/pageUtils';
+import { getPageName } from '@/utils/reader/pageNames';
 
 import Backdrop from './parts/Backdrop';
 import ChromeLayer from './parts/ChromeLayer';
@@ -18,29 +22,37 @@ import PagerSurface from './swipe/PagerSurface';
 import PhotoSlide from './swipe/PhotoSlide';
 import Slide from './swipe/Slide';
 
-interface IPhotoViewerProps {
-  page: IReaderPage;
-  photo: IPhoto;
-}
+const HEADER = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  right: 0,
+  zIndex: 1,
+  backgroundColor: STAGE_VEIL
+} as const;
 
 /** Swipe mode's own zoom view, for a single photo. */
-const PhotoViewer = ({ page, photo }: IPhotoViewerProps): ReactElement => {
+const PhotoViewer = ({ page }: { page: IPhotoPage }): ReactElement => {
   const router = useRouter();
-  const { top } = useSafeAreaInsets();
-  const [chrome] = useState(createChrome);
-  const { pager, gesture, handleLayout } = usePager(chrome);
+  const isFocused = useIsFocused();
+  const { top, side } = useReaderScreen();
+  const chrome = useChrome();
+  const [pager] = useState(() => createPagerState(chrome));
+  useDismissal(pager, router.goBack);
+
   return (
-    <View testID="reader-zoom" className="flex-1 overflow-hidden">
+    <ThemeScope
+      theme={useReaderThemes().swipe}
+      testID="reader-zoom"
+      className="flex-1 overflow-hidden"
+      onAccessibilityEscape={router.goBack}
+    >
+      {isFocused && <StatusBar style="light" />}
       <Backdrop chrome={chrome} />
-      <PagerSurface pager={pager} gesture={gesture} onLayout={handleLayout}>
-        <Slide isInView pager={pager} index={0}>
-          <PhotoSlide hasAllPixels page={page} photo={photo} pager={pager} index={0} />
-        </Slide>
-      </PagerSurface>
       <ChromeLayer
         chrome={chrome}
         slide={-BAR_HEIGHT}
-        style={{ position: 'absolute', top, left: 0, right: 0 }}
+        style={{ ...HEADER, paddingTop: top, paddingHorizontal: side }}
       >
         <BarHeader
           leave="close"
@@ -49,7 +61,12 @@ const PhotoViewer = ({ page, photo }: IPhotoViewerProps): ReactElement => {
           onLeave={router.goBack}
         />
       </ChromeLayer>
-    </View>
+      <PagerSurface pager={pager}>
+        <Slide isInView pager={pager} index={0}>
+          <PhotoSlide isEnlarged page={page} pager={pager} index={0} />
+        </Slide>
+      </PagerSurface>
+    </ThemeScope>
   );
 };
 

@@ -1,45 +1,81 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { atom, useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { createChrome } from '@/hooks/reader/chrome';
-import useReader from '@/hooks/reader/useReader';
-import type { TReadMode } from '@/lib/types/diary/TReadMode';
-import type { IReaderDay } from '@/lib/types/reader/IReaderPage';
+import { dateAtom, jumpsAtom, modeAtom, pageAtom } from '@/atoms/readerAtoms';
+import ThemeScope from '@/components/views/ThemeScope';
+import { findThumbnail, GROWTH, type IOpening } from '@/hooks/reader/opening/opening';
+import useChrome from '@/hooks/reader/useChrome';
+import useOpenReader from '@/hooks/reader/useOpenReader';
+import useReaderThemes from '@/hooks/reader/useReaderThemes';
+import type { IStart } from '@/hooks/reader/useStart';
+import useRouter from '@/hooks/useRouter';
+import { ReaderContext } from '@/providers/ReaderContext';
 
-import ContinuousView from './continuous/ContinuousView';
-import DayHandle from './continuous/DayHandle';
+import ContinuousMode from './continuous/ContinuousMode';
+import DayHandle from './continuous/handle/DayHandle';
+import ReaderHeader from './header/ReaderHeader';
+import UnsavedEdit from './header/UnsavedEdit';
 import Backdrop from './parts/Backdrop';
-import ReaderHeader from './parts/ReaderHeader';
-import SwipeView from './swipe/SwipeView';
+import SwipeMode from './swipe/SwipeMode';
 
 interface IReaderProps {
-  firstDay: IReaderDay;
-  firstMode: TReadMode;
+  start: IStart;
+  opening: IOpening | undefined;
 }
 
-/** The diary, opened at a day, in either mode. */
-const Reader = ({ firstDay, firstMode }: IReaderProps): ReactElement => {
-  const { pages, start, onMove, page, date, mode, visit, handleModeChange, handleGoToDay } =
-    useReader(firstDay, firstMode);
-  const [chrome] = useState(createChrome);
-  // The first frame is the photo's alone.
-  const hasControls = useDeferredValue(true, false);
-  const ModeView = mode === 'swipe' ? SwipeView : ContinuousView;
+const FILL = { flex: 1 };
+
+const isLoadedAtom = atom((get) => get(pageAtom) !== undefined);
+
+/** The diary, opened at a day, in either mode. A jump mounts the mode anew at the position. */
+const Reader = ({ start, opening }: IReaderProps): ReactElement => {
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const store = useOpenReader(start);
+  const chrome = useChrome(opening?.pager.chrome);
+  const mode = useAtomValue(modeAtom, { store });
+  const jumps = useAtomValue(jumpsAtom, { store });
+  const isLoaded = useAtomValue(isLoadedAtom, { store });
+  const theme = useReaderThemes()[mode];
+  const { entry, pull, origin } = chrome;
+
+  // While the picture grows, the stage shows all that there is to see.
+  const motion = useAnimatedStyle(() => ({ opacity: entry.get() < 1 && pull.get() === 0 ? 0 : 1 }));
+
+  const handleLeave = (): void => {
+    if (router.isFocused()) router.goBack();
+  };
+
+  const handleDismiss = (): void => {
+    origin.set(findThumbnail(opening?.screen, store.get(dateAtom)));
+    entry.set(withTiming(0, GROWTH, () => scheduleOnRN(handleLeave)));
+  };
+
   return (
-    <View className="flex-1 overflow-hidden">
-      <Backdrop chrome={chrome} />
-      {hasControls && (
-        <ReaderHeader
-          date={date}
-          page={page}
-          mode={mode}
-          chrome={chrome}
-          onModeChange={handleModeChange}
-        />
-      )}
-      {page && <ModeView key={visit} pages={pages} start={start} chrome={chrome} onMove={onMove} />}
-      {hasControls && mode === 'scroll' && <DayHandle date={date} onChoose={handleGoToDay} />}
-    </View>
+    <ReaderContext value={store}>
+      {isFocused && <StatusBar style={theme.isDark ? 'light' : 'dark'} />}
+      <Animated.View style={[FILL, motion]} onAccessibilityEscape={handleLeave}>
+        <ThemeScope theme={theme} className="flex-1 overflow-hidden">
+          <Backdrop chrome={chrome} />
+          <ReaderHeader chrome={chrome} />
+          <UnsavedEdit chrome={chrome} />
+          {isLoaded && mode === 'swipe' && (
+            <SwipeMode
+              key={jumps}
+              chrome={chrome}
+              openingPager={jumps === 0 ? opening?.pager : undefined}
+              onDismiss={handleDismiss}
+            />
+          )}
+          {isLoaded && mode === 'scroll' && <ContinuousMode key={jumps} chrome={chrome} />}
+          {mode === 'scroll' && <DayHandle chrome={chrome} />}
+        </ThemeScope>
+      </Animated.View>
+    </ReaderContext>
   );
 };
 

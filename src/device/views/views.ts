@@ -1,4 +1,10 @@
-import type { TextStyle, View, ViewProps, ViewStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  type TextStyle,
+  type View,
+  type ViewProps,
+  type ViewStyle
+} from 'react-native';
 
 /** A phone's multiline field grows with its text by itself. */
 export const GROWING_FIELD: TextStyle = { textAlignVertical: 'top' };
@@ -29,3 +35,13 @@ export const claimTouches =
   (_view: View | null, _isMine: () => boolean): (() => void) =>
   () =>
     undefined;
+
+/** Runs work once the frame in hand is on the screen. A phone draws on a thread of its own. */
+export const runAfterPaint = (work: () => void): void => work();
+
+/** Says whether a screen reader is on, now and at each change. Returns the function that stops. */
+export const watchScreenReader = (onChange: (isOn: boolean) => void): (() => void) => {
+  void AccessibilityInfo.isScreenReaderEnabled().then(onChange);
+  const listener = AccessibilityInfo.addEventListener('screenReaderChanged', onChange);
+  return () => listener.remove();
+};

@@ -45,3 +45,13 @@ export const claimTouches = (view: View | null, isMine: () => boolean): (() => v
   element?.addEventListener('touchmove', handleMove, { passive: false });
   return () => element?.removeEventListener('touchmove', handleMove);
 };
+
+/** A browser draws on the thread that does the work, so a task queued in a frame follows its paint. */
+export const runAfterPaint = (work: () => void): void =>
+  void requestAnimationFrame(() => setTimeout(work));
+
+/** A page cannot tell, and a browser's screen reader reaches transparent controls anyway. */
+export const watchScreenReader =
+  (_onChange: (isOn: boolean) => void): (() => void) =>
+  () =>
+    undefined;

@@ -1,10 +1,19 @@
-import usePhotoPreparation from './usePhotoPreparation';
+import { useEffect } from 'react';
+
+import { useServices } from '@/providers/ServicesProvider';
+
+import { preparePhotos } from './preparePhotos';
 import useReaderWindow from './useReaderWindow';
 
 /** Has a week's days and their first pictures at hand, so that a tap opens one without a read. */
 const useReaderWarmUp = (weekId: string): void => {
-  const pages = useReaderWindow(weekId)?.pages ?? [];
-  usePhotoPreparation(pages.filter(({ block, day }) => block === 0 && day.date >= weekId));
+  const { photoFiles } = useServices().device;
+  const days = useReaderWindow(weekId)?.days;
+
+  useEffect(() => {
+    const firsts = days?.flatMap((day) => (day.weekId === weekId ? day.photos.slice(0, 1) : []));
+    preparePhotos(photoFiles, firsts ?? []);
+  }, [photoFiles, days, weekId]);
 };
 
 export default useReaderWarmUp;

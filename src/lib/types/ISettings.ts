@@ -1,7 +1,7 @@
 import type { TReadMode } from './diary/TReadMode';
-import type { IReadingPosition } from './IReadingPosition';
 import type { INoticeLedger } from './IReminder';
 import type { TThemeName } from './ITheme';
+import type { IKeptPosition } from './reader/IPosition';
 
 export interface ISettings {
   theme: TThemeName;
@@ -14,7 +14,7 @@ export interface ISettings {
   /** How many days were not backed up when the export row was put off. */
   exportPutOffAt: number | null;
   lastReadMode: TReadMode;
-  readingPosition: IReadingPosition | null;
+  readingPosition: IKeptPosition | null;
   /** The mode that every day opens in, if the diarist chose one. */
   fixedReadMode: TReadMode | null;
   /** Multiplies the size of writing and captions in the reader. */

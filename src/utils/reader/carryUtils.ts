@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array';
 
 import type { IPosition } from '@/lib/types/reader/IPosition';
 import type { TPage } from '@/lib/types/reader/TPage';

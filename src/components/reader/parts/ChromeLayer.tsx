@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getChromeOpacity, type IChrome } from '@/hooks/reader/chrome';
+import type { IChrome } from '@/hooks/reader/chrome';
 
 interface IChromeLayerProps {
   chrome: IChrome;
@@ -12,18 +12,17 @@ interface IChromeLayerProps {
   children: ReactNode;
 }
 
-// Once hidden it must take no taps, yet stay within a screen reader's reach.
+// Once hidden it must take no taps.
 const OUT_OF_REACH = 20;
+const GONE_AT_PULL = 80;
 
 /** Something that hides with the rest of the chrome. */
 const ChromeLayer = ({ chrome, slide, style, children }: IChromeLayerProps): ReactElement => {
-  const motion = useAnimatedStyle(() => {
-    const presence = chrome.presence.get();
-    return {
-      opacity: getChromeOpacity(chrome),
-      transform: [{ translateY: slide * (presence === 0 ? OUT_OF_REACH : 1 - presence) }]
-    };
-  });
+  const { presence, pull } = chrome;
+  const motion = useAnimatedStyle(() => ({
+    opacity: presence.get() * Math.max(0, 1 - pull.get() / GONE_AT_PULL),
+    transform: [{ translateY: slide * (presence.get() === 0 ? OUT_OF_REACH : 1 - presence.get()) }]
+  }));
   return (
     <Animated.View pointerEvents="box-none" style={[style, motion]}>
       {children}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
-import Chip from '@/components/text/Chip';
+import Glyph from '@/components/icons/Glyph';
+import AppText from '@/components/text/AppText';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
@@ -13,23 +13,32 @@ interface IPhotoFactsProps {
   photo: IPhoto;
 }
 
-/** When and where a photo was taken. */
+const MAX_SCALE = 1.5;
+
+/** When and where a photo was taken, in one quiet line. */
 const PhotoFacts = ({ date, photo: { id, takenAt, lat, lng } }: IPhotoFactsProps): ReactElement => {
   const router = useRouter();
-  const place = lat !== null && lng !== null && formatPlace(lat, lng);
+  const time = formatStoredTime(takenAt);
+
+  if (lat === null || lng === null) {
+    return (
+      <AppText variant="note" maxScale={MAX_SCALE} className="py-[13px]">
+        {time}
+      </AppText>
+    );
+  }
+  const place = formatPlace(lat, lng);
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
-      <Chip icon="clock" label={formatStoredTime(takenAt)} className="my-1" />
-      {place && (
-        <Tappable
-          aria-label={WORDING.reader.showOnMap(place)}
-          className="min-h-11 shrink justify-center"
-          onPress={() => router.navigate('DayMap', { date, photoId: id })}
-        >
-          <Chip icon="place" label={place} />
-        </Tappable>
-      )}
-    </View>
+    <Tappable
+      aria-label={WORDING.reader.showOnMap(place)}
+      className="min-h-11 max-w-full flex-row items-center gap-1 self-start"
+      onPress={() => router.navigate('DayMap', { date, photoId: id })}
+    >
+      <AppText variant="note" maxScale={MAX_SCALE} className="shrink">
+        {`${time} · ${place}`}
+      </AppText>
+      <Glyph name="place" color="soft" size={14} />
+    </Tappable>
   );
 };
 

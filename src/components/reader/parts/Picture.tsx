@@ -9,12 +9,18 @@ import { WORDING } from '@/lib/constants/wording';
 
 interface IPictureProps {
   fileUri: string;
-  /** `screen` decodes as many pixels as the view shows, and `all` every one, for zooming. */
-  detail: 'thumbnail' | 'screen' | 'all';
+  /**
+   * `screen` decodes as many pixels as the view shows. For zooming, `all` decodes every one, and
+   * `closeUp` four times the view's each way, of a file too large for that.
+   */
+  detail: 'thumbnail' | 'screen' | 'closeUp' | 'all';
+  isUrgent?: boolean;
 }
 
+const CLOSE_UP = { position: 'absolute', inset: '-150%', transform: [{ scale: 1 / 4 }] } as const;
+
 /** A photo, whole, filling its parent. The sharp one arrives over the thumbnail, so nothing flashes. */
-const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
+const Picture = ({ fileUri, detail, isUrgent }: IPictureProps): ReactElement => {
   const thumbnailUri = usePhotoUri(fileUri, 'thumbnail');
   const fullUri = usePhotoUri(detail === 'thumbnail' ? null : fileUri, 'full');
   const [isDamaged, setIsDamaged] = useState(false);
@@ -34,9 +40,14 @@ const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
   }
   // It takes no touches, so a gesture never loses its target when a layer comes or goes.
   return (
-    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View pointerEvents="none" style={detail === 'closeUp' ? CLOSE_UP : StyleSheet.absoluteFill}>
       {!!thumbnailUri && (
-        <PictureLayer testID="picture-thumbnail" uri={thumbnailUri} fit="contain" />
+        <PictureLayer
+          testID="picture-thumbnail"
+          uri={thumbnailUri}
+          fit="contain"
+          isUrgent={isUrgent}
+        />
       )}
       {!!fullUri && (
         <PictureLayer
@@ -44,6 +55,7 @@ const Picture = ({ fileUri, detail }: IPictureProps): ReactElement => {
           uri={fullUri}
           fit="contain"
           hasAllPixels={detail === 'all'}
+          isUrgent={isUrgent}
           onError={() => setIsDamaged(true)}
         />
       )}

@@ -1,31 +1,41 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { claimTouches } from '@/device/views/views';
-import type { IPager } from '@/hooks/reader/pager/usePager';
+import { createPagerGesture } from '@/hooks/reader/pager/createPagerGesture';
+import type { IPagerState } from '@/hooks/reader/pager/pagerState';
+import { resizePager } from '@/hooks/reader/pager/zoomMotion';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
 
-interface IPagerSurfaceProps extends Pick<IPager, 'pager' | 'gesture'> {
-  onLayout: IPager['handleLayout'];
+interface IPagerSurfaceProps {
+  pager: IPagerState;
   children: ReactNode;
 }
 
 const SURFACE = { flex: 1, overflow: 'hidden' } as const;
 const NOT_MOVING = ['none', 'undecided', 'spent'];
 
-const PagerSurface = ({ pager, gesture, onLayout, children }: IPagerSurfaceProps): ReactElement => (
-  <View
-    ref={(view) => claimTouches(view, () => !NOT_MOVING.includes(pager.touch.get().action))}
-    testID="reader-pager"
-    style={SURFACE}
-    onLayout={onLayout}
-  >
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={SURFACE}>
-        {children}
-      </View>
-    </GestureDetector>
-  </View>
-);
+/** Where fingers move a pager. It fills the screen. */
+const PagerSurface = ({ pager, children }: IPagerSurfaceProps): ReactElement => {
+  const { width, height } = useReaderScreen();
+  const [gesture] = useState(() => createPagerGesture(pager));
+
+  useLayoutEffect(() => scheduleOnUI(resizePager, pager, width, height), [pager, width, height]);
+
+  return (
+    <View
+      ref={(view) => claimTouches(view, () => !NOT_MOVING.includes(pager.touch.get().action))}
+      style={SURFACE}
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={SURFACE}>
+          {children}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+};
 
 export default PagerSurface;

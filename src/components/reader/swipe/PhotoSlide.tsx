@@ -1,78 +1,101 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import Tappable from '@/components/buttons/Tappable';
 import ChromeLayer from '@/components/reader/parts/ChromeLayer';
-import DayHeading from '@/components/reader/parts/DayHeading';
 import { getStepProps } from '@/components/reader/parts/getStepProps';
 import PhotoFacts from '@/components/reader/parts/PhotoFacts';
 import Picture from '@/components/reader/parts/Picture';
+import AppText from '@/components/text/AppText';
 import { turnBy } from '@/hooks/reader/pager/pageMotion';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
-import type { IPhoto } from '@/lib/types/diary/IPhoto';
-import type { IReaderPage } from '@/lib/types/reader/IReaderPage';
-import { describePhoto } from '@/utils/reader/pageUtils';
+import { toggleZoom } from '@/hooks/reader/pager/zoomMotion';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
+import { GUTTER } from '@/lib/constants/layout';
+import { PHOTO_SIZE } from '@/lib/constants/limits';
+import { STAGE_VEIL } from '@/lib/constants/reader';
+import { WORDING } from '@/lib/constants/wording';
+import type { IPhotoPage } from '@/lib/types/reader/TPage';
+import { describePhoto } from '@/utils/reader/pageNames';
+import { getFoldedLines, getSwipeLayout, isLongPicture } from '@/utils/reader/stageUtils';
 import { isBlank } from '@/utils/textUtils';
 
 import Caption from './Caption';
+import MovingPhoto from './MovingPhoto';
 
 interface IPhotoSlideProps {
-  page: IReaderPage;
-  photo: IPhoto;
+  page: IPhotoPage;
   pager: IPagerState;
   index: number;
-  hasAllPixels: boolean;
+  isEnlarged: boolean;
 }
 
-const DETAILS = { paddingHorizontal: 16, paddingBottom: 8 };
-const PULL_SHRINK = 1 / 1500;
+const words = WORDING.reader;
 
-/** A photo, whole, in the room that its details leave. */
-const PhotoSlide = ({
-  page,
-  photo,
-  pager,
-  index,
-  hasAllPixels
-}: IPhotoSlideProps): ReactElement => {
-  const handleLayout = usePageFrame(pager, index, photo);
-  const { zoomedIndex, scale, x, y, chrome } = pager;
-  const { pull } = chrome;
+/** A photo, whole, with its details directly under it. What has no room there rises over it. */
+const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): ReactElement => {
+  const screen = useReaderScreen();
+  const handleLayout = usePageFrame(pager, index);
 
-  const motion = useAnimatedStyle(() => {
-    const isMine = zoomedIndex.get() === index;
-    return {
-      transform: [
-        { translateX: isMine ? x.get() : 0 },
-        { translateY: (isMine ? y.get() : 0) + pull.get() },
-        { scale: (isMine ? scale.get() : 1) * (1 - pull.get() * PULL_SHRINK) }
-      ]
-    };
-  });
+  const { photo } = page;
+  // An import may bring a picture past the limits that a phone's bitmaps set.
+  const isOversize =
+    photo.width * photo.height > PHOTO_SIZE.maxPixels ||
+    Math.max(photo.width, photo.height) > PHOTO_SIZE.maxEdge;
+  const zoomDetail = isOversize ? 'closeUp' : 'all';
+  const layout = getSwipeLayout(photo, screen);
+  const photoBottom = (screen.height + layout.height * layout.tuck.scale) / 2 + layout.tuck.y;
 
   return (
     <>
-      <Animated.View
+      <MovingPhoto
         accessible
-        role="img"
-        aria-label={describePhoto(page, photo)}
+        aria-label={describePhoto(page)}
         testID={`reader-photo-${photo.id}`}
-        style={[{ flex: 1 }, motion]}
-        onLayout={handleLayout}
+        pager={pager}
+        index={index}
+        layout={layout}
         {...getStepProps((step) => scheduleOnUI(turnBy, pager, step))}
+        accessibilityRole="image"
       >
-        <Picture fileUri={photo.fileUri} detail={hasAllPixels ? 'all' : 'screen'} />
-      </Animated.View>
-      <ChromeLayer chrome={chrome} slide={40} style={DETAILS}>
-        {page.block === 0 && (
-          <View className="flex-row pt-2">
-            <DayHeading page={page} />
+        <Picture fileUri={photo.fileUri} detail={isEnlarged ? zoomDetail : 'screen'} />
+      </MovingPhoto>
+      <ChromeLayer chrome={pager.chrome} slide={60} style={StyleSheet.absoluteFill}>
+        <View pointerEvents="none" style={{ height: photoBottom, flexShrink: 1 }} />
+        <View
+          style={{
+            backgroundColor: STAGE_VEIL,
+            paddingHorizontal: screen.side + GUTTER,
+            marginBottom: screen.bottom
+          }}
+          onLayout={handleLayout}
+        >
+          {!isBlank(photo.caption) && (
+            <Caption text={photo.caption} lines={getFoldedLines(screen)} />
+          )}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+            <PhotoFacts date={page.day.date} photo={photo} />
+            {isLongPicture(photo) && (
+              <Tappable
+                testID="reader-enlarge"
+                className="min-h-11 min-w-11 justify-center"
+                // From the top left corner, where a long picture begins.
+                onPress={() => scheduleOnUI(toggleZoom, pager, 0, 0)}
+              >
+                <AppText variant="strong" maxScale={1.5}>
+                  {words.enlarge}
+                </AppText>
+              </Tappable>
+            )}
           </View>
-        )}
-        <PhotoFacts date={page.day.date} photo={photo} />
-        {!isBlank(photo.caption) && <Caption text={photo.caption} />}
+          {page.isDiaryStart && (
+            <AppText variant="note" maxScale={1.3}>
+              {words.start}
+            </AppText>
+          )}
+        </View>
       </ChromeLayer>
     </>
   );

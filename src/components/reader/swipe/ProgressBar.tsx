@@ -1,89 +1,60 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import useLatestCallback from 'use-latest-callback';
 
-import { getStepProps } from '@/components/reader/parts/getStepProps';
-import useColumnWidth from '@/hooks/useColumnWidth';
-import { GUTTER, TOUCH_TARGET } from '@/lib/constants/layout';
+import ChromeLayer from '@/components/reader/parts/ChromeLayer';
+import Scrubber from '@/components/reader/parts/Scrubber';
+import type { IChrome } from '@/hooks/reader/chrome';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
+import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
+import { PROGRESS_TOP } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
-import type { IReaderPage } from '@/lib/types/reader/IReaderPage';
-import { useServices } from '@/providers/ServicesProvider';
-import { getPageName } from '@/utils/reader/pageUtils';
-import { clampTo } from '@/utils/reader/zoomUtils';
+import type { TPage } from '@/lib/types/reader/TPage';
+import { getPageName } from '@/utils/reader/pageNames';
 
 import ProgressPreview from './ProgressPreview';
 import ProgressTrack from './ProgressTrack';
 
 interface IProgressBarProps {
-  page: IReaderPage;
+  page: TPage;
+  chrome: IChrome;
   /** Moves by a number of pages. */
   onStep: (step: number) => void;
 }
 
-const NOT_HELD = -1;
-
 /** One segment for each page of the day. A tap or a drag chooses one. */
-const ProgressBar = ({ page, onStep }: IProgressBarProps): ReactElement => {
-  const { haptics } = useServices().device;
-  const width = useColumnWidth() - GUTTER * 2;
+const ProgressBar = ({ page, chrome, onStep }: IProgressBarProps): ReactElement => {
+  const screen = useReaderScreen();
   const [held, setHeld] = useState<number | null>(null);
-  // Touches can come faster than renders.
-  const underFinger = useSharedValue(NOT_HELD);
 
+  const left = screen.side + GUTTER;
+  const width = screen.width - left * 2;
   const count = page.day.photos.length + 1;
 
-  const handleTouch = useLatestCallback(({ x }: { x: number }): void => {
-    const block = clampTo(Math.floor(((x - GUTTER) / width) * count), [0, count - 1]);
-    if (block === underFinger.get()) return;
-    underFinger.set(block);
-    haptics.tick();
-    setHeld(block);
-  });
-
-  const handleLift = useLatestCallback(() => {
-    if (underFinger.get() !== NOT_HELD) onStep(underFinger.get() - page.block);
-    underFinger.set(NOT_HELD);
+  const handleLift = (number: number): void => {
+    onStep(number - page.number);
     setHeld(null);
-  });
-
-  const gesture = Gesture.Pan()
-    .withTestId('progress')
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(handleTouch)
-    .onUpdate(handleTouch)
-    .onFinalize(handleLift);
+  };
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          collapsable={false}
-          role="slider"
-          tabIndex={0}
-          testID="reader-progress"
-          aria-label={WORDING.reader.progress}
-          aria-valuemin={1}
-          aria-valuemax={count}
-          aria-valuenow={page.block + 1}
-          aria-valuetext={getPageName(page)}
-          style={{ height: TOUCH_TARGET, paddingHorizontal: GUTTER, paddingTop: 8 }}
-          {...getStepProps(onStep)}
-        >
-          <ProgressTrack count={count} current={held ?? page.block} width={width} />
-        </View>
-      </GestureDetector>
-      {held !== null && (
-        <ProgressPreview
-          day={page.day}
-          block={held}
-          center={GUTTER + ((held + 0.5) * width) / count}
-        />
-      )}
-    </>
+    <ChromeLayer
+      chrome={chrome}
+      slide={-BAR_HEIGHT}
+      style={{ position: 'absolute', zIndex: 2, top: screen.top + PROGRESS_TOP, left }}
+    >
+      <Scrubber
+        testID="reader-progress"
+        label={WORDING.reader.progress}
+        width={width}
+        count={count}
+        value={page.number}
+        valueText={getPageName(page)}
+        onHold={setHeld}
+        onLift={handleLift}
+        onStep={onStep}
+      >
+        <ProgressTrack count={count} current={held ?? page.number} width={width} />
+      </Scrubber>
+      {held !== null && <ProgressPreview day={page.day} number={held} width={width} />}
+    </ChromeLayer>
   );
 };
 

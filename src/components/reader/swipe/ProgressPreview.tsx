@@ -4,25 +4,24 @@ import { View } from 'react-native';
 import Ball from '@/components/balls/Ball';
 import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
-import useColumnWidth from '@/hooks/useColumnWidth';
-import { GUTTER } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
-import type { IReaderDay } from '@/lib/types/reader/IReaderPage';
-import { clampTo } from '@/utils/reader/zoomUtils';
+import type { IEntryWithPhotos } from '@/lib/types/diary/IEntry';
+import { clampTo } from '@/utils/motionUtils';
 
 interface IProgressPreviewProps {
-  day: IReaderDay;
-  block: number;
-  /** Where its segment lies across the screen. */
-  center: number;
+  day: IEntryWithPhotos;
+  number: number;
+  /** The length of the bar. */
+  width: number;
 }
 
 const WIDTH = 104;
 
 /** What the finger is over, shown under the progress bar. */
-const ProgressPreview = ({ day, block, center }: IProgressPreviewProps): ReactElement => {
-  const left = clampTo(center - WIDTH / 2, [GUTTER, useColumnWidth() - GUTTER - WIDTH]);
-  const photo = day.photos[block];
+const ProgressPreview = ({ day, number, width }: IProgressPreviewProps): ReactElement => {
+  const center = ((number + 0.5) * width) / (day.photos.length + 1);
+  const left = clampTo(center - WIDTH / 2, [0, width - WIDTH]);
+  const photo = day.photos[number];
   return (
     <View
       aria-hidden
@@ -39,7 +38,7 @@ const ProgressPreview = ({ day, block, center }: IProgressPreviewProps): ReactEl
         )}
       </View>
       <AppText variant="label" color="ink">
-        {photo ? `${block + 1} / ${day.photos.length}` : WORDING.reader.writing}
+        {photo ? `${number + 1} / ${day.photos.length}` : WORDING.reader.writing}
       </AppText>
     </View>
   );

@@ -5,6 +5,7 @@ import { useTheme } from '@/providers/ThemeContext';
 
 interface IProgressTrackProps {
   count: number;
+  /** None is marked if it is past the last. */
   current: number;
   width: number;
 }
@@ -30,7 +31,7 @@ const ProgressTrack = ({ count, current, width }: IProgressTrackProps): ReactEle
         strokeOpacity={0.3}
         strokeDasharray={[stride - gap, gap]}
       />
-      <Line {...line} x1={left} x2={left + mark} stroke={colors.accent} />
+      {current < count && <Line {...line} x1={left} x2={left + mark} stroke={colors.accent} />}
     </Svg>
   );
 };

@@ -1,102 +1,61 @@
-import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from 'react-native';
-import { scheduleOnUI } from 'react-native-worklets';
+import { memo, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-import Tappable from '@/components/buttons/Tappable';
-import Glyph from '@/components/icons/Glyph';
-import ScrollHead from '@/components/reader/parts/ScrollHead';
-import Writing from '@/components/reader/parts/Writing';
-import AppText from '@/components/text/AppText';
-import TopFade from '@/components/views/TopFade';
-import { BlockScroller } from '@/hooks/reader/BlockScroller';
-import { turnTo } from '@/hooks/reader/pager/pageMotion';
+import { getBookmarkAtom, moveAtom, pageAtom } from '@/atoms/readerAtoms';
+import WritingSheet from '@/components/reader/writing/WritingSheet';
+import ThemeScope from '@/components/views/ThemeScope';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
-import useKeys from '@/hooks/reader/useKeys';
-import useScrollKeys from '@/hooks/reader/useScrollKeys';
-import { TEXT_MARGIN } from '@/lib/constants/reader';
-import { WORDING } from '@/lib/constants/wording';
-import type { IReadingPosition } from '@/lib/types/IReadingPosition';
-import type { TReportPosition } from '@/lib/types/reader/IReaderModeProps';
-import type { IReaderPage } from '@/lib/types/reader/IReaderPage';
-import { formatDay } from '@/utils/formatUtils';
-import { getPageStart } from '@/utils/reader/positionUtils';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
+import useReaderThemes from '@/hooks/reader/useReaderThemes';
+import { MAX_MEASURE, SWIPE_HEADER_HEIGHT, TEXT_MARGIN } from '@/lib/constants/reader';
+import type { IPosition } from '@/lib/types/reader/IPosition';
+import type { IWritingPage } from '@/lib/types/reader/TPage';
+import { useReaderStore } from '@/providers/ReaderContext';
+
+import Onward from './Onward';
 
 interface IWritingSlideProps {
-  page: IReaderPage;
+  page: IWritingPage;
   pager: IPagerState;
   index: number;
   isInView: boolean;
-  /** Set if the reader opened on this page. */
-  start: IReadingPosition | undefined;
-  onMove: TReportPosition;
 }
 
-const WritingSlide = ({
-  page,
-  pager,
-  index,
-  isInView,
-  start,
-  onMove
-}: IWritingSlideProps): ReactElement => {
-  const handleLayout = usePageFrame(pager, index, null);
-  const [scroller] = useState(
-    () => new BlockScroller(start ?? getPageStart(page.day.date, page.block), TEXT_MARGIN)
-  );
-  const { ArrowUp, ArrowDown } = useScrollKeys(scroller);
-  useKeys(isInView ? { ArrowUp, ArrowDown } : {});
+const MARGIN = 10;
 
-  const report = (): void => onMove(scroller.getPosition(), scroller.isEndInView(page));
-  const arrive = useEffectEvent(() => {
-    scroller.restore();
-    report();
-  });
+/** A day's writing on a sheet of the theme's paper, from the line that was last read in it. */
+const WritingSlide = ({ page, pager, index, isInView }: IWritingSlideProps): ReactElement => {
+  const store = useReaderStore();
+  const screen = useReaderScreen();
+  const { paper } = useReaderThemes();
+  const handleLayout = usePageFrame(pager, index);
+  const [start] = useState(() => store.get(getBookmarkAtom)(page));
 
-  useLayoutEffect(() => scroller.setPages([page]), [scroller, page]);
-  useLayoutEffect(() => start && scroller.restore(), [scroller, start]);
-  useEffect(() => {
-    if (isInView) arrive();
-  }, [isInView]);
+  const width = Math.min(screen.width - (screen.side + MARGIN) * 2, MAX_MEASURE + TEXT_MARGIN * 2);
 
-  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    if (scroller.read(nativeEvent)) report();
+  const handleMove = (position: IPosition, isEndInView: boolean): void => {
+    // It may still be coasting after it has been turned away from.
+    if (store.get(pageAtom)?.key === page.key) store.set(moveAtom, position, { isEndInView });
   };
 
   return (
-    <>
-      <View className="flex-1" onLayout={handleLayout}>
-        <ScrollView
-          ref={(node) => scroller.attachScroller(node)}
-          tabIndex={isInView ? 0 : -1}
-          className="touch-pan-y"
-          scrollEventThrottle={16}
-          onScroll={handleScroll}
-        >
-          <ScrollHead scroller={scroller} height={TEXT_MARGIN} />
-          <Writing day={page.day} scroller={scroller} />
-        </ScrollView>
-        <TopFade />
+    <ThemeScope theme={paper} className="flex-1 self-center" style={{ width }}>
+      <View
+        className="flex-1 rounded-t-xl bg-surface pt-3"
+        style={{ marginTop: screen.top + SWIPE_HEADER_HEIGHT }}
+      >
+        <WritingSheet page={page} start={start} isInView={isInView} onMove={handleMove} />
       </View>
-      {page.nextDate !== null && (
-        <Tappable
-          aria-label={WORDING.reader.nextDay(formatDay(page.nextDate))}
-          className="min-h-12 flex-row items-center gap-1 self-end px-4"
-          onPress={() => scheduleOnUI(turnTo, pager, index + 1)}
-        >
-          <AppText color="soft" maxScale={1.5}>
-            {formatDay(page.nextDate)}
-          </AppText>
-          <Glyph name="next" color="soft" />
-        </Tappable>
-      )}
-      {page.isDiaryEnd && (
-        <AppText variant="subtitle" maxScale={1.5} className="p-4 text-center">
-          {WORDING.reader.end}
-        </AppText>
-      )}
-    </>
+      <View
+        className="-mt-px min-h-3 rounded-b-xl bg-surface"
+        style={{ marginBottom: Math.max(screen.bottom, MARGIN) }}
+        onLayout={handleLayout}
+      >
+        <Onward page={page} pager={pager} index={index} />
+      </View>
+    </ThemeScope>
   );
 };
 
-export default WritingSlide;
+export default memo(WritingSlide);

@@ -5,10 +5,9 @@ import {
   type TouchData
 } from 'react-native-gesture-handler';
 import { cancelAnimation, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { getTouchTime } from '@/device/views/views';
-import { getSettlingPage } from '@/utils/reader/swipeUtils';
+import { getSettlingPage } from '@/utils/motionUtils';
 
 import { dragPages, getPageShift, turnBy, turnTo } from './pageMotion';
 import { getPhotoInView, type IPagerState, type ITouch, NO_TOUCH } from './pagerState';
@@ -49,7 +48,7 @@ const chooseAction = (pager: IPagerState, touch: ITouch, isMouse: boolean): ITou
   'worklet';
   const [across, down] = [touch.x - touch.startX, touch.y - touch.startY];
   if (Math.hypot(across, down) < SLOP) return 'undecided';
-  if (isZoomed(pager)) return 'pan';
+  if (isZoomed(pager)) return Math.abs(down) > Math.abs(across) ? 'scroll' : 'pan';
   const isPhoto = getPhotoInView(pager) !== null;
   // A mouse dragged over writing selects it.
   if (Math.abs(across) > Math.abs(down)) return isMouse && !isPhoto ? 'spent' : 'page';
@@ -61,6 +60,7 @@ const followMove = (pager: IPagerState, from: ITouch, to: ITouch): void => {
   if (to.action === 'page') dragPages(pager, to.x - from.x);
   if (to.action === 'pinch') followPinch(pager, from, to);
   if (to.action === 'pull') pager.chrome.pull.set(Math.max(0, to.y - to.startY));
+  if (to.action === 'scroll') panPhoto(pager, to.x - from.x, to.y - from.y);
   if (to.action === 'pan') {
     // What the photo cannot take moves the page, and the page comes back before the photo moves.
     const beyond = panPhoto(pager, getPageShift(pager) + to.x - from.x, to.y - from.y);
@@ -68,7 +68,7 @@ const followMove = (pager: IPagerState, from: ITouch, to: ITouch): void => {
   }
 };
 
-const followRelease = (pager: IPagerState, touch: ITouch, onClose: () => void): void => {
+const followRelease = (pager: IPagerState, touch: ITouch): void => {
   'worklet';
   const hasRested = getTouchTime() - touch.time > REST_MS;
   const [speedX, speedY] = hasRested ? [0, 0] : [touch.speedX, touch.speedY];
@@ -80,11 +80,11 @@ const followRelease = (pager: IPagerState, touch: ITouch, onClose: () => void): 
     return turnTo(pager, getSettlingPage(pager.target.get(), pager.offset.get(), dragged, speedX));
   }
   turnBy(pager, 0);
-  if (action === 'pan') throwPhoto(pager, speedX, speedY);
+  if (action === 'pan' || action === 'scroll') throwPhoto(pager, speedX, speedY);
   if (action === 'pinch') settleZoom(pager, pager.scale.get(), touch.x, touch.y);
   if (action === 'pull') {
     const isFar = pager.chrome.pull.get() > CLOSING_PULL && speedY >= 0;
-    if (isFar || speedY > CLOSING_SPEED) scheduleOnRN(onClose);
+    if (isFar || speedY > CLOSING_SPEED) pager.isDismissed.set(true);
     else pager.chrome.pull.set(withTiming(0));
   }
 };
@@ -93,12 +93,13 @@ const followRelease = (pager: IPagerState, touch: ITouch, onClose: () => void): 
  * One recogniser for paging, zooming, panning, pulling and taps, so that none can be mistaken for
  * another and each can hand over to the next in mid-touch.
  */
-export const createPagerGesture = (pager: IPagerState, onClose: () => void): PanGesture =>
+export const createPagerGesture = (pager: IPagerState): PanGesture =>
   Gesture.Pan()
     .withTestId('pager')
     .manualActivation(true)
     .onTouchesDown(({ allTouches }, manager) => {
       'worklet';
+      if (pager.isDismissed.get()) return manager.fail();
       const last = pager.touch.get();
       const now = trackFingers(last, allTouches);
       if (now.fingers === 1) {
@@ -139,7 +140,7 @@ export const createPagerGesture = (pager: IPagerState, onClose: () => void): Pan
       // The fingers that are left start afresh from where they are.
       if (numberOfTouches > 0) return pager.touch.set({ ...touch, fingers: 0 });
       pager.touch.set(NO_TOUCH);
-      followRelease(pager, touch, onClose);
+      followRelease(pager, touch);
       const time = getTouchTime();
       if (touch.action === 'undecided' && time - touch.startTime < LONGEST_TAP_MS)
         followTap(pager, { ...touch, time });
@@ -150,5 +151,5 @@ export const createPagerGesture = (pager: IPagerState, onClose: () => void): Pan
       const touch = pager.touch.get();
       if (touch.action === 'none') return;
       pager.touch.set(NO_TOUCH);
-      followRelease(pager, touch, onClose);
+      followRelease(pager, touch);
     });

@@ -1,6 +1,6 @@
 import { Easing, withTiming } from 'react-native-reanimated';
 
-import { clampTo } from '@/utils/reader/zoomUtils';
+import { clampTo } from '@/utils/motionUtils';
 
 import type { IPagerState } from './pagerState';
 import { isZoomed, resetZoom } from './zoomMotion';

@@ -1,20 +1,20 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import type { IChrome } from '@/hooks/reader/chrome';
+import type { TRange } from '@/utils/motionUtils';
 import type { ISize } from '@/utils/photoUtils';
-import type { IPhotoFrame, TRange } from '@/utils/reader/zoomUtils';
+import type { IPhotoLayout } from '@/utils/reader/stageUtils';
 
 /** What a gesture must know of a mounted page. */
 export interface IPageFrame {
-  /** Null on a writing page. */
-  photo: IPhotoFrame | null;
-  /** Below this lie the page's own controls. */
-  bottom: number;
+  photo?: IPhotoLayout;
+  /** The heights between which the page's own controls lie. */
+  controls?: TRange;
 }
 
 export interface ITouch {
-  /** `spent` waits for the fingers to lift and does nothing. */
-  action: 'none' | 'undecided' | 'page' | 'pan' | 'pull' | 'pinch' | 'spent';
+  /** A `scroll` is a pan that can turn no page. `spent` waits for the fingers to lift. */
+  action: 'none' | 'undecided' | 'page' | 'pan' | 'scroll' | 'pull' | 'pinch' | 'spent';
   startX: number;
   startY: number;
   startTime: number;
@@ -40,6 +40,8 @@ export interface IPagerState {
   /** Where the pages are just now, in pages. */
   offset: SharedValue<number>;
   zoomedIndex: SharedValue<number>;
+  /** How much of the zoom shows. At 0 the photo lies where it rests. */
+  hold: SharedValue<number>;
   /** The scale that the zoom is heading for. */
   goal: SharedValue<number>;
   scale: SharedValue<number>;
@@ -47,6 +49,8 @@ export interface IPagerState {
   y: SharedValue<number>;
   touch: SharedValue<ITouch>;
   lastTap: SharedValue<{ time: number; x: number; y: number } | null>;
+  /** Set once a photo has been pulled down far enough to leave. */
+  isDismissed: SharedValue<boolean>;
 }
 
 export const NO_TOUCH: ITouch = {
@@ -63,34 +67,34 @@ export const NO_TOUCH: ITouch = {
   speedY: 0
 };
 
-export const createPagerState = (chrome: IChrome, screen: ISize): IPagerState => ({
+export const createPagerState = (chrome: IChrome): IPagerState => ({
   chrome,
-  screen: makeMutable(screen),
+  screen: makeMutable({ width: 1, height: 1 }),
   frames: makeMutable({}),
   range: makeMutable<TRange>([0, 0]),
   target: makeMutable(0),
   offset: makeMutable(0),
   zoomedIndex: makeMutable(0),
+  hold: makeMutable(0),
   goal: makeMutable(1),
   scale: makeMutable(1),
   x: makeMutable(0),
   y: makeMutable(0),
   touch: makeMutable(NO_TOUCH),
-  lastTap: makeMutable<{ time: number; x: number; y: number } | null>(null)
+  lastTap: makeMutable<{ time: number; x: number; y: number } | null>(null),
+  isDismissed: makeMutable(false)
 });
 
-export const setPageFrame = (
-  pager: IPagerState,
-  index: number,
-  frame: IPageFrame | undefined
-): void => {
+/** Adds to what is known of a page, or forgets it. */
+export const setPageFrame = (pager: IPagerState, index: number, part: IPageFrame | null): void => {
   'worklet';
-  const frames = { ...pager.frames.get(), [index]: frame };
-  if (!frame) delete frames[index];
+  const frames = { ...pager.frames.get() };
+  if (part) frames[index] = { ...frames[index], ...part };
+  else delete frames[index];
   pager.frames.set(frames);
 };
 
-export const getPhotoInView = (pager: IPagerState): IPhotoFrame | null => {
+export const getPhotoInView = (pager: IPagerState): IPhotoLayout | null => {
   'worklet';
   return pager.frames.get()[pager.target.get()]?.photo ?? null;
 };

@@ -11,8 +11,9 @@ const DOUBLE_TAP_REACH = 48;
 /** Whether a touch began on the page's own controls, such as its caption. */
 export const isOnControls = (pager: IPagerState, { startY }: ITouch): boolean => {
   'worklet';
-  const frame = pager.frames.get()[pager.target.get()];
-  return !!frame && startY > frame.bottom && (pager.chrome.isShown.get() || !frame.photo);
+  const { photo, controls } = pager.frames.get()[pager.target.get()] ?? {};
+  const isShown = !photo || pager.chrome.isShown.get();
+  return isShown && !!controls && startY > controls[0] && startY < controls[1];
 };
 
 /** An edge turns the page at once. The middle waits to see whether a second tap follows. */

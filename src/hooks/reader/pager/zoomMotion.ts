@@ -1,20 +1,14 @@
 import { Easing, withDecay, withTiming } from 'react-native-reanimated';
 
 import { showChrome } from '@/hooks/reader/chrome';
-import {
-  clampTo,
-  getDoubleTapScale,
-  getMaxScale,
-  getPanRanges,
-  type IZoom,
-  zoomAround
-} from '@/utils/reader/zoomUtils';
+import { clampTo, getPanRanges, type IZoom, keepInFrame, zoomAround } from '@/utils/motionUtils';
+import { getDoubleTapScale, getMaxScale, mixZooms, UNZOOMED } from '@/utils/reader/stageUtils';
 
 import { getPhotoInView, type IPagerState, type ITouch } from './pagerState';
 
 const EASE = { duration: 220, easing: Easing.out(Easing.cubic) };
 // A pinch may go a little past its limits, and springs back.
-const LEAST_PINCH = 0.7;
+const LEAST_PINCH = 0.5;
 const PINCH_SLACK = 1.2;
 const BARELY_ZOOMED = 1.05;
 
@@ -23,13 +17,11 @@ const getZoom = (pager: IPagerState): IZoom => {
   return { scale: pager.scale.get(), x: pager.x.get(), y: pager.y.get() };
 };
 
-const easeZoomTo = (pager: IPagerState, { scale, x, y }: IZoom): void => {
+const setZoom = (pager: IPagerState, { scale, x, y }: IZoom): void => {
   'worklet';
-  pager.goal.set(scale);
-  pager.scale.set(withTiming(scale, EASE));
-  pager.x.set(withTiming(x, EASE));
-  pager.y.set(withTiming(y, EASE));
-  showChrome(pager.chrome, scale === 1);
+  pager.scale.set(scale);
+  pager.x.set(x);
+  pager.y.set(y);
 };
 
 export const isZoomed = (pager: IPagerState): boolean => {
@@ -39,17 +31,20 @@ export const isZoomed = (pager: IPagerState): boolean => {
 
 export const resetZoom = (pager: IPagerState): void => {
   'worklet';
-  easeZoomTo(pager, { scale: 1, x: 0, y: 0 });
+  pager.goal.set(1);
+  pager.hold.set(withTiming(0, EASE));
+  showChrome(pager.chrome, true);
 };
 
-/** Gives the zoom to the page in view. The page that had it may still be shrinking. */
+/** Takes hold of the photo in view, just as it lies. */
 export const claimZoom = (pager: IPagerState): void => {
   'worklet';
-  if (pager.zoomedIndex.get() === pager.target.get()) return;
+  const tuck = getPhotoInView(pager)?.tuck ?? UNZOOMED;
+  const resting = mixZooms(UNZOOMED, tuck, pager.chrome.presence.get());
+  const hold = pager.zoomedIndex.get() === pager.target.get() ? pager.hold.get() : 0;
+  setZoom(pager, mixZooms(resting, getZoom(pager), hold));
   pager.zoomedIndex.set(pager.target.get());
-  pager.scale.set(1);
-  pager.x.set(0);
-  pager.y.set(0);
+  pager.hold.set(1);
 };
 
 /** Eases to a scale around a point of the screen, within the photo's limits and edges. */
@@ -64,14 +59,13 @@ export const settleZoom = (
   const screen = pager.screen.get();
   if (!photo || wanted < BARELY_ZOOMED) return resetZoom(pager);
   const scale = Math.min(wanted, getMaxScale(photo, screen));
-  const { x, y } = zoomAround(
-    getZoom(pager),
-    scale,
-    pointX - screen.width / 2,
-    pointY - photo.centerY
-  );
-  const ranges = getPanRanges(photo, screen, scale);
-  easeZoomTo(pager, { scale, x: clampTo(x, ranges.x), y: clampTo(y, ranges.y) });
+  const [fromX, fromY] = [pointX - screen.width / 2, pointY - screen.height / 2];
+  const { x, y } = keepInFrame(zoomAround(getZoom(pager), scale, fromX, fromY), photo, screen);
+  pager.goal.set(scale);
+  pager.scale.set(withTiming(scale, EASE));
+  pager.x.set(withTiming(x, EASE));
+  pager.y.set(withTiming(y, EASE));
+  showChrome(pager.chrome, false);
 };
 
 export const toggleZoom = (pager: IPagerState, x: number, y: number): void => {
@@ -90,15 +84,9 @@ export const followPinch = (pager: IPagerState, from: ITouch, to: ITouch): void 
   const screen = pager.screen.get();
   const wanted = pager.scale.get() * (from.span > 0 ? to.span / from.span : 1);
   const scale = clampTo(wanted, [LEAST_PINCH, getMaxScale(photo, screen) * PINCH_SLACK]);
-  const { x, y } = zoomAround(
-    getZoom(pager),
-    scale,
-    from.x - screen.width / 2,
-    from.y - photo.centerY
-  );
-  pager.scale.set(scale);
-  pager.x.set(x + to.x - from.x);
-  pager.y.set(y + to.y - from.y);
+  const [fromX, fromY] = [from.x - screen.width / 2, from.y - screen.height / 2];
+  const { x, y } = zoomAround(getZoom(pager), scale, fromX, fromY);
+  setZoom(pager, { scale, x: x + to.x - from.x, y: y + to.y - from.y });
   if (scale > BARELY_ZOOMED) showChrome(pager.chrome, false);
 };
 
@@ -122,4 +110,12 @@ export const throwPhoto = (pager: IPagerState, speedX: number, speedY: number): 
   const ranges = getPanRanges(photo, pager.screen.get(), pager.goal.get());
   if (ranges.x[0] < ranges.x[1]) pager.x.set(withDecay({ velocity: speedX, clamp: ranges.x }));
   if (ranges.y[0] < ranges.y[1]) pager.y.set(withDecay({ velocity: speedY, clamp: ranges.y }));
+};
+
+/** The screen has a new size, which no zoom outlives. */
+export const resizePager = (pager: IPagerState, width: number, height: number): void => {
+  'worklet';
+  const before = pager.screen.get();
+  pager.screen.set({ width, height });
+  if (isZoomed(pager) && (before.width !== width || before.height !== height)) resetZoom(pager);
 };

@@ -1,1 +1,36 @@
-export { reader } from '../en/reader';
+import type { reader as english } from '../en/reader';
+
+export const reader: typeof english = {
+  swipeMode: '넘겨 보기',
+  scrollMode: '이어 보기',
+  mode: '보기 방식',
+  menu: '더 보기',
+  photoOf: (number, count) => `사진 ${number} / ${count}`,
+  writing: '글',
+  close: '한 주 마무리',
+  writtenAt: (when) => `${when}에 씀`,
+  writtenOn: (when) => `${when}에 씀`,
+  start: '일기는 여기서 시작해요',
+  end: '지금까지의 일기는 여기까지예요',
+  unwritten: '이날은 쓴 일기가 없어요.',
+  noSuchPhoto: '이날 일기에 없는 사진이에요.',
+  progress: '이날의 페이지',
+  nextDay: (day) => `${day} 일기로 넘어가기`,
+  showOnMap: (place) => `${place}. 지도에서 보기`,
+  enlarge: '크게 보기',
+  find: '찾기',
+  findFrom: (title) => `${title}. 다른 날 찾기`,
+  unsavedEdit: '저장 안 한 수정',
+  continueEdit: '저장하지 않은 수정이 있어요. 이어서 수정하기',
+  textSize: '글자 크기',
+  smaller: '글자 작게',
+  larger: '글자 크게',
+  letter: '가',
+  darkPage: '어두운 종이',
+  fixedMode: '모든 날을 이 방식으로 보기',
+  copy: '글 복사',
+  edit: '수정',
+  map: '지도',
+  share: '공유',
+  delete: '삭제'
+};

@@ -1,0 +1,69 @@
+import { createStore, useAtomValue } from 'jotai';
+import { useEffect, useLayoutEffect, useState } from 'react';
+
+import {
+  marksAtom,
+  modeAtom,
+  moveAtom,
+  pagesAtom,
+  placeAtom,
+  positionAtom,
+  showWindowAtom,
+  weekIdAtom
+} from '@/atoms/readerAtoms';
+import useRouter from '@/hooks/useRouter';
+import { useToday } from '@/providers/ClockProvider';
+import type { TReaderStore } from '@/providers/ReaderContext';
+import { useServices } from '@/providers/ServicesProvider';
+import { getPagesAround } from '@/utils/reader/windowUtils';
+
+import { preparePhotos } from './preparePhotos';
+import useKeptPosition from './useKeptPosition';
+import useReaderWindow from './useReaderWindow';
+import type { IStart } from './useStart';
+
+// On each side of the page in view.
+const PAGES_PREPARED = 8;
+
+const createReaderStore = (
+  { window, position, mode, marks }: IStart,
+  today: string
+): TReaderStore => {
+  const store = createStore();
+  store.set(modeAtom, mode);
+  store.set(marksAtom, marks);
+  store.set(positionAtom, position);
+  store.set(showWindowAtom, window, today);
+  store.set(moveAtom, position);
+  return store;
+};
+
+/** One reader's store. The days in memory, the photos at hand and the kept position follow it. */
+const useOpenReader = (start: IStart): TReaderStore => {
+  const router = useRouter();
+  const today = useToday();
+  const { photoFiles } = useServices().device;
+  const [store] = useState(() => createReaderStore(start, today));
+  const window = useReaderWindow(useAtomValue(weekIdAtom, { store }));
+  useKeptPosition(store);
+
+  useLayoutEffect(() => {
+    if (window && !store.set(showWindowAtom, window, today)) router.goBack();
+  }, [store, window, today, router]);
+
+  useEffect(() => {
+    const prepare = (): void => {
+      const pages = getPagesAround(store.get(pagesAtom), store.get(placeAtom), PAGES_PREPARED);
+      preparePhotos(
+        photoFiles,
+        pages.flatMap((page) => (page.kind === 'photo' ? page.photo : []))
+      );
+    };
+    prepare();
+    return store.sub(placeAtom, prepare);
+  }, [store, photoFiles]);
+
+  return store;
+};
+
+export default useOpenReader;

@@ -1,0 +1,55 @@
+import type { ExtractAtomValue } from 'jotai';
+import { startTransition, useLayoutEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+
+import { dateAtom, slidesAtom, turnAtom } from '@/atoms/readerAtoms';
+import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
+import { formatDay } from '@/utils/formatUtils';
+import { getPageName } from '@/utils/reader/pageNames';
+
+import type { IPagerState } from './pager/pagerState';
+
+type TSlides = Pick<ExtractAtomValue<typeof slidesAtom>, 'slides' | 'current'> & {
+  /** The page that has been zoomed and let go, which needs all its pixels. */
+  enlarged: number | null;
+};
+
+/** Ties a pager to the position: a turn moves it, and it says which pages there are. */
+const useSlides = (pager: IPagerState): TSlides => {
+  const store = useReaderStore();
+  const { slides, current, first, last } = useReaderValue(slidesAtom);
+  const [enlarged, setEnlarged] = useState<number | null>(null);
+  const { target, range, goal, scale, zoomedIndex } = pager;
+
+  useLayoutEffect(() => range.set([first, last]), [range, first, last]);
+
+  const handleTurn = useLatestCallback((index: number): void =>
+    // The page is gliding already, and drawing the next must not hold it up.
+    startTransition(() => {
+      const before = store.get(dateAtom);
+      const page = store.set(turnAtom, index);
+      if (!page) return;
+      const day = page.day.date === before ? '' : `${formatDay(page.day.date)}. `;
+      AccessibilityInfo.announceForAccessibility(day + getPageName(page));
+    })
+  );
+
+  useAnimatedReaction(
+    () => target.get(),
+    (index) => scheduleOnRN(handleTurn, index)
+  );
+
+  useAnimatedReaction(
+    () => (goal.get() > 1 && scale.get() === goal.get() ? zoomedIndex.get() : null),
+    (index, before) => {
+      if (index !== null && index !== before) scheduleOnRN(setEnlarged, index);
+    }
+  );
+
+  return { slides, current, enlarged };
+};
+
+export default useSlides;
