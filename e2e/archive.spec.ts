@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { importArchive, passWelcome } from '../scripts/driveApp';
-import { readZip, writeZip } from '../tests/support/zips';
+import { readZip, withMethod, writeZip } from '../tests/support/zips';
 import { expect, test } from './support/test';
 
 const NOW = '2027-01-06T21:00';
@@ -103,8 +103,17 @@ test('bad files change nothing and say why, and a zip as people keep it imports'
   const flipped = Buffer.from(bytes);
   flipped[bytes.indexOf('drafts/2027-01-05-0.jpg', bytes.indexOf('PK\x03\x04', 9)) + 300] ^= 1;
   const climbing = (await writeZip({ ...files, 'xx/note': 'x' })).toString('latin1');
+  const million = { ...JSON.parse(files['diary.json'].toString()), entries: Array(1e6).fill({}) };
+  // Only its count is raised, so the limit can be named only if the list is not read first.
+  const crowded = await writeZip(files, { zip64: true });
+  const end = crowded.lastIndexOf('PK\x06\x06', undefined, 'latin1');
+  for (const field of [24, 32]) crowded.writeBigUInt64LE(200_001n, end + field);
 
   for (const [file, cause] of [
+    [await withMethod(bytes, 9), 'compressed in a way that the app cannot read'],
+    [await writeZip({ 'backup.zip': bytes }), 'holds another zip'],
+    [await writeZip({ 'diary.json': JSON.stringify(million) }), 'The entries, number 1'],
+    [crowded, 'past the limit of 200,000 files'],
     [Buffer.from('Dear diary'), 'not a zip'],
     [bytes.subarray(0, 4000), 'cut short'],
     [await writeZip({ 'Journal.json': '{}' }), 'not a Lucky Diary export'],
@@ -120,7 +129,10 @@ test('bad files change nothing and say why, and a zip as people keep it imports'
 
   const indented = JSON.stringify(JSON.parse(files['diary.json'].toString()), null, 2);
   const resaved = { ...files, 'diary.json': `\uFEFF${indented.replaceAll('\n', '\r\n')}` };
-  const inFolder = Object.entries(resaved).map(([name, content]) => [`내 일기/${name}`, content]);
+  const inFolder = Object.entries(resaved).map(([name, content]) => [
+    `내 일기/${name.toUpperCase()}`,
+    content
+  ]);
   const junk = { '__MACOSX/내 일기/._diary.json': 'junk', '내 일기/.DS_Store': 'junk' };
   await chooseFile(
     page,

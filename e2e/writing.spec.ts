@@ -75,7 +75,9 @@ test('composed text and a caption survive Back and a reload right after the last
       await keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
       // The draft is saved and the editor drawn again in the middle of the syllable.
       await expect
-        .poll(() => page.evaluate(() => localStorage['draftJournal\\journal'] ?? '[]'), { intervals: [50] })
+        .poll(() => page.evaluate(() => localStorage['draftJournal\\journal'] ?? '[]'), {
+          intervals: [50]
+        })
         .toBe('[]');
     }
     await keyboard.send('Input.insertText', { text: steps.at(-1) });

@@ -1,0 +1,229 @@
+import { QueryClient } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { Dimensions, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { getEntry, saveEntryBody } from '@/storage/entriesStorage';
+import { saveSetting } from '@/storage/settingsStorage';
+import { addDays } from '@/utils/dateUtils';
+import { formatMonthDay } from '@/utils/formatUtils';
+
+import { seedEntry } from '../support/diary';
+import { withLateSharedValues } from '../support/lateSharedValues';
+import { press, renderApp } from '../support/renderApp';
+import { ScrolledScreen } from '../support/scrolledScreen';
+
+const FIRST = '2026-11-01';
+const LINE = 56;
+
+const holdPhone = (width, height) =>
+  act(async () => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
+
+beforeEach(() => holdPhone(390, 844));
+
+const createBody = (date, count, words = 12) =>
+  Array.from(
+    { length: count },
+    (_, index) => `${date} #${index} ${'바람이 불었다 '.repeat(words)}`
+  ).join('\n');
+
+/** Every photo and paragraph is named after its day. */
+const seedDays = (count, getLength) => async (services) => {
+  for (let day = 0; day < count; day++) {
+    const date = addDays(FIRST, day);
+    const body = createBody(date, getLength(day));
+    await seedEntry(services, date, { body, readMode: 'scroll', photos: [{ id: `${date}-0` }] });
+  }
+};
+
+const getDate = ({ name }) => /\d{4}-\d\d-\d\d/.exec(name)?.[0];
+const getHeader = () => screen.getByTestId('reader-header');
+const getAtLine = (view, line = LINE) =>
+  view.inView.find((item) => getDate(item) && item.bottom > line);
+
+/** Scrolls frame by frame, and fails if anything in view moves other than with the finger. */
+const scroll = async (view, distances, lag = 1) => {
+  let before = view.inView;
+  const expectMoved = (distance = 0) => {
+    const tops = new Map(view.drawn.map(({ id, top }) => [id, top]));
+    for (const { id, name, top } of before)
+      expect([name, tops.get(id)]).toEqual([name, top - distance]);
+    before = view.inView;
+  };
+  for (const [frame, distance] of distances.entries()) {
+    expectMoved(view.native.scrollBy(distance));
+    if ((frame + 1) % lag > 0) continue;
+    // Two commits mount as one.
+    await view.deliver();
+    await view.deliver();
+    view.mount();
+    expectMoved();
+  }
+  await view.release();
+  await view.settle(expectMoved);
+};
+
+const expectHeaderOnView = (view) => {
+  const read = view.inView.filter((item) => getDate(item) && item.bottom > LINE);
+  // Its last lines count for a day. The last strip of a photo, or its ball, may go either way.
+  const dates = view.drawn
+    .filter((item) => getDate(item) && item.bottom > LINE - 200 && item.top <= read[0].top)
+    .map(getDate);
+  const allowed = read[0].top <= LINE ? [getDate(read[0])] : dates;
+  expect(getHeader()).toHaveTextContent(
+    new RegExp(`(${allowed.map(formatMonthDay).join('|')})\\b`)
+  );
+};
+
+test('through any scrolls, flings, edits and switches nothing jumps, and the header names the day in view', async () => {
+  const mounting = jest.spyOn(QueryClient.prototype, 'mount');
+  const { services } = await renderApp({
+    seed: seedDays(42, (day) => [1, 1, 6, 2, 1][day % 5]),
+    path: `read/${addDays(FIRST, 15)}`
+  });
+  let view = await ScrolledScreen.find('reader-scroller');
+  expect(getAtLine(view).name).toBe(`reader-photo-${addDays(FIRST, 15)}-0`);
+
+  const edit = async (date, stamp) => {
+    const { id, body } = await services.database.read((sql) => getEntry(sql, date));
+    await services.database.write((sql) =>
+      saveEntryBody(sql, id, `${date} added ${stamp}\n${body}`, `${stamp}`)
+    );
+    await act(() => mounting.mock.contexts.at(-1).invalidateQueries({ queryKey: ['diary'] }));
+  };
+  const reopen = async (work) => {
+    const [name, header] = [getAtLine(view).name, /\w+ \d+/.exec(getHeaderText())[0]];
+    await work();
+    view = await ScrolledScreen.find('reader-scroller');
+    expect(getHeaderText()).toContain(header);
+    return name;
+  };
+  const getHeaderText = () =>
+    getHeader()
+      .findAllByType('Text')
+      .map(({ children }) => children.filter((child) => typeof child === 'string').join(''))
+      .join(' | ');
+
+  const step = fc.record({
+    kind: fc.constantFrom('drag', 'drag', 'fling', 'fling', 'fling', 'edit', 'switch'),
+    speed: fc.integer({ min: 40, max: 400 }),
+    lag: fc.integer({ min: 1, max: 2 })
+  });
+  const steps = fc.sample(fc.noBias(step), 36);
+  const seen = new Set();
+  for (const [turn, { kind, speed, lag }] of steps.entries()) {
+    // Up to the diary's start, then down over several weeks.
+    const way = turn < 16 === (turn % 5 !== 4) ? -1 : 1;
+    if (kind === 'drag') await scroll(view, Array(2).fill(way * Math.round(speed / 2)), lag);
+    if (kind === 'fling')
+      await scroll(view, Array(6).fill(way * (200 + Math.round(speed / 2))), lag);
+    if (kind === 'edit') {
+      const next = addDays(getDate(view.inView.findLast(getDate)), 1);
+      await edit(next, turn);
+      await scroll(view, []);
+      const name = await reopen(() => edit(getDate(getAtLine(view)), turn));
+      expect(view.drawn.find((item) => item.name === name).top).toBeLessThan(LINE + 250);
+    }
+    if (kind === 'switch') {
+      await reopen(async () => {
+        await press('reader-mode-swipe');
+        await waitFor(() => expect(screen.queryByTestId('reader-scroller')).toBeNull());
+        await press('reader-mode-scroll');
+      });
+    }
+    expectHeaderOnView(view);
+    const photos = view.inView.filter(({ name }) => name.startsWith('reader-photo'));
+    expect(photos.filter(({ isSharp }) => !isSharp)).toEqual([]);
+    seen.add(getDate(getAtLine(view)));
+  }
+  expect(new Set(steps.map(({ kind }) => kind)).size).toBe(4);
+  expect([...seen]).toContain(FIRST);
+  expect([...seen].sort().at(-1) > addDays(FIRST, 20)).toBe(true);
+});
+
+test('with a day’s last lines in view, the header and Delete stay with that day', async () => {
+  await renderApp({ seed: seedDays(2, () => 3), path: `read/${FIRST}` });
+  const view = await ScrolledScreen.find('reader-scroller');
+  const last = view.drawn.find(({ name }) => name.startsWith(`${FIRST} #2`));
+
+  await scroll(view, [last.bottom - LINE - 31]);
+
+  expect(getHeader()).toHaveTextContent(/Nov 1/);
+  await press('reader-menu');
+  await press('reader-delete');
+  expect(await screen.findByText(/^Delete .*Nov 1/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['scroll', 'reader-scroller', LINE],
+  ['swipe', 'reader-writing', 24]
+])(
+  'in %s mode 50,000 characters mount a few screens, and the place outlasts text size and turning',
+  async (readMode, testID, line) => {
+    const body = createBody(FIRST, 440);
+    const offset = body.indexOf('#300 ');
+    await renderApp({
+      seed: (services) => seedEntry(services, FIRST, { body, readMode }),
+      path: `read/${FIRST}?offset=${offset}`
+    });
+    const view = await ScrolledScreen.find(testID);
+    const expectPlace = async (number) => {
+      await view.settle();
+      expect(getAtLine(view, line).name).toContain(`#${number} `);
+      expect(view.drawn.length).toBeLessThan(50);
+      const paragraphs = view.inView.filter(getDate);
+      expect(paragraphs.slice(1).map(({ top }) => top)).toEqual(
+        paragraphs.slice(0, -1).map(({ bottom }) => bottom)
+      );
+    };
+    await expectPlace(300);
+    await scroll(view, [view.drawn.find(({ name }) => name.includes('#297 ')).top - line + 40]);
+
+    await act(async () => saveSetting('readerTextScale', 1.6));
+    await expectPlace(297);
+    await holdPhone(844, 390);
+    await expectPlace(297);
+    await holdPhone(390, 844);
+    await expectPlace(297);
+
+    // On Android a swipe would select a word, and a tap would scroll its paragraph into view.
+    const isSelectable = readMode === 'scroll' || Platform.OS === 'ios';
+    expect(screen.getByText(/#297 /).props.selectable).toBe(isSelectable);
+    expect(view.element.props.scrollsChildToFocus).toBe(false);
+  }
+);
+
+test('the handle follows a drag while shared values answer late, ignores a tap, and offers the way back', async () => {
+  await renderApp({ seed: seedDays(21, () => 3), path: `read/${FIRST}` });
+  const view = await ScrolledScreen.find('reader-scroller');
+  await scroll(view, [500]);
+  const left = getAtLine(view);
+  await screen.findByTestId('reader-handle');
+  const drag = (...distances) =>
+    withLateSharedValues(() =>
+      act(async () =>
+        fireGestureHandler(getByGestureTestId('day-handle'), [
+          { state: State.BEGAN, translationY: 0 },
+          ...[0, ...distances].map((translationY) => ({ state: State.ACTIVE, translationY })),
+          { state: State.END, translationY: distances.at(-1) }
+        ])
+      )
+    );
+
+  await drag(4);
+  expect(screen.queryByTestId('reader-way-back')).toBeNull();
+  await drag(100, 200, 270);
+  await waitFor(() => expect(getHeader()).toHaveTextContent(/Nov 11/));
+  await drag(54);
+  await waitFor(() => expect(getHeader()).toHaveTextContent(/Nov 13/));
+
+  fireEvent.press(screen.getByText('Back to Nov 1, 2026'));
+  await waitFor(() => expect(getHeader()).toHaveTextContent(/Nov 1\D/));
+  expect(getAtLine(await ScrolledScreen.find('reader-scroller'))).toMatchObject({
+    name: left.name,
+    top: left.top
+  });
+  expect(screen.queryByTestId('reader-way-back')).toBeNull();
+});
