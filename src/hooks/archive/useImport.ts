@@ -15,6 +15,11 @@ interface IImportOutcome {
   kept: IKeptDay[] | null;
 }
 
+interface IAnswer {
+  staged: TStage.IStagedImport;
+  choice: TCommit.TImportChoice;
+}
+
 export interface IImportFlow {
   state: TTaskState<IImportOutcome> | null;
   /** The last import was given up, at any step. */
@@ -39,12 +44,11 @@ const useImport = (onImported?: () => void): IImportFlow => {
   const waiting = outcome && !outcome.kept ? outcome.staged : null;
 
   const { mutateAsync: commit } = useDiaryMutation(
-    async (_services, choice: TCommit.TImportChoice): Promise<IImportOutcome | null> => {
-      if (!waiting) return null;
-      const kept = await (await loadCommit()).commitImport(services, waiting, choice);
+    async (_services, { staged, choice }: IAnswer): Promise<IImportOutcome> => {
+      const kept = await (await loadCommit()).commitImport(services, staged, choice);
       // A day that was deleted from the old diary has no place in this one.
       await forget();
-      return { staged: waiting, kept };
+      return { staged, kept };
     }
   );
 
@@ -60,10 +64,11 @@ const useImport = (onImported?: () => void): IImportFlow => {
     });
 
   const handleConfirm = (choice: TCommit.TImportChoice): void =>
-    void run((task) => {
+    void run(async (task) => {
+      if (!waiting) return null;
       setIsGivenUp(false);
       task.onProgress({ stage: 'replacing' });
-      return commit(choice);
+      return commit({ staged: waiting, choice });
     });
 
   const handleClose = (): void => {
