@@ -58,7 +58,8 @@ export const getRestingBox = (locator) =>
 
 /** Waits until a swipe page has landed. */
 export const expectLanded = async (locator) => {
-  await expect.poll(async () => (await locator.boundingBox()).x).toBeCloseTo(0, 0);
+  const getMiddle = () => locator.boundingBox().then(({ x, width }) => x + width / 2);
+  await expect.poll(getMiddle).toBeCloseTo(locator.page().viewportSize().width / 2, 0);
   return getRestingBox(locator);
 };
 
