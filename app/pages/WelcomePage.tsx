@@ -22,7 +22,8 @@ const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
   const [isAccepted, setIsAccepted] = useAtom(disclaimerAcceptedAtom);
   return (
     <Screen>
-      <ScrollBody>
+      {/* Each step starts at its top. */}
+      <ScrollBody key={String(isAccepted)}>
         {isAccepted ? (
           <ReminderStep onDone={onDone} />
         ) : (

@@ -11,7 +11,7 @@ import { addDays, getInstantAt, getLocalDate, getWeekdayIndex } from './dateUtil
 import { formatWeekday } from './formatUtils';
 import { sortByTime } from './photoUtils';
 import { countCharacters, getStorableText, isBlank } from './textUtils';
-import { getDayAccess, isFillable } from './weekUtils';
+import { getDayAccess, isFillable, isLockingTonight } from './weekUtils';
 
 const LOCK_WARNING_MS = 15 * 60_000;
 
@@ -98,10 +98,6 @@ export const getLockReason = (date: string, today: string): string | null => {
 /** True from 23:45 on the last day on which an unwritten day can be filled. */
 export const isAboutToLock = (date: string, moment: IMoment): boolean => {
   const today = getLocalDate(moment);
-  const tomorrow = addDays(today, 1);
-  return (
-    isFillable(getDayAccess(date, today)) &&
-    !isFillable(getDayAccess(date, tomorrow)) &&
-    getInstantAt(tomorrow, 0, moment.zone) - moment.instant <= LOCK_WARNING_MS
-  );
+  const midnight = getInstantAt(addDays(today, 1), 0, moment.zone);
+  return isLockingTonight(date, today) && midnight - moment.instant <= LOCK_WARNING_MS;
 };

@@ -61,9 +61,9 @@ test.each([
   ['09T21:01', 'xxxxxxx', { isOpened: true }, 'Check your result | Draw 1258 · Type in the winning numbers | Result 2027-01-03'],
   ['09T21:01', 'xxxxxxx', { isOpened: true, zone: 'Australia/Sydney' }, 'The draw is today at 22:35 | Your result can be checked after it | Envelope 2027-01-03'],
   ['09T21:05', 'xxxxxxx', { result: RESULT }, '5th prize | Draw 1258 · 3 matches | Result 2027-01-03'],
-  ['05T09:00', 'xx', { last: {} }, 'Last week’s envelope has arrived | Tap to open it | Envelope 2026-12-27'],
-  ['05T09:00', 'xx', { last: { isOpened: true } }, 'Check last week’s result | Draw 1257 · Type in the winning numbers | Result 2026-12-27'],
-  ['03T09:00', '', { last: { result: RESULT } }, 'Last week: 5th prize | Draw 1257 · 3 matches | Result 2026-12-27'],
+  ['05T09:00', 'xx', { last: {} }, 'Last week’s envelope has arrived | Next envelope in 4 d 12 h | Envelope 2026-12-27'],
+  ['05T09:00', 'xx', { last: { isOpened: true } }, 'Check last week’s result | Draw 1257 · Next envelope in 4 d 12 h | Result 2026-12-27'],
+  ['03T09:00', '', { last: { result: RESULT } }, 'Last week: 5th prize | 3 matches · Next envelope in 6 d 12 h | Result 2026-12-27'],
   ['03T21:00', 'x', { last: { result: RESULT } }, 'Envelope in 6 d | 1 of 7 days written | nowhere']
 ])('on the %s with "%s" written and %j', (time, days, more, expected) => {
   expect(say(time, days, more)).toBe(expected);
@@ -149,7 +149,7 @@ test('it never offers or promises what cannot be had', () =>
         expect(+now).toBeGreaterThanOrEqual(getKoreanTime(week.id, '20:35'));
     }
     if (kind === 'sales') expect(+now).toBeLessThan(getKoreanTime(thisWeek.id, '20:00'));
-    if (kind === 'countdown') expect(status.arrivesAt).toBeGreaterThan(+now);
+    if (/envelope in/i.test(said)) expect(weekday < 6 || now.hour < 21).toBe(true);
     if (isLost) expect(said).not.toMatch(/envelope/i);
     expect(kind === 'noLine').toBe(isLost);
     expect(said).not.toMatch(/undefined|NaN|-\d| {2}/);
@@ -172,4 +172,10 @@ test('it leads with an open yesterday until 04:00, and leaves no open day withou
     expect(status.kind === 'yesterday').toBe(now.hour < 4 && openDates.includes(yesterday));
     if (status.kind === 'yesterday') expect(status.target.date).toBe(yesterday);
     if (openDates.length > 0) expect(status.target).not.toBeNull();
+  }));
+
+test('from Sunday to Thursday only an open yesterday hides the countdown', () =>
+  always(({ weekday, status, said, hasSix }) => {
+    if (weekday < 5 && !hasSix)
+      expect(/envelope in \d/i.test(said)).toBe(status.kind !== 'yesterday');
   }));

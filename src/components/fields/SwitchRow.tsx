@@ -15,22 +15,24 @@ interface ISwitchRowProps {
   testID?: string;
 }
 
+// It overhangs the track on Android, where a dark one would be lost on a dark row.
+const THUMB_COLOR = '#FFFFFF';
+// React Native Web colours the thumb apart, and its own input must not take the focus.
+const BROWSER_PROPS = { activeThumbColor: THUMB_COLOR, inert: true };
+
 /** An on or off in a `RowGroup`. The whole row is the control, which makes it an easy target. */
 const SwitchRow = ({ isOn, onChange, testID, ...row }: ISwitchRowProps): ReactElement => {
   const { colors } = useTheme();
-  const thumbColor = isOn ? colors.onAccent : colors.surface;
-  // React Native Web colours the thumb apart, and its own input must not take the focus.
-  const browserProps = { activeThumbColor: thumbColor, inert: true };
   return (
     <Tappable testID={testID} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <Row {...row}>
         <View aria-hidden className="pointer-events-none">
           <Switch
             value={isOn}
-            thumbColor={thumbColor}
+            thumbColor={THUMB_COLOR}
             trackColor={{ true: colors.accent, false: colors.soft }}
             ios_backgroundColor={colors.soft}
-            {...browserProps}
+            {...BROWSER_PROPS}
           />
         </View>
       </Row>

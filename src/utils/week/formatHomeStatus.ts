@@ -6,7 +6,7 @@ import { addDays, getLocalDate, getWeekdayIndex } from '@/utils/dateUtils';
 import { getDrawNumber } from '@/utils/drawUtils';
 import { formatList, formatLocalTime, formatWeekday } from '@/utils/formatUtils';
 import { formatOutcome } from '@/utils/outcomeUtils';
-import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
+import { getEnvelopeInstant, getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
 export interface IStatusWords {
   label: string;
@@ -66,6 +66,9 @@ export const formatHomeStatus = (
   const written = getIssuedBalls(thisWeek.balls).length;
   const needsOnlySaturday = getSixNumbers(thisWeek.balls).length === written && written > 0;
   const progress = needsOnlySaturday ? words.saturdayNeeded : words.written(written);
+  const untilEnvelope = formatTimeLeft(getEnvelopeInstant(thisWeek.id, moment.zone), moment);
+  // Last week may never be dealt with, so it must not hide this week's countdown.
+  const nextCountdown = words.nextCountdown(untilEnvelope);
   const getDraw = (weekId: string): string => WORDING.common.draw(getDrawNumber(weekId));
 
   switch (status.kind) {
@@ -85,7 +88,7 @@ export const formatHomeStatus = (
       return { label: words.saturday, note: words.saturdayNote(timeLeft) };
     case 'countdown':
       return {
-        label: words.countdown(formatTimeLeft(status.arrivesAt, moment)),
+        label: words.countdown(untilEnvelope),
         note: owedDates.length > 0 ? owed : progress
       };
     case 'noLine':
@@ -94,26 +97,24 @@ export const formatHomeStatus = (
       return { label, note: status.target ? todayOpen : note };
     }
     case 'envelope':
-      return {
-        label: status.weekId === thisWeek.id ? words.arrived : words.lastArrived,
-        note: words.arrivedNote
-      };
+      return status.weekId === thisWeek.id
+        ? { label: words.arrived, note: words.arrivedNote }
+        : { label: words.lastArrived, note: nextCountdown };
     case 'awaitingDraw':
       return {
         label: words.awaitingDraw(formatSoon(status.drawAt, moment)),
         note: words.awaitingDrawNote
       };
     case 'unchecked':
-      return {
-        label: status.weekId === thisWeek.id ? words.unchecked : words.lastUnchecked,
-        note: words.uncheckedNote(getDraw(status.weekId))
-      };
+      return status.weekId === thisWeek.id
+        ? { label: words.unchecked, note: words.uncheckedNote(getDraw(status.weekId)) }
+        : { label: words.lastUnchecked, note: `${getDraw(status.weekId)} · ${nextCountdown}` };
     case 'result': {
       const outcome = formatOutcome(status.result.rank, status.won);
-      return {
-        label: status.weekId === thisWeek.id ? outcome : words.lastResult(outcome),
-        note: `${getDraw(status.weekId)} · ${WORDING.result.matches(status.result.matchedMain.length)}`
-      };
+      const matches = WORDING.result.matches(status.result.matchedMain.length);
+      return status.weekId === thisWeek.id
+        ? { label: outcome, note: `${getDraw(status.weekId)} · ${matches}` }
+        : { label: words.lastResult(outcome), note: `${matches} · ${nextCountdown}` };
     }
   }
 };

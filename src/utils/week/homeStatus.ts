@@ -6,7 +6,6 @@ import { getSalesCloseInstant } from '@/utils/drawUtils';
 import {
   createWeek,
   getDayAccess,
-  getEnvelopeInstant,
   getSixNumbers,
   isFillable,
   isLockingTonight
@@ -63,7 +62,6 @@ const getOpenStep = (
   }
   return {
     kind: 'countdown',
-    arrivesAt: getEnvelopeInstant(thisWeek.id, moment.zone),
     target: hasSixNumbers ? toNumbers : write(owedDates.includes(today) ? today : owedDates[0])
   };
 };

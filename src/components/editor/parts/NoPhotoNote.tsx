@@ -37,7 +37,7 @@ const NoPhotoNote = ({ date, onPress }: INoPhotoNoteProps): ReactElement | null 
       onPress={onPress}
     >
       <Glyph name="missingPhoto" color="accent" />
-      <AppText variant="subtitle" color="ink" className="min-w-0 flex-1">
+      <AppText variant="subtitle" color="ink" maxScale={1.5} className="min-w-0 flex-1">
         {message}
       </AppText>
       <Glyph name="next" color="soft" size={20} />

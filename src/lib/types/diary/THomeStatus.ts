@@ -9,11 +9,8 @@ export type TNextStep = { target: THomeTarget | null } &
   /** In the small hours, yesterday is the day that the diarist means. */
   (
     | { kind: 'yesterday'; date: string }
-    | { kind: 'locking' }
+    | { kind: 'locking' | 'saturday' | 'countdown' | 'noLine' | 'firstLine' }
     | { kind: 'sales'; closesAt: number }
-    | { kind: 'saturday' }
-    | { kind: 'countdown'; arrivesAt: number }
-    | { kind: 'noLine' | 'firstLine' }
     | { kind: 'envelope' | 'unchecked'; weekId: string }
     | { kind: 'awaitingDraw'; weekId: string; drawAt: number }
     | { kind: 'result'; weekId: string; result: IDrawResult; won: number }

@@ -50,7 +50,7 @@ export const editor = {
     `The file of photo ${position} is missing. Remove that photo and add it again.`,
   entryGone: 'This day has been deleted. Your writing is kept as its draft.',
 
-  locksSoon: 'This day locks at midnight. Complete it soon.',
+  locksSoon: 'This day locks at midnight.',
   lockedDraft: 'Your draft stays here to read and copy until you discard it.',
   copy: 'Copy',
   copied: 'Copied',
@@ -85,7 +85,7 @@ export const editor = {
     ballOf: (day: string): string => `Your ${day} ball`,
     toGo: (count: number): string =>
       `${count} more ${count === 1 ? 'day' : 'days'} for your six numbers.`,
-    noLine: 'A day is missing, so this week has no line. Your entry and its ball are kept.',
+    noLine: 'This week has no line, but the ball is yours. A new line begins on Sunday.',
     sixth: 'The sixth ball',
     sixNumbers: 'Your six numbers are all here. Write on Saturday too, to get the envelope.',
     seeNumbers: 'See the six numbers',

@@ -29,6 +29,7 @@ export const week = {
     saturday: 'Write today by midnight',
     saturdayNote: (time: string): string => `${time} left, or no envelope or result`,
     countdown: (time: string): string => `Envelope in ${time}`,
+    nextCountdown: (time: string): string => `Next envelope in ${time}`,
     writeToday: 'Write today to get its ball',
     owed: (days: string): string => `Write ${days} before Saturday`,
     written: (count: number): string => `${count} of 7 days written`,

@@ -83,12 +83,12 @@ export const editor: typeof english = {
   arrival: {
     ballOf: (day) => `${day}의 공`,
     toGo: (count) => `여섯 번호까지 공 ${count}개 남았어요.`,
-    noLine: '빠진 날이 있어서 이번 주는 한 줄이 되지 않아요. 일기와 공은 그대로 남아요.',
+    noLine: '이번 주는 한 줄이 없지만 공은 남아요.\n새 줄은 일요일에 시작돼요.',
     sixth: '여섯 번째 공',
-    sixNumbers: '여섯 번호가 다 모였어요. 토요일 일기까지 쓰면 봉투가 와요.',
+    sixNumbers: '여섯 번호가 다 모였어요.\n토요일 일기까지 쓰면 봉투가 와요.',
     seeNumbers: '여섯 번호 보기',
     seventh: '일곱 번째 공',
-    envelopeComing: '한 줄을 다 채웠어요. 봉투는 토요일 21:00에 와요.',
+    envelopeComing: '한 줄을 다 채웠어요.\n봉투는 토요일 21:00에 와요.',
     envelopeHere: '한 줄을 다 채웠어요. 봉투가 도착했어요.',
     openEnvelope: '봉투 열기',
     tapToContinue: '눌러서 계속'

@@ -14,7 +14,7 @@ export const week: typeof english = {
     today: '오늘',
     tomorrow: '내일',
     at: (day, time) => `${day} ${time}`,
-    earlierDays: (count) => `지난 ${count}일`,
+    earlierDays: (count) => `빠진 ${count}일`,
     // A weekday and a count of days both end in 일, so the particle is always 과.
     andToday: (days) => `${days.join(', ')}과 오늘`,
 
@@ -26,8 +26,9 @@ export const week: typeof english = {
     saturdayNeeded: '토요일까지 써야 봉투를 받고 당첨도 확인해요',
     saturdayToday: '오늘 일기를 자정까지 써야 봉투를 받고 당첨도 확인해요',
     saturday: '오늘 일기를 자정까지 써 주세요',
-    saturdayNote: (time) => `${time} 남음 · 써야 봉투를 받고 당첨도 확인해요`,
+    saturdayNote: (time) => `${time} 남음 · 봉투와 당첨 확인에 필요해요`,
     countdown: (time) => `봉투 도착까지 ${time}`,
+    nextCountdown: (time) => `다음 봉투까지 ${time}`,
     writeToday: '오늘 일기를 쓰고 공을 받아 보세요',
     owed: (days) => `${days} 일기는 금요일까지 쓸 수 있어요`,
     written: (count) => `7일 중 ${count}일을 썼어요`,

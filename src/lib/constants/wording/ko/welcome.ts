@@ -5,7 +5,7 @@ export const welcome: typeof english = {
   tagline: '하루를 쓰면 공 하나, 일주일이면 로또 6/45 한 줄.',
   week: {
     photo: '하루에 글 몇 줄과 그날 찍은 사진 한 장이면 돼요.',
-    locks: '빠진 날은 금요일 자정까지 채울 수 있고, 그 뒤에는 잠겨요.',
+    locks: '빠진 날은 금요일까지 채워요. 그 뒤엔 잠겨요.',
     envelope: '7일을 모두 쓰면 토요일 밤 9시에 봉투가 와요.'
   },
   disclaimer: {
