@@ -60,17 +60,19 @@ test("an import's theme applies at once, icon included", async ({ app, page }, t
 
 test('before any of the app has loaded, the page already has the saved theme', async ({
   app,
-  page
+  page,
+  context
 }) => {
   await app.launch({ path: '/settings' });
+  const loading = await context.newPage();
+  // These requests are never answered.
+  await loading.route('**/*.js', () => undefined);
   for (const name of THEME_NAMES) {
     await page.getByTestId(`theme-${name}`).tap();
-    await page.route('**/*.js', (route) => route.abort());
-    await page.reload();
-    await expect(page.locator('#root')).toBeEmpty();
     await expectGroundAndIcon(page, name);
-    await page.unrouteAll();
-    await page.reload();
+    await loading.goto('/', { waitUntil: 'commit' });
+    await expect(loading.locator('#root')).toBeEmpty();
+    await expectGroundAndIcon(loading, name);
   }
 });
 

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { createCapturedPicture } from '../scripts/sampleDiary/createCapturedPicture';
 import { addPhotos, browseFor, completeDay, writeDay } from '../scripts/writeDay';
+import { getPoint } from './support/getPoint';
 import { getStoredPhotos } from './support/storedPhotos';
 import { expect, test } from './support/test';
 
@@ -10,14 +11,6 @@ const WEDNESDAY = '2027-01-06';
 const WRITING = { at: '2027-01-06T21:00', path: `/write/${WEDNESDAY}` };
 
 const getSlotBall = (page, date) => page.getByTestId(`slot-${date}`).getByTestId('ball');
-
-/** A point in a control, once it has stopped moving and nothing covers it. */
-const getPoint = async (control, across = 0.5) => {
-  await expect(control.page().getByTestId('tap-shield')).toHaveCount(0);
-  await control.tap({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
-  return [x + width * across, y + height / 2];
-};
 
 const asJpeg = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
