@@ -7,10 +7,13 @@ import {
   addDays,
   getInstantAt,
   getLocalDate,
+  getLocalTime,
   getSaturday,
   getWeekdayIndex,
   getWeekId
 } from './dateUtils';
+
+const SMALL_HOURS_END = 4;
 
 export const getDayAccess = (date: string, today: string): TDayAccess => {
   if (date === today) return 'empty';
@@ -25,6 +28,16 @@ export const isFillable = (access: TDayAccess): access is 'empty' | 'backfillabl
 /** Whether a day that is open now closes at the coming midnight. */
 export const isLockingTonight = (date: string, today: string): boolean =>
   isFillable(getDayAccess(date, today)) && !isFillable(getDayAccess(date, addDays(today, 1)));
+
+/** Until 04:00, a yesterday that is still open is the day that the diarist means. */
+export const isLastNight = (date: string, moment: IMoment): boolean => {
+  const today = getLocalDate(moment);
+  return (
+    getLocalTime(moment).hour < SMALL_HOURS_END &&
+    date === addDays(today, -1) &&
+    isFillable(getDayAccess(date, today))
+  );
+};
 
 export const createDaySlot = (
   { entries, draftDates, diaryStart }: IStoredDays,

@@ -249,12 +249,14 @@ test('an edit is a draft until it is saved or discarded, and the ball stays', as
   const [original] = await getEntries(app);
   await type('editor-body', 'Second thoughts');
   await pressNth('editor-remove', 0);
-  await app.restart(`write/${MONDAY}`);
+  await app.restart(`read/${MONDAY}`);
+  await press('reader-unsaved');
   expect(await getText('editor-body')).toBe('Second thoughts');
 
   await press('editor-discard');
   await press('editor-agree');
-  await waitUntilGone('editor-body');
+  await screen.findByTestId('reader-menu');
+  await waitUntilGone('reader-unsaved');
   expect(await getEntries(app)).toEqual([original]);
   expect(await app.device.photoFiles.list()).toHaveLength(2);
 

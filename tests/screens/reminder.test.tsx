@@ -137,6 +137,18 @@ test('Complete drops tonight, and tapping an old reminder makes no second entry'
   );
 });
 
+test.each([
+  ['2027-01-07T00:30', TODAY, 'Wednesday, Jan 6'],
+  ['2027-01-07T04:00', TODAY, 'Thursday, Jan 7'],
+  ['2027-01-09T00:30', '2027-01-08', 'Saturday, Jan 9']
+])('at %s, the reminder of %s opens %s', async (at, date, title) => {
+  const { scheduler } = await start({}, { at });
+  await screen.findByTestId('week-status');
+  await act(async () => scheduler.tap({ kind: 'reminder', date }));
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
 test('passing minutes, and writes that fill no day, schedule nothing anew', async () => {
   const { device, scheduler, expectNext } = await start(
     {},

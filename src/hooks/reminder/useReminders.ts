@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { logFailure } from '@/device/log';
@@ -6,6 +7,7 @@ import useRouter from '@/hooks/useRouter';
 import { useServices } from '@/providers/ServicesProvider';
 import { getEntry } from '@/storage/entriesStorage';
 import { getLocalDate, getWeekId } from '@/utils/dateUtils';
+import { isLastNight } from '@/utils/weekUtils';
 
 import useReminderSync from './useReminderSync';
 
@@ -20,10 +22,11 @@ const useReminders = (): void => {
       if (tap.kind === 'envelope') {
         return router.navigate('Envelope', { weekId: getWeekId(tap.date) });
       }
-      // However old the reminder is, it leads to today.
-      const date = getLocalDate(device.clock.getMoment());
+      const moment = device.clock.getMoment();
+      const date = isLastNight(tap.date, moment) ? tap.date : getLocalDate(moment);
       const entry = await database.read((sql) => getEntry(sql, date));
-      if (entry) router.push('Reader', { date });
+      // Outside the stack's screens the router has no `push`.
+      if (entry) router.dispatch(StackActions.push('Reader', { date }));
       else router.navigate('Editor', { date });
     };
     return device.reminderScheduler.watchTaps((tap) => {

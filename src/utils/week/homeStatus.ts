@@ -1,17 +1,17 @@
 import type { IRecentWeeks, IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
 import type { THomeStatus, THomeTarget, TNextStep } from '@/lib/types/diary/THomeStatus';
 import type { IMoment } from '@/lib/types/IMoment';
-import { addDays, getInstantAt, getLocalDate, getLocalTime, getWeekDates } from '@/utils/dateUtils';
+import { addDays, getInstantAt, getLocalDate, getWeekDates } from '@/utils/dateUtils';
 import { getSalesCloseInstant } from '@/utils/drawUtils';
 import {
   createWeek,
   getDayAccess,
   getSixNumbers,
   isFillable,
+  isLastNight,
   isLockingTonight
 } from '@/utils/weekUtils';
 
-const SMALL_HOURS_END = 4;
 const DRAW_AFTER_CLOSING_MS = 35 * 60_000;
 
 const isDelivered = ({ id, balls, deliveredAt }: IWeekFacts, moment: IMoment): boolean =>
@@ -41,14 +41,12 @@ const getOpenStep = (
   moment: IMoment
 ): TNextStep => {
   const today = getLocalDate(moment);
-  const yesterday = addDays(today, -1);
+  const yesterday = owedDates.find((date) => isLastNight(date, moment));
   const hasSixNumbers = getSixNumbers(thisWeek.balls).length > 0;
   const toNumbers = { screen: 'Numbers', weekId: thisWeek.id } as const;
   const closesAt = getSalesCloseInstant(thisWeek.id);
 
-  if (getLocalTime(moment).hour < SMALL_HOURS_END && owedDates.includes(yesterday)) {
-    return { kind: 'yesterday', date: yesterday, target: write(yesterday) };
-  }
+  if (yesterday) return { kind: 'yesterday', date: yesterday, target: write(yesterday) };
   const canBuy = hasSixNumbers && moment.instant < closesAt && !thisWeek.purchase?.bought;
   if (canBuy && closesAt < (locksAt ?? Infinity))
     return { kind: 'sales', closesAt, target: toNumbers };
