@@ -11,7 +11,8 @@ const diary = {
     { date: '2025-01-06', body: '첫눈이 왔다.' },
     ...Array.from({ length: 30 }, (_, index) => ({
       date: addDays('2026-03-01', index),
-      body: `Rain, day ${index}.`
+      readMode: 'scroll',
+      body: `${filler}Rain, day ${index}.`
     })),
     { date: '2026-04-05', photos: [{}, {}, { caption: '북한산 둘레길 입구' }] },
     { date: '2027-01-03', body: `${filler}지수랑 북한산에 다녀왔다.\n\n${filler}` }
@@ -27,8 +28,7 @@ test('a search opens the reader at its words, comes back to the same results and
   const results = page.getByTestId(/^find-result-/);
   const result = (date) => page.getByTestId(`find-result-${date}`);
   const top = (testID) => page.getByTestId(testID).filter({ visible: true }).last();
-  await page.getByTestId('reader-menu').tap();
-  await page.getByTestId('reader-find').tap();
+  await page.getByTestId('reader-date').tap();
   await expect(page.getByTestId('find-anniversary-2025-01-06')).toContainText('2 years ago today');
 
   const keyboard = await context.newCDPSession(page);
@@ -58,6 +58,7 @@ test('a search opens the reader at its words, comes back to the same results and
 
   await result('2026-04-05').tap();
   await expect(top('reader-photo-2026-04-05-2')).toBeInViewport();
+  await expect(top('reader-caption').getByTestId('marked-word')).toBeInViewport();
   await top('reader-menu').tap();
   await page.getByTestId('reader-delete').tap();
   await page.getByTestId('delete-confirm').tap();
@@ -66,16 +67,19 @@ test('a search opens the reader at its words, comes back to the same results and
   await expect(result('2026-04-05')).toHaveCount(1);
 });
 
-test('results keep their scroll behind the reader, and a month turns the calendar', async ({
+test('results keep their scroll behind the continuous reader, and a month turns the calendar or opens', async ({
   app,
   page
 }) => {
   await app.launch({ at: '2027-01-06T12:00', diary, path: '/calendar' });
   await page.getByTestId('calendar-find').tap();
   await page.getByTestId('find-field').fill('RAIN');
-  const far = page.getByTestId('find-result-2026-03-12');
+  const far = page.getByTestId('find-result-2026-03-18');
+  await far.waitFor();
+  await expect(far).not.toBeInViewport();
   await far.tap();
-  await expect(page).toHaveURL(/\/read\/2026-03-12/);
+  const mark = page.getByTestId('reader-text-2026-03-18').getByTestId('marked-word');
+  await expect(mark).toBeInViewport({ ratio: 1 });
   await page.goBack();
   await expect(far).toBeInViewport();
 
@@ -83,4 +87,10 @@ test('results keep their scroll behind the reader, and a month turns the calenda
   await page.getByTestId('find-month-2025-01').tap();
   await expect(page.getByTestId('calendar-period')).toHaveText('January 2025');
   await expect(page.getByTestId('calendar-day-2025-01-06').locator('img')).toBeInViewport();
+
+  await page.getByTestId('calendar-day-2025-01-06').tap();
+  await page.getByTestId('reader-menu').tap();
+  await page.getByTestId('reader-find').tap();
+  await page.getByTestId('find-month-2026-04').tap();
+  await expect(page.getByTestId('reader-photo-2026-04-05-0')).toBeInViewport();
 });

@@ -2,10 +2,9 @@ import { WORDING } from '@/lib/constants/wording';
 import type { IDrawResult } from '@/lib/types/diary/IDrawResult';
 import type { IWeekWithBalls } from '@/lib/types/diary/IWeek';
 
-import { getWeekDates } from './dateUtils';
 import { formatWon } from './numberUtils';
-import { formatOutcome } from './outcomeUtils';
-import { getDayAccess, getIssuedBalls } from './weekUtils';
+import { formatOutcome, getLineStatus } from './outcomeUtils';
+import { getIssuedBalls } from './weekUtils';
 
 /** What a week has come to. */
 export interface IWeekStanding {
@@ -16,17 +15,12 @@ export interface IWeekStanding {
 
 const words = WORDING.calendar;
 
-/** False once an unwritten day has locked, which on a Saturday is before the week has ended. */
-export const canHaveLine = ({ id, balls }: IWeekWithBalls, today: string): boolean =>
-  getWeekDates(id).every(
-    (date, index) => balls[index] !== null || getDayAccess(date, today) !== 'closed'
-  );
-
 const formatUnchecked = (week: IWeekWithBalls, today: string): string => {
   const written = getIssuedBalls(week.balls).length;
-  if (week.status === 'delivered') return words.notChecked;
-  if (week.status === 'complete') return words.envelopeDue;
-  if (canHaveLine(week, today)) return words.written(written);
+  const status = getLineStatus(week, today);
+  if (status === 'delivered') return words.notChecked;
+  if (status === 'complete') return words.envelopeDue;
+  if (status === 'open') return words.written(written);
   return written === 0 ? words.unwritten : `${words.noLine} · ${words.written(written)}`;
 };
 

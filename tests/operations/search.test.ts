@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { databaseFile } from 'expo-sqlite';
 import fc from 'fast-check';
 
 import { advanceSearchIndex } from '@/operations/advanceSearchIndex';
@@ -68,4 +72,15 @@ test('days are read newest first in short jobs, and an edit reads only its own d
   const edited = await advanceSearchIndex(services.database, whole);
   expect(edited.days.map((day, at) => day === whole.days[at])).toEqual([true, true, false, true]);
   expect(getDates(searchDays(edited.days, '바다'))).toEqual([dates[2]]);
+});
+
+test('a diary of version 1 is searchable whole', async () => {
+  const readFixture = (name) => readFileSync(join(__dirname, '../fixtures/version-1', name));
+  const { entries } = JSON.parse(readFixture('expected.json'));
+  await databaseFile.write(new Uint8Array(readFixture('diary.db')));
+
+  const { days } = await readWhole((await openTestServices()).database);
+
+  expect(days).toHaveLength(entries.length);
+  for (const { date, body } of entries) expect(getDates(searchDays(days, body))).toContain(date);
 });

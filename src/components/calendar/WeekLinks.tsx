@@ -10,8 +10,7 @@ import useWeek from '@/hooks/useWeek';
 import { WORDING } from '@/lib/constants/wording';
 import { useToday } from '@/providers/ClockProvider';
 import { formatMatches } from '@/utils/comparisonUtils';
-import { formatPurchase } from '@/utils/outcomeUtils';
-import { canHaveLine } from '@/utils/weekStanding';
+import { formatPurchase, getLineStatus } from '@/utils/outcomeUtils';
 
 const words = WORDING.calendar;
 
@@ -26,14 +25,14 @@ const WeekLinks = ({ weekId }: { weekId: string }): ReactElement | null => {
   if (!week || !records) return null;
 
   const { result, purchase } = records;
-  const isBroken = !canHaveLine(week, today);
-  const unchecked = isBroken ? words.nothingToCheck : words.notChecked;
+  const status = getLineStatus(week, today);
+  const unchecked = status === 'incomplete' ? words.nothingToCheck : words.notChecked;
   const links = [
     {
       screen: 'Envelope',
       icon: 'envelope',
       label: words.envelope,
-      note: words.envelopeStates[isBroken ? 'incomplete' : week.status]
+      note: words.envelopeStates[status]
     },
     {
       screen: 'Result',

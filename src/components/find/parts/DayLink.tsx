@@ -30,7 +30,7 @@ const DayLink = ({ day, target, label, testID, children }: IDayLinkProps): React
     <Tappable
       testID={testID}
       aria-label={`${label}, ${WORDING.common.ball(day.ball)}`}
-      className="flex-row items-center gap-3 border-t border-line px-4 py-2.5"
+      className="flex-row items-center gap-3 border-t border-line px-4 py-3"
       onPressIn={handlePressIn}
       onPress={handleOpen}
     >

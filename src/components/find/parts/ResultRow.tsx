@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import AppText from '@/components/text/AppText';
 import MarkedText from '@/components/text/MarkedText';
@@ -19,6 +20,8 @@ const getPrefix = ({ place }: IExcerpt): string =>
   'photoId' in place ? `${WORDING.find.inCaption} ` : '';
 
 const ResultRow = ({ day, marks }: IResultRowProps): ReactElement => {
+  // With large text, two lines could end before the match.
+  const lines = useWindowDimensions().fontScale > 1.2 ? 4 : 2;
   const { date } = day;
   const excerpts = getExcerpts(day, marks.split(' '));
   return (
@@ -32,7 +35,7 @@ const ResultRow = ({ day, marks }: IResultRowProps): ReactElement => {
         {formatFullShortDay(date)}
       </AppText>
       {excerpts.map((excerpt, index) => (
-        <AppText key={index} variant="subtitle" color="ink" numberOfLines={2} maxScale={1.7}>
+        <AppText key={index} variant="subtitle" color="ink" numberOfLines={lines} maxScale={1.7}>
           {getPrefix(excerpt)}
           <MarkedText text={excerpt.text} marks={marks} />
         </AppText>

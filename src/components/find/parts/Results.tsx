@@ -32,7 +32,8 @@ const Results = ({ search, bottomInset }: IResultsProps): ReactElement => {
       renderItem={({ item }) => <ResultRow day={item} marks={getWords(item).join(' ')} />}
       ListEmptyComponent={isWhole ? <EmptyLine message={WORDING.find.tryOtherWords} /> : null}
       onEndReached={search.handleReachEnd}
-      windowSize={5}
+      // Each key draws every mounted row again.
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
       onScrollBeginDrag={Keyboard.dismiss}

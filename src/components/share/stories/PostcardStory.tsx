@@ -76,13 +76,13 @@ const PostcardStory = ({ date, ball, text, photos }: IStory): ReactElement => (
       {[formatWeekday(getWeekdayIndex(date)), formatFullDate(date)].map((line, row) => (
         <Box
           key={row}
-          x={334}
+          x={330}
           y={208 + row * 44}
-          w={128}
+          w={138}
           h={36}
           style={{ borderBottomWidth: 1, borderColor: faded }}
         >
-          <Lettering font="NanumPenScript" size={26} color={navy}>
+          <Lettering font="NanumPenScript" size={24} color={navy}>
             {line}
           </Lettering>
         </Box>
