@@ -5,7 +5,7 @@ import { Provider as AtomProvider, useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { themeNameAtom } from '@/atoms/settingAtoms';
 import TapShield from '@/components/buttons/TapShield';
@@ -29,7 +29,7 @@ const { common } = WORDING;
 void preventAutoHideAsync();
 
 const Diary = ({ device }: { device: TDevice }): ReactElement => {
-  const { services, error, handleRetry } = useLaunch(device);
+  const { diary, error, handleRetry } = useLaunch(device);
   const width = useReaderWidth();
   const theme = THEMES[useAtomValue(themeNameAtom)];
 
@@ -48,8 +48,8 @@ const Diary = ({ device }: { device: TDevice }): ReactElement => {
             <TextButton label={common.tryAgain} onPress={handleRetry} />
           </FailureView>
         )}
-        {services && (
-          <ServicesProvider services={services}>
+        {diary && (
+          <ServicesProvider {...diary}>
             <ClockProvider>
               <ScreenBoundary>
                 <Navigation />
@@ -64,7 +64,7 @@ const Diary = ({ device }: { device: TDevice }): ReactElement => {
 
 const App = ({ device = realDevice }: { device?: TDevice }): ReactElement => (
   <GestureHandlerRootView>
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <AtomProvider>
           <Diary device={device} />

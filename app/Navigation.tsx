@@ -8,8 +8,8 @@ import useAppIcon from '@/hooks/settings/useAppIcon';
 import { WORDING } from '@/lib/constants/wording';
 import { useTheme } from '@/providers/ThemeContext';
 
+import { WelcomePage } from './lateScreens';
 import { LINKING } from './linking';
-import WelcomePage from './pages/WelcomePage';
 import RootStack from './RootStack';
 
 const Navigation = (): ReactElement => {

@@ -15,18 +15,21 @@ import useReminders from '@/hooks/reminder/useReminders';
 import { BACK_EDGE, TURNING_SCREENS } from '@/lib/constants/reader';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
-import EditorModal from './modals/EditorModal';
-import FindModal from './modals/FindModal';
-import NumbersModal from './modals/NumbersModal';
-import PhotoModal from './modals/PhotoModal';
-import PurchaseModal from './modals/PurchaseModal';
-import DayMapPage from './pages/DayMapPage';
-import EnvelopePage from './pages/EnvelopePage';
-import ReaderPage from './pages/ReaderPage';
-import ResultPage from './pages/ResultPage';
-import ShareDayPage from './pages/ShareDayPage';
-import ShareWeekPage from './pages/ShareWeekPage';
+import {
+  DayMapPage,
+  EditorModal,
+  EnvelopePage,
+  FindModal,
+  NumbersModal,
+  PhotoModal,
+  PurchaseModal,
+  ReaderPage,
+  ResultPage,
+  ShareDayPage,
+  ShareWeekPage
+} from './lateScreens';
 import Tabs from './Tabs';
+import usePreloading from './usePreloading';
 
 const Stack = createStackNavigator<TRoutes>();
 
@@ -62,6 +65,7 @@ const SHEET: StackNavigationOptions = {
 const RootStack = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   useReminders();
+  usePreloading();
 
   const getSeeThrough = (onIos: StackNavigationOptions['animation']): StackNavigationOptions => ({
     ...SEE_THROUGH,

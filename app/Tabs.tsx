@@ -11,9 +11,7 @@ import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
 import type { TTabRoutes } from '@/lib/types/TRoutes';
 
-import CalendarTab from './tabs/CalendarTab';
-import SettingsTab from './tabs/SettingsTab';
-import StatsTab from './tabs/StatsTab';
+import { CalendarTab, SettingsTab, StatsTab } from './lateScreens';
 import ThisWeekTab from './tabs/ThisWeekTab';
 
 const TAB_ICONS: Record<keyof TTabRoutes, TIconName> = {

@@ -33,7 +33,9 @@
     </style>
   </head>
   <body>
-    <noscript>Lucky Diary needs JavaScript.</noscript>
+    <noscript
+      >Lucky Diary needs JavaScript. <span lang="ko">자바스크립트를 켜 주세요.</span></noscript
+    >
     <div id="root"></div>
   </body>
 </html>

@@ -1,7 +1,14 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/ServicesProvider';
-import type { TSql } from '@/storage/database';
+import type { IDatabase, TSql } from '@/storage/database';
+
+export type TDiaryRead<TData> = [key: readonly unknown[], read: (sql: TSql) => Promise<TData>];
+
+export const getDiaryQuery = <TData>(
+  database: IDatabase,
+  ...[key, read]: TDiaryRead<TData>
+): UseQueryOptions<TData> => ({ queryKey: ['diary', ...key], queryFn: () => database.read(read) });
 
 /**
  * Reads the database, and again after each `useDiaryMutation`. Undefined while it loads.
@@ -16,12 +23,7 @@ const useDiaryQuery = <TData>(
   >
 ): TData | undefined => {
   const { database } = useServices();
-  return useQuery({
-    queryKey: ['diary', ...key],
-    queryFn: () => database.read(read),
-    throwOnError: true,
-    ...options
-  }).data;
+  return useQuery({ ...getDiaryQuery(database, key, read), throwOnError: true, ...options }).data;
 };
 
 export default useDiaryQuery;

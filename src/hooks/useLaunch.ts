@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
@@ -7,24 +8,52 @@ import { THEMES } from '@/lib/constants/themes';
 import { openDiary, sweepLeftovers } from '@/operations/launch';
 import type { IServices } from '@/operations/services';
 import { getSetting } from '@/storage/settingsStorage';
+import { getLocalDate, getWeekId } from '@/utils/dateUtils';
+
+import { getDiaryQuery } from './useDiaryQuery';
+import { getWeeksRead } from './week/useThisWeek';
 
 // After the first screen is up, so that launch does not grow with the diary.
 const SWEEP_DELAY_MS = 3000;
 
+interface IOpenDiary {
+  services: IServices;
+  queryClient: QueryClient;
+}
+
 interface ILaunch {
-  services?: IServices;
+  diary?: IOpenDiary;
   error?: unknown;
 }
 
+// The data is local: it needs no network, and is stale only after one of the app's own writes.
+const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 }
+    }
+  });
+
+/** Reads the week while the fonts load, so that the first screen is drawn once, and whole. */
+const openAtThisWeek = async (device: TDevice): Promise<IOpenDiary> => {
+  const services = await openDiary(device);
+  const queryClient = createQueryClient();
+  const weekId = getWeekId(getLocalDate(device.clock.getMoment()));
+  await queryClient.prefetchQuery(getDiaryQuery(services.database, ...getWeeksRead(weekId)));
+  return { services, queryClient };
+};
+
 const launch = async (device: TDevice): Promise<ILaunch> => {
-  const fontsLoaded = device.fonts
-    .prepare(THEMES[getSetting('theme')])
-    .catch((error) => logFailure('Loading fonts', error));
-  const outcome = await openDiary(device).then(
-    (services) => ({ services }),
-    (error) => ({ error })
-  );
-  await fontsLoaded;
+  const [outcome] = await Promise.all([
+    openAtThisWeek(device).then(
+      (diary) => ({ diary }),
+      (error) => ({ error })
+    ),
+    device.fonts
+      .prepare(THEMES[getSetting('theme')])
+      .catch((error) => logFailure('Loading fonts', error))
+  ]);
   return outcome;
 };
 
@@ -38,9 +67,9 @@ const useLaunch = (device: TDevice): ILaunch & { handleRetry: () => void } => {
       return;
     }
     void hideAsync();
-    const { services } = outcome;
-    if (!services) return;
-    const timer = setTimeout(() => sweepLeftovers(services), SWEEP_DELAY_MS);
+    const { diary } = outcome;
+    if (!diary) return;
+    const timer = setTimeout(() => sweepLeftovers(diary.services), SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [device, outcome]);
 

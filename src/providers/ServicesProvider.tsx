@@ -1,23 +1,15 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode, use, useEffect } from 'react';
 
 import type { IServices } from '@/operations/services';
 
 interface IServicesProviderProps {
   services: IServices;
+  queryClient: QueryClient;
   children: ReactNode;
 }
 
 const ServicesContext = createContext<IServices | null>(null);
-
-// The data is local: it needs no network, and is stale only after one of the app's own writes.
-const createQueryClient = (): QueryClient =>
-  new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 }
-    }
-  });
 
 export const useServices = (): IServices => {
   const services = use(ServicesContext);
@@ -25,9 +17,11 @@ export const useServices = (): IServices => {
   return services;
 };
 
-const ServicesProvider = ({ services, children }: IServicesProviderProps): ReactElement => {
-  const [queryClient] = useState(createQueryClient);
-
+const ServicesProvider = ({
+  services,
+  queryClient,
+  children
+}: IServicesProviderProps): ReactElement => {
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (

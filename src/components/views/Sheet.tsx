@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/lib/constants/layout';
 
+import EscapeKey from './parts/EscapeKey';
 import SheetScrim, { ScrimContext } from './parts/SheetScrim';
 
 export interface ISheetProps {
@@ -73,6 +74,7 @@ const Sheet = ({
       onAccessibilityEscape={onClose}
       className="sheet-frame absolute inset-0"
     >
+      {label !== undefined && <EscapeKey onPress={onClose} />}
       <ScrimContext value={{ isPinned, isUndimmed }}>
         <BottomSheet
           ref={sheet}

@@ -1,6 +1,8 @@
 import type { ITheme } from '@/lib/types/ITheme';
 
+/** A phone's build embeds every font, so there is nothing to load. */
 export const fonts = {
-  /** Resolves once the first screen's text can be drawn. A phone's fonts are part of the app. */
-  prepare: async (_theme: ITheme): Promise<void> => undefined
+  /** Resolves once the screen in view can be drawn in the theme. */
+  prepare: async (_theme: ITheme): Promise<void> => undefined,
+  preloadWriting: (_theme: ITheme): void => undefined
 };

@@ -10,6 +10,7 @@ import PretendardBold from 'pretendard/dist/public/static/alternative/Pretendard
 import Pretendard from 'pretendard/dist/public/static/alternative/Pretendard-Regular.ttf';
 
 import { getFontFamily, type TFontName } from '@/lib/constants/fonts';
+import { LANGUAGE } from '@/lib/constants/language';
 
 import type { fonts as phoneFonts } from './fonts';
 
@@ -34,8 +35,8 @@ document.head.appendChild(document.createElement('style')).textContent = Object.
   })
   .join('');
 
-// Late enough to leave launch alone, and soon enough for the first day that is opened.
-const WRITING_FONT_DELAY_MS = 400;
+// The page's language chooses the fallback fonts, and a screen reader's voice.
+document.documentElement.lang = LANGUAGE;
 
 const load = (name: TFontName): Promise<unknown> =>
   document.fonts.load(`16px ${getFontFamily(name)}`);
@@ -46,7 +47,7 @@ export const fonts: typeof phoneFonts = {
     // This Week sets no writing, whose font is the largest. The reader measures it as it opens.
     if (location.pathname !== '/') needed.push(writing);
     await Promise.all(needed.map(load));
-    // Should this fail, the browser falls back to a font of its own.
-    setTimeout(() => load(writing).catch(() => undefined), WRITING_FONT_DELAY_MS);
-  }
+  },
+  // Should this fail, the browser falls back to a font of its own.
+  preloadWriting: (theme) => void load(theme.fonts.writing).catch(() => undefined)
 };

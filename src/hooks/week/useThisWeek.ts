@@ -1,6 +1,6 @@
 import useReaderWarmUp from '@/hooks/reader/useReaderWarmUp';
-import useDiaryQuery from '@/hooks/useDiaryQuery';
-import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
+import useDiaryQuery, { type TDiaryRead } from '@/hooks/useDiaryQuery';
+import type { IDaySlot, IStoredDays } from '@/lib/types/diary/IDaySlot';
 import type { IRecentWeeks } from '@/lib/types/diary/IRecentWeeks';
 import { useToday } from '@/providers/ClockProvider';
 import { getRecentWeeks } from '@/storage/week/weekReads';
@@ -14,10 +14,15 @@ interface IThisWeek {
   slots: IDaySlot[];
 }
 
+export const getWeeksRead = (weekId: string): TDiaryRead<IRecentWeeks & IStoredDays> => [
+  ['recentWeeks', weekId],
+  (sql) => getRecentWeeks(sql, weekId)
+];
+
 const useThisWeek = (): IThisWeek => {
   const today = useToday();
   const weekId = getWeekId(today);
-  const weeks = useDiaryQuery(['recentWeeks', weekId], (sql) => getRecentWeeks(sql, weekId));
+  const weeks = useDiaryQuery(...getWeeksRead(weekId));
   useReaderWarmUp(weekId);
 
   const slots = weeks ? getWeekDates(weekId).map((date) => createDaySlot(weeks, date, today)) : [];
