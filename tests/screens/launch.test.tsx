@@ -27,9 +27,6 @@ const getEvaluated = () =>
 test('This Week shows before anything else is loaded, a day’s screens follow, and the rest waits for its use', async () => {
   await renderApp();
   await screen.findByTestId('week-status');
-  console.log(
-    Object.keys(require.cache).filter((p) => !/\/tests\//.test(p)).length,
-    Object.keys(require.cache).filter((p) => !/node_modules|\/tests\//.test(p)).length
   expect(getEvaluated()).toEqual([]);
 
   mockAfterPaint.forEach((work) => work());
