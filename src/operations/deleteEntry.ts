@@ -81,6 +81,12 @@ export const deleteEntry = async (
   return day;
 };
 
+/** Ends a day's Undo, and deletes its unused photos with every cached copy of them. */
+export const forgetDay = async ({ files }: IDeletedDay): Promise<void> => {
+  await files.release();
+  await tidyUp(spareRoom.setAside);
+};
+
 const restoreEntry = async (
   sql: TSql,
   { entry, envelope, exportedAt }: IDeletedDay
@@ -107,12 +113,6 @@ export const restoreDay = async (services: IServices, day: IDeletedDay): Promise
     return keptAs;
   };
   const keptAs = await withRoom(services, () => writeWithJournal(services, restore));
-  await day.files.release();
+  await forgetDay(day);
   return keptAs;
-};
-
-/** Ends a day's Undo, and deletes its photos with every cached copy of them. */
-export const forgetDay = async ({ files }: IDeletedDay): Promise<void> => {
-  await files.release();
-  await tidyUp(spareRoom.setAside);
 };

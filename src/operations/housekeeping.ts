@@ -1,5 +1,5 @@
 import { logFailure } from '@/device/log';
-import { isOutOfSpace } from '@/utils/errorUtils';
+import { mayBeOutOfSpace } from '@/utils/errorUtils';
 
 import type { IServices } from './services';
 
@@ -22,7 +22,7 @@ export const withRoom = async <TResult>(
   try {
     return await work();
   } catch (error) {
-    if (!isOutOfSpace(error)) throw error;
+    if (!mayBeOutOfSpace(error)) throw error;
   }
   // First, since a browser needs room even to empty a cache.
   if (freeMore) await tidyUp(freeMore);

@@ -6,12 +6,15 @@ const { common, failure } = WORDING;
 // How SQLite, Android, browsers and iOS, which answers in the phone's language, say each of these.
 const DISK_FULL =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota|공간이 (부족|없|충분)/i;
+// The last is all that SQLite in a browser says of a write that failed.
+const SQLITE_FAULT = /disk I\/O error|Error finalizing statement/;
 const KINDS: [RegExp, string][] = [
   [/malformed|not a database|SQLITE_CORRUPT/i, failure.kinds.damagedDiary],
   [/out ?of ?memory|allocation failed|failed to allocate/i, failure.kinds.memory],
   [/EACCES|EPERM|permission|NotAllowedError|SecurityE|권한/i, failure.kinds.denied],
   [/ENOENT|no such file|NotFoundError|FileNotFound|파일이 없/i, failure.kinds.fileGone],
-  [/\bEIO\b|I\/O error|NotReadableError/, failure.kinds.storage]
+  [/\bEIO\b|I\/O error|NotReadableError/, failure.kinds.storage],
+  [SQLITE_FAULT, failure.kinds.storage]
 ];
 
 /** A want of space that the app found for itself, and words better than the device would. */
@@ -19,6 +22,10 @@ export class SpaceError extends DiaryError {}
 
 export const isOutOfSpace = (error: unknown): boolean =>
   error instanceof DiaryError ? error instanceof SpaceError : DISK_FULL.test(String(error));
+
+/** SQLite does not always know a full disk for what it is. */
+export const mayBeOutOfSpace = (error: unknown): boolean =>
+  isOutOfSpace(error) || SQLITE_FAULT.test(String(error));
 
 /** What to tell the diarist about a failure. A library's own words are for programmers. */
 export const getErrorMessage = (error: unknown): string => {

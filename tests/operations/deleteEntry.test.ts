@@ -141,6 +141,10 @@ describe('with storage full', () => {
     expect(await read(getEntry, MONDAY)).toBeNull();
     await restoreDay(services, day);
     expect(await read(getEntry, MONDAY)).toEqual(entry);
+
+    fillDisk();
+    await deleteEntry(services, MONDAY);
+    expect(await read(getEntry, MONDAY)).toBeNull();
   });
 
   test('an export takes the room of the thumbnails', async () => {

@@ -37,7 +37,7 @@ const Strip = ({
   }, [text]);
 
   return (
-    <View className="min-h-[52px] flex-row items-center rounded-xl bg-ink pl-4">
+    <View className="min-h-[52px] flex-row items-center rounded-xl border border-soft bg-ink pl-4">
       <AppText
         role={isFailure ? 'alert' : undefined}
         variant="subtitle"
