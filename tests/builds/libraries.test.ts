@@ -115,3 +115,9 @@ test('the icon library names no private iOS method', () => {
 
   assert.doesNotMatch(source, /_setAlternateIconName/, 'npm ci applies patches/');
 });
+
+test('Reanimated is not taken back to a release that forgets where a sheet stood', () => {
+  const version = dependencies['react-native-reanimated'];
+
+  assert.ok(version.localeCompare('4.5.5', 'en', { numeric: true }) >= 0, version);
+});
