@@ -109,13 +109,15 @@ test('another program’s archive needs no drafts, and its envelopes are sealed'
     records.weeks.forEach((week) => delete week.isOpened);
     records.entries[0].body = 'Cut\0 here\ud800';
     records.entries[0].writtenAt = '2026-12-27T21:00+0900';
+    records.entries[0].updatedAt = '2026-12-27 12:00:00Z';
   });
   await importBytes(services, await create());
   const { entries, drafts, deliveries } = await getState(services);
   expect(entries[0]).toMatchObject({
     body: 'Cut here\uFFFD',
     ball: 7,
-    writtenAt: '2026-12-27T21:00:00+09:00'
+    writtenAt: '2026-12-27T21:00:00+09:00',
+    updatedAt: '2026-12-27T12:00:00Z'
   });
   expect(drafts).toEqual([]);
   expect(deliveries).toMatchObject([{ id: '2026-12-27', isOpened: false }]);

@@ -64,7 +64,8 @@ test('an import keeps the new phone’s days: whole where they fit, else as draf
   expect(listPhotoFiles()).toHaveLength(15);
   expect(await getBackup()).toEqual({
     lastExport: { exportedAt: '2027-01-06T12:00:00.000Z', via: 'import' },
-    unexportedDays: 1
+    // Today, and the entry that now has an edit which the export lacks.
+    unexportedDays: 2
   });
 
   // The same import again changes nothing more, and what was kept can be exported.

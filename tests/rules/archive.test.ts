@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { formatBytes } from '@/utils/archive/formatArchive';
+import { formatBytes, formatDates } from '@/utils/archive/formatArchive';
 import { checkArchive } from '@/utils/archive/parseArchive';
 import { getZipLayout } from '@/utils/archive/zipLayout';
 import { getErrorMessage } from '@/utils/errorUtils';
@@ -138,4 +138,12 @@ test('a diary is found in any folder, unless the way there leads outside', () =>
 
 test('sizes are rounded up, so that the space asked for is enough', () => {
   expect([1, 1.51 * MB, 1536 * MB].map(formatBytes)).toEqual(['0.1 MB', '1.6 MB', '1.5 GB']);
+});
+
+test('days in a row are named as a range, and those past the tenth name are counted', () => {
+  expect(formatDates(['2026-12-30', '2026-12-31', '2027-01-01', '2027-01-03'])).toBe(
+    'Dec 30, 2026 – Jan 1, 2027; Jan 3, 2027'
+  );
+  const years = Array.from({ length: 10 }, (_, index) => `201${index}-01-01`);
+  expect(formatDates([...years, '2027-01-01', '2027-01-02'])).toMatch(/2019; and 2 more$/);
 });

@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { chooseDocument } from 'expo-document-picker';
 import { Directory, getContentUri } from 'expo-file-system';
 import { shareAsync, sharedFiles } from 'expo-sharing';
@@ -52,7 +52,7 @@ test('acceptance check 11: export, delete the app’s data and import restores e
   const before = await getState(first.services);
   await press('settings-export');
   await expectStatus(/not a backup until/);
-  await press('sheet-scrim');
+  fireEvent.press(screen.getByTestId('sheet-scrim', { includeHiddenElements: true }));
   const archive = await keepExport();
   await waitFor(() => expect(screen.getByTestId('export-close')).toBeEnabled());
   await press('export-close');
@@ -150,8 +150,11 @@ test('This Week asks for an export at 30 days, can be put off, and stops after o
   const isAskingAt = async (from, count) => {
     await seedDays(services, from, count);
     await restart();
+    // Settings shows when the count, which This Week shares, has been read.
+    await press('tab-Settings');
+    await screen.findByTestId('last-export');
+    await press('tab-ThisWeek');
     await screen.findByTestId('slot-2027-01-06');
-    await act(() => services.database.read(() => new Promise((done) => setTimeout(done, 50))));
     return screen.queryByTestId('week-export') !== null;
   };
   expect([await isAskingAt(29, 0), await isAskingAt(29, 1)]).toEqual([false, true]);

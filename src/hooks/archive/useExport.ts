@@ -14,6 +14,8 @@ import { getErrorMessage } from '@/utils/errorUtils';
 import useDiaryMutation from '../useDiaryMutation';
 import useArchiveTask, { type TTaskState } from './useArchiveTask';
 
+type TDeliveryStep = TDestination | 'arrived';
+
 export interface IExportFlow {
   state: TTaskState<IExport> | null;
   destinations: TDestination[];
@@ -49,14 +51,21 @@ const useExport = (): IExportFlow => {
   };
 
   const { mutate, error, isPending, reset } = useDiaryMutation(
-    async (_services, step: TDestination | 'arrived') => {
-      if (!ready) return;
-      if (step === 'arrived') return count(ready, 'share');
-      if (!(await ready.deliver(step))) return;
+    async (_services, { file, step }: { file: IExport; step: TDeliveryStep }) => {
+      if (step === 'arrived') return count(file, 'share');
+      if (!(await file.deliver(step))) return;
       if (step === 'share') setDelivery((known) => known ?? 'unconfirmed');
-      else await count(ready, step);
+      else await count(file, step);
     }
   );
+
+  const takeStep = (step: TDeliveryStep): void => {
+    if (!ready) return;
+    mutate(
+      { file: ready, step },
+      { onError: (cause) => logFailure('Delivering an export', cause) }
+    );
+  };
 
   const handleClose = (): void => {
     if (isPending) return;
@@ -73,9 +82,8 @@ const useExport = (): IExportFlow => {
     delivery,
     deliveryError: error && getErrorMessage(error),
     handleStart: () => void run((task) => exportDiary(services, task)),
-    handleDeliver: (destination) =>
-      mutate(destination, { onError: (cause) => logFailure('Delivering an export', cause) }),
-    handleConfirmArrival: () => mutate('arrived'),
+    handleDeliver: takeStep,
+    handleConfirmArrival: () => takeStep('arrived'),
     handleClose
   };
 };

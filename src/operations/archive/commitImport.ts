@@ -72,7 +72,7 @@ const switchDiary = async (
   await saveLastExport(
     sql,
     { exportedAt: archive.exportedAt, via: 'import' },
-    kept.filter(({ as }) => as === 'entry').map(({ date }) => date)
+    kept.map(({ date }) => date)
   );
   return kept;
 };

@@ -21,11 +21,14 @@ const FOLDER = Object.values(ARCHIVE_FOLDERS).join('|');
 const id = z.string().regex(new RegExp(`^${ID}$`));
 const date = z.iso.date();
 const weekId = date.refine(isWeekId, faults.notSunday);
-// 21:00+0900 is ISO 8601 too. It is stored as 21:00:00+09:00, which every engine reads.
+// Other programs write " 21:00+0900". It is stored as "T21:00:00+09:00", which every engine reads.
 const datetime = z
   .string()
   .overwrite((stamp) =>
-    stamp.replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    stamp
+      .replace(' ', 'T')
+      .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
   )
   .pipe(z.iso.datetime({ offset: true }));
 const text = z.string().overwrite(getStorableText);

@@ -9,9 +9,8 @@ import RowGroup from '@/components/views/RowGroup';
 import type { IImportFlow } from '@/hooks/archive/useImport';
 import { WORDING } from '@/lib/constants/wording';
 import type { IStagedImport } from '@/operations/archive/stageImport';
-import { formatSome, formatSummary } from '@/utils/archive/formatArchive';
+import { formatDates, formatSummary } from '@/utils/archive/formatArchive';
 import type { IKeptDay } from '@/utils/archive/keepDays';
-import { formatFullDate } from '@/utils/formatUtils';
 
 import MissingPhotos from './MissingPhotos';
 import TaskOverlay from './TaskOverlay';
@@ -28,7 +27,7 @@ const KeptDays = ({ days }: { days: IKeptDay[] }): ReactElement => (
     {Object.entries(groupBy(days, ({ as }) => as)).map(([as, alike]) => (
       <Row
         key={as}
-        label={formatSome(alike, ({ date }) => formatFullDate(date))}
+        label={formatDates(alike.map(({ date }) => date))}
         note={archive.keptAs[as as IKeptDay['as']]}
         testID={`import-kept-${as}`}
       />
@@ -89,7 +88,9 @@ const ImportSheet = ({ flow }: { flow: IImportFlow }): ReactElement | null => {
         {({ staged, kept }) =>
           kept ? (
             <Prompt title={archive.importedTitle}>
-              <AppText>{formatSummary(staged.summary)}</AppText>
+              <RowGroup>
+                <Row label={archive.inArchive} note={formatSummary(staged.summary)} />
+              </RowGroup>
               {kept.length > 0 && (
                 <>
                   <AppText>{archive.kept(kept.length)}</AppText>

@@ -59,7 +59,7 @@ export const archive: typeof english = {
   restoreNote: '테마와 알림 설정도 함께 가져와요.',
   restore: '복원하기',
   confirmTitle: '지금 일기를 바꿀까요?',
-  inArchive: '가져올 파일',
+  inArchive: '백업 파일',
   onDevice: '이 기기',
   confirmNote:
     '모두 바꾸면 이 기기의 일기, 사진, 임시 저장, 결과, 설정이 파일의 내용으로 바뀌어요. 되돌릴 수 없어요.',
