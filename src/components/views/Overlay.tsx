@@ -26,7 +26,7 @@ const Overlay = ({ label, ...sheet }: ISheetProps & { label: string }): ReactEle
     <GestureHandlerRootView>
       <ThemeScope theme={useTheme()} className="flex-1">
         <Column>
-          <Sheet {...sheet} />
+          <Sheet key={label} {...sheet} />
         </Column>
       </ThemeScope>
       <TapShield />

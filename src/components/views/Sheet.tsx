@@ -37,7 +37,7 @@ const Grabber = (): ReactElement => (
 const Backing = (): ReactElement => (
   <View
     pointerEvents="none"
-    className="absolute inset-0 rounded-t-[20px] border-t border-line bg-surface"
+    className="absolute inset-0 rounded-t-[20px] border border-b-0 border-line bg-surface"
   />
 );
 
