@@ -14,7 +14,11 @@ const LOADED = 40;
 
 /** A strip over `count` rows, of which those near the one being read are loaded, on a phone. */
 const createPhone = (count, start, sizes) => {
-  const all = Array.from({ length: count }, (_, index) => ({ key: `${index}`, index }));
+  const all = Array.from({ length: count }, (_, index) => ({
+    key: `${index}`,
+    index,
+    page: index
+  }));
   const getHeight = ({ index }) => sizes[index % sizes.length];
   const load = (index) => {
     const first = Math.max(0, index - (index % 10) - LOADED);
@@ -113,6 +117,16 @@ describe('the strip', () => {
     }
     expect(phone.native.offset).toBe(0);
     expect(phone.getInView()[0]).toMatchObject({ index: 0, top: HEAD });
+  });
+
+  test('a scroll up that outruns the layout moves nothing that was on show', () => {
+    const phone = createPhone(400, 200, [120, 90, 333]);
+    phone.native.scrollBy(-1);
+    phone.catchUp();
+    const [{ row, top }] = phone.getDrawn();
+    phone.native.scrollBy(top - phone.native.offset - 700);
+    phone.catchUp();
+    expect(phone.getInView().find(({ key }) => key === row.key).top).toBe(700);
   });
 
   test.each([-60_000, 9000])(

@@ -41,11 +41,13 @@ const flatten = (box, above = 0) => {
   return [{ ...box, top }, ...box.children.flatMap((child) => flatten(child, top))];
 };
 
-/** A photo by its test id, and a text by its words. */
+/** A photo or a week's close by its test id, and a text by its words. */
 const getName = ({ element }) => {
   if (element.type === 'Text') return getText(element);
-  return element.props.testID?.startsWith('reader-photo') ? element.props.testID : undefined;
+  return /^reader-(photo|close)/.test(element.props.testID) ? element.props.testID : undefined;
 };
+
+const views = new WeakMap();
 
 /** Lays out one of the app's scroll views with real heights, and runs it as a phone would. */
 export class ScrolledScreen {
@@ -56,7 +58,9 @@ export class ScrolledScreen {
   constructor(readonly element) {}
 
   static async find(testID) {
-    const view = new ScrolledScreen(await screen.findByTestId(testID));
+    const element = await screen.findByTestId(testID);
+    const view = views.get(element) ?? new ScrolledScreen(element);
+    views.set(element, view);
     await view.settle();
     return view;
   }

@@ -27,30 +27,7 @@ const cutLongLine = (line: string): string[] => {
   return [...pieces, rest];
 };
 
-/** Cuts writing into blocks that, drawn one under another, show every line and blank line of it. */
-export const getParagraphs = (body: string): string[] => {
-  const shortest = body.length / USUAL_MOST_BLOCKS;
-  const blocks: string[][] = [];
-  let length = 0;
-  for (const line of body.trimEnd().split(/\r\n|\r|\n/)) {
-    for (const [index, piece] of cutLongLine(line).entries()) {
-      const block = blocks.at(-1);
-      const isNewParagraph = piece === '' && length > shortest && block?.at(-1) !== '';
-      const isFull = length + piece.length > MAX_CHARACTERS || block?.length === MAX_LINES;
-      if (block && index === 0 && !isNewParagraph && !isFull) {
-        block.push(piece);
-        length += piece.length;
-      } else {
-        blocks.push([piece]);
-        length = piece.length;
-      }
-    }
-  }
-  // A last line with nothing on it would not be drawn.
-  return blocks.map((lines) => lines.join('\n') + (lines.at(-1) === '' ? '\u00A0' : ''));
-};
-
-export interface IParagraph {
+interface IParagraph {
   /** Where it begins in the body, as stored. */
   start: number;
   text: string;

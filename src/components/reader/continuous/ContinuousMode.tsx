@@ -1,5 +1,4 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -10,21 +9,16 @@ import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
 import type { IReading } from '@/utils/reader/continuous/IStrip';
 import { getPin, getPosition, getRows, isEndInView } from '@/utils/reader/continuous/rows';
-import type { TRow } from '@/utils/reader/continuous/TRow';
 
 import StackedRow from './StackedRow';
 import Strip from './strip/Strip';
-
-/** So much stays in view at the very end, which lets the last page reach the reading line. */
-const LAST_IN_VIEW = 160;
 
 /** The diary as one scroll. It opens at the reader's position, and from then on moves it. */
 const ContinuousMode = ({ chrome }: { chrome: IChrome }): ReactElement => {
   const store = useReaderStore();
   const pages = useReaderValue(pagesAtom);
   const guessHeight = useRowGuess();
-  const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const [jumps] = useState(() => store.get(jumpsAtom));
   const wasOnwards = useRef(false);
 
@@ -34,12 +28,12 @@ const ContinuousMode = ({ chrome }: { chrome: IChrome }): ReactElement => {
     guessHeight,
     hasStart: !!pages[0]?.isDiaryStart,
     head: BAR_HEIGHT,
-    tail: height - top - BAR_HEIGHT - LAST_IN_VIEW
+    tail: bottom
   };
 
   useLayoutEffect(() => () => scheduleOnUI(showChrome, chrome, true), [chrome]);
 
-  const handleRead = (reading: IReading<TRow>): void => {
+  const handleRead = (reading: IReading): void => {
     // A fling may still be coasting when the reader is sent elsewhere.
     if (store.get(jumpsAtom) !== jumps) return;
     const { direction, isOnwards } = reading;

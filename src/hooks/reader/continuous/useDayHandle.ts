@@ -72,6 +72,8 @@ const useDayHandle = (trackLength: number): IDayHandle => {
     store.set(jumpAtom, { date });
   });
 
+  const handleRelease = useLatestCallback((): void => setHeld(null));
+
   const [gesture] = useState(() =>
     Gesture.Pan()
       .withTestId('day-handle')
@@ -80,7 +82,7 @@ const useDayHandle = (trackLength: number): IDayHandle => {
       .onBegin(handleBegin)
       .onChange(handleChange)
       .onEnd(handleEnd)
-      .onFinalize(() => setHeld(null))
+      .onFinalize(handleRelease)
   );
 
   return {

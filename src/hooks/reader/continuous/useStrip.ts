@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type NativeScrollEvent,
@@ -13,8 +13,7 @@ import type {
   IReading,
   IStrip,
   IStripContent,
-  IStripFrame,
-  IStripRow
+  IStripFrame
 } from '@/utils/reader/continuous/IStrip';
 import { getFrame, getReading } from '@/utils/reader/continuous/stripFrame';
 import {
@@ -23,19 +22,19 @@ import {
   measureRow,
   openStrip
 } from '@/utils/reader/continuous/stripLayout';
-import { comeToRest, followScroll } from '@/utils/reader/continuous/stripScroll';
+import { followScroll } from '@/utils/reader/continuous/stripScroll';
 
-export interface IStripOptions<TRow> {
-  content: IStripContent<TRow>;
+export interface IStripOptions {
+  content: IStripContent;
   /** Where it opens. To send it elsewhere, mount it anew. */
   getStart: () => IPin;
   /** Whether it is the one being read. It then has the keys, and says where it stands. */
   isActive: boolean;
-  onRead: (reading: IReading<TRow>) => void;
+  onRead: (reading: IReading) => void;
 }
 
-interface IStripState<TRow> {
-  frame: IStripFrame<TRow>;
+interface IStripState {
+  frame: IStripFrame;
   getView: () => { offset: number; height: number };
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleRest: () => void;
@@ -44,18 +43,13 @@ interface IStripState<TRow> {
 }
 
 /** Feeds a strip its scroll and layout events, and renders only when what is drawn changes. */
-const useStrip = <TRow extends IStripRow>({
-  content,
-  getStart,
-  isActive,
-  onRead
-}: IStripOptions<TRow>): IStripState<TRow> => {
+const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStripState => {
   const window = useWindowDimensions();
   const [opened] = useState(() => openStrip(content, getStart(), window.height));
   const [frame, setFrame] = useState(() => getFrame(opened));
   const latest = useRef({ strip: opened, frame });
 
-  const update = useLatestCallback((change: (strip: IStrip<TRow>) => IStrip<TRow>): void => {
+  const update = useLatestCallback((change: (strip: IStrip) => IStrip): void => {
     const strip = change(latest.current.strip);
     const next = getFrame(strip);
     if (!isEqual(next, latest.current.frame)) setFrame(next);
@@ -66,6 +60,17 @@ const useStrip = <TRow extends IStripRow>({
     const reading = isActive && getReading(latest.current.strip);
     if (reading) onRead(reading);
   });
+
+  // Once it is open, rows are drawn ahead of the view, which must not hold up the next frame.
+  const follow = (change: (strip: IStrip) => IStrip): void => {
+    const { pin, isReady } = latest.current.strip;
+    const work = (): void => {
+      update(change);
+      if (latest.current.strip.pin !== pin) report();
+    };
+    if (isReady) startTransition(work);
+    else work();
+  };
 
   useLayoutEffect(() => update((strip) => changeContent(strip, content)), [update, content]);
   useEffect(() => report(), [report, isActive, frame.isReady]);
@@ -78,22 +83,20 @@ const useStrip = <TRow extends IStripRow>({
       return { offset: viewTop - origin, height: viewHeight };
     },
     handleScroll: ({ nativeEvent, timeStamp }) => {
-      const { pin } = latest.current.strip;
       const scroll = {
         offset: nativeEvent.contentOffset.y,
         contentHeight: nativeEvent.contentSize.height,
         viewHeight: nativeEvent.layoutMeasurement.height,
         time: timeStamp
       };
-      if (scroll.viewHeight > 0) update((strip) => followScroll(strip, scroll));
-      if (latest.current.strip.pin !== pin) report();
+      if (scroll.viewHeight > 0) follow((strip) => followScroll(strip, scroll));
     },
-    handleRest: () => update(comeToRest),
+    handleRest: () => update((strip) => ({ ...strip, focus: strip.viewTop })),
     handleLayout: ({ nativeEvent: { layout } }) => {
       if (layout.height > 0) update((strip) => layOut({ ...strip, viewHeight: layout.height }));
     },
     handleRowHeight: (key, height) => {
-      if (height > 0) update((strip) => measureRow(strip, key, height));
+      if (height > 0) follow((strip) => measureRow(strip, key, height));
     }
   };
 };

@@ -1,17 +1,13 @@
-export interface IStripRow {
-  key: string;
-  /** Neighbours with the same group are drawn inside one view, which has this as its test id. */
-  group?: string;
-}
+import type { TRow } from './TRow';
 
 /** What a strip holds. */
-export interface IStripContent<TRow> {
+export interface IStripContent {
   rows: TRow[];
   /** Whether nothing will ever be loaded above the first row. */
   hasStart: boolean;
   /** The reading line, from the top of the view. It is also the room above the start. */
   head: number;
-  /** The room under the last row. */
+  /** The least room under the last row. */
   tail: number;
   /** Stands for a row's height until it has been laid out. */
   guessHeight: (row: TRow) => number;
@@ -24,7 +20,7 @@ export interface IPin {
 }
 
 /** Rows on an endless strip, whose zero is where the view's top was when it opened. */
-export interface IStrip<TRow> extends IStripContent<TRow> {
+export interface IStrip extends IStripContent {
   heights: Record<string, number>;
   /** Each row's top, then the last one's bottom. */
   tops: number[];
@@ -45,29 +41,29 @@ export interface IStrip<TRow> extends IStripContent<TRow> {
   scrolledAt: number;
 }
 
-export interface IPlacedRow<TRow> {
+export interface IPlacedRow {
   row: TRow;
   top: number;
   isShown: boolean;
   isSharp: boolean;
 }
 
-/** A row, or a group of rows. Their tops count from the section's. */
-export interface ISection<TRow> {
-  group?: { testID: string; top: number; height: number };
-  rows: IPlacedRow<TRow>[];
+/** A row alone, or a day's paragraphs, whose tops count from the box around all of them. */
+export interface ISection {
+  box?: { date: string; top: number; height: number };
+  rows: IPlacedRow[];
 }
 
 /** All that is drawn of a strip. */
-export interface IStripFrame<TRow> {
+export interface IStripFrame {
   origin: number;
   contentHeight: number;
   isReady: boolean;
-  sections: ISection<TRow>[];
+  sections: ISection[];
 }
 
 /** The row that is being read. */
-export interface IReading<TRow> {
+export interface IReading {
   row: TRow;
   /** Negative if the row starts under the line. */
   fraction: number;

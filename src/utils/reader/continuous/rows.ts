@@ -21,7 +21,6 @@ const createRows = (page: TPage): TRow[] => {
       ...paragraph,
       kind: 'paragraph',
       key: `${key} ${paragraph.start}`,
-      group: `reader-text-${day.date}`,
       page
     })),
     { kind: 'ending', key: `${key} end`, page, start: paragraphs.at(-1)?.start ?? 0 }
@@ -51,7 +50,7 @@ export const getPin = (rows: TRow[], page: TPage | undefined, position: IPositio
   return { index: Math.max(0, index), fraction: fraction ?? clamp(within, 0, 1) };
 };
 
-export const getPosition = ({ row, fraction }: IReading<TRow>): IPosition => {
+export const getPosition = ({ row, fraction }: IReading): IPosition => {
   const start = getPageStart(row.page);
   if (row.kind === 'ending') return { ...start, offset: row.start, fraction: 1 };
   return row.kind === 'paragraph'
@@ -60,5 +59,5 @@ export const getPosition = ({ row, fraction }: IReading<TRow>): IPosition => {
 };
 
 /** Whether a day is being read in its writing, and the last of that is in view. */
-export const isEndInView = ({ row, inView }: IReading<TRow>): boolean =>
+export const isEndInView = ({ row, inView }: IReading): boolean =>
   inView.some(({ kind, page }) => kind === 'ending' && page === row.page);

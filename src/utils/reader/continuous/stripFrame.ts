@@ -1,5 +1,6 @@
-import type { IReading, ISection, IStrip, IStripFrame, IStripRow } from './IStrip';
-import { findRow, getHeight, getTop } from './stripLayout';
+import type { IReading, ISection, IStrip, IStripFrame } from './IStrip';
+import { findRow, getEnd, getHeight, getTop } from './stripLayout';
+import type { TRow } from './TRow';
 
 interface IReach {
   behind: number;
@@ -14,8 +15,8 @@ const STEP = 0.5;
 /** A row with less than this left under the line, and less than half of it, has been read. */
 const LEAST_REMAINDER = 160;
 
-const getRange = <TRow>(
-  strip: IStrip<TRow>,
+const getRange = (
+  strip: IStrip,
   viewTop: number,
   { behind, ahead }: IReach
 ): [first: number, last: number] => {
@@ -26,7 +27,7 @@ const getRange = <TRow>(
   ];
 };
 
-const getDrawnRange = <TRow>(strip: IStrip<TRow>): [first: number, last: number] => {
+const getDrawnRange = (strip: IStrip): [first: number, last: number] => {
   const step = strip.viewHeight * STEP;
   return strip.isReady
     ? getRange(strip, Math.round(strip.viewTop / step) * step, DRAWN)
@@ -34,40 +35,39 @@ const getDrawnRange = <TRow>(strip: IStrip<TRow>): [first: number, last: number]
 };
 
 /** It always reaches the bottom of the view, so the scroll view has no cause to clamp its offset. */
-export const getContentHeight = <TRow>(strip: IStrip<TRow>): number => {
-  const { rows, tail, viewTop, viewHeight, origin } = strip;
-  const length = getTop(strip, rows.length) + tail - origin;
+export const getContentHeight = (strip: IStrip): number => {
+  const { viewTop, viewHeight, origin } = strip;
+  const length = getEnd(strip) - origin;
   // A far end is rough, so that measuring a row need not commit a new height.
   const isFar = length + origin - viewTop > (DRAWN.ahead + 2) * viewHeight;
   const unit = isFar ? Math.round(viewHeight) : 1;
   return Math.max(Math.floor(length / unit) * unit, Math.floor(viewTop + viewHeight - origin));
 };
 
-export const getFrame = <TRow extends IStripRow>(strip: IStrip<TRow>): IStripFrame<TRow> => {
+const getBox = (strip: IStrip, { kind, page }: TRow): ISection['box'] => {
+  if (kind !== 'paragraph') return undefined;
+  const isOfPage = (row: TRow): boolean => row.page === page;
+  const top = getTop(strip, strip.rows.findIndex(isOfPage));
+  const ending = getTop(strip, strip.rows.findLastIndex(isOfPage));
+  return { date: page.day.date, top: top - strip.origin, height: ending - top };
+};
+
+export const getFrame = (strip: IStrip): IStripFrame => {
   const { rows, origin, isReady, pin } = strip;
   const [first, last] = getDrawnRange(strip);
   const [firstSharp, lastSharp] = getRange(strip, strip.focus, SHARP);
 
-  const sections: ISection<TRow>[] = [];
+  const sections: ISection[] = [];
+  let section: ISection | undefined;
   rows.slice(first, last + 1).forEach((row, step) => {
     const index = first + step;
-    const getGroup = (testID: string): ISection<TRow>['group'] => {
-      const top = getTop(
-        strip,
-        rows.findIndex(({ group }) => group === testID)
-      );
-      const end = getTop(strip, rows.findLastIndex(({ group }) => group === testID) + 1);
-      return { testID, top: top - origin, height: end - top };
-    };
-    const open = sections.at(-1);
-    const isJoining = open?.group && open.group.testID === row.group;
-    const section = isJoining
-      ? open
-      : { group: row.group ? getGroup(row.group) : undefined, rows: [] };
-    if (!isJoining) sections.push(section);
+    if (row.kind !== 'paragraph' || !section?.box) {
+      section = { box: getBox(strip, row), rows: [] };
+      sections.push(section);
+    }
     section.rows.push({
       row,
-      top: getTop(strip, index) - origin - (section.group?.top ?? 0),
+      top: getTop(strip, index) - origin - (section.box?.top ?? 0),
       // Until then, only a row that starts on the line is sure of its place.
       isShown: isReady || (index === pin.index && pin.fraction === 0),
       isSharp: index >= firstSharp && index <= lastSharp
@@ -81,7 +81,7 @@ export const getFrame = <TRow extends IStripRow>(strip: IStrip<TRow>): IStripFra
   };
 };
 
-export const getReading = <TRow>(strip: IStrip<TRow>): IReading<TRow> | undefined => {
+export const getReading = (strip: IStrip): IReading | undefined => {
   const { rows, pin, viewTop, viewHeight, direction } = strip;
   const height = getHeight(strip, pin.index);
   const remainder = (1 - pin.fraction) * height;

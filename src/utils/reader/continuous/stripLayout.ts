@@ -3,42 +3,56 @@
 import { clamp } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 
-import type { IPin, IStrip, IStripContent, IStripRow } from './IStrip';
+import type { IPin, IStrip, IStripContent } from './IStrip';
+import type { TRow } from './TRow';
 
 /** The room that is kept above for earlier rows, while the start is not known. */
 const RUNWAY = 100_000;
 /** In screens: how far a scroll may run on above the rows that are loaded. */
 const MOST_OVERRUN = 2;
 
-type TAnyStrip = Pick<IStrip<unknown>, 'tops' | 'head' | 'hasStart' | 'viewTop' | 'viewHeight'>;
+export const getTop = ({ tops }: IStrip, index: number): number => tops[index] ?? 0;
 
-export const getTop = ({ tops }: TAnyStrip, index: number): number => tops[index] ?? 0;
-
-export const getHeight = (strip: TAnyStrip, index: number): number =>
+export const getHeight = (strip: IStrip, index: number): number =>
   getTop(strip, index + 1) - getTop(strip, index);
 
 /** The row that covers a point of the strip, or else the nearest. */
-export const findRow = ({ tops }: TAnyStrip, point: number): number =>
+export const findRow = ({ tops }: IStrip, point: number): number =>
   clamp(
     tops.findLastIndex((top) => top <= point),
     0,
     tops.length - 2
   );
 
+/** Where the content ends: far enough down for the last page to reach the reading line. */
+export const getEnd = (strip: IStrip): number => {
+  const { rows, head, tail, viewHeight } = strip;
+  const lastPage = rows.findLastIndex(({ page }) => page !== rows.at(-1)?.page) + 1;
+  return Math.max(getTop(strip, rows.length) + tail, getTop(strip, lastPage) - head + viewHeight);
+};
+
+/** Pins a row where it now lies: by default, the one on the reading line. */
+export const pinRow = (strip: IStrip, row?: number): IStrip => {
+  const line = strip.viewTop + strip.head;
+  const index = row ?? findRow(strip, line);
+  const fraction = (line - getTop(strip, index)) / getHeight(strip, index);
+  return { ...strip, pin: { index, fraction } };
+};
+
 /** Where the scroll view's content would best begin. */
-export const getBestOrigin = (strip: TAnyStrip): number =>
+export const getBestOrigin = (strip: IStrip): number =>
   Math.round(strip.hasStart ? getTop(strip, 0) - strip.head : strip.viewTop - RUNWAY);
 
 /** How far the view is above the place where a scroll must stop. */
-export const getOverrun = (strip: TAnyStrip): number =>
+export const getOverrun = (strip: IStrip): number =>
   getTop(strip, 0) -
   strip.head -
   strip.viewTop -
   (strip.hasStart ? 0 : MOST_OVERRUN * strip.viewHeight);
 
 /** Places every row, with the pin on the reading line or as near to it as the ends allow. */
-export const layOut = <TRow extends IStripRow>(strip: IStrip<TRow>): IStrip<TRow> => {
-  const { rows, heights, guessHeight, pin, head, tail, viewTop, viewHeight } = strip;
+export const layOut = (strip: IStrip): IStrip => {
+  const { rows, heights, guessHeight, pin, head, viewTop, viewHeight } = strip;
   let length = 0;
   const tops = [
     0,
@@ -48,16 +62,12 @@ export const layOut = <TRow extends IStripRow>(strip: IStrip<TRow>): IStrip<TRow
 
   const pinned =
     viewTop + head - getTop(stacked, pin.index) - pin.fraction * getHeight(stacked, pin.index);
-  const fillingTheView = viewTop + viewHeight - tail - length;
+  const fillingTheView = viewTop + viewHeight - getEnd(stacked);
   const first = Math.round(Math.min(Math.max(pinned, fillingTheView), -getOverrun(stacked)));
   return { ...strip, tops: tops.map((top) => top + first) };
 };
 
-export const openStrip = <TRow extends IStripRow>(
-  content: IStripContent<TRow>,
-  pin: IPin,
-  viewHeight: number
-): IStrip<TRow> => {
+export const openStrip = (content: IStripContent, pin: IPin, viewHeight: number): IStrip => {
   const strip = layOut({
     ...content,
     heights: {},
@@ -76,10 +86,7 @@ export const openStrip = <TRow extends IStripRow>(
   return { ...strip, origin: getBestOrigin(strip) };
 };
 
-export const changeContent = <TRow extends IStripRow>(
-  strip: IStrip<TRow>,
-  content: IStripContent<TRow>
-): IStrip<TRow> => {
+export const changeContent = (strip: IStrip, content: IStripContent): IStrip => {
   const keys = content.rows.map(({ key }) => key);
   const index = keys.indexOf(strip.rows[strip.pin.index]?.key ?? '');
   return layOut({
@@ -90,16 +97,26 @@ export const changeContent = <TRow extends IStripRow>(
   });
 };
 
-export const measureRow = <TRow extends IStripRow>(
-  strip: IStrip<TRow>,
-  key: string,
-  height: number
-): IStrip<TRow> => {
-  const next = layOut({ ...strip, heights: { ...strip.heights, [key]: Math.round(height) } });
-  const isReady =
-    next.isReady ||
-    next.rows
-      .slice(findRow(next, next.viewTop), findRow(next, next.viewTop + next.viewHeight) + 1)
-      .every((row) => row.key in next.heights);
-  return { ...next, isReady };
+const getRowsInView = (strip: IStrip): TRow[] =>
+  strip.rows.slice(
+    findRow(strip, strip.viewTop),
+    findRow(strip, strip.viewTop + strip.viewHeight) + 1
+  );
+
+export const measureRow = (strip: IStrip, key: string, height: number): IStrip => {
+  const { rows, pin } = strip;
+  const heights = { ...strip.heights, [key]: Math.round(height) };
+  // A phone also reports a row that has only moved.
+  if (heights[key] === strip.heights[key]) return strip;
+  // A scroll up can outrun the layout. The rows that were on show below this one stay put.
+  const index = rows.findIndex((row) => row.key === key);
+  const isOutrun = strip.direction < 0 && index >= pin.index && !(key in strip.heights);
+  const shown = getRowsInView(strip).findLast((row) => row.key in strip.heights);
+  if (isOutrun && shown) return pinRow(layOut({ ...pinRow(strip, rows.indexOf(shown)), heights }));
+
+  const next = layOut({ ...strip, heights });
+  return {
+    ...next,
+    isReady: next.isReady || getRowsInView(next).every((row) => row.key in heights)
+  };
 };

@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit/math';
 
-import type { IStrip, IStripRow } from './IStrip';
+import type { IStrip } from './IStrip';
 import { getContentHeight } from './stripFrame';
-import { findRow, getBestOrigin, getHeight, getOverrun, getTop, layOut } from './stripLayout';
+import { getBestOrigin, getOverrun, layOut, pinRow } from './stripLayout';
 
 /** What a scroll event says. */
-export interface IScroll {
+interface IScroll {
   offset: number;
   contentHeight: number;
   viewHeight: number;
@@ -28,7 +28,7 @@ const NEAR_THE_TOP = 1.5;
  * before it makes up for the move. The odd length also tells later scroll events from earlier ones.
  * Only a scroll event leads here: before one, the view may not be mounted, and would not follow.
  */
-const shiftOrigin = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => {
+const shiftOrigin = (strip: IStrip): IStrip => {
   const origin = getBestOrigin(strip);
   const room = strip.viewTop - Math.max(origin, strip.origin);
   if (strip.shift || origin === strip.origin || room > NEAR_THE_TOP * strip.viewHeight)
@@ -39,7 +39,7 @@ const shiftOrigin = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => {
   return { ...shifted, shift: { from: strip.origin, contentHeight } };
 };
 
-const followMotion = <TRow>(strip: IStrip<TRow>, viewTop: number, time: number): IStrip<TRow> => {
+const followMotion = (strip: IStrip, viewTop: number, time: number): IStrip => {
   const limit = strip.focus === strip.viewTop ? RUSHING_FROM : RUSHING_UNTIL;
   const isRushing = Math.abs(viewTop - strip.viewTop) > limit * (time - strip.scrolledAt);
   const gain = (viewTop - strip.furthest) * strip.direction;
@@ -54,18 +54,11 @@ const followMotion = <TRow>(strip: IStrip<TRow>, viewTop: number, time: number):
   };
 };
 
-const pinToLine = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => {
-  const line = strip.viewTop + strip.head;
-  const index = findRow(strip, line);
-  const fraction = (line - getTop(strip, index)) / getHeight(strip, index);
-  return { ...strip, pin: { index, fraction } };
-};
-
 /** The strip after a scroll event. Its pin is a new object only if the diarist has moved. */
-export const followScroll = <TRow extends IStripRow>(
-  before: IStrip<TRow>,
+export const followScroll = (
+  before: IStrip,
   { offset, contentHeight, viewHeight, time }: IScroll
-): IStrip<TRow> => {
+): IStrip => {
   const isShifted = Math.abs(contentHeight - (before.shift?.contentHeight ?? 0)) <= ROUNDING;
   const shift = isShifted ? null : before.shift;
   const end = Math.max(0, contentHeight - viewHeight);
@@ -82,12 +75,6 @@ export const followScroll = <TRow extends IStripRow>(
 
   const moved = followMotion({ ...before, shift }, viewTop, time);
   if (isStill) return shiftOrigin(moved);
-  const pinned = pinToLine(moved);
-  return shiftOrigin(getOverrun(pinned) > ROUNDING ? pinToLine(layOut(pinned)) : pinned);
+  const pinned = pinRow(moved);
+  return shiftOrigin(getOverrun(pinned) > ROUNDING ? pinRow(layOut(pinned)) : pinned);
 };
-
-/** The finger has lifted, or a fling has ended. */
-export const comeToRest = <TRow>(strip: IStrip<TRow>): IStrip<TRow> => ({
-  ...strip,
-  focus: strip.viewTop
-});

@@ -17,7 +17,7 @@ const words = WORDING.continuous;
 
 /** After a jump, offers the place that it left. */
 const WayBack = ({ date, onAnswer }: IWayBackProps): ReactElement => (
-  <View className="max-w-full flex-row items-center self-center rounded-3xl border border-line bg-surface">
+  <View className="max-w-full flex-row items-center self-center rounded-full border border-line bg-surface">
     <Tappable
       testID="reader-way-back"
       className="min-h-11 shrink flex-row items-center gap-2 py-1 pl-4"

@@ -5,12 +5,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import useStrip, { type IStripOptions } from '@/hooks/reader/continuous/useStrip';
 import useKeys from '@/hooks/reader/useKeys';
 import type { IPlacedRow } from '@/utils/reader/continuous/IStrip';
-import type { TRow } from '@/utils/reader/continuous/TRow';
 
 import StripRow, { across, type TRowView } from './StripRow';
 import StripScrollView from './StripScrollView';
 
-interface IStripProps extends IStripOptions<TRow>, Pick<ScrollViewProps, 'style' | 'testID'> {
+interface IStripProps extends IStripOptions, Pick<ScrollViewProps, 'style' | 'testID'> {
   RowView: TRowView;
   /** Whether it lies in a pager, which then has the sideways touches and the keys that turn. */
   isPaged?: boolean;
@@ -42,7 +41,7 @@ const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): Re
       : {}
   );
 
-  const renderRow = (placed: IPlacedRow<TRow>): ReactElement => (
+  const renderRow = (placed: IPlacedRow): ReactElement => (
     <StripRow key={placed.row.key} {...placed} RowView={RowView} onHeight={handleRowHeight} />
   );
 
@@ -62,12 +61,12 @@ const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): Re
       onMomentumScrollEnd={handleRest}
       onLayout={handleLayout}
     >
-      {frame.sections.flatMap(({ group, rows }) =>
-        group ? (
+      {frame.sections.flatMap(({ box, rows }) =>
+        box ? (
           <View
-            key={group.testID}
-            testID={group.testID}
-            style={[across, { top: group.top, height: group.height }]}
+            key={box.date}
+            testID={`reader-text-${box.date}`}
+            style={[across, { top: box.top, height: box.height }]}
           >
             {rows.map(renderRow)}
           </View>

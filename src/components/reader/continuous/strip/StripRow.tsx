@@ -6,7 +6,7 @@ import type { TRow } from '@/utils/reader/continuous/TRow';
 
 export type TRowView = ComponentType<{ row: TRow; isSharp: boolean }>;
 
-interface IStripRowProps extends IPlacedRow<TRow> {
+interface IStripRowProps extends IPlacedRow {
   RowView: TRowView;
   onHeight: (key: string, height: number) => void;
 }
