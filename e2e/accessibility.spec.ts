@@ -15,26 +15,69 @@ const findFaults = async (page, name) => {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}: ${id}: ${html.slice(0, 240)}`));
 };
 
-test('axe finds nothing serious at first launch', async ({ page }) => {
-  await page.goto('/');
-  await page.getByTestId('welcome-accept').waitFor();
-  expect(await findFaults(page, 'disclaimer')).toEqual([]);
-  await page.getByTestId('welcome-accept').click();
-  await page.getByTestId('reminder-skip').waitFor();
-  expect(await findFaults(page, 'reminder')).toEqual([]);
+/** Latin words that are shown or read out, but for units and the names of the app and its export. */
+const findEnglish = async (page, name) => {
+  const texts = await page.evaluate(() => [
+    document.body.innerText,
+    ...[
+      'aria-label',
+      'aria-valuetext',
+      'aria-roledescription',
+      'placeholder',
+      'alt',
+      'title'
+    ].flatMap((key) =>
+      [...document.querySelectorAll(`[${key}]`)].map((each) => each.getAttribute(key))
+    )
+  ]);
+  const words = texts
+    .join(' ')
+    .replace(/Lucky Diary|lucky-diary-\S+\.zip|\d ?(km|[KMG]B)/gi, '')
+    .match(/[a-z]{2,}/gi);
+  return (words ?? []).map((word) => `${name}: ${word}`);
+};
+
+const withKoreanWriting = ({ days, ...diary }) => ({
+  ...diary,
+  days: days.map(({ photos, ...day }) => ({
+    ...day,
+    body: '바람이 좋았다.\n오래 기억하고 싶은 하루.',
+    photos: photos.map((photo) => ({ ...photo, caption: '집으로 가는 길' }))
+  }))
 });
 
-for (const theme of ['retail', 'night', 'grid']) {
-  test(`a tour of every screen in ${theme} stays on its own origin, and axe finds nothing serious`, async ({
-    app,
-    page
-  }) => {
-    test.slow();
-    await app.launch({ at: TOUR_TIME, diary: createTourDiary(theme, 0) });
-    const faults = [];
+const TOURS = [
+  { theme: 'retail', locale: 'ko-KR', checks: [findFaults, findEnglish] },
+  { theme: 'night', locale: 'en-US', checks: [findFaults] },
+  { theme: 'grid', locale: 'en-US', checks: [findFaults] }
+];
 
-    await takeTour(page, async (name) => void faults.push(...(await findFaults(page, name))));
+for (const { theme, locale, checks } of TOURS) {
+  test.describe(`${theme}, ${locale}`, () => {
+    test.use({ locale });
 
-    expect(faults).toEqual([]);
+    test('a tour of every screen keeps to its language, and axe finds nothing serious', async ({
+      app,
+      page
+    }) => {
+      test.slow();
+      const faults = [];
+      const inspect = async (name) => {
+        for (const check of checks) faults.push(...(await check(page, name)));
+      };
+      await page.goto('/');
+      for (const step of ['welcome-accept', 'reminder-skip']) {
+        await page.getByTestId(step).waitFor();
+        await inspect(step);
+        await page.getByTestId(step).click();
+      }
+      await expect(page.locator('html')).toHaveAttribute('lang', locale.slice(0, 2));
+      await page.evaluate(() => localStorage.clear());
+      await app.launch({ at: TOUR_TIME, diary: withKoreanWriting(createTourDiary(theme, 0)) });
+
+      await takeTour(page, inspect);
+
+      expect(faults).toEqual([]);
+    });
   });
 }
