@@ -1,4 +1,5 @@
 import {
+  CENTER,
   chooseFromMenu,
   createProse,
   DIARY,
@@ -178,6 +179,7 @@ test('odd photos, a missing file and 50,000 characters read well at 320 points a
   page
 }) => {
   const photos = [
+    { width: 600, height: 800, caption: 'A long caption. '.repeat(120), lat: 37.75, lng: -119.53 },
     { width: 2560, height: 300 },
     { width: 240, height: 2560 },
     { width: 8, height: 8 },
@@ -187,13 +189,14 @@ test('odd photos, a missing file and 50,000 characters read well at 320 points a
   await page.setViewportSize({ width: 320, height: 568 });
   await app.launch({ diary: { days: [{ date: SUNDAY, body, photos }] }, path: `/read/${SUNDAY}` });
   await page.evaluate(() => (document.documentElement.style.fontSize = '32px'));
+  await page.getByRole('button', { name: /^A long caption/ }).tap();
 
   for (const index of photos.keys()) {
     const { width, height } = await expectLanded(getPhoto(page, SUNDAY, index));
     expect(Math.max(width, height)).toBeGreaterThan(300);
     await expect(getPhoto(page, SUNDAY, index)).toBeInViewport({ ratio: 1 });
-    if (index === 3) await expect(page.getByText('This photo’s file is missing')).toBeInViewport();
-    if (index === 3) await expect(page.getByText('It was a good one')).toBeInViewport();
+    if (index === 4) await expect(page.getByText('This photo’s file is missing')).toBeInViewport();
+    if (index === 4) await expect(page.getByText('It was a good one')).toBeInViewport();
     await page.keyboard.press('ArrowRight');
   }
   const text = page.getByTestId(`reader-text-${SUNDAY}`);
@@ -202,4 +205,34 @@ test('odd photos, a missing file and 50,000 characters read well at 320 points a
   await expect(text.getByText('The end!')).toBeInViewport();
   await expect(text.getByText('The end!')).toHaveCSS('user-select', 'text');
   expect(await text.evaluate((element) => element.scrollWidth)).toBeLessThan(320);
+});
+
+test('a long screenshot enlarges from its top, and a double tap on Close leaves only the zoom view', async ({
+  app,
+  page,
+  fingers
+}) => {
+  const photos = [{ width: 270, height: 3000 }];
+  await app.launch({
+    diary: { days: [{ date: SUNDAY, photos, readMode: 'scroll' }] },
+    path: `/read/${SUNDAY}`
+  });
+  await getRestingBox(getPhoto(page, SUNDAY, 0));
+  await fingers.tap(CENTER);
+  const zoom = page.getByTestId('reader-zoom');
+
+  await zoom.getByText('Enlarge').tap();
+  await expect(zoom.getByText('Show whole')).toBeAttached();
+  expect(await getRestingBox(getPhoto(zoom, SUNDAY, 0))).toMatchObject({
+    top: expect.closeTo(0, 0),
+    width: expect.closeTo(390, 0)
+  });
+
+  await fingers.tap([195, 500]);
+  const close = zoom.getByRole('button', { name: 'Close' });
+  await close.tap({ trial: true });
+  await fingers.doubleTap([26, 28]);
+  await expect(zoom).toBeHidden();
+  await page.getByTestId('reader-date').tap();
+  await expect(page.getByTestId('find-field')).toBeVisible();
 });

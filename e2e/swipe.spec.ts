@@ -53,7 +53,10 @@ test('the page follows the finger, turns on a flick or an edge tap, and reads on
   await page.getByRole('button', { name: 'Read on to Tuesday, Dec 8' }).tap();
   await expectHeader(page, 'Dec 8', 'Photo 1 of 2', '28');
   await expect(page.getByTestId('reader-mode-swipe')).toBeChecked();
-  await fingers.tap([30, 300]);
+  for (const mode of ['scroll', 'swipe']) await page.getByTestId(`reader-mode-${mode}`).tap();
+  await flickOn(fingers);
+  await expectHeader(page, 'Dec 8', 'Photo 2 of 2');
+  await fingers.tap([30, 300], 2);
   await expectHeader(page, 'Dec 6', 'Writing');
 
   for (let turn = 0; turn < 7; turn++) await flickOn(fingers);
@@ -132,7 +135,8 @@ test('taps zoom and hide the chrome, and pulling down closes the reader', async 
   await open(app, page);
   const photo = getPhoto(page, SUNDAY, 0);
 
-  await fingers.tap(CENTER);
+  // The progress bar must leave the top of the photo alone.
+  await fingers.tap([195, 112]);
   await expectChrome(page, false);
   await expect(page.getByText('The cables', { exact: true })).not.toBeInViewport();
   await fingers.tap(CENTER);
@@ -181,7 +185,7 @@ test('the progress bar scrubs through 100 photos, with a thumbnail and ticks', a
   expect(await page.getByTestId('picture-full').count()).toBeLessThanOrEqual(5);
 });
 
-test('a long caption and long writing scroll without fighting the pager', async ({
+test('a long caption and long writing scroll without fighting the pager, and the place outlasts turning away', async ({
   app,
   page,
   fingers
@@ -207,11 +211,19 @@ test('a long caption and long writing scroll without fighting the pager', async 
   await fingers.drag([195, 700], [230, 300]);
   await expect.poll(() => getTop(text)).toBeLessThan(top - 300);
   expect((await getRestingBox(text)).x).toBe(x);
+
+  const read = await getRestingBox(text.getByText('Paragraph 4.'));
+  for (let turn = 0; turn < 3; turn++) await flickBack(fingers);
+  await expect(text).not.toBeAttached();
+  for (let turn = 0; turn < 3; turn++) await flickOn(fingers);
+  expect(
+    Math.abs((await expectLanded(text.getByText('Paragraph 4.'))).top - read.top)
+  ).toBeLessThan(2);
   await flickOn(fingers);
   await expectHeader(page, 'The week’s close');
 });
 
-test('deleting an entry while zoomed rests on a neighbour, and the last one closes the reader', async ({
+test('controls are legible over a zoomed photo, Delete rests on a neighbour, and the last one closes the reader', async ({
   app,
   page,
   fingers
@@ -221,6 +233,12 @@ test('deleting an entry while zoomed rests on a neighbour, and the last one clos
   await expectChrome(page, false);
   await fingers.tap(CENTER);
   await expectChrome(page, true);
+  // Light words on a dark veil, whatever the photo and the theme.
+  await expect(page.getByTestId('reader-header')).toHaveCSS(
+    'background-color',
+    'rgba(20, 17, 14, 0.8)'
+  );
+  await expect(page.getByText('Dec 6, 2026')).toHaveCSS('color', 'rgb(245, 239, 227)');
 
   await deleteDayInView(page);
   await expectHeader(page, 'Jan 4', 'Photo 1 of 1');

@@ -1,12 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import Reader from '@/components/reader/Reader';
 import UnwrittenDay from '@/components/reader/UnwrittenDay';
 import Paper from '@/components/views/Paper';
-import { useArrival, useHandOver } from '@/hooks/reader/opening/useArrival';
+import useArrival from '@/hooks/reader/opening/useArrival';
 import useKeys from '@/hooks/reader/useKeys';
-import useStart from '@/hooks/reader/useStart';
+import useStart, { type IStart } from '@/hooks/reader/useStart';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
@@ -14,11 +14,13 @@ const ReaderPage = ({
   route: { params },
   navigation
 }: StackScreenProps<TRoutes, 'Reader'>): ReactElement | null => {
-  const opening = useArrival(params.date);
-  const start = useStart(params);
+  // The route follows the reading, so only its first answer counts.
+  const [start, setStart] = useState<IStart | null>();
+  const answer = useStart(start === undefined ? params : undefined);
+  if (start === undefined && answer !== undefined) setStart(answer);
   // Drawn in slices, between which the stage goes on answering the finger.
   const isDrawn = useDeferredValue(start !== undefined, false);
-  useHandOver(opening, isDrawn);
+  const opening = useArrival(isDrawn);
   useKeys({ Escape: navigation.goBack });
 
   if (!isDrawn) return opening ? null : <Paper />;

@@ -21,11 +21,9 @@ const SegmentedChoice = <TValue,>({
   chosen,
   onChoose
 }: ISegmentedChoiceProps<TValue>): ReactElement => (
-  <View
-    role="radiogroup"
-    aria-label={label}
-    className="flex-row rounded-full border border-line bg-surface"
-  >
+  <View role="radiogroup" aria-label={label} className="flex-row px-0.5">
+    {/* Slimmer than the 44 points that take a tap. */}
+    <View className="absolute inset-x-0 inset-y-1 rounded-full border border-line bg-surface" />
     {options.map(({ value, label: name, icon, testID }) => {
       const color = value === chosen ? 'onAccent' : 'ink';
       return (
@@ -35,16 +33,20 @@ const SegmentedChoice = <TValue,>({
           testID={testID}
           aria-label={name}
           aria-checked={value === chosen}
-          className={`h-11 min-w-11 grow items-center justify-center rounded-full px-3 ${value === chosen ? 'bg-accent' : 'bg-surface'}`}
+          className="h-11 min-w-11 grow py-1.5"
           onPress={() => onChoose(value)}
         >
-          {icon ? (
-            <Glyph name={icon} color={color} size={20} />
-          ) : (
-            <AppText variant="subtitle" color={color} maxScale={1.3}>
-              {name}
-            </AppText>
-          )}
+          <View
+            className={`flex-1 items-center justify-center rounded-full px-3 ${value === chosen ? 'bg-accent' : 'bg-surface'}`}
+          >
+            {icon ? (
+              <Glyph name={icon} color={color} size={20} />
+            ) : (
+              <AppText variant="subtitle" color={color} maxScale={1.3}>
+                {name}
+              </AppText>
+            )}
+          </View>
         </Tappable>
       );
     })}

@@ -12,6 +12,7 @@ const PictureLayer = ({
   fit,
   hasAllPixels = false,
   testID,
+  onDisplay,
   onError
 }: IPictureLayerProps): ReactElement => (
   <Image
@@ -23,6 +24,7 @@ const PictureLayer = ({
     enforceEarlyResizing={fit === 'contain' && !hasAllPixels}
     testID={testID}
     style={StyleSheet.absoluteFill}
+    onDisplay={onDisplay}
     onError={onError}
   />
 );

@@ -5,19 +5,17 @@ import type { IPictureLayerProps } from './IPictureLayerProps';
 
 const FITS = { contain: 'object-contain', cover: 'object-cover' };
 
-// A failure reaches `onError` too.
-const decode = (image: HTMLImageElement | null): void => void image?.decode().catch(noop);
-
 // In a browser expo-image renders three times for each picture, and holds the frame to decode it.
 const PictureLayer = ({
   uri,
   fit,
   testID,
-  isUrgent,
+  onDisplay,
   onError
 }: IPictureLayerProps): ReactElement => (
   <img
-    ref={isUrgent ? decode : undefined}
+    // A failure reaches `onError` too.
+    ref={onDisplay && ((image) => void image?.decode().then(onDisplay, noop))}
     alt=""
     src={uri}
     data-testid={testID}

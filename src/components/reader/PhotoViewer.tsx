@@ -6,6 +6,7 @@ import BarHeader from '@/components/headers/BarHeader';
 import ThemeScope from '@/components/views/ThemeScope';
 import { createPagerState } from '@/hooks/reader/pager/pagerState';
 import useDismissal from '@/hooks/reader/pager/useDismissal';
+import useEnlarged from '@/hooks/reader/pager/useEnlarged';
 import useChrome from '@/hooks/reader/useChrome';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
@@ -38,6 +39,7 @@ const PhotoViewer = ({ page }: { page: IPhotoPage }): ReactElement => {
   const { top, side } = useReaderScreen();
   const chrome = useChrome();
   const [pager] = useState(() => createPagerState(chrome));
+  const enlarged = useEnlarged(pager);
   useDismissal(pager, router.goBack);
 
   return (
@@ -63,7 +65,7 @@ const PhotoViewer = ({ page }: { page: IPhotoPage }): ReactElement => {
       </ChromeLayer>
       <PagerSurface pager={pager}>
         <Slide isInView pager={pager} index={0}>
-          <PhotoSlide isEnlarged page={page} pager={pager} index={0} />
+          <PhotoSlide isEnlarged={enlarged === 0} page={page} pager={pager} index={0} />
         </Slide>
       </PagerSurface>
     </ThemeScope>

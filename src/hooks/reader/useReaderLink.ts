@@ -1,22 +1,22 @@
 import { useRoute } from '@react-navigation/native';
+import { once } from 'es-toolkit/function';
 import { useStore } from 'jotai';
 import { type Ref, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { runAfterPaint } from '@/device/views/views';
 import useRouter from '@/hooks/useRouter';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
-import { createChrome } from './chrome';
 import {
   GROWTH,
-  type IOpening,
   measureThumbnail,
   openingAtom,
+  readyStageAtom,
   thumbnails
 } from './opening/opening';
-import { createPagerState } from './pager/pagerState';
 
 interface IReaderLink {
   /** For the thumbnail that the picture grows from, and returns to. */
@@ -34,7 +34,6 @@ const useReaderLink = (target: TRoutes['Reader']): IReaderLink => {
   const screen = useRoute().key;
   const store = useStore();
   const thumbnailRef = useRef<View>(null);
-  const touched = useRef<IOpening>(null);
   const { date } = target;
 
   useEffect(() => {
@@ -43,25 +42,20 @@ const useReaderLink = (target: TRoutes['Reader']): IReaderLink => {
     return () => void thumbnails.delete(thumbnail);
   }, [screen, date]);
 
-  const handlePressIn = (): void => {
-    const last = store.get(openingAtom);
-    if (last?.phase === 'tapped') return;
-    const pager = createPagerState(createChrome(0));
-    touched.current = { id: (last?.id ?? 0) + 1, target, screen, pager, phase: 'touched' };
-    store.set(openingAtom, touched.current);
-  };
+  const handlePressIn = (): void => store.set(readyStageAtom, { target, screen });
 
   const handlePress = (): void => {
-    // A key or a screen reader taps without a touch.
-    if (!touched.current || store.get(openingAtom) !== touched.current) handlePressIn();
+    // A screen reader taps without a touch.
+    handlePressIn();
     const opening = store.get(openingAtom);
-    if (opening?.phase !== 'touched') return;
+    if (opening?.phase !== 'waiting') return;
     const { origin, entry } = opening.pager.chrome;
+    // The stage calls it once the picture shows, and the end of the growth in any case.
+    const openReader = once(() => runAfterPaint(() => router.push('Reader', target)));
     origin.set(measureThumbnail(thumbnailRef.current));
     entry.set(FIRST_ENTRY);
-    entry.set(withTiming(1, GROWTH));
-    store.set(openingAtom, { ...opening, phase: 'tapped' });
-    runAfterPaint(() => router.push('Reader', opening.target));
+    entry.set(withTiming(1, GROWTH, () => scheduleOnRN(openReader)));
+    store.set(openingAtom, { ...opening, phase: 'tapped', openReader });
   };
 
   return { thumbnailRef, handlePressIn, handlePress };

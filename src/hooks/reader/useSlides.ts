@@ -1,5 +1,5 @@
 import type { ExtractAtomValue } from 'jotai';
-import { startTransition, useLayoutEffect, useState } from 'react';
+import { startTransition, useLayoutEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,17 +12,12 @@ import { getPageName } from '@/utils/reader/pageNames';
 
 import type { IPagerState } from './pager/pagerState';
 
-type TSlides = Pick<ExtractAtomValue<typeof slidesAtom>, 'slides' | 'current'> & {
-  /** The page that has been zoomed and let go, which needs all its pixels. */
-  enlarged: number | null;
-};
+type TSlides = Pick<ExtractAtomValue<typeof slidesAtom>, 'slides' | 'current'>;
 
 /** Ties a pager to the position: a turn moves it, and it says which pages there are. */
-const useSlides = (pager: IPagerState): TSlides => {
+const useSlides = ({ target, range }: IPagerState): TSlides => {
   const store = useReaderStore();
   const { slides, current, first, last } = useReaderValue(slidesAtom);
-  const [enlarged, setEnlarged] = useState<number | null>(null);
-  const { target, range, goal, scale, zoomedIndex } = pager;
 
   useLayoutEffect(() => range.set([first, last]), [range, first, last]);
 
@@ -42,14 +37,7 @@ const useSlides = (pager: IPagerState): TSlides => {
     (index) => scheduleOnRN(handleTurn, index)
   );
 
-  useAnimatedReaction(
-    () => (goal.get() > 1 && scale.get() === goal.get() ? zoomedIndex.get() : null),
-    (index, before) => {
-      if (index !== null && index !== before) scheduleOnRN(setEnlarged, index);
-    }
-  );
-
-  return { slides, current, enlarged };
+  return { slides, current };
 };
 
 export default useSlides;

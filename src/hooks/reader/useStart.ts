@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 
 import type { TReadMode } from '@/lib/types/diary/TReadMode';
 import type { IPosition } from '@/lib/types/reader/IPosition';
@@ -29,15 +29,10 @@ const createStart = (window: IWindow, target: TRoutes['Reader']): IStart | null 
   };
 };
 
-/** What a route opens on, as first read. Undefined while it loads, and null if the day is unwritten. */
-const useStart = (params: TRoutes['Reader']): IStart | null | undefined => {
-  // The route follows the reading from here on.
-  const [target] = useState(params);
-  const window = useReaderWindow(getWeekId(target.date));
-  const [start, setStart] = useState(() => window && createStart(window, target));
-
-  if (start === undefined && window) setStart(createStart(window, target));
-  return start;
+/** What a route opens on. Undefined while it loads, and null if the day is unwritten. */
+const useStart = (target: TRoutes['Reader'] | undefined): IStart | null | undefined => {
+  const window = useReaderWindow(target && getWeekId(target.date));
+  return useMemo(() => target && window && createStart(window, target), [window, target]);
 };
 
 export default useStart;

@@ -25,7 +25,7 @@ type TShape = Pick<IPhoto, 'width' | 'height' | 'caption'>;
 export const UNZOOMED: IZoom = { scale: 1, x: 0, y: 0 };
 
 const CAPTION_LINE = 25;
-const CAPTION_GAP = 12;
+const CAPTION_GAP = 4;
 const CHARACTER_WIDTH = 14;
 const DAY_HEADING_HEIGHT = 60;
 

@@ -24,7 +24,9 @@ const PageTitle = (): ReactElement => {
   const page = useReaderValue(pageAtom);
 
   const formatThisYear = width < ROOMY_WIDTH ? formatShortDay : formatDay;
-  const day = today.startsWith(date.slice(0, 4)) ? formatThisYear(date) : formatFullDate(date);
+  const inFull = formatFullDate(date);
+  const withYear = width < NARROW_WIDTH ? WORDING.reader.tightDate(date, inFull) : inFull;
+  const day = today.startsWith(date.slice(0, 4)) ? formatThisYear(date) : withYear;
   const title = page?.kind === 'close' ? formatWeekRange(page.weekId) : day;
   const subtitle = page ? getPageName(page) : WORDING.common.loading;
 
@@ -48,7 +50,9 @@ const PageTitle = (): ReactElement => {
           {subtitle}
         </AppText>
       </Tappable>
-      {page && page.kind !== 'close' && <Ball number={page.day.ball} size={28} />}
+      {page && page.kind !== 'close' && (
+        <Ball number={page.day.ball} size={28} style={{ marginRight: 6 }} />
+      )}
     </>
   );
 };

@@ -53,7 +53,7 @@ const ReaderHeader = ({ chrome }: { chrome: IChrome }): ReactElement => {
           backgroundColor: isSwipe ? STAGE_VEIL : colors.ground
         }}
       >
-        <View className="flex-row items-center gap-1 px-1" style={{ height: BAR_HEIGHT }}>
+        <View className="flex-row items-center px-1" style={{ height: BAR_HEIGHT }}>
           <GlyphButton icon="back" label={WORDING.common.back} onPress={router.goBack} />
           <PageTitle />
           <SegmentedChoice label={words.mode} options={MODES} chosen={mode} onChoose={handleMode} />

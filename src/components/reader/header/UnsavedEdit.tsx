@@ -1,7 +1,8 @@
+import { atom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { pageAtom } from '@/atoms/readerAtoms';
+import { dateAtom, pageAtom } from '@/atoms/readerAtoms';
 import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import ChromeLayer from '@/components/reader/parts/ChromeLayer';
@@ -16,6 +17,8 @@ import { WORDING } from '@/lib/constants/wording';
 import { useReaderValue } from '@/providers/ReaderContext';
 import { getDraftDates } from '@/storage/draftsStorage';
 
+const entryDateAtom = atom((get) => (get(pageAtom)?.kind === 'close' ? '' : get(dateAtom)));
+
 /** Says that the day in view has an edit that was never saved, and leads to it. */
 const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
   const router = useRouter();
@@ -23,9 +26,9 @@ const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
   const dates = useDiaryQuery(['unsavedEdits'], (sql) => getDraftDates(sql, '0', '9'), {
     gcTime: 0
   });
-  const page = useReaderValue(pageAtom);
+  const date = useReaderValue(entryDateAtom);
 
-  if (!page || page.kind === 'close' || !dates?.includes(page.day.date)) return null;
+  if (!dates?.includes(date)) return null;
   return (
     <ChromeLayer
       chrome={chrome}
@@ -41,7 +44,7 @@ const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
         testID="reader-unsaved"
         aria-label={WORDING.reader.continueEdit}
         className="h-11 justify-center"
-        onPress={() => router.navigate('Editor', { date: page.day.date })}
+        onPress={() => router.navigate('Editor', { date })}
       >
         <View className="flex-row items-center gap-1 rounded-full border border-line bg-surface px-3 py-1">
           <Glyph name="edit" color="accent" size={16} />

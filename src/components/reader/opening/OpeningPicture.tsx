@@ -1,10 +1,10 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import Picture from '@/components/reader/parts/Picture';
 import MovingPhoto from '@/components/reader/swipe/MovingPhoto';
-import PagerSurface from '@/components/reader/swipe/PagerSurface';
-import Slide from '@/components/reader/swipe/Slide';
-import type { IPagerState } from '@/hooks/reader/pager/pagerState';
+import type { IOpening } from '@/hooks/reader/opening/opening';
+import { setPageFrame } from '@/hooks/reader/pager/pagerState';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import type { IStart } from '@/hooks/reader/useStart';
 import { useToday } from '@/providers/ClockProvider';
@@ -13,42 +13,45 @@ import { createPages, findPlace } from '@/utils/reader/windowUtils';
 
 interface IOpeningPictureProps {
   start: IStart;
-  pager: IPagerState;
+  opening: IOpening;
 }
 
-/** The photo that the reader will open on, where it will lie. In swipe mode it follows the finger. */
-const OpeningPicture = ({ start, pager }: IOpeningPictureProps): ReactElement | null => {
+/** The photo that the reader will open on, where it will lie. */
+const OpeningPicture = ({ start, opening }: IOpeningPictureProps): ReactElement | null => {
+  const { pager, openReader } = opening;
   const screen = useReaderScreen();
   const pages = createPages(start.window, useToday());
+  const [displayed, setDisplayed] = useState<string>();
+
   const place = findPlace(pages, start.position);
-  const page = pages[place];
-  const after = pages.length - 1 - place;
-  const isSwipe = start.mode === 'swipe';
+  const [page, after] = [pages[place], pages.length - 1 - place];
+  const isPhoto = page?.kind === 'photo';
+  const isReady = !isPhoto || displayed === page.key;
 
-  useLayoutEffect(() => pager.range.set([-place, after]), [pager, place, after]);
+  useLayoutEffect(() => {
+    pager.range.set([-place, after]);
+    // A photo that was only touched has left its frame behind.
+    if (!isPhoto) scheduleOnUI(setPageFrame, pager, 0, { photo: undefined });
+  }, [pager, place, after, isPhoto]);
 
-  const picture = page?.kind === 'photo' && (
-    <MovingPhoto
-      testID="reader-stage"
-      pager={pager}
-      index={0}
-      layout={
-        isSwipe
-          ? getSwipeLayout(page.photo, screen)
-          : getStackedLayout(page.photo, screen, page.number === 0, start.position.fraction)
-      }
-    >
-      <Picture isUrgent fileUri={page.photo.fileUri} detail="screen" />
-    </MovingPhoto>
-  );
+  // Not sooner, since the navigator's work would hold the picture up.
+  useEffect(() => {
+    if (isReady) openReader?.();
+  }, [isReady, openReader]);
 
-  if (!isSwipe) return picture || null;
+  if (!isPhoto) return null;
+  const layout =
+    start.mode === 'swipe'
+      ? getSwipeLayout(page.photo, screen)
+      : getStackedLayout(page.photo, screen, page.number === 0, start.position.fraction);
   return (
-    <PagerSurface pager={pager}>
-      <Slide isInView pager={pager} index={0}>
-        {picture}
-      </Slide>
-    </PagerSurface>
+    <MovingPhoto key={page.key} testID="reader-stage" pager={pager} index={0} layout={layout}>
+      <Picture
+        fileUri={page.photo.fileUri}
+        detail="screen"
+        onDisplay={() => setDisplayed(page.key)}
+      />
+    </MovingPhoto>
   );
 };
 

@@ -14,13 +14,14 @@ interface IPictureProps {
    * `closeUp` four times the view's each way, of a file too large for that.
    */
   detail: 'thumbnail' | 'screen' | 'closeUp' | 'all';
-  isUrgent?: boolean;
+  /** The sharp picture is on the screen. */
+  onDisplay?: () => void;
 }
 
 const CLOSE_UP = { position: 'absolute', inset: '-150%', transform: [{ scale: 1 / 4 }] } as const;
 
 /** A photo, whole, filling its parent. The sharp one arrives over the thumbnail, so nothing flashes. */
-const Picture = ({ fileUri, detail, isUrgent }: IPictureProps): ReactElement => {
+const Picture = ({ fileUri, detail, onDisplay }: IPictureProps): ReactElement => {
   const thumbnailUri = usePhotoUri(fileUri, 'thumbnail');
   const fullUri = usePhotoUri(detail === 'thumbnail' ? null : fileUri, 'full');
   const [isDamaged, setIsDamaged] = useState(false);
@@ -42,12 +43,7 @@ const Picture = ({ fileUri, detail, isUrgent }: IPictureProps): ReactElement => 
   return (
     <View pointerEvents="none" style={detail === 'closeUp' ? CLOSE_UP : StyleSheet.absoluteFill}>
       {!!thumbnailUri && (
-        <PictureLayer
-          testID="picture-thumbnail"
-          uri={thumbnailUri}
-          fit="contain"
-          isUrgent={isUrgent}
-        />
+        <PictureLayer testID="picture-thumbnail" uri={thumbnailUri} fit="contain" />
       )}
       {!!fullUri && (
         <PictureLayer
@@ -55,7 +51,7 @@ const Picture = ({ fileUri, detail, isUrgent }: IPictureProps): ReactElement => 
           uri={fullUri}
           fit="contain"
           hasAllPixels={detail === 'all'}
-          isUrgent={isUrgent}
+          onDisplay={onDisplay}
           onError={() => setIsDamaged(true)}
         />
       )}

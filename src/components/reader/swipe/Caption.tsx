@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 
 import { marksAtom } from '@/atoms/readerAtoms';
@@ -15,17 +15,18 @@ interface ICaptionProps {
 
 const MOST_OF_SCREEN = 0.35;
 
-/** A few lines, until a tap opens it. It starts open if it has the words that were sought. */
+/** A few lines, until a tap opens it. It starts open at the words that were sought, if it has them. */
 const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
-  const { height } = useWindowDimensions();
-  const marks = useReaderValue(marksAtom);
-  const [isOpen, setIsOpen] = useState(() => getMatchRanges(text, marks).length > 0);
+  const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
+  const scroller = useRef<ScrollView>(null);
+  const [match] = getMatchRanges(text, useReaderValue(marksAtom));
+  const [isOpen, setIsOpen] = useState(match !== undefined);
 
   const caption = (
     <Tappable
       testID="reader-caption"
       aria-expanded={isOpen}
-      className="min-h-11 justify-end pt-3"
+      className={`pb-2 pt-3 ${isOpen ? '' : '-mb-4'}`}
       onPress={() => setIsOpen(!isOpen)}
     >
       {/* On Android a swipe over selectable text would select a word. */}
@@ -40,7 +41,22 @@ const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
 
   if (!isOpen) return caption;
   return (
-    <ScrollView className="touch-pan-y" style={{ maxHeight: height * MOST_OF_SCREEN }}>
+    <ScrollView ref={scroller} className="touch-pan-y" style={{ maxHeight }}>
+      {match && (
+        // The words before the match, set unseen, tell how far down it lies.
+        <Passage
+          aria-hidden
+          variant="caption"
+          text={text.slice(0, match.start)}
+          className="absolute inset-x-0 opacity-0"
+          onLayout={({ nativeEvent: { layout } }) =>
+            scroller.current?.scrollTo({
+              y: Math.max(0, layout.height - maxHeight / 2),
+              animated: false
+            })
+          }
+        />
+      )}
       {caption}
     </ScrollView>
   );

@@ -11,6 +11,7 @@ import useReaderScreen from '@/hooks/reader/useReaderScreen';
 
 interface IPagerSurfaceProps {
   pager: IPagerState;
+  testID?: string;
   children: ReactNode;
 }
 
@@ -18,9 +19,9 @@ const SURFACE = { flex: 1, overflow: 'hidden' } as const;
 const NOT_MOVING = ['none', 'undecided', 'spent'];
 
 /** Where fingers move a pager. It fills the screen. */
-const PagerSurface = ({ pager, children }: IPagerSurfaceProps): ReactElement => {
+const PagerSurface = ({ pager, testID = 'pager', children }: IPagerSurfaceProps): ReactElement => {
   const { width, height } = useReaderScreen();
-  const [gesture] = useState(() => createPagerGesture(pager));
+  const [gesture] = useState(() => createPagerGesture(pager).withTestId(testID));
 
   useLayoutEffect(() => scheduleOnUI(resizePager, pager, width, height), [pager, width, height]);
 

@@ -4,11 +4,9 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import Tappable from '@/components/buttons/Tappable';
 import ChromeLayer from '@/components/reader/parts/ChromeLayer';
-import { getStepProps } from '@/components/reader/parts/getStepProps';
 import PhotoFacts from '@/components/reader/parts/PhotoFacts';
 import Picture from '@/components/reader/parts/Picture';
 import AppText from '@/components/text/AppText';
-import { turnBy } from '@/hooks/reader/pager/pageMotion';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
 import { toggleZoom } from '@/hooks/reader/pager/zoomMotion';
@@ -52,13 +50,12 @@ const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): React
     <>
       <MovingPhoto
         accessible
+        role="img"
         aria-label={describePhoto(page)}
         testID={`reader-photo-${photo.id}`}
         pager={pager}
         index={index}
         layout={layout}
-        {...getStepProps((step) => scheduleOnUI(turnBy, pager, step))}
-        accessibilityRole="image"
       >
         <Picture fileUri={photo.fileUri} detail={isEnlarged ? zoomDetail : 'screen'} />
       </MovingPhoto>
@@ -85,7 +82,7 @@ const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): React
                 onPress={() => scheduleOnUI(toggleZoom, pager, 0, 0)}
               >
                 <AppText variant="strong" maxScale={1.5}>
-                  {words.enlarge}
+                  {isEnlarged ? words.showWhole : words.enlarge}
                 </AppText>
               </Tappable>
             )}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { SLIDING_STYLE } from '@/device/views/views';
+import { COVERED_PROPS, SLIDING_STYLE } from '@/device/views/views';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import { clampTo } from '@/utils/motionUtils';
@@ -20,13 +20,13 @@ const CLIPPED = { overflow: 'hidden' } as const;
 /** One screen of the pager. Each moves by itself, because Android gives no touches to a child outside its parent. */
 const Slide = ({ pager: { offset }, index, isInView, children }: ISlideProps): ReactElement => {
   const stride = useReaderWidth() + GAP;
-  // A page that is out of sight holds still while the others move.
-  const motion = useAnimatedStyle(() => ({
-    transform: [{ translateX: clampTo(index - offset.get(), [-1, 1]) * stride }]
-  }));
+  // A page that is out of sight holds still, and so costs nothing while the others move.
+  const distance = useDerivedValue(() => clampTo(index - offset.get(), [-1, 1]));
+  const motion = useAnimatedStyle(() => ({ transform: [{ translateX: distance.get() * stride }] }));
   return (
     <Animated.View
       aria-hidden={!isInView}
+      {...(isInView ? undefined : COVERED_PROPS)}
       style={[StyleSheet.absoluteFill, SLIDING_STYLE, CLIPPED, motion]}
     >
       {children}

@@ -5,15 +5,13 @@ import { type IChrome, showChrome } from '@/hooks/reader/chrome';
 import { turnBy } from '@/hooks/reader/pager/pageMotion';
 import { createPagerState, type IPagerState } from '@/hooks/reader/pager/pagerState';
 import useDismissal from '@/hooks/reader/pager/useDismissal';
+import useEnlarged from '@/hooks/reader/pager/useEnlarged';
 import useKeys from '@/hooks/reader/useKeys';
 import useSlides from '@/hooks/reader/useSlides';
 
-import CloseSlide from './CloseSlide';
 import PagerSurface from './PagerSurface';
-import PhotoSlide from './PhotoSlide';
 import ProgressBar from './ProgressBar';
-import Slide from './Slide';
-import WritingSlide from './WritingSlide';
+import SwipePage from './SwipePage';
 
 interface ISwipeModeProps {
   chrome: IChrome;
@@ -24,7 +22,8 @@ interface ISwipeModeProps {
 
 const SwipeMode = ({ chrome, openingPager, onDismiss }: ISwipeModeProps): ReactElement => {
   const [pager] = useState(() => openingPager ?? createPagerState(chrome));
-  const { slides, current, enlarged } = useSlides(pager);
+  const { slides, current } = useSlides(pager);
+  const enlarged = useEnlarged(pager);
   useDismissal(pager, onDismiss);
 
   const pageInView = slides.find(({ index }) => index === current)?.page;
@@ -45,15 +44,14 @@ const SwipeMode = ({ chrome, openingPager, onDismiss }: ISwipeModeProps): ReactE
     <>
       <PagerSurface pager={pager}>
         {slides.map(({ page, index }) => (
-          <Slide key={page.key} pager={pager} index={index} isInView={index === current}>
-            {page.kind === 'photo' && (
-              <PhotoSlide page={page} pager={pager} index={index} isEnlarged={index === enlarged} />
-            )}
-            {page.kind === 'writing' && (
-              <WritingSlide page={page} pager={pager} index={index} isInView={index === current} />
-            )}
-            {page.kind === 'close' && <CloseSlide page={page} pager={pager} index={index} />}
-          </Slide>
+          <SwipePage
+            key={page.key}
+            page={page}
+            pager={pager}
+            index={index}
+            isInView={index === current}
+            isEnlarged={index === enlarged}
+          />
         ))}
       </PagerSurface>
       {pageInView && <ProgressBar page={pageInView} chrome={chrome} onStep={handleStep} />}

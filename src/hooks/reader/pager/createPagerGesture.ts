@@ -95,7 +95,6 @@ const followRelease = (pager: IPagerState, touch: ITouch): void => {
  */
 export const createPagerGesture = (pager: IPagerState): PanGesture =>
   Gesture.Pan()
-    .withTestId('pager')
     .manualActivation(true)
     .onTouchesDown(({ allTouches }, manager) => {
       'worklet';

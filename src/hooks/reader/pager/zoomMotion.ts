@@ -112,10 +112,13 @@ export const throwPhoto = (pager: IPagerState, speedX: number, speedY: number): 
   if (ranges.y[0] < ranges.y[1]) pager.y.set(withDecay({ velocity: speedY, clamp: ranges.y }));
 };
 
-/** The screen has a new size, which no zoom outlives. */
+/** No zoom outlives a new size of screen. A phone turned on its side gives the photo all of it. */
 export const resizePager = (pager: IPagerState, width: number, height: number): void => {
   'worklet';
   const before = pager.screen.get();
+  if (before.width === width && before.height === height) return;
   pager.screen.set({ width, height });
-  if (isZoomed(pager) && (before.width !== width || before.height !== height)) resetZoom(pager);
+  if (isZoomed(pager)) resetZoom(pager);
+  const hasTurned = (before.width - before.height) * (width - height) < 0;
+  if (hasTurned) showChrome(pager.chrome, width < height || !getPhotoInView(pager));
 };
