@@ -59,6 +59,7 @@ export const getAllText = ({ body, photos }: IDraft): string =>
 
 /** What to say beside a field that is past its limit. */
 export const getLengthProblem = (text: string, limit: number): string | null => {
+  if (text.length <= limit) return null;
   const excess = countCharacters(text) - limit;
   return excess > 0 ? words.tooLong(formatCount(limit), formatCount(excess)) : null;
 };
@@ -98,6 +99,8 @@ export const getLockReason = (date: string, today: string): string | null => {
 /** True from 23:45 on the last day on which an unwritten day can be filled. */
 export const isAboutToLock = (date: string, moment: IMoment): boolean => {
   const today = getLocalDate(moment);
-  const midnight = getInstantAt(addDays(today, 1), 0, moment.zone);
-  return isLockingTonight(date, today) && midnight - moment.instant <= LOCK_WARNING_MS;
+  return (
+    isLockingTonight(date, today) &&
+    getInstantAt(addDays(today, 1), 0, moment.zone) - moment.instant <= LOCK_WARNING_MS
+  );
 };

@@ -224,6 +224,18 @@ test('composing in mid-sentence while the draft saves never writes into the fiel
   );
 });
 
+test('writing past the limit is kept whole and refused, until it is shortened', async () => {
+  const app = await openDraft(WEDNESDAY);
+  await type('editor-body', '가'.repeat(50_002));
+  await expectAlert(/2 over the limit/);
+  await press('editor-complete');
+  await screen.findByText(/Shorten the writing/);
+  expect((await getStoredDraft(app, WEDNESDAY)).body).toHaveLength(50_002);
+
+  await type('editor-body', '🌰'.repeat(50_000));
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+});
+
 test('on a full disk Complete says so, leaving asks first, and a retry succeeds', async () => {
   const app = await openDraft(WEDNESDAY);
   await screen.findByTestId('editor-body');

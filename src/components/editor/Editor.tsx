@@ -70,7 +70,7 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
       {isCovered && (
         <PhotoPicker
           date={date}
-          held={editor.draft.photos}
+          held={editor.outline.photos}
           warning={editor.warning}
           onAdd={editor.photos.handleAdd}
           onClose={() => setIsPicking(false)}

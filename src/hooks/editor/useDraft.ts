@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit/predicate';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,33 +9,53 @@ import { createAutosave } from '@/operations/autosave';
 import { createFileHold } from '@/operations/photoStore';
 import { useServices } from '@/providers/ServicesProvider';
 import { getStorableDraft, isSameWriting } from '@/utils/draftUtils';
+import { isBlank } from '@/utils/textUtils';
 
 import type { IOpenedDay } from './useOpenedDay';
 
-export interface IDraftState {
-  draft: IDraft;
+/** A draft without its body, which the field shows by itself. So most keys redraw nothing. */
+interface IDraftOutline extends Omit<IDraft, 'body'> {
+  hasBody: boolean;
   /** It differs from the stored entry, or from a blank page. */
   hasChanges: boolean;
   /** There is, or has been, something to show. */
   isBegun: boolean;
+}
+
+export interface IDraftState {
+  outline: IDraftOutline;
+  /** The body as the editor opened. */
+  firstBody: string;
   saveError: unknown;
+  /** Why `conclude` failed. It is about the draft as it was, so the next change clears it. */
+  refusal: unknown;
+  getDraft: () => IDraft;
   change: (update: (draft: IDraft) => IDraft) => void;
   /** Hands the draft to `work`. If that succeeds, autosave ends. */
   conclude: <TResult>(work: (draft: IDraft) => Promise<TResult>) => Promise<TResult>;
 }
+
+const getOutline = (draft: IDraft, base: IDraft): IDraftOutline => ({
+  date: draft.date,
+  photos: draft.photos,
+  hasBody: !isBlank(draft.body),
+  hasChanges: !isSameWriting(draft, base),
+  isBegun: draft !== base
+});
 
 /** A day's writing as it stands in the editor. Every change saves itself. */
 const useDraft = (day: IOpenedDay): IDraftState => {
   const services = useServices();
 
   const [base] = useState<IDraft>(day.entry ?? { date: day.date, body: '', photos: [] });
-  const [draft, setDraft] = useState(day.draft ?? base);
+  const [first] = useState(day.draft ?? base);
+  const [outline, setOutline] = useState(() => getOutline(first, base));
+  const [refusal, setRefusal] = useState<unknown>(null);
   const [saveError, setSaveError] = useState<unknown>(null);
   const [autosave] = useState(() => createAutosave(services, day.date, setSaveError));
   const [fileHold] = useState(() => createFileHold(services));
 
-  // Handlers can run again before the next render, so they build on this and not on the state.
-  const latest = useRef(draft);
+  const latest = useRef(first);
   const isConcluded = useRef(false);
 
   const { mutate: leave } = useDiaryMutation(autosave.flush);
@@ -66,12 +87,15 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     latest.current = next;
     fileHold.add(next.photos);
     autosave.change(isSameWriting(next, base) ? null : getStorableDraft(next));
-    setDraft(next);
+    const nextOutline = getOutline(next, base);
+    setOutline((shown) => (isEqual(shown, nextOutline) ? shown : nextOutline));
+    setRefusal(null);
   };
 
   const conclude: IDraftState['conclude'] = async (work) => {
     // A key that lands after this stays a draft, on top of the entry.
     const result = await work(latest.current).catch(async (error) => {
+      setRefusal(error);
       // It is still a draft, and the diarist must learn at once if that cannot be saved either.
       await autosave.flush();
       throw error;
@@ -81,14 +105,9 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     return result;
   };
 
-  return {
-    draft,
-    hasChanges: !isSameWriting(draft, base),
-    isBegun: draft !== base,
-    saveError,
-    change,
-    conclude
-  };
+  const getDraft = (): IDraft => latest.current;
+
+  return { outline, firstBody: first.body, saveError, refusal, getDraft, change, conclude };
 };
 
 export default useDraft;

@@ -1,11 +1,10 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
-import type { IDraft } from '@/lib/types/diary/IDraft';
 import { discardDraft } from '@/operations/autosave';
 import { completeEntry } from '@/operations/completeEntry';
 import { moveWriting } from '@/operations/moveWriting';
@@ -14,7 +13,7 @@ import { useMoment, useToday } from '@/providers/ClockProvider';
 import { getLockReason, isAboutToLock } from '@/utils/draftUtils';
 import { getErrorMessage } from '@/utils/errorUtils';
 
-import useDraft from './useDraft';
+import useDraft, { type IDraftState } from './useDraft';
 import useDraftPhotos, { type IDraftPhotos } from './useDraftPhotos';
 import type { IOpenedDay } from './useOpenedDay';
 
@@ -22,8 +21,7 @@ export type TEditorQuestion = 'discardDraft' | 'discardEdit' | 'leaveUnsaved';
 
 type TEnding = { kind: 'complete' | 'save' | 'discard' } | { kind: 'move'; to: string };
 
-export interface IEditor {
-  draft: IDraft;
+export interface IEditor extends Pick<IDraftState, 'outline' | 'firstBody' | 'getDraft'> {
   photos: IDraftPhotos;
   status: keyof typeof WORDING.editor.status;
   /** The ball of the entry that is being edited. */
@@ -49,7 +47,7 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const router = useRouter();
   const moment = useMoment();
   const today = useToday();
-  const { draft, hasChanges, isBegun, saveError, change, conclude } = useDraft(day);
+  const { outline, firstBody, saveError, refusal, getDraft, change, conclude } = useDraft(day);
   const photos = useDraftPhotos(change);
 
   // Complete fills the day, and must not turn this into the editor of a filled day.
@@ -58,30 +56,22 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   const [issuedBall, setIssuedBall] = useState<number>();
   const [ended, setEnded] = useState<TEnding | null>(null);
-  const [refusal, setRefusal] = useState<{ error: unknown; of: IDraft } | null>(null);
 
   const { mutate: end } = useDiaryMutation(async (services, how: TEnding) => {
-    const write = async (latest: IDraft): Promise<void> => {
+    await conclude(async (latest) => {
       if (how.kind === 'complete') setIssuedBall(await completeEntry(services, latest));
       else if (how.kind === 'save') await saveEdit(services, latest);
       else if (how.kind === 'move') await moveWriting(services, day.date, how.to);
       else await discardDraft(services, day.date);
-    };
-    await conclude((latest) =>
-      write(latest).catch((error) => {
-        setRefusal({ error, of: latest });
-        throw error;
-      })
-    );
+    });
     Keyboard.dismiss();
     if (how.kind !== 'complete') setEnded(how);
   });
 
+  const { hasChanges, isBegun } = outline;
   const isEdit = keptBall !== undefined;
   const lockReason = isEdit ? null : getLockReason(day.date, today);
-  const locksSoon = useMemo(() => isAboutToLock(day.date, moment), [day.date, moment]);
-  // A refusal is about the draft as it was, so the next change clears it.
-  const error = saveError ?? (refusal?.of === draft ? refusal.error : null);
+  const error = saveError ?? refusal;
   const problem = error ? getErrorMessage(error) : null;
   const discardQuestion = isEdit ? 'discardEdit' : 'discardDraft';
 
@@ -109,13 +99,15 @@ const useEditor = (day: IOpenedDay): IEditor => {
   };
 
   return {
-    draft,
+    outline,
+    firstBody,
+    getDraft,
     photos,
     status: getStatus(),
     keptBall,
     issuedBall,
     lockReason,
-    warning: !isEdit && locksSoon ? WORDING.editor.locksSoon : null,
+    warning: !isEdit && isAboutToLock(day.date, moment) ? WORDING.editor.locksSoon : null,
     hasPage: lockReason === null || isBegun,
     canDiscard: hasChanges,
     problem: problem === lockReason ? null : problem,

@@ -13,6 +13,7 @@ import type { IEditor } from '@/hooks/editor/useEditor';
 import useCopy from '@/hooks/useCopy';
 import { WORDING } from '@/lib/constants/wording';
 import { getAllText } from '@/utils/draftUtils';
+import { isBlank } from '@/utils/textUtils';
 
 interface IEditorFooterProps {
   editor: IEditor;
@@ -32,9 +33,10 @@ const EditorFooter = ({
   const { outcome, handleCopy } = useCopy();
 
   const isLocked = editor.lockReason !== null;
-  const textToCopy = isLocked ? getAllText(editor.draft) : '';
+  const { hasBody, photos } = editor.outline;
+  const canCopy = isLocked && (hasBody || photos.some(({ caption }) => !isBlank(caption)));
 
-  if (isLocked && !editor.problem && !textToCopy) return null;
+  if (isLocked && !editor.problem && !canCopy) return null;
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View
@@ -56,11 +58,11 @@ const EditorFooter = ({
             </AppText>
           </Tappable>
         )}
-        {!!textToCopy && (
+        {canCopy && (
           <TextButton
             testID="editor-copy"
             label={outcome?.message ?? words.copy}
-            onPress={() => handleCopy(textToCopy)}
+            onPress={() => handleCopy(getAllText(editor.getDraft()))}
           />
         )}
         {!isLocked && (

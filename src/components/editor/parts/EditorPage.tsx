@@ -16,7 +16,6 @@ import { GUTTER } from '@/lib/constants/layout';
 import { MAX_BODY_LENGTH } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
 import { useToday } from '@/providers/ClockProvider';
-import { isBlank } from '@/utils/textUtils';
 
 import MoveWriting from './MoveWriting';
 import NoPhotoNote from './NoPhotoNote';
@@ -45,17 +44,17 @@ const EditorPage = ({
   onAddPhotos
 }: IEditorPageProps): ReactElement => {
   const today = useToday();
-  const { draft, lockReason, hasPage } = editor;
+  const { outline, lockReason, hasPage } = editor;
 
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const [startsBlank] = useState(editor.status === 'fresh');
   // A day that ends under the diarist's hands must not put up a question for access.
-  const [isEarlierDay] = useState(draft.date < today);
+  const [isEarlierDay] = useState(outline.date < today);
 
   const isNew = editor.keptBall === undefined;
   const isLocked = lockReason !== null;
-  const needsPhoto = draft.photos.length === 0 && !isLocked;
-  const canMove = isNew && !isBlank(draft.body);
+  const needsPhoto = outline.photos.length === 0 && !isLocked;
+  const canMove = isNew && outline.hasBody;
 
   return (
     <View className="flex-1" {...(isCovered && COVERED_PROPS)}>
@@ -74,7 +73,7 @@ const EditorPage = ({
           </View>
         )}
         {isNew && isEarlierDay && needsPhoto && (
-          <NoPhotoNote date={draft.date} onPress={onAddPhotos} />
+          <NoPhotoNote date={outline.date} onPress={onAddPhotos} />
         )}
         {hasPage && (
           <View className="rounded-xl border border-line bg-surface">
@@ -83,7 +82,7 @@ const EditorPage = ({
               variant="prose"
               label={words.body}
               hint={words.bodyHint}
-              text={draft.body}
+              text={editor.firstBody}
               limit={MAX_BODY_LENGTH}
               frame={PAGE}
               autoFocus={startsBlank}
@@ -93,7 +92,7 @@ const EditorPage = ({
           </View>
         )}
         <PhotoStrip
-          photos={draft.photos}
+          photos={outline.photos}
           actions={editor.photos}
           isLocked={isLocked}
           isCovered={isCovered}
@@ -112,8 +111,8 @@ const EditorPage = ({
         )}
         {canMove && (
           <MoveWriting
-            date={draft.date}
-            hasPhotos={draft.photos.length > 0}
+            date={outline.date}
+            hasPhotos={outline.photos.length > 0}
             onMove={editor.handleMove}
           />
         )}

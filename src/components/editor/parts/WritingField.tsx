@@ -11,6 +11,7 @@ import { getLengthProblem } from '@/utils/draftUtils';
 interface IWritingFieldProps {
   label: string;
   hint: string;
+  /** What it starts with. */
   text: string;
   limit: number;
   variant: TTypeRole;
@@ -38,6 +39,12 @@ const WritingField = ({
 
   // A phone would write a changed default into the field, in the middle of a syllable.
   const [firstText] = useState(text);
+  const [lengthProblem, setLengthProblem] = useState(() => getLengthProblem(text, limit));
+
+  const handleChange = (typed: string): void => {
+    onChange(typed);
+    setLengthProblem(getLengthProblem(typed, limit));
+  };
 
   return (
     <>
@@ -54,10 +61,10 @@ const WritingField = ({
         lineBreakStrategyIOS="hangul-word"
         maxFontSizeMultiplier={look.maxFontSizeMultiplier}
         style={[look.style, GROWING_FIELD, frame]}
-        onChangeText={onChange}
+        onChangeText={handleChange}
         {...rest}
       />
-      <ErrorNote className="px-3 pb-3" message={getLengthProblem(text, limit)} />
+      <ErrorNote className="px-3 pb-3" message={lengthProblem} />
     </>
   );
 };
