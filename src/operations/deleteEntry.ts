@@ -21,7 +21,7 @@ import { getKeptAs, joinWritings, type TKeptAs } from '@/utils/writingUtils';
 
 import { eraseWithJournal, writeWithJournal } from './autosave';
 import { rescoreWeek } from './completeEntry';
-import { deleteSentCopies, tidyUp, withRoom } from './housekeeping';
+import { deleteLooseCopies, tidyUp, withRoom } from './housekeeping';
 import { createFileHold, type IFileHold } from './photoStore';
 import type { IServices } from './services';
 
@@ -76,8 +76,8 @@ export const deleteEntry = async (
     await files.release();
     throw error;
   });
-  // Now, because by the end of the offer another card may be on its way to another app.
-  await deleteSentCopies(services);
+  // Now, because by the end of the offer another card or pick may be in use.
+  await deleteLooseCopies(services);
   return day;
 };
 

@@ -7,10 +7,11 @@ import type { IServices } from './services';
 export const tidyUp = (work: () => Promise<void>): Promise<void> =>
   work().catch((error) => logFailure('Tidying up', error));
 
-/** Deletes the copies of the diary that were made to be sent: zips and cards. */
-export const deleteSentCopies = async ({ device }: IServices): Promise<void> => {
+/** Deletes what was copied on its way in or out: zips, cards, and the picker's originals. */
+export const deleteLooseCopies = async ({ device }: IServices): Promise<void> => {
   await tidyUp(device.archiveFiles.sweep);
   await tidyUp(device.cardImages.sweep);
+  await tidyUp(device.photoLibrary.sweep);
 };
 
 /** Runs work, and once more after giving up the app's own caches if storage was full. */
@@ -26,8 +27,7 @@ export const withRoom = async <TResult>(
   }
   // First, since a browser needs room even to empty a cache.
   if (freeMore) await tidyUp(freeMore);
-  await deleteSentCopies(services);
-  await tidyUp(services.device.photoLibrary.sweep);
+  await deleteLooseCopies(services);
   await tidyUp(services.device.photoFiles.clearCaches);
   return work();
 };

@@ -4,7 +4,7 @@ import { applyImportedSettings } from '@/storage/backupStorage';
 import { scrubJournal } from '@/storage/draftJournal';
 
 import { storeJournal } from './autosave';
-import { deleteSentCopies, tidyUp } from './housekeeping';
+import { deleteLooseCopies, tidyUp } from './housekeeping';
 import { sweepPhotoFiles } from './photoStore';
 import { type IServices, openServices } from './services';
 
@@ -17,9 +17,8 @@ export const openDiary = async (device: TDevice): Promise<IServices> => {
 
 /** Deletes what earlier runs left, such as the photos of a day whose Undo a kill cut short. */
 export const sweepLeftovers = async (services: IServices): Promise<void> => {
-  await deleteSentCopies(services);
+  await deleteLooseCopies(services);
   await tidyUp(() => storeJournal(services).then(scrubJournal));
-  await tidyUp(services.device.photoLibrary.sweep);
   await tidyUp(() => sweepPhotoFiles(services));
   await tidyUp(services.device.photoFiles.sweep);
   await tidyUp(spareRoom.setAside);

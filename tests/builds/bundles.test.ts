@@ -50,6 +50,11 @@ for (const platform of ['ios', 'android']) {
       assert.ok(modules.includes('/src/device/reminderScheduler/reminderScheduler.ts'));
     });
 
+    test('holds what is loaded on first use, since a phone can fetch nothing', () => {
+      for (const path of ['/src/device/archiveFiles/pickZip.ts', '/app/pages/ReaderPage.tsx'])
+        assert.ok(modules.includes(path), path);
+    });
+
     test('holds no code for the browser, and none from tests or scripts', () => {
       const own = modules.filter((path) => !/node_modules|^\0/.test(path));
 

@@ -14,12 +14,14 @@ import { getEntry } from '@/storage/entriesStorage';
 import {
   createTask,
   exportBytes,
+  getPhotoPath,
   getState,
   listPhotoFiles,
   openArchive,
   seedFullDiary
 } from '../support/archives';
 import { createPhoto, openTestServices, seedEntry } from '../support/diary';
+import { gallery } from '../support/gallery';
 import { fillDisk, phone } from '../support/phone';
 import { listFiles } from '../support/zips';
 
@@ -65,6 +67,8 @@ test.each([
 ])('nothing of a day stays behind once %s', async (_name, end) => {
   const { photos } = await seedEntry(services, MONDAY, { body: 'A secret' });
   await services.device.photoFiles.getUri(photos[0].fileUri, 'thumbnail');
+  gallery.picks.push({ path: getPhotoPath(photos[0].fileUri) });
+  await services.device.photoLibrary.browse('Asia/Seoul');
   const ready = await exportDiary(services, createTask());
   await ready.deliver('share');
   await ready.close();

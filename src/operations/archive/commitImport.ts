@@ -17,7 +17,7 @@ import { getPlace } from '@/utils/photoUtils';
 import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
 import { eraseWithJournal } from '../autosave';
-import { deleteSentCopies, tidyUp, withRoom } from '../housekeeping';
+import { deleteLooseCopies, tidyUp, withRoom } from '../housekeeping';
 import { deleteUnusedPhotoFiles } from '../photoStore';
 import type { IServices } from '../services';
 import { discardImport, type IStagedImport } from './stageImport';
@@ -100,6 +100,6 @@ export const commitImport = async (
   // What a kill or a failure cuts off from here on is done at the next launch.
   await tidyUp(() => database.read(applyImportedSettings));
   await tidyUp(async () => deleteUnusedPhotoFiles(services, await device.photoFiles.list()));
-  await deleteSentCopies(services);
+  await deleteLooseCopies(services);
   return kept;
 };
