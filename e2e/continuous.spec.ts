@@ -42,7 +42,7 @@ test('photos keep their proportions, the header follows the scroll, and a photo 
 
   await photo.tap();
   await getRestingBox(zoomed);
-  await fingers.drag([195, 300], [195, 560]);
+  await fingers.drag([100, 300], [100, 560]);
   await expect(zoomed).toBeHidden();
   expect(await getTop(photo)).toBe(top);
 
@@ -171,6 +171,54 @@ test('Edit acts on the day whose last lines are read, and saving returns to the 
   await expectHeader(page, 'Dec 5', 'Writing');
   await chooseFromMenu(page, 'edit');
   await expect(page).toHaveURL(`/write/${days[0].date}`);
+});
+
+test('the line outlasts text size, turning, and an edit made from a reader above this one', async ({
+  app,
+  page
+}) => {
+  const body = createProse(30);
+  await app.launch({
+    diary: { days: createDays(20, { readMode: 'scroll', body }) },
+    path: `/read/${SUNDAY}?offset=${body.indexOf('Paragraph 12.')}`
+  });
+  const getParagraph = (number) =>
+    page.getByTestId(`reader-text-${SUNDAY}`).getByText(`Paragraph ${number}.`);
+  const expectPlace = () =>
+    expect(async () => {
+      const { top, bottom, width } = await getRestingBox(getParagraph(12));
+      expect([top, await getTop(getParagraph(13))]).toEqual([56, bottom]);
+      expect(width).toBeLessThan(620);
+    }).toPass();
+  const tapInFront = (testID) => page.getByTestId(testID).last().tap();
+
+  await expectPlace();
+  await tapInFront('reader-menu');
+  await tapInFront('reader-size-larger');
+  await expect(getParagraph(12)).not.toHaveCSS('font-size', '18px');
+  await expectPlace();
+  for (const [width, height] of [
+    [844, 390],
+    [390, 844]
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expectPlace();
+  }
+
+  await tapInFront('reader-find');
+  await page.getByTestId('find-field').fill('hills');
+  await tapInFront(`find-result-${SUNDAY}`);
+  await expect(page.getByTestId('reader-menu')).toHaveCount(2);
+  await tapInFront('reader-menu');
+  await tapInFront('reader-edit');
+  await page.getByTestId('editor-body').fill(`A new line.\n${body}`);
+  await tapInFront('editor-complete');
+  await expect(page.getByTestId('editor-body')).toBeHidden();
+  await page.goBack();
+  await expect(page.getByTestId('reader-menu')).toHaveCount(1);
+  await page.goBack();
+  await expect(page.getByTestId('find-field')).toBeHidden();
+  await expectPlace();
 });
 
 test('a week closes with its line, which leads to the envelope, and long pictures can be read', async ({

@@ -211,7 +211,7 @@ test('the handle follows a drag while shared values answer late, ignores a tap, 
   const view = await ScrolledScreen.find('reader-scroller');
   await scroll(view, [500]);
   const left = getAtLine(view);
-  await screen.findByTestId('reader-handle');
+  const handle = await screen.findByRole('adjustable', { name: 'Go to a day' });
   const drag = (...distances) =>
     withLateSharedValues(() =>
       act(async () =>
@@ -237,4 +237,7 @@ test('the handle follows a drag while shared values answer late, ignores a tap, 
     top: left.top
   });
   expect(screen.queryByTestId('reader-way-back')).toBeNull();
+
+  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await waitFor(() => expect(handle).toHaveAccessibilityValue({ now: 2, text: 'Nov 2, 2026' }));
 });

@@ -8,7 +8,7 @@ import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
 import type { IReading } from '@/utils/reader/continuous/IStrip';
-import { getPin, getPosition, getRows, isEndInView } from '@/utils/reader/continuous/rows';
+import { getPin, getPosition, getRows } from '@/utils/reader/continuous/rows';
 
 import StackedRow from './StackedRow';
 import Strip from './strip/Strip';
@@ -36,8 +36,8 @@ const ContinuousMode = ({ chrome }: { chrome: IChrome }): ReactElement => {
   const handleRead = (reading: IReading): void => {
     // A fling may still be coasting when the reader is sent elsewhere.
     if (store.get(jumpsAtom) !== jumps) return;
-    const { direction, isOnwards } = reading;
-    store.set(moveAtom, getPosition(reading), { direction, isEndInView: isEndInView(reading) });
+    const { direction, isEndInView, isOnwards } = reading;
+    store.set(moveAtom, getPosition(reading), { direction, isEndInView });
     if (isOnwards !== wasOnwards.current) scheduleOnUI(showChrome, chrome, !isOnwards);
     wasOnwards.current = isOnwards;
   };

@@ -7,7 +7,7 @@ import type { TPage } from '@/lib/types/reader/TPage';
 import { useToday } from '@/providers/ClockProvider';
 import { formatDayFrom } from '@/utils/formatUtils';
 
-/** Opens a day. Its ball closes it. */
+/** Heads a day. On opening it lies behind the header, which gives the same date. */
 const DayTitle = ({ page: { day, isDiaryStart } }: { page: TPage }): ReactElement => (
   <>
     {isDiaryStart && (

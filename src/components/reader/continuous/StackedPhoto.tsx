@@ -13,7 +13,6 @@ import { getPhotoSize } from '@/utils/reader/continuous/rowSizes';
 import { describePhoto } from '@/utils/reader/pageNames';
 import { isBlank } from '@/utils/textUtils';
 
-import DayTitle from './DayTitle';
 import Panorama from './Panorama';
 
 interface IStackedPhotoProps {
@@ -42,7 +41,6 @@ const StackedPhoto = ({ page, isSharp }: IStackedPhotoProps): ReactElement => {
 
   return (
     <>
-      {page.number === 0 && <DayTitle page={page} />}
       {size.width > screen.width ? <Panorama>{picture}</Panorama> : picture}
       <View className="pb-2" style={column}>
         {!isBlank(photo.caption) && (

@@ -9,9 +9,11 @@ import AppText from '@/components/text/AppText';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRow } from '@/utils/reader/continuous/TRow';
 
+import DayTitle from './DayTitle';
 import StackedPhoto from './StackedPhoto';
 
 const StackedRow = ({ row, isSharp }: { row: TRow; isSharp: boolean }): ReactElement => {
+  if (row.kind === 'title') return <DayTitle page={row.page} />;
   if (row.kind === 'photo') return <StackedPhoto page={row.page} isSharp={isSharp} />;
   if (row.kind === 'paragraph') return <Passage selectable text={row.text} style={column} />;
   return (

@@ -18,8 +18,9 @@ import { formatWeekRange } from '@/utils/formatUtils';
 const words = WORDING.continuous.close;
 
 const CARD = 'w-full gap-2 self-center rounded-xl border border-line bg-surface p-3';
-const HEAD = 'flex-row flex-wrap items-center justify-between gap-x-3';
 const WIDTH = { maxWidth: MAX_COLUMN_WIDTH - 2 * GUTTER };
+// As a page of swipe mode it does not scroll, and must fit a phone held sideways.
+const MAX_SCALE = 1.4;
 
 /** The page after a week's last day: its covers and balls, and the way to its envelope. */
 const WeekClose = ({ page: { weekId, days } }: { page: IClosePage }): ReactElement => {
@@ -27,47 +28,43 @@ const WeekClose = ({ page: { weekId, days } }: { page: IClosePage }): ReactEleme
   const result = useWeekRecords(weekId)?.result;
 
   const places = getWeekDates(weekId).map((date) => days.find((day) => day.date === date));
+  const balls = places.map((day) => day?.ball ?? null);
+  const hasLine = days.length === DAYS_IN_WEEK;
   const range = formatWeekRange(weekId);
-  const line = (
-    <WeekLine
-      balls={places.map((day) => day?.ball ?? null)}
-      covers={places.map((day) => day?.photos.find(({ isCover }) => isCover)?.fileUri ?? null)}
-    />
+  const title = hasLine ? `${range} · ${WORDING.common.draw(getDrawNumber(weekId))}` : range;
+  const rank = result && WORDING.result.rank(result.rank);
+  const covers = places.map((day) => day?.photos.find(({ isCover }) => isCover)?.fileUri ?? null);
+
+  const card = (
+    <View testID={`reader-close-${weekId}`} className={CARD} style={WIDTH}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="strong" maxScale={MAX_SCALE}>
+          {title}
+        </AppText>
+        {hasLine ? (
+          <View className="flex-row items-center">
+            <AppText variant="strong" color="accent" maxScale={MAX_SCALE}>
+              {rank ?? words.envelope}
+            </AppText>
+            <Glyph name="next" color="soft" />
+          </View>
+        ) : (
+          <AppText variant="subtitle" maxScale={MAX_SCALE}>
+            {words.noLine}
+          </AppText>
+        )}
+      </View>
+      <WeekLine balls={balls} covers={hasLine ? covers : undefined} />
+    </View>
   );
 
-  if (days.length < DAYS_IN_WEEK) {
-    return (
-      <View testID={`reader-close-${weekId}`} className={CARD} style={WIDTH}>
-        <View className={HEAD}>
-          <AppText variant="strong">{range}</AppText>
-          <AppText variant="subtitle">{words.noLine}</AppText>
-        </View>
-        {line}
-      </View>
-    );
-  }
-
-  const title = `${range} · ${WORDING.common.draw(getDrawNumber(weekId))}`;
-  const rank = result && WORDING.result.rank(result.rank);
-  const balls = days.map(({ ball }) => ball).join(', ');
+  if (!hasLine) return card;
   return (
     <Tappable
-      testID={`reader-close-${weekId}`}
-      aria-label={[title, balls, rank, words.toEnvelope].filter(Boolean).join('. ')}
-      className={CARD}
-      style={WIDTH}
+      aria-label={[title, balls.join(', '), rank, words.toEnvelope].filter(Boolean).join('. ')}
       onPress={() => router.navigate('Envelope', { weekId })}
     >
-      <View className={HEAD}>
-        <AppText variant="strong">{title}</AppText>
-        <View className="flex-row items-center">
-          <AppText variant="strong" color="accent">
-            {rank ?? words.envelope}
-          </AppText>
-          <Glyph name="next" color="soft" />
-        </View>
-      </View>
-      {line}
+      {card}
     </Tappable>
   );
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Strip from '@/components/reader/continuous/strip/Strip';
 import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
 import { TEXT_MARGIN } from '@/lib/constants/reader';
-import { getPin, getPosition, getRows, isEndInView } from '@/utils/reader/continuous/rows';
+import { getPin, getPosition, getRows } from '@/utils/reader/continuous/rows';
 import { isShortWriting } from '@/utils/reader/paragraphUtils';
 
 import type { IWritingSheetProps } from './IWritingSheetProps';
@@ -25,7 +25,7 @@ const WritingSheet = (props: IWritingSheetProps): ReactElement => {
       content={{ rows, guessHeight, hasStart: true, head: TEXT_MARGIN, tail: 0 }}
       RowView={SheetRow}
       getStart={() => getPin(rows, page, start)}
-      onRead={(reading) => onMove(getPosition(reading), isEndInView(reading))}
+      onRead={(reading) => onMove(getPosition(reading), reading.isEndInView)}
     />
   );
 };

@@ -51,6 +51,7 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
 
   const update = useLatestCallback((change: (strip: IStrip) => IStrip): void => {
     const strip = change(latest.current.strip);
+    if (strip === latest.current.strip) return;
     const next = getFrame(strip);
     if (!isEqual(next, latest.current.frame)) setFrame(next);
     latest.current = { strip, frame: next };
@@ -96,7 +97,9 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
       if (layout.height > 0) update((strip) => layOut({ ...strip, viewHeight: layout.height }));
     },
     handleRowHeight: (key, height) => {
-      if (height > 0) follow((strip) => measureRow(strip, key, height));
+      // A row that has changed size overlaps its neighbour until it is placed again.
+      const apply = key in latest.current.strip.heights ? update : follow;
+      if (height > 0) apply((strip) => measureRow(strip, key, height));
     }
   };
 };

@@ -67,8 +67,8 @@ export interface IReading {
   row: TRow;
   /** Negative if the row starts under the line. */
   fraction: number;
-  /** It and the rows in view after it. */
-  inView: TRow[];
+  /** Whether it is part of a day's writing, and the last of that is in view. */
+  isEndInView: boolean;
   direction: 1 | -1;
   /** Whether the diarist is scrolling on, away from where it opened and from the start. */
   isOnwards: boolean;

@@ -5,6 +5,7 @@ import type { IClosePage, IPhotoPage, IWritingPage } from '@/lib/types/reader/TP
  * mounted, and an ending with the ball. `start` is where a paragraph begins in the day's body.
  */
 export type TRow = { key: string } & (
+  | { kind: 'title'; page: IPhotoPage }
   | { kind: 'photo'; page: IPhotoPage }
   | { kind: 'paragraph'; page: IWritingPage; start: number; text: string }
   | { kind: 'ending'; page: IWritingPage; start: number }

@@ -13,7 +13,7 @@ const LEAST_PANNED = 1.5;
 /** Its height over its width, from which a picture is read down like a page. */
 const TALL_FROM = 2;
 
-const GUESSED = { heading: 64, facts: 56, ending: 64, close: 190 };
+const GUESSED = { title: 60, facts: 52, ending: 64, close: 190 };
 
 /** The size at which a photo is stacked. A panorama is wider than the screen. */
 export const getPhotoSize = (photo: ISize, screen: ISize): ISize => {
@@ -28,10 +28,7 @@ export const getPhotoSize = (photo: ISize, screen: ISize): ISize => {
 
 /** Near enough to say which rows are near the view. */
 export const guessRowHeight = (row: TRow, screen: ISize, textScale: number): number => {
-  if (row.kind === 'photo') {
-    const { photo, number } = row.page;
-    return getPhotoSize(photo, screen).height + GUESSED.facts + (number ? 0 : GUESSED.heading);
-  }
+  if (row.kind === 'photo') return getPhotoSize(row.page.photo, screen).height + GUESSED.facts;
   if (row.kind !== 'paragraph') return GUESSED[row.kind];
   const { size, leading } = TYPE_SCALE.prose;
   const measure = Math.min(screen.width - 2 * TEXT_MARGIN, MAX_MEASURE);

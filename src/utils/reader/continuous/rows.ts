@@ -13,8 +13,11 @@ const LEAD_IN = 60;
 
 const createRows = (page: TPage): TRow[] => {
   const { key, day } = page;
-  if (page.kind === 'photo') return [{ kind: 'photo', key, page }];
   if (page.kind === 'close') return [{ kind: 'close', key, page }];
+  if (page.kind === 'photo') {
+    const photo: TRow = { kind: 'photo', key, page };
+    return page.number > 0 ? [photo] : [{ kind: 'title', key: `title ${day.date}`, page }, photo];
+  }
   const paragraphs = cutParagraphs(day.body);
   return [
     ...paragraphs.map((paragraph): TRow => ({
@@ -57,7 +60,3 @@ export const getPosition = ({ row, fraction }: IReading): IPosition => {
     ? { ...start, offset: row.start, fraction }
     : { ...start, fraction };
 };
-
-/** Whether a day is being read in its writing, and the last of that is in view. */
-export const isEndInView = ({ row, inView }: IReading): boolean =>
-  inView.some(({ kind, page }) => kind === 'ending' && page === row.page);

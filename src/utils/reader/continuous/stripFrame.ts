@@ -1,5 +1,5 @@
 import type { IReading, ISection, IStrip, IStripFrame } from './IStrip';
-import { findRow, getEnd, getHeight, getTop } from './stripLayout';
+import { findRow, getEnd, getHeight, getRowsInView, getTop, pinRow } from './stripLayout';
 import type { TRow } from './TRow';
 
 interface IReach {
@@ -82,18 +82,21 @@ export const getFrame = (strip: IStrip): IStripFrame => {
 };
 
 export const getReading = (strip: IStrip): IReading | undefined => {
-  const { rows, pin, viewTop, viewHeight, direction } = strip;
+  const { rows, pin, viewTop, direction } = strip;
   const height = getHeight(strip, pin.index);
   const remainder = (1 - pin.fraction) * height;
   const isRead = remainder < Math.min(height / 2, LEAST_REMAINDER) && pin.index < rows.length - 1;
-  const index = pin.index + (isRead ? 1 : 0);
+  const next = pin.index + (isRead ? 1 : 0);
+  const index = next + (rows[next]?.kind === 'title' ? 1 : 0);
   const isAtStart = strip.hasStart && viewTop < getTop(strip, 0);
   const row = rows[index];
   return (
     row && {
       row,
-      fraction: isRead ? -remainder / getHeight(strip, index) : pin.fraction,
-      inView: rows.slice(index, findRow(strip, viewTop + viewHeight) + 1),
+      fraction: (index === pin.index ? pin : pinRow(strip, index).pin).fraction,
+      isEndInView: getRowsInView(strip).some(
+        ({ kind, page }) => kind === 'ending' && page === row.page
+      ),
       direction,
       isOnwards: direction > 0 && !isAtStart && Math.abs(viewTop) > strip.head / 2
     }

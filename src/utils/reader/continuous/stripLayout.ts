@@ -97,7 +97,7 @@ export const changeContent = (strip: IStrip, content: IStripContent): IStrip => 
   });
 };
 
-const getRowsInView = (strip: IStrip): TRow[] =>
+export const getRowsInView = (strip: IStrip): TRow[] =>
   strip.rows.slice(
     findRow(strip, strip.viewTop),
     findRow(strip, strip.viewTop + strip.viewHeight) + 1
