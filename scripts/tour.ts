@@ -54,8 +54,6 @@ export const takeTour = async (
 
   await visit('swipe', 'slot-2027-01-25', 'reader-progress');
   await visit('continuous', 'reader-mode-scroll', 'reader-handle');
-  await visit('zoom', 'reader-photo-2027-01-25-0', 'reader-zoom');
-  await leave();
   await visit('find', 'reader-date', 'find-month-2027-01');
   await page.getByTestId('find-field').fill('하루');
   await stop('found', 'marked-word');
@@ -78,6 +76,7 @@ export const takeTour = async (
   await tap('reader-menu');
   await visit('delete', 'reader-delete', 'delete-confirm');
   await tap('delete-keep');
+  await visit('zoom', 'reader-photo-2027-01-25-0', 'reader-zoom');
 
   await page.goto(`/numbers/${LAST_WEEK}`);
   await stop('numbers', 'numbers-line');
