@@ -13,8 +13,6 @@ export interface ISizeRule {
   maxPixels: number;
 }
 
-export const MAX_PHOTO_EDGE = 2560;
-
 /** A phone's textures end at 16,384 pixels, and Android draws no bitmap of more than 100 MB. */
 export const PHOTO_SIZE: ISizeRule = {
   longEdge: 2560,
