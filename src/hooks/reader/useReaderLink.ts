@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { once } from 'es-toolkit/function';
 import { useStore } from 'jotai';
 import { type Ref, useEffect, useRef } from 'react';
@@ -9,6 +10,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { runAfterPaint } from '@/device/views/views';
 import useRouter from '@/hooks/useRouter';
 import type { TRoutes } from '@/lib/types/TRoutes';
+import { useServices } from '@/providers/ServicesProvider';
+import { getWeekId } from '@/utils/dateUtils';
 
 import {
   GROWTH,
@@ -17,6 +20,7 @@ import {
   readyStageAtom,
   thumbnails
 } from './opening/opening';
+import { getWindowQuery } from './useReaderWindow';
 
 interface IReaderLink {
   /** For the thumbnail that the picture grows from, and returns to. */
@@ -32,6 +36,8 @@ const FIRST_ENTRY = 0.05;
 const useReaderLink = (target: TRoutes['Reader']): IReaderLink => {
   const router = useRouter();
   const screen = useRoute().key;
+  const queryClient = useQueryClient();
+  const { database } = useServices();
   const store = useStore();
   const thumbnailRef = useRef<View>(null);
   const { date } = target;
@@ -42,11 +48,17 @@ const useReaderLink = (target: TRoutes['Reader']): IReaderLink => {
     return () => void thumbnails.delete(thumbnail);
   }, [screen, date]);
 
-  const handlePressIn = (): void => store.set(readyStageAtom, { target, screen });
+  const handlePressIn = (): void => {
+    store.set(readyStageAtom, { target, screen });
+    // Left to itself, the stage would hear of the read only after a timer.
+    void queryClient
+      .prefetchQuery(getWindowQuery(database, getWeekId(date)))
+      .then(() => store.set(readyStageAtom));
+  };
 
   const handlePress = (): void => {
     // A screen reader taps without a touch.
-    handlePressIn();
+    store.set(readyStageAtom, { target, screen });
     const opening = store.get(openingAtom);
     if (opening?.phase !== 'waiting') return;
     const { origin, entry } = opening.pager.chrome;

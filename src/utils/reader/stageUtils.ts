@@ -27,7 +27,6 @@ export const UNZOOMED: IZoom = { scale: 1, x: 0, y: 0 };
 const CAPTION_LINE = 25;
 const CAPTION_GAP = 4;
 const CHARACTER_WIDTH = 14;
-const DAY_HEADING_HEIGHT = 60;
 
 /** A long screenshot or a panorama, which cannot be made out until it is enlarged. */
 export const isLongPicture = ({ width, height }: ISize): boolean =>
@@ -57,12 +56,11 @@ export const getSwipeLayout = (photo: TShape, screen: IScreen): IPhotoLayout => 
 export const getStackedLayout = (
   photo: ISize,
   screen: IScreen,
-  isDayStart: boolean,
   fraction: number = 0
 ): IPhotoLayout => {
   const full = getFittedSize(photo, screen);
   const { width, height } = getPhotoSize(photo, screen);
-  const top = screen.top + BAR_HEIGHT + (isDayStart ? DAY_HEADING_HEIGHT : 0);
+  const top = screen.top + BAR_HEIGHT;
   const x = Math.max(0, width - screen.width) / 2;
   const y = top + height * (0.5 - fraction) - screen.height / 2;
   return { ...full, tuck: { scale: width / full.width, x, y } };

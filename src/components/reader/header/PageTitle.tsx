@@ -13,7 +13,7 @@ import { formatDay, formatFullDate, formatShortDay, formatWeekRange } from '@/ut
 import { getPageName } from '@/utils/reader/pageNames';
 
 const NARROW_WIDTH = 380;
-const ROOMY_WIDTH = 420;
+const ROOMY_WIDTH = 390;
 
 /** Names the page in view, and leads to Find. The week's close is no entry, and has no ball. */
 const PageTitle = (): ReactElement => {

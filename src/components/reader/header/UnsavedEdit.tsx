@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { dateAtom, pageAtom } from '@/atoms/readerAtoms';
+import { dateAtom, modeAtom, pageAtom } from '@/atoms/readerAtoms';
 import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import ChromeLayer from '@/components/reader/parts/ChromeLayer';
@@ -27,6 +27,7 @@ const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
     gcTime: 0
   });
   const date = useReaderValue(entryDateAtom);
+  const mode = useReaderValue(modeAtom);
 
   if (!dates?.includes(date)) return null;
   return (
@@ -36,7 +37,7 @@ const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
       style={{
         position: 'absolute',
         zIndex: 1,
-        top: top + SWIPE_HEADER_HEIGHT,
+        top: top + (mode === 'swipe' ? SWIPE_HEADER_HEIGHT : BAR_HEIGHT),
         right: side + GUTTER
       }}
     >

@@ -43,7 +43,7 @@ const OpeningPicture = ({ start, opening }: IOpeningPictureProps): ReactElement 
   const layout =
     start.mode === 'swipe'
       ? getSwipeLayout(page.photo, screen)
-      : getStackedLayout(page.photo, screen, page.number === 0, start.position.fraction);
+      : getStackedLayout(page.photo, screen, start.position.fraction);
   return (
     <MovingPhoto key={page.key} testID="reader-stage" pager={pager} index={0} layout={layout}>
       <Picture

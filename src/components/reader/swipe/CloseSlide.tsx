@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import WeekClose from '@/components/reader/weekClose/WeekClose';
 import ThemeScope from '@/components/views/ThemeScope';
@@ -18,22 +18,26 @@ interface ICloseSlideProps {
   index: number;
 }
 
-/** The week's close, as a card in the middle of the stage. */
+const CENTERED = {
+  flexGrow: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  paddingTop: SWIPE_HEADER_HEIGHT
+} as const;
+
+/** The week's close, as a card in the middle of the stage. Sideways, large text makes it scroll. */
 const CloseSlide = ({ page, pager, index }: ICloseSlideProps): ReactElement => {
   const { paper } = useReaderThemes();
   const handleLayout = usePageFrame(pager, index);
   return (
-    <View
-      className="flex-1 items-center justify-center"
-      style={{ paddingTop: SWIPE_HEADER_HEIGHT }}
-    >
+    <ScrollView className="touch-pan-y" contentContainerStyle={CENTERED}>
       <View className="w-full" style={{ maxWidth: MAX_COLUMN_WIDTH }} onLayout={handleLayout}>
         <ThemeScope theme={paper} className="px-4">
           <WeekClose page={page} />
         </ThemeScope>
         <Onward page={page} pager={pager} index={index} />
       </View>
-    </View>
+    </ScrollView>
   );
 };
 
