@@ -14,7 +14,10 @@ const diary = {
       readMode: 'scroll',
       body: `${filler}Rain, day ${index}.`
     })),
-    { date: '2026-04-05', photos: [{}, {}, { caption: '북한산 둘레길 입구' }] },
+    {
+      date: '2026-04-05',
+      photos: [{}, {}, { caption: `${'긴 설명이 이어진다. '.repeat(40)}북한산 둘레길` }]
+    },
     { date: '2027-01-03', body: `${filler}지수랑 북한산에 다녀왔다.\n\n${filler}` }
   ]
 };

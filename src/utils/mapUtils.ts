@@ -23,7 +23,7 @@ interface IRegion {
 }
 
 /** Photos that share a pin, which stands where one of them was taken. */
-export interface IPin {
+interface IPin {
   anchor: IPlacedPhoto;
   /** In time order. */
   photos: IPlacedPhoto[];

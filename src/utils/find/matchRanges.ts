@@ -6,7 +6,7 @@ export interface ITextRange {
   end: number;
 }
 
-export interface IMarkedPart {
+interface IMarkedPart {
   text: string;
   isMarked: boolean;
 }

@@ -15,7 +15,7 @@ const EARLIER = 5407;
 const GROUP = 6007;
 
 /** Which bits of which byte a signature must have. */
-export type TNeededBits = { byte: number; bits: number }[];
+type TNeededBits = { byte: number; bits: number }[];
 
 /** Without a JIT a call costs more than all this arithmetic, so the loop makes none of its own. */
 export const createSignature = (folded: string): Uint8Array => {
