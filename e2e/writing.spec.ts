@@ -250,3 +250,29 @@ test('with a shot and three samples, nine taps make the entry, and no photo is a
   await expect(photo).toHaveText(Array(3).fill(/Added/));
   await expect(page.getByTestId('sheet-confirm')).toBeDisabled();
 });
+
+test('the sheet draws only a screenful of a busy day, also while it slides up', async ({
+  app,
+  page
+}) => {
+  const picture = await createCapturedPicture('2027:01:06 09:00:00', 8, 6);
+  const files = Array.from({ length: 90 }, (_, index) => asJpeg(`${index}.jpg`, picture));
+  await app.launch(WRITING);
+  await page.getByTestId('editor-add-photos').tap();
+  await browseFor(page, files);
+  await expect(page.getByTestId('sheet-confirm')).toHaveText('Add 90');
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await expect(page.getByTestId('sheet-confirm')).toHaveCount(0);
+
+  const counts = await page.evaluateHandle(() => {
+    const seen = [];
+    new MutationObserver(() =>
+      seen.push(document.querySelectorAll('[data-testid=sheet-photo]').length)
+    ).observe(document.body, { childList: true, subtree: true });
+    return seen;
+  });
+  await page.getByTestId('editor-add-photos').tap();
+  await page.getByTestId('sheet-photo').first().tap();
+
+  expect(Math.max(...(await counts.jsonValue()))).toBeLessThan(60);
+});

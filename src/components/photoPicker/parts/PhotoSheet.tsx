@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { Linking, ScrollView, View } from 'react-native';
+import { Linking, ScrollView, StyleSheet, View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
@@ -54,6 +54,8 @@ const PhotoSheet = ({ date, sheet, warning }: IPhotoSheetProps): ReactElement =>
       <View className="flex-1">
         {photos.length > 0 && (
           <FlashList
+            // A sheet has no height at first, and a list in its flow would grow to draw every photo.
+            style={StyleSheet.absoluteFill}
             numColumns={3}
             data={photos}
             extraData={selectedKeys}
