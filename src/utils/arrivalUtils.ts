@@ -2,9 +2,9 @@ import { MAIN_COUNT } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import type { IMoment } from '@/lib/types/IMoment';
 
-import { getLocalDate, getWeekDates, getWeekdayIndex, getWeekId } from './dateUtils';
+import { getLocalDate, getWeekdayIndex, getWeekId } from './dateUtils';
 import { formatWeekday } from './formatUtils';
-import { getDayAccess, getEnvelopeInstant, getIssuedBalls } from './weekUtils';
+import { getEnvelopeInstant, getIssuedBalls, isLineLost } from './weekUtils';
 
 export interface IArrival {
   /** The sixth is the ball that makes the six numbers, and the seventh the one that makes the line. */
@@ -20,10 +20,9 @@ const words = WORDING.editor.arrival;
 /** What a day's new ball means for its week, whose seven places `balls` holds it already. */
 export const getArrival = (date: string, balls: (number | null)[], moment: IMoment): IArrival => {
   const weekId = getWeekId(date);
-  const unwritten = getWeekDates(weekId).filter((_, weekday) => balls[weekday] === null);
   const title = words.ballOf(formatWeekday(getWeekdayIndex(date)));
 
-  if (unwritten.length === 0) {
+  if (!balls.includes(null)) {
     const seventh = { kind: 'seventh', title: words.seventh } as const;
     if (moment.instant < getEnvelopeInstant(weekId, moment.zone)) {
       return { ...seventh, note: words.envelopeComing };
@@ -31,7 +30,7 @@ export const getArrival = (date: string, balls: (number | null)[], moment: IMome
     const next = { screen: 'Envelope', label: words.openEnvelope } as const;
     return { ...seventh, note: words.envelopeHere, next };
   }
-  if (unwritten.some((day) => getDayAccess(day, getLocalDate(moment)) === 'closed')) {
+  if (isLineLost(weekId, balls, getLocalDate(moment))) {
     return { kind: 'day', title, note: words.noLine };
   }
   const toGo = MAIN_COUNT - getIssuedBalls(balls.slice(0, MAIN_COUNT)).length;

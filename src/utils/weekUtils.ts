@@ -9,6 +9,7 @@ import {
   getLocalDate,
   getLocalTime,
   getSaturday,
+  getWeekDates,
   getWeekdayIndex,
   getWeekId
 } from './dateUtils';
@@ -50,6 +51,13 @@ export const createDaySlot = (
   hasDraft: draftDates.includes(date),
   isBeforeDiary: diaryStart === null || date < diaryStart
 });
+
+export const getUnwrittenDates = (weekId: string, balls: (number | null)[]): string[] =>
+  getWeekDates(weekId).filter((_, weekday) => balls[weekday] === null);
+
+/** A line is lost as soon as one of its days has locked unwritten. */
+export const isLineLost = (weekId: string, balls: (number | null)[], today: string): boolean =>
+  getUnwrittenDates(weekId, balls).some((date) => getDayAccess(date, today) === 'closed');
 
 export const getEnvelopeInstant = (weekId: string, zone: string): number =>
   getInstantAt(getSaturday(weekId), EVENING_HOUR, zone);

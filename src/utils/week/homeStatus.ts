@@ -1,14 +1,16 @@
 import type { IRecentWeeks, IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
 import type { THomeStatus, THomeTarget, TNextStep } from '@/lib/types/diary/THomeStatus';
 import type { IMoment } from '@/lib/types/IMoment';
-import { addDays, getInstantAt, getLocalDate, getWeekDates } from '@/utils/dateUtils';
+import { addDays, getInstantAt, getLocalDate } from '@/utils/dateUtils';
 import { getSalesCloseInstant } from '@/utils/drawUtils';
 import {
   createWeek,
   getDayAccess,
   getSixNumbers,
+  getUnwrittenDates,
   isFillable,
   isLastNight,
+  isLineLost,
   isLockingTonight
 } from '@/utils/weekUtils';
 
@@ -69,12 +71,12 @@ export const getHomeStatus = (weeks: IRecentWeeks, moment: IMoment): THomeStatus
   const { thisWeek, diaryStart } = weeks;
   const today = getLocalDate(moment);
   const tomorrow = addDays(today, 1);
-  const unwritten = getWeekDates(thisWeek.id).filter((_, day) => thisWeek.balls[day] === null);
+  const unwritten = getUnwrittenDates(thisWeek.id, thisWeek.balls);
   const nothingOwed = { owedDates: [], locksAt: null };
 
   if (isDelivered(thisWeek, moment))
     return { ...nothingOwed, ...getDeliveredStep(thisWeek, moment) };
-  if (unwritten.some((date) => getDayAccess(date, today) === 'closed')) {
+  if (isLineLost(thisWeek.id, thisWeek.balls, today)) {
     const kind = (diaryStart ?? today) < today ? 'noLine' : 'firstLine';
     return { ...nothingOwed, kind, target: write(unwritten.find((date) => date === today)) };
   }
