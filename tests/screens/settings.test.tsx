@@ -40,7 +40,7 @@ test('the icon follows a theme that an import sets, and a refusal is shown and r
   await findTitle();
   launcher.isRefusing = true;
   await act(async () => saveSetting('theme', 'grid'));
-  expect(await screen.findByRole('alert')).toHaveTextContent(/would not change the app icon/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/could not change the app icon/);
 
   launcher.isRefusing = false;
   await setAppState('active');

@@ -68,7 +68,7 @@ test('a refusal says why and leads to the settings, and the card can still be se
   await openDay();
   await press('share-save');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/may not add to your photos/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/not allowed to add to your photos/);
   fireEvent.press(screen.getByText('Open settings'));
   expect(Linking.openSettings).toHaveBeenCalled();
 

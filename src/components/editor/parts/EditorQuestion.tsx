@@ -21,7 +21,7 @@ const EditorQuestion = ({ question, onAnswer }: IEditorQuestionProps): ReactElem
         <AppText>{words.note}</AppText>
         <TextButton
           testID="editor-keep"
-          label={WORDING.editor.keep}
+          label={question === 'leaveUnsaved' ? WORDING.common.stay : WORDING.editor.keep}
           onPress={() => onAnswer(false)}
         />
         <TextButton

@@ -41,7 +41,7 @@ export const archive = {
   list: (named: string[], others: number): string =>
     [...named, ...(others > 0 ? [`and ${others.toLocaleString('en-US')} more`] : [])].join('; '),
   missingPhotos: (amount: number, list: string): string =>
-    `${count(amount, 'photo has', 'photos have')} no file, and will come back as a placeholder: ${list}.`,
+    `${count(amount, 'photo has', 'photos have')} no file, and will come back as ${amount === 1 ? 'a placeholder' : 'placeholders'}: ${list}.`,
   photoOfDay: (day: string, time: string): string => `${day} at ${time}`,
 
   readyTitle: 'Your export is ready',

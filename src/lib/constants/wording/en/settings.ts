@@ -11,7 +11,7 @@ export const settings = {
     onLeaving: 'The app icon changes with the theme, when you leave the app.',
     tabOnly: 'A browser has no app icon to change, so the icon of the tab follows the theme.'
   },
-  iconFailed: 'The phone would not change the app icon. The theme itself is saved.',
+  iconFailed: 'The phone could not change the app icon. The theme itself is saved.',
   reminder: 'Reminder',
   backup: 'Backup',
   disclaimer: 'Disclaimer'

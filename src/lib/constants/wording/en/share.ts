@@ -11,7 +11,8 @@ export const share = {
   send: 'Share',
   working: 'Making the image…',
   outcomes: { saved: 'Saved to your photos', downloaded: 'Image downloaded' },
-  denied: 'Lucky Diary may not add to your photos. Allow it in the phone’s settings, or use Share.',
+  denied:
+    'Lucky Diary is not allowed to add to your photos. Allow it in the phone’s settings, or use Share.',
   captureFailed: (cause: string): string => `The image could not be made. ${cause}`,
   photosLate: 'Its photos did not load in time. Try again.',
 

@@ -22,6 +22,6 @@ export const calendar: typeof english = {
     delivered: '도착했어요'
   },
   notChecked: '당첨 확인 전',
-  nothingToCheck: '확인할 한 줄이 없어요',
+  nothingToCheck: '확인할 번호가 없어요',
   notStarted: '아직 시작되지 않은 주예요'
 };

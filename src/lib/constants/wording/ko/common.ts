@@ -21,11 +21,11 @@ export const common: typeof english = {
   stay: '계속 입력하기',
   discard: '버리기',
 
-  diskFull: '기기에 저장 공간이 부족해요. 공간을 비운 뒤 다시 시도해 주세요. 기록은 그대로예요.',
+  diskFull: '저장 공간이 부족해요. 공간을 확보하고 다시 시도해 주세요. 기록은 그대로예요.',
   crashTitle: '화면을 표시하지 못했어요',
   crashNote: '일기는 안전해요.',
   cannotOpenTitle: '일기장을 열지 못했어요',
-  cannotOpenNote: '일기는 건드리지 않고 그대로 두었어요.',
-  newerDatabase: '더 새로운 버전에서 저장한 일기예요. 앱을 업데이트하면 열 수 있어요.',
+  cannotOpenNote: '일기장에서 바뀐 것은 없어요.',
+  newerDatabase: '더 높은 버전에서 저장한 일기장이에요. 앱을 업데이트하면 열 수 있어요.',
   openElsewhere: '다른 탭에 일기장이 열려 있어요. 그 탭을 닫고 다시 시도해 주세요.'
 };

@@ -2,13 +2,13 @@ import type { failure as english } from '../en/failure';
 
 export const failure: typeof english = {
   kinds: {
-    denied: '기기에서 접근을 허용하지 않았어요. 앱 권한을 확인하고 다시 해 주세요.',
+    denied: '접근 권한이 없어요. 앱 권한을 확인하고 다시 시도해 주세요.',
     fileGone: '필요한 파일을 찾을 수 없어요.',
-    damagedDiary: '이 기기의 일기 파일이 손상됐어요.',
-    storage: '기기의 저장 공간을 읽거나 쓰지 못했어요. 다시 해 주세요.',
-    memory: '메모리가 부족해요. 다른 앱을 닫고 다시 해 주세요.'
+    damagedDiary: '이 기기의 일기장 파일이 손상됐어요.',
+    storage: '저장 공간에 접근하지 못했어요. 다시 시도해 주세요.',
+    memory: '메모리가 부족해요. 다른 앱을 닫고 다시 시도해 주세요.'
   },
-  unknown: '문제가 생겼어요. 다시 해 보고, 계속 안 되면 앱을 껐다 켜 주세요.',
+  unknown: '문제가 생겼어요. 다시 시도해 보고, 계속 안 되면 앱을 껐다 켜 주세요.',
 
   records: {
     entries: (day) => `${day} 일기`,
@@ -56,9 +56,9 @@ export const failure: typeof english = {
     wrongWeek: '주나 요일이 날짜와 맞지 않아요',
     covers: '표지 사진은 꼭 한 장이어야 해요',
     tooManyPhotos: (limit) => `사진이 ${limit}장을 넘어요`,
-    orphanPhoto: '어느 일기에도 속하지 않아요',
+    orphanPhoto: '연결된 일기가 없어요',
     wrongFile: '다른 사진의 파일을 가리켜요',
     orphanOfWeek: '그 주의 기록이 없어요',
-    wrongLine: '한 줄이 그 주의 공과 달라요'
+    wrongLine: '번호가 그 주의 공과 달라요'
   }
 };

@@ -8,7 +8,7 @@ export const find: typeof english = {
   searching: '찾는 중…',
   found: (count) => `일기 ${count}편`,
   foundOver: (count) => `일기 ${count}편 이상`,
-  similar: (found) => `비슷한 말이 있는 ${found}`,
+  similar: (found) => `비슷한 단어가 있는 ${found}`,
   nothingFound: '찾는 일기가 없어요',
   tryOtherWords: '단어를 줄이거나 일부만 입력해 보세요.',
   inCaption: '사진 설명:',

@@ -23,7 +23,7 @@ export const photos: typeof english = {
   otherDay: (name, taken, wanted) =>
     `${name}: ${taken} 사진이에요. ${wanted} 사진만 넣을 수 있어요.`,
   undated: (name) => `${name}: 찍은 날짜가 없어요. 저장한 날의 사진 목록에서 골라 주세요.`,
-  notPicture: (name) => `${name}: 열 수 있는 사진이 아니에요.`,
+  notPicture: (name) => `${name}: 사진으로 열 수 없는 파일이에요.`,
   noHeic: (name) => `${name}: 이 브라우저는 HEIC 사진을 열지 못해요. JPEG로 바꿔서 넣어 주세요.`,
   twice: (name) => `${name}: 이미 넣은 사진이에요.`,
   moreRefused: (count) => `그 밖에 ${count}장도 넣지 못했어요.`,

@@ -11,7 +11,7 @@ export const purchase: typeof english = {
   won: '당첨금',
   fixedPrize: (rank, amount) => `${rank} 당첨금은 한 게임에 ${amount}이에요.`,
   fillIn: (amount) => `${amount} 입력`,
-  notStarted: '아직 시작하지 않은 주라서 구매를 기록할 수 없어요.',
+  notStarted: '아직 시작되지 않은 주라서 구매를 기록할 수 없어요.',
 
   money: (digits) => `${digits}원`,
   notLogged: '기록 없음',
@@ -29,7 +29,7 @@ export const purchase: typeof english = {
   wonWithoutTickets: '당첨금이 있는데 게임 수가 0이에요. 몇 게임 샀는지 입력해 주세요.',
   spentWithoutTickets: '구매 금액이 있는데 게임 수가 0이에요. 몇 게임 샀는지 입력해 주세요.',
   notAnAmount: '금액은 5000이나 5,000처럼 숫자로 입력해 주세요.',
-  negative: '금액은 0원보다 적을 수 없어요.',
+  negative: '금액은 0원 이상으로 입력해 주세요.',
   fraction: '소수점 없이 원 단위로 입력해 주세요.',
   tooLarge: (most) => `금액은 ${most}까지 입력할 수 있어요.`
 };

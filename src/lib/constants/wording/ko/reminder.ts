@@ -3,11 +3,12 @@ import type { reminder as english } from '../en/reminder';
 export const reminder: typeof english = {
   label: '밤 9시 알림',
   note: '일기를 쓰지 않은 날에만 알려 드려요',
-  browserNote: '브라우저에서는 알림이 오지 않아요. 이 설정은 내보내기에 담겨 휴대폰에서 적용돼요.',
+  browserNote:
+    '브라우저에서는 알림이 오지 않아요. 이 설정은 백업 파일을 휴대폰에서 가져오면 적용돼요.',
   browserEnable: '휴대폰에서 알림 받기',
   faults: {
-    denied: 'Lucky Diary 알림이 꺼져 있어요. 휴대폰 설정에서 허용하면 알림이 시작돼요.',
-    failed: '알림을 예약하지 못했어요. 알림을 켜면 다시 시도해요.'
+    denied: 'Lucky Diary 알림이 꺼져 있어요. 기기 설정에서 허용하면 알림이 시작돼요.',
+    failed: '알림을 예약하지 못했어요. 알림을 다시 켜 주세요.'
   },
   turnOff: '알림 받지 않기',
   channel: '일기 알림과 봉투 도착',
@@ -18,7 +19,7 @@ export const reminder: typeof english = {
     },
     friday: {
       title: '오늘 일기가 자정에 잠겨요',
-      body: '빠진 날이 있다면 함께 잠겨요. 모두 써야 이번 주 한 줄을 만들 수 있어요.'
+      body: '빠진 날이 있다면 함께 잠겨요. 모두 써야 이번 주 한 줄을 채울 수 있어요.'
     },
     saturday: {
       title: '오늘 일기만 쓰면 봉투가 와요',

@@ -11,7 +11,7 @@ export const result: typeof english = {
   save: '확인하고 저장',
   correct: '번호 수정',
 
-  wrongDraw: (drawNo, day) => `이 주의 번호는 ${drawNo}회(${day} 추첨)로만 확인할 수 있어요.`,
+  wrongDraw: (drawNo, day) => `이 주의 회차는 ${drawNo}회(${day} 추첨)예요.`,
   missingNumber: '당첨 번호 여섯 개를 모두 입력해 주세요.',
   missingBonus: '보너스 번호를 입력해 주세요.',
   notABall: '번호는 1부터 45까지 숫자로 입력해 주세요.',
@@ -22,7 +22,7 @@ export const result: typeof english = {
     complete: '토요일 21:00에 봉투가 오면 당첨을 확인할 수 있어요.',
     incomplete: '일기가 빠진 날이 있어서 확인할 번호가 없는 주예요.'
   },
-  withdrawn: '이 주의 일기가 삭제되어 한 줄이 취소됐어요. 결과는 확인했을 때 그대로예요.',
+  withdrawn: '삭제한 일기가 있어서 이 주의 한 줄은 미완성이에요. 결과는 확인했을 때 그대로예요.',
 
   rank: (rank) => (rank === null ? '낙첨' : `${rank}등`),
   matches: (count) => `${count}개 일치`,

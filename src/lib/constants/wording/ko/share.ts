@@ -12,8 +12,8 @@ export const share: typeof english = {
   save: '이미지 저장',
   send: '공유',
   working: '이미지를 만들고 있어요…',
-  outcomes: { saved: '사진첩에 저장했어요', downloaded: '이미지를 내려받았어요' },
-  denied: '사진첩에 저장할 권한이 없어요. 휴대폰 설정에서 허용하거나 ‘공유’를 눌러 주세요.',
+  outcomes: { saved: '앨범에 저장했어요', downloaded: '이미지를 다운로드했어요' },
+  denied: '앨범에 저장할 권한이 없어요. 기기 설정에서 허용하거나 ‘공유’를 눌러 주세요.',
   captureFailed: (cause) => `이미지를 만들지 못했어요. ${cause}`,
   photosLate: '사진을 불러오는 데 너무 오래 걸렸어요. 다시 시도해 주세요.',
 

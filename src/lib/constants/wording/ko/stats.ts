@@ -13,10 +13,10 @@ export const stats: typeof english = {
   chart: '주별 일치 개수',
   earlier: '이전 기간',
   later: '다음 기간',
-  topNumbers: '자주 맞은 번호',
+  topNumbers: '자주 맞힌 번호',
   times: (count) => `×${count}`,
   timesMatched: (ball, count) => `${ball}번, ${count}차례 일치`,
-  noMatches: '아직 맞은 번호가 없어요',
+  noMatches: '아직 맞힌 번호가 없어요',
   winningWeeks: '당첨된 주',
   noWins: '아직 당첨된 주가 없어요',
   showAll: (count) => `${count}주 모두 보기`
