@@ -3,24 +3,16 @@ import { WORDING } from '@/lib/constants/wording';
 import type { IPurchase } from '@/lib/types/diary/IPurchase';
 import type { IWeekWithBalls, TWeekStatus } from '@/lib/types/diary/IWeek';
 
-import { getWeekDates } from './dateUtils';
 import { formatWon } from './numberUtils';
-import { getDayAccess } from './weekUtils';
+import { isLineLost } from './weekUtils';
 
 type TWinnings = Pick<IPurchase, 'bought' | 'won'>;
 
 const words = WORDING.purchase;
 
 /** A week's status, but incomplete as soon as an unwritten day has locked. */
-export const getLineStatus = (
-  { id, balls, status }: IWeekWithBalls,
-  today: string
-): TWeekStatus => {
-  const isLost = getWeekDates(id).some(
-    (date, weekday) => balls[weekday] === null && getDayAccess(date, today) === 'closed'
-  );
-  return isLost ? 'incomplete' : status;
-};
+export const getLineStatus = ({ id, balls, status }: IWeekWithBalls, today: string): TWeekStatus =>
+  isLineLost(id, balls, today) ? 'incomplete' : status;
 
 /** What one game of a rank pays, where that does not depend on the draw. */
 export const getFixedPrize = (rank: number | null): number | null =>
