@@ -146,6 +146,7 @@ test('keys turn and close, and a screen reader hears only the page in view', asy
   await page.goBack();
 
   await setMode(page, 'scroll');
+  await getRestingBox(getPhoto(page, SUNDAY, 1));
   await page.keyboard.press('PageDown');
   await expectHeader(page, 'Photo 2 of 3');
   await page.getByTestId('reader-menu').dispatchEvent('click');

@@ -17,7 +17,7 @@ interface IMove {
 
 /** The one position. It changes with every scroll, so draw from what is derived from it. */
 export const positionAtom = atom<IPosition>({ date: '' });
-export const directionAtom = atom<1 | -1>(1);
+const directionAtom = atom<1 | -1>(1);
 /** Whether the day has been read to the end of its writing. */
 export const isEndInViewAtom = atom(false);
 /** Goes up whenever the position is changed by anything but the mode in view. */

@@ -1,5 +1,12 @@
 import type { SFSymbol } from 'expo-symbols';
 
+// The symbols of iOS 16.4, the oldest that the app runs on. A newer one fails the type check.
+declare module 'sf-symbols-typescript' {
+  interface Overrides {
+    SFSymbolsVersion: '4.2';
+  }
+}
+
 /** Each icon as an SF Symbol (iOS) and as a Material Symbols code point (elsewhere). */
 export const ICONS = {
   add: { symbol: 'plus', glyph: '\ue145' },

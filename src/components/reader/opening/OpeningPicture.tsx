@@ -1,10 +1,11 @@
+import { useAtomValue } from 'jotai';
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import Picture from '@/components/reader/parts/Picture';
 import MovingPhoto from '@/components/reader/swipe/MovingPhoto';
-import type { IOpening } from '@/hooks/reader/opening/opening';
-import { setPageFrame } from '@/hooks/reader/pager/pagerState';
+import { openingAtom } from '@/hooks/reader/opening/opening';
+import { type IPagerState, setPageFrame } from '@/hooks/reader/pager/pagerState';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import type { IStart } from '@/hooks/reader/useStart';
 import { useToday } from '@/providers/ClockProvider';
@@ -13,12 +14,12 @@ import { createPages, findPlace } from '@/utils/reader/windowUtils';
 
 interface IOpeningPictureProps {
   start: IStart;
-  opening: IOpening;
+  pager: IPagerState;
 }
 
 /** The photo that the reader will open on, where it will lie. */
-const OpeningPicture = ({ start, opening }: IOpeningPictureProps): ReactElement | null => {
-  const { pager, openReader } = opening;
+const OpeningPicture = ({ start, pager }: IOpeningPictureProps): ReactElement | null => {
+  const openReader = useAtomValue(openingAtom)?.openReader;
   const screen = useReaderScreen();
   const pages = createPages(start.window, useToday());
   const [displayed, setDisplayed] = useState<string>();

@@ -73,7 +73,7 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
         {start && <Backdrop chrome={chrome} />}
         <PagerSurface pager={pager} testID="stage">
           <Slide isInView pager={pager} index={0}>
-            {start && <OpeningPicture start={start} opening={opening} />}
+            {start && <OpeningPicture start={start} pager={pager} />}
           </Slide>
         </PagerSurface>
       </ThemeScope>
