@@ -27,7 +27,7 @@ test('an awkward first week in Korean, led by the status alone, ends in a fifth 
 
   await test.step('a Saturday install has missed nothing', async () => {
     await app.launch({ at: '2027-01-02T15:00' });
-    await expect(status).toContainText('첫 한 줄은 내일부터 시작해요');
+    await expect(status).toContainText('첫 줄은 내일 시작돼요');
     await expect(status).not.toContainText('봉투');
     await expect(page.getByText('일기를 시작하기 전')).toHaveCount(6);
   });

@@ -1,11 +1,11 @@
 export const deletion = {
   title: (day: string): string => `Delete ${day}?`,
   loses: (photos: number, ball: number): string =>
-    `Its writing, its ${photos === 1 ? 'photo' : `${photos} photos`} and ball ${ball} will go, and its week has no line without it.`,
+    `Its writing, its ${photos === 1 ? 'photo' : `${photos} photos`} and ball ${ball} will go. Without this day, its week has no line.`,
   canRefill: 'The day can still be written again, and would get a new ball.',
   cannotRefill: 'The day is locked, so it cannot be written again.',
   undoNote: 'You can undo this for a few seconds. After that it is gone for good.',
-  editInstead: 'Edit changes the entry and keeps this ball.',
+  editInstead: 'To change the entry and keep its ball, use Edit.',
   confirm: 'Delete',
   keep: 'Keep it',
 

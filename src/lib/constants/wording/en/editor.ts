@@ -61,7 +61,7 @@ export const editor = {
     question: 'Which day is it for?',
     photosStay: 'The photos stay here, since each belongs to the day it was taken.',
     today: (day: string): string => `${day} (today)`,
-    hasDraft: 'It is added to this day’s draft',
+    hasDraft: 'Will be added to that day’s draft',
     filled: (day: string): string => `${day} has been written already.`
   },
   discardDraft: {

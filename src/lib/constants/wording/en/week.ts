@@ -19,15 +19,15 @@ export const week = {
     andToday: (days: string[]): string => `${days.join(', ')} and today`,
 
     yesterday: (weekday: string): string => `${weekday} is still unwritten`,
-    yesterdayNote: 'It is past midnight. Tap to write yesterday.',
+    yesterdayNote: 'It is past midnight. Tap to fill in yesterday.',
     locking: (days: string, count: number): string =>
       `${capitalize(days)} ${count === 1 ? 'locks' : 'lock'} at midnight`,
-    lockingNote: (time: string): string => `${time} left, or no line this week`,
+    lockingNote: (time: string): string => `${time} left to save this week’s line`,
     sales: (when: string): string => `Sales close ${when}`,
     saturdayNeeded: 'The envelope and result need Saturday too',
     saturdayToday: 'The envelope and result need today’s entry by midnight',
     saturday: 'Write today by midnight',
-    saturdayNote: (time: string): string => `${time} left, or no envelope or result`,
+    saturdayNote: (time: string): string => `${time} left to get the envelope and result`,
     countdown: (time: string): string => `Envelope in ${time}`,
     nextCountdown: (time: string): string => `Next envelope in ${time}`,
     writeToday: 'Write today to get its ball',

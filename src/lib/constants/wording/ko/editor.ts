@@ -37,7 +37,7 @@ export const editor: typeof english = {
   },
 
   needsBoth: '먼저 글을 쓰고 사진을 넣어 주세요.',
-  needsText: '먼저 한 줄이라도 써 주세요.',
+  needsText: '먼저 짧게라도 글을 써 주세요.',
   needsPhoto: '먼저 사진을 한 장 이상 넣어 주세요.',
   tooLong: (limit, excess) =>
     `${limit}자까지 쓸 수 있는데 ${excess}자 넘었어요. 쓴 글은 그대로 있어요.`,
@@ -83,7 +83,7 @@ export const editor: typeof english = {
   arrival: {
     ballOf: (day) => `${day}의 공`,
     toGo: (count) => `여섯 번호까지 공 ${count}개 남았어요.`,
-    noLine: '이번 주는 한 줄이 없지만 공은 남아요.\n새 줄은 일요일에 시작돼요.',
+    noLine: '한 줄은 못 채웠지만 공은 남아요.\n새 줄은 일요일에 시작돼요.',
     sixth: '여섯 번째 공',
     sixNumbers: '여섯 번호가 다 모였어요.\n토요일 일기까지 쓰면 봉투가 와요.',
     seeNumbers: '여섯 번호 보기',

@@ -14,16 +14,16 @@ export const week: typeof english = {
     today: '오늘',
     tomorrow: '내일',
     at: (day, time) => `${day} ${time}`,
-    earlierDays: (count) => `빠진 ${count}일`,
-    // A weekday and a count of days both end in 일, so the particle is always 과.
+    earlierDays: (count) => `빠진 ${count}일분`,
+    // A weekday and a count of days both end in a consonant, so the particle is always 과.
     andToday: (days) => `${days.join(', ')}과 오늘`,
 
     yesterday: (weekday) => `${weekday} 일기가 아직 비어 있어요`,
-    yesterdayNote: '자정이 지났어요. 어제 일기는 여기서 써요.',
+    yesterdayNote: '자정이 지났어요. 눌러서 어제 일기를 써요.',
     locking: (days) => `${days} 일기가 자정에 잠겨요`,
     lockingNote: (time) => `${time} 남음 · 다 써야 한 줄이 돼요`,
     sales: (when) => `${when}에 판매가 마감돼요`,
-    saturdayNeeded: '토요일까지 써야 봉투를 받고 당첨도 확인해요',
+    saturdayNeeded: '토요일에도 써야 봉투를 받고 당첨을 확인해요',
     saturdayToday: '오늘 일기를 자정까지 써야 봉투를 받고 당첨도 확인해요',
     saturday: '오늘 일기를 자정까지 써 주세요',
     saturdayNote: (time) => `${time} 남음 · 봉투와 당첨 확인에 필요해요`,
@@ -33,14 +33,14 @@ export const week: typeof english = {
     owed: (days) => `${days} 일기는 금요일까지 쓸 수 있어요`,
     written: (count) => `7일 중 ${count}일을 썼어요`,
     noLine: {
-      label: '이번 주는 한 줄이 없어요',
+      label: '한 줄을 못 채운 주예요',
       note: '빠진 날이 있어요. 내일 새 줄이 시작돼요.',
       todayOpen: '빠진 날이 있어요. 오늘 일기는 쓸 수 있어요.'
     },
     firstLine: {
-      label: '첫 한 줄은 내일부터 시작해요',
-      note: '한 줄은 일요일부터 토요일까지 모아요.',
-      todayOpen: '한 줄은 일요일부터 모아요. 오늘 일기도 쓸 수 있어요.'
+      label: '첫 줄은 내일 시작돼요',
+      note: '한 줄은 일요일부터 토요일까지 채워요.',
+      todayOpen: '한 줄은 일요일부터 채워요. 오늘 일기는 쓸 수 있어요.'
     },
     arrived: '봉투가 도착했어요',
     lastArrived: '지난주 봉투가 도착했어요',
@@ -54,7 +54,7 @@ export const week: typeof english = {
   },
   lastEnvelope: '지난주 봉투',
   draft: '임시 저장',
-  unsavedEdit: '저장하지 않은 수정',
+  unsavedEdit: '수정 중',
   slot: {
     empty: '오늘 일기 쓰기',
     backfillable: '금요일까지 쓸 수 있어요',
