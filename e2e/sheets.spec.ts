@@ -39,7 +39,7 @@ test('a menu closes by a pull, a tap outside or Escape, and springs back from a 
   await expect(page.getByTestId('reader-menu')).toBeVisible();
 });
 
-test('a double tap on the button that opens a sheet leaves it open', async ({
+test('a sheet stays up through a double tap on its button, and a turn of the phone', async ({
   app,
   page,
   fingers
@@ -50,6 +50,11 @@ test('a double tap on the button that opens a sheet leaves it open', async ({
   await fingers.doubleTap(await getCentre(page.getByTestId('reader-menu')));
 
   await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+  await getCentre(page.getByTestId('sheet-grabber'));
+  // Lower than the menu is tall.
+  await page.setViewportSize({ width: 640, height: 280 });
+  await expect(page.getByTestId('reader-dark')).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 844 });
   await page.getByTestId('reader-map').tap();
   await expect(page).toHaveURL(/\/map\//);
 });

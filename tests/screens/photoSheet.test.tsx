@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getDraft } from '@/storage/draftsStorage';
@@ -176,6 +176,19 @@ test('going back in the cropper shows the crop again and replaces it, under the 
     { width: 80, height: 60, isCover: true },
     { width: 80, height: 60, isCover: false }
   ]);
+});
+
+test('at midnight the sheet says that the day has locked, and stays for a camera above it', async () => {
+  const app = await openSheet('2027-01-08', { at: '2027-01-08T23:59' });
+  await screen.findByTestId('sheet-camera');
+  const modal = screen.UNSAFE_getByType(Modal);
+
+  await app.setTime('2027-01-09T00:00');
+
+  expect(await within(modal).findByText(/Friday is locked/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('sheet-camera')).toBeNull();
+  fireEvent.press(within(modal).getByLabelText('Close'));
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 test('a photo is marked once added, however it is reached, and its twin of that second is not', async () => {

@@ -1,9 +1,8 @@
-import { createContext, use, useImperativeHandle } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, use, useImperativeHandle, useState } from 'react';
+import { Dimensions, ScrollView, View } from 'react-native';
 
 // Jest lays nothing out, so the sheet is up at once and down at once.
 const SheetContext = createContext(null);
-const OPEN = { get: () => 0 };
 const ignore = () => undefined;
 
 export const useBottomSheet = () => {
@@ -26,13 +25,21 @@ export const useBottomSheetGestureHandlers = () => {
 
 export const BottomSheetScrollView = ScrollView;
 
-const BottomSheet = ({ ref, backdropComponent: Backdrop, onClose, children }) => {
-  const sheet = { close: onClose, snapToIndex: ignore };
+const BottomSheet = ({ ref, backdropComponent: Backdrop, onClose, children, ...props }) => {
+  const { enableDynamicSizing, topInset, maxDynamicContentSize = Infinity } = props;
+  // The library's `setToPosition` takes 0 for no position.
+  if (enableDynamicSizing && topInset + maxDynamicContentSize >= Dimensions.get('window').height)
+    throw new Error('A sheet that can grow to fill its frame is left behind as the phone turns');
+  const [index, setIndex] = useState(0);
+  const sheet = { close: index < 0 ? ignore : onClose, snapToIndex: setIndex };
   useImperativeHandle(ref, () => sheet);
   return (
     <SheetContext value={sheet}>
-      <Backdrop animatedIndex={OPEN} />
-      {children}
+      <Backdrop animatedIndex={{ get: () => index }} />
+      {/* A test fires `stall` for a slide that ends out of sight without `onClose`. */}
+      <View aria-hidden={index < 0} onStall={() => setIndex(-1)}>
+        {children}
+      </View>
     </SheetContext>
   );
 };

@@ -29,7 +29,6 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
 
   const { date } = day;
   const { keptBall, issuedBall } = editor;
-  const isCovered = isPicking && !editor.lockReason;
 
   const handleAddPhotos = (): void => {
     Keyboard.dismiss();
@@ -63,15 +62,16 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
       <EditorPage
         editor={editor}
         footerHeight={footerHeight}
-        isCovered={isCovered}
+        isCovered={isPicking}
         onAddPhotos={handleAddPhotos}
       />
       <EditorFooter editor={editor} onAddPhotos={handleAddPhotos} onHeight={setFooterHeight} />
-      {isCovered && (
+      {isPicking && (
         <PhotoPicker
           date={date}
           held={editor.outline.photos}
           warning={editor.warning}
+          lockReason={editor.lockReason}
           onAdd={editor.photos.handleAdd}
           onClose={() => setIsPicking(false)}
         />

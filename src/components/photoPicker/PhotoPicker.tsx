@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import EmptyLine from '@/components/views/EmptyLine';
 import Overlay from '@/components/views/Overlay';
+import SheetHeader from '@/components/views/SheetHeader';
 import type { ILibraryPhoto } from '@/device/photoLibrary/IPhotoLibrary';
 import usePhotoSheet from '@/hooks/editor/usePhotoSheet';
 import { WORDING } from '@/lib/constants/wording';
@@ -15,20 +17,35 @@ interface IPhotoPickerProps {
   held: IPhoto[];
   /** The editor's own, which this hides. */
   warning: string | null;
+  /** It says this and stays, since iOS would strand a modal that closed beneath the camera. */
+  lockReason: string | null;
   onAdd: (photo: IPhoto) => void;
   onClose: () => void;
 }
 
 /** The sheet of a day's photos, and then the cropper for each one that was chosen. */
-const PhotoPicker = ({ date, held, warning, onAdd, onClose }: IPhotoPickerProps): ReactElement => {
+const PhotoPicker = ({
+  date,
+  held,
+  warning,
+  lockReason,
+  onAdd,
+  onClose
+}: IPhotoPickerProps): ReactElement => {
   const [chosen, setChosen] = useState<ILibraryPhoto[]>([]);
   const sheet = usePhotoSheet(date, held, setChosen);
 
-  const isCropping = chosen.length > 0;
+  const isCropping = chosen.length > 0 && !lockReason;
+  const { title } = WORDING.photos;
 
   return (
-    <Overlay size="full" isPinned={isCropping} label={WORDING.photos.title} onClose={onClose}>
-      {isCropping ? (
+    <Overlay size="full" isPinned={isCropping} label={title} onClose={onClose}>
+      {lockReason ? (
+        <>
+          <SheetHeader title={title} />
+          <EmptyLine message={lockReason} />
+        </>
+      ) : isCropping ? (
         <Cropper
           chosen={chosen}
           warning={warning}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,6 +51,7 @@ const Sheet = ({
   children
 }: ISheetProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
   const [closings, setClosings] = useState(0);
 
@@ -81,7 +82,9 @@ const Sheet = ({
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={top + GUTTER}
+          topInset={isFull ? top + GUTTER : top}
+          // Short of its frame's very top, where the library will not move it as a phone turns.
+          maxDynamicContentSize={height - top - GUTTER}
           snapPoints={isFull ? FULL_HEIGHT : undefined}
           enableDynamicSizing={!isFull}
           enableContentPanningGesture={!isFull}

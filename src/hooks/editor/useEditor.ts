@@ -75,7 +75,10 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const problem = error ? getErrorMessage(error) : null;
   const discardQuestion = isEdit ? 'discardEdit' : 'discardDraft';
 
-  usePreventRemove(saveError !== null && !ended, ({ data }) => setHeldExit(data.action));
+  usePreventRemove(saveError !== null && !ended, ({ data }) => {
+    Keyboard.dismiss();
+    setHeldExit(data.action);
+  });
 
   useEffect(() => {
     if (!ended || !router.isFocused()) return;
@@ -115,7 +118,10 @@ const useEditor = (day: IOpenedDay): IEditor => {
     handleBody: (body) => change((current) => ({ ...current, body })),
     handleFinish: () => end({ kind: isEdit ? 'save' : 'complete' }),
     handleMove: (to) => end({ kind: 'move', to }),
-    handleAskToDiscard: () => setIsAskingToDiscard(true),
+    handleAskToDiscard: () => {
+      Keyboard.dismiss();
+      setIsAskingToDiscard(true);
+    },
     handleAnswer
   };
 };

@@ -8,28 +8,36 @@ import useTapShield from '@/hooks/useTapShield';
 /** The library draws the scrim itself, and hands it none of the sheet's props. */
 export const ScrimContext = createContext({ isPinned: false, isUndimmed: false });
 
+const DIM = { backgroundColor: '#00000080' };
+
 /** Dims the screen as its sheet rises, and sends the sheet down when tapped. */
 const SheetScrim = ({ animatedIndex }: BottomSheetBackdropProps): ReactElement => {
-  const { close } = useBottomSheet();
+  const { close, snapToIndex } = useBottomSheet();
   const { isPinned, isUndimmed } = use(ScrimContext);
   const raiseShield = useTapShield();
   const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   const handlePress = (event: GestureResponderEvent): void => {
     const { pageX, pageY } = event?.nativeEvent ?? {};
-    if (!isPinned && raiseShield(pageX, pageY)) close();
+    if (!raiseShield(pageX, pageY)) return;
+    // The library can leave a sheet out of sight without closing it, as when it resizes in mid-slide.
+    if (animatedIndex.get() === -1) snapToIndex(0);
+    else if (!isPinned) close();
   };
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        testID="sheet-scrim"
-        className={`flex-1 ${isUndimmed ? '' : 'bg-black/50'}`}
-        onPress={handlePress}
-      />
-    </Animated.View>
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID="sheet-scrim"
+      className="absolute inset-0"
+      onPress={handlePress}
+    >
+      {/* Only this fades, because iOS gives no touches to a view that has faded out. */}
+      {!isUndimmed && (
+        <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, DIM, fade]} />
+      )}
+    </Pressable>
   );
 };
 
