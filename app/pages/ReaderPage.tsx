@@ -14,10 +14,10 @@ const ReaderPage = ({
   route: { params },
   navigation
 }: StackScreenProps<TRoutes, 'Reader'>): ReactElement | null => {
-  // The route follows the reading, so only its first answer counts.
+  // The route follows the reading, so it is asked only until it has found its day.
   const [start, setStart] = useState<IStart | null>();
-  const answer = useStart(start === undefined ? params : undefined);
-  if (start === undefined && answer !== undefined) setStart(answer);
+  const answer = useStart(start ? undefined : params);
+  if (!start && answer !== undefined && answer !== start) setStart(answer);
   // Drawn in slices, between which the stage goes on answering the finger.
   const isDrawn = useDeferredValue(start !== undefined, false);
   const opening = useArrival(isDrawn);

@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { getOrientationLockAsync, OrientationLock } from 'expo-screen-orientation';
@@ -176,6 +177,21 @@ test('a day whose photo can never be shown still opens, and so does the next one
   await expectHeader(/Jan 5/);
 });
 
+test('a day that cannot be read says so, and leaves no stage in the way', async () => {
+  await renderApp({ seed: (services) => seedEntry(services, '2027-01-01'), path: 'calendar' });
+  await screen.findByLabelText(/Jan 1, ball/);
+  const reads = jest.spyOn(entriesStorage, 'getEntriesBetween').mockRejectedValue(new Error('I/O'));
+  const errors = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await press('calendar-day-2027-01-01');
+  const retry = await screen.findByText('Try again');
+  reads.mockRestore();
+  errors.mockRestore();
+
+  fireEvent.press(retry);
+  await expectHeader(/Jan 1/);
+  expect(screen.queryAllByTestId('reader-stage', HIDDEN_TOO).length).toBe(0);
+});
+
 test.each([false, true])(
   'sideways the photo has the whole screen, unless a screen reader needs Back (%s)',
   async (isReaderOn) => {
@@ -281,7 +297,7 @@ test('Delete says what goes, withdraws the line and rests on a neighbour', async
   await press('reader-delete');
   expect(await screen.findByText(/ball 3 will go/)).toBeOnTheScreen();
   expect(screen.getByText(/cannot be written again/)).toBeOnTheScreen();
-  expect(screen.getByText(/keeps this ball/)).toBeOnTheScreen();
+  expect(screen.getByText(/keep its ball, use Edit/)).toBeOnTheScreen();
 
   await press('delete-confirm');
 
@@ -291,9 +307,15 @@ test('Delete says what goes, withdraws the line and rests on a neighbour', async
   expect(await screen.findByText('No line this week')).toBeOnTheScreen();
 });
 
-test('the address of an unwritten day says so', async () => {
-  await renderApp({ seed, path: 'read/2027-01-04' });
+test('the address of an unwritten day says so, until the day is there', async () => {
+  const mounting = jest.spyOn(QueryClient.prototype, 'mount');
+  const { services } = await renderApp({ seed, path: 'read/2026-12-28' });
   expect(await screen.findByText('Nothing is written on this day.')).toBeOnTheScreen();
+  expect(screen.getByText('Monday, Dec 28, 2026')).toBeOnTheScreen();
+
+  await seedEntry(services, '2026-12-28');
+  await act(() => mounting.mock.contexts.at(-1).invalidateQueries({ queryKey: ['diary'] }));
+  await expectHeader(/Dec 28/);
 });
 
 test('the window of days reaches across gaps of years, and knows the ends of the diary', async () => {

@@ -4,7 +4,8 @@ import BarHeader from '@/components/headers/BarHeader';
 import EmptyLine from '@/components/views/EmptyLine';
 import Screen from '@/components/views/Screen';
 import useRouter from '@/hooks/useRouter';
-import { formatDay } from '@/utils/formatUtils';
+import { useToday } from '@/providers/ClockProvider';
+import { formatDayFrom } from '@/utils/formatUtils';
 
 interface IUnwrittenDayProps {
   date: string;
@@ -14,7 +15,7 @@ interface IUnwrittenDayProps {
 /** Where an address leads that has nothing to read. */
 const UnwrittenDay = ({ date, message }: IUnwrittenDayProps): ReactElement => (
   <Screen>
-    <BarHeader title={formatDay(date)} onLeave={useRouter().goBack} />
+    <BarHeader title={formatDayFrom(date, useToday())} onLeave={useRouter().goBack} />
     <EmptyLine message={message} />
   </Screen>
 );

@@ -51,7 +51,7 @@ const PageTitle = (): ReactElement => {
         </AppText>
       </Tappable>
       {page && page.kind !== 'close' && (
-        <Ball number={page.day.ball} size={28} style={{ marginRight: 6 }} />
+        <Ball key={page.day.ball} number={page.day.ball} size={28} style={{ marginRight: 6 }} />
       )}
     </>
   );
