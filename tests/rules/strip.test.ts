@@ -141,6 +141,16 @@ describe('the strip', () => {
     }
   );
 
+  test('reading on begins with a scroll down, and lasts past the place where it opened', () => {
+    const phone = createPhone(400, 200, [420]);
+    const seen = [10, -210, 100, 100, 100, -30].map((distance) => {
+      phone.native.scrollBy(distance);
+      phone.catchUp();
+      return phone.getReading().isOnwards;
+    });
+    expect(seen).toEqual([false, false, true, true, true, false]);
+  });
+
   test('photos that rush past stay thumbnails, and sharpen as the fling slows', () => {
     const phone = createPhone(400, 200, [420]);
     const isReadSharp = () =>

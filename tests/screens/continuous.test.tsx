@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { makeMutable } from 'react-native-reanimated';
 
 import { getEntry, saveEntryBody } from '@/storage/entriesStorage';
 import { saveSetting } from '@/storage/settingsStorage';
@@ -12,6 +13,7 @@ import { formatMonthDay, formatWeekRange } from '@/utils/formatUtils';
 
 import { seedEntry } from '../support/diary';
 import { withLateSharedValues } from '../support/lateSharedValues';
+import { NativeScroller } from '../support/nativeScroller';
 import { press, renderApp } from '../support/renderApp';
 import { ScrolledScreen } from '../support/scrolledScreen';
 
@@ -87,6 +89,30 @@ const expectHeaderOnView = (view) => {
     : [atLine, named[place + (atLine.top > LINE ? -1 : 1)] ?? atLine];
   expect(getHeader()).toHaveTextContent(new RegExp(allowed.map(getTitle).join('|')));
 };
+
+test('the stand-in is as awkward as a phone', async () => {
+  const native = new NativeScroller();
+  const mount = (top) =>
+    native.mount({
+      props: { maintainVisibleContentPosition: { minIndexForVisible: 0 }, scrollEventThrottle: 48 },
+      viewHeight: 800,
+      contentHeight: top + 1500,
+      children: [{ id: 'page', top, height: 1500 }]
+    });
+  mount(5000);
+  [4900, 100].forEach((distance) => native.scrollBy(distance));
+  expect(native.events.map(({ offset }) => offset)).toEqual([4900]);
+  // Dropping 1,000 points above should leave it at 4,000.
+  mount(4000);
+  expect(native.offset).toBe(3700);
+
+  const shared = makeMutable(0);
+  await withLateSharedValues(() => {
+    shared.set(1);
+    expect(shared.get()).toBe(0);
+  });
+  expect(shared.get()).toBe(1);
+});
 
 test('through any scrolls, flings, edits and switches nothing jumps, and the header names the day in view', async () => {
   const mounting = jest.spyOn(QueryClient.prototype, 'mount');

@@ -1,4 +1,6 @@
-const setter = require('react-native-reanimated/src/valueSetter');
+import { join } from 'node:path';
+
+const setter = require(join(require.resolve('react-native-reanimated'), '../valueSetter'));
 
 /**
  * On a phone's JavaScript thread a shared value's `set` is queued, and `get` returns the old value

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
+import { withLateSharedValues } from './lateSharedValues';
 import { NativeScroller } from './nativeScroller';
 
 const getHosts = (element) =>
@@ -101,7 +102,7 @@ export class ScrolledScreen {
         element.props.onLayout && this.sizes.get(element) !== `${width} ${height}`
     );
     const scrolls = this.native.events.splice(0);
-    await act(async () => {
+    const send = async () => {
       for (const { element, height } of resized) {
         this.sizes.set(element, `${width} ${height}`);
         element.props.onLayout({ nativeEvent: { layout: { width, height } } });
@@ -116,7 +117,8 @@ export class ScrolledScreen {
           }
         });
       }
-    });
+    };
+    await withLateSharedValues(() => act(send));
     return resized.length + scrolls.length > 0;
   }
 

@@ -34,6 +34,8 @@ export interface IStrip extends IStripContent {
   /** Whether the first screenful has been laid out. */
   isReady: boolean;
   direction: 1 | -1;
+  /** Whether it is going down because it was scrolled so, not because it has just opened. */
+  isOnwards: boolean;
   /** The furthest `viewTop` since the direction last changed. */
   furthest: number;
   /** `viewTop` when it last moved slowly enough for a photo to be made out. */
@@ -70,6 +72,6 @@ export interface IReading {
   /** Whether it is part of a day's writing, and the last of that is in view. */
   isEndInView: boolean;
   direction: 1 | -1;
-  /** Whether the diarist is scrolling on, away from where it opened and from the start. */
+  /** Whether the diarist is scrolling on, past the start. */
   isOnwards: boolean;
 }

@@ -98,7 +98,7 @@ export const getReading = (strip: IStrip): IReading | undefined => {
         ({ kind, page }) => kind === 'ending' && page === row.page
       ),
       direction,
-      isOnwards: direction > 0 && !isAtStart && Math.abs(viewTop) > strip.head / 2
+      isOnwards: strip.isOnwards && !isAtStart
     }
   );
 };

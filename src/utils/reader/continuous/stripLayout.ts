@@ -79,6 +79,7 @@ export const openStrip = (content: IStripContent, pin: IPin, viewHeight: number)
     shift: null,
     isReady: false,
     direction: 1,
+    isOnwards: false,
     furthest: 0,
     focus: 0,
     scrolledAt: 0

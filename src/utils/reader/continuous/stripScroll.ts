@@ -44,13 +44,15 @@ const followMotion = (strip: IStrip, viewTop: number, time: number): IStrip => {
   const isRushing = Math.abs(viewTop - strip.viewTop) > limit * (time - strip.scrolledAt);
   const gain = (viewTop - strip.furthest) * strip.direction;
   const isTurning = gain < -TURN;
+  const direction = isTurning ? (-strip.direction as 1 | -1) : strip.direction;
   return {
     ...strip,
     viewTop,
     scrolledAt: time,
     focus: isRushing ? strip.focus : viewTop,
     furthest: gain > 0 || isTurning ? viewTop : strip.furthest,
-    direction: isTurning ? (-strip.direction as 1 | -1) : strip.direction
+    direction,
+    isOnwards: direction > 0 && (strip.isOnwards || isTurning || viewTop > TURN)
   };
 };
 
