@@ -62,6 +62,12 @@ const SHEET: StackNavigationOptions = {
   cardOverlayEnabled: false
 };
 
+// With no animation the stack hides a covered screen, and iOS then forgets where it was scrolled to.
+const STILL: StackNavigationOptions = {
+  animation: Platform.OS === 'ios' ? 'fade' : 'none',
+  gestureDirection: 'horizontal'
+};
+
 const RootStack = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   useReminders();
@@ -80,7 +86,7 @@ const RootStack = (): ReactElement => {
         headerShown: false,
         presentation: 'card',
         cardStyle: { flex: 1 },
-        ...(isMotionReduced && { animation: 'none' })
+        ...(isMotionReduced && STILL)
       }}
       layout={({ state, children }) => (
         <>
