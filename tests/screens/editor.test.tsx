@@ -26,6 +26,8 @@ const MONDAY = '2027-01-04';
 const TUESDAY = '2027-01-05';
 const WEDNESDAY = '2027-01-06';
 
+afterEach(() => jest.useRealTimers());
+
 const getEntries = ({ services }) =>
   services.database.read((sql) => getEntriesBetween(sql, ...ALL_DATES));
 const getStoredDraft = ({ services }, date) => services.database.read((sql) => getDraft(sql, date));
@@ -352,4 +354,25 @@ test('the ball that fills the last gap is the sixth, and leads to the six number
   await press('arrival-next');
   await screen.findByRole('heading', { name: /six numbers/i });
   expect(screen.queryByTestId('ball-arrival')).toBeNull();
+});
+
+test('the seventh ball stays longer than a day’s, and then leads to This Week by itself', async () => {
+  await takePhoto('2027-01-09T12:00');
+  await renderApp({
+    at: '2027-01-09T15:00',
+    path: 'write/2027-01-09',
+    seed: (services) => seedWeek(services, '2027-01-03', [1, 2, 3, 4, 5, 6])
+  });
+  await type('editor-body', 'Saturday');
+  await addPhotos();
+  await press('editor-complete');
+  await screen.findByTestId('ball-arrival');
+  await setAppState('background');
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  await setAppState('active');
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(screen.getByTestId('ball-arrival')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(screen.getByTestId('week-status')).toHaveTextContent(/7 of 7/);
 });

@@ -1,7 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { use, useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 import { deletedDaysAtom } from '@/atoms/deletedDaysAtom';
 import { WORDING } from '@/lib/constants/wording';
@@ -10,6 +9,7 @@ import { useToday } from '@/providers/ClockProvider';
 import { getErrorMessage } from '@/utils/errorUtils';
 import { formatDayFrom } from '@/utils/formatUtils';
 
+import { startCountdown } from '../startCountdown';
 import useDiaryMutation from '../useDiaryMutation';
 import useDeletedDays from './useDeletedDays';
 
@@ -28,28 +28,6 @@ interface IUndoOffer {
 // Ten seconds, and time for the sheet to leave.
 const OFFER_MS = 12_000;
 const ALL_WELL_MS = 3000;
-
-// A browser cannot tell, and always answers yes.
-const isScreenReaderOn = async (): Promise<boolean> =>
-  Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
-
-/** Calls `onEnd` after a time in the foreground, unless a screen reader must first find its way. */
-const startCountdown = (duration: number, onEnd: () => void): (() => void) => {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
-  const restart = (state: string): void => {
-    clearTimeout(timer);
-    if (state === 'background') return;
-    timer = setTimeout(async () => !(await isScreenReaderOn()) && !isStopped && onEnd(), duration);
-  };
-  restart(AppState.currentState);
-  const subscription = AppState.addEventListener('change', restart);
-  return () => {
-    isStopped = true;
-    clearTimeout(timer);
-    subscription.remove();
-  };
-};
 
 const useUndoOffer = (): IUndoOffer => {
   const navigation = use(NavigationContainerRefContext);

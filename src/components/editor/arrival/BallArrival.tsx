@@ -8,6 +8,7 @@ import Tappable from '@/components/buttons/Tappable';
 import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
 import useBallDrop from '@/hooks/editor/useBallDrop';
+import { startCountdown } from '@/hooks/startCountdown';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
 import { useMoment } from '@/providers/ClockProvider';
@@ -24,11 +25,11 @@ interface IBallArrivalProps {
 }
 
 const BALL_SIZE = 140;
-const SHOWN_MS = 3000;
+const SHOWN_MS = { day: 3000, sixth: 7000, seventh: 7000 };
 
 const words = WORDING.editor.arrival;
 
-/** The day's ball drops into its week's line. The sixth and the seventh wait for a tap. */
+/** The day's ball drops into its week's line, and then gives way to This Week. */
 const BallArrival = ({ date, ball, balls }: IBallArrivalProps): ReactElement => {
   const router = useRouter();
   const moment = useMoment();
@@ -53,11 +54,7 @@ const BallArrival = ({ date, ball, balls }: IBallArrivalProps): ReactElement => 
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
-  useEffect(() => {
-    if (kind !== 'day') return;
-    const timer = setTimeout(() => onTimeUp(), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [kind]);
+  useEffect(() => startCountdown(SHOWN_MS[kind], () => onTimeUp()), [kind]);
 
   return (
     <View className="flex-1 overflow-hidden">
