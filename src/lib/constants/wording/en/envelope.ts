@@ -12,7 +12,7 @@ export const envelope = {
   bonus: 'BONUS · SAT',
   salesOpen: (when: string): string => `Sales close ${when}, your time.`,
   salesClosed:
-    'Sales for this draw have closed. A ticket bought now enters the next draw, so this week’s result will not apply to it.',
+    'Sales for this draw have closed. A ticket bought now enters the next draw, which the app does not check.',
   smallPrint: 'Not a ticket. Numbers predict nothing.\nNo sales to anyone under 19.',
 
   numbers: {
