@@ -276,3 +276,22 @@ test('the sheet draws only a screenful of a busy day, also while it slides up', 
 
   expect(Math.max(...(await counts.jsonValue()))).toBeLessThan(60);
 });
+
+test.describe('with a mouse and a keyboard', () => {
+  test.use({ viewport: { width: 1280, height: 720 }, hasTouch: false, isMobile: false });
+
+  test('a double click leaves the caret in the page, and Space chooses a photo', async ({
+    app,
+    page
+  }) => {
+    await app.launch({ at: WRITING.at });
+    const body = page.getByTestId('editor-body');
+    await page.getByTestId(`slot-${WEDNESDAY}`).dblclick({ delay: 80 });
+    await expect(body).toBeFocused();
+
+    await page.getByTestId('editor-add-photos').click();
+    const photo = page.getByTestId('sheet-photo').first();
+    await photo.press('Space');
+    await expect(photo).toBeChecked();
+  });
+});

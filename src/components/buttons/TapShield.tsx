@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { SHIELD_REACH, tapShieldAtom } from '@/atoms/tapShieldAtom';
+import { FOCUS_SPARING_PROPS } from '@/device/views/views';
 
 /** A little longer than the gap that phones allow in a double tap. */
 const SHIELD_MS = 400;
@@ -37,6 +38,7 @@ const TapShield = (): ReactElement | null => {
         onTouchStart={() => setTouched(place)}
         onTouchEnd={handleRelease}
         onTouchCancel={handleRelease}
+        {...FOCUS_SPARING_PROPS}
         style={{
           position: 'absolute',
           left: place.x - SHIELD_REACH,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
 
+import { CHOICE_PROPS } from '@/device/views/views';
 import useTapShield from '@/hooks/useTapShield';
 
 interface ITappableProps extends PressableProps {
@@ -34,6 +35,7 @@ const Tappable = ({
       className={`active:opacity-60 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
       onPress={handlePress}
       {...PROMPT_PRESS}
+      {...(CHOICE_ROLES.includes(role) && CHOICE_PROPS)}
       {...rest}
     />
   );

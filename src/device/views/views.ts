@@ -15,6 +15,12 @@ export const SLIDING_STYLE: ViewStyle = {};
 /** For a screen or page that is out of sight. On a phone its navigator or pager shuts it off. */
 export const COVERED_PROPS: ViewProps = {};
 
+/** On a phone, a touch on a plain view leaves the focus where it is. */
+export const FOCUS_SPARING_PROPS: ViewProps = {};
+
+/** A phone's hardware keys press a choice as they do a button. */
+export const CHOICE_PROPS: ViewProps = {};
+
 /** A phone applies its own text size to every `Text`, so points pass through. */
 export const getTextLength = (points: number, _maxScale: number): number => points;
 

@@ -12,6 +12,20 @@ export const SLIDING_STYLE = { willChange: 'transform' } as ViewStyle;
 /** Keeps the keyboard's focus out of it. */
 export const COVERED_PROPS = { inert: true } as ViewProps;
 
+/** A click on it neither takes the keyboard's focus nor selects the text nearby. */
+export const FOCUS_SPARING_PROPS = {
+  onMouseDown: (event: MouseEvent): void => event.preventDefault()
+} as ViewProps;
+
+/** Lets Space press a choice. react-native-web does so only for a button. */
+export const CHOICE_PROPS = {
+  onKeyDown: (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!event.repeat) (event.target as HTMLElement).click();
+  }
+} as ViewProps;
+
 /** A CSS length that follows the browser's text size. React Native's types know only numbers. */
 export const getTextLength = (points: number, maxScale: number): number =>
   maxScale === 1 ? points : (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number);
