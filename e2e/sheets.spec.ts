@@ -8,13 +8,15 @@ const getCentre = async (locator) => {
   return [x + width / 2, y + height / 2];
 };
 
+test.beforeEach(async ({ app }) => {
+  const diary = createSampleDiary({ days: 1, lastDate: '2027-01-05', seed: 1, fullSizeDays: 0 });
+  await app.launch({ at: '2027-01-06T21:00', diary, path: '/read/2027-01-05' });
+});
+
 test('a menu closes by a pull, a tap outside or Escape, and springs back from a short pull', async ({
-  app,
   page,
   fingers
 }) => {
-  const diary = createSampleDiary({ days: 1, lastDate: '2027-01-05', seed: 1, fullSizeDays: 0 });
-  await app.launch({ at: '2027-01-06T21:00', diary, path: '/read/2027-01-05' });
   const grabber = page.getByTestId('sheet-grabber');
   const open = async () => {
     await page.getByTestId('reader-menu').tap();
@@ -40,13 +42,9 @@ test('a menu closes by a pull, a tap outside or Escape, and springs back from a 
 });
 
 test('a sheet stays up through a double tap on its button, and a turn of the phone', async ({
-  app,
   page,
   fingers
 }) => {
-  const diary = createSampleDiary({ days: 1, lastDate: '2027-01-05', seed: 1, fullSizeDays: 0 });
-  await app.launch({ at: '2027-01-06T21:00', diary, path: '/read/2027-01-05' });
-
   await fingers.doubleTap(await getCentre(page.getByTestId('reader-menu')));
 
   await expect(page.getByTestId('tap-shield')).toHaveCount(0);
@@ -57,4 +55,14 @@ test('a sheet stays up through a double tap on its button, and a turn of the pho
   await page.setViewportSize({ width: 390, height: 844 });
   await page.getByTestId('reader-map').tap();
   await expect(page).toHaveURL(/\/map\//);
+});
+
+test('Escape closes a sheet that is a screen, and not the reader beneath it', async ({ page }) => {
+  await page.getByTestId('reader-date').tap();
+  await page.getByTestId('find-field').tap();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByTestId('find-field')).toBeHidden();
+  await expect(page).toHaveURL(/\/read\//);
 });

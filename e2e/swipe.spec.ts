@@ -220,7 +220,7 @@ test('a long caption and long writing scroll without fighting the pager, and the
     Math.abs((await expectLanded(text.getByText('Paragraph 4.'))).top - read.top)
   ).toBeLessThan(2);
   await flickOn(fingers);
-  await expectHeader(page, 'The week’s close');
+  await expectHeader(page, 'End of the week');
 });
 
 test('controls are legible over a zoomed photo, Delete rests on a neighbour, and the last one closes the reader', async ({

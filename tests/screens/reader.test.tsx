@@ -258,7 +258,7 @@ test('the week’s close is no entry, and leads to the envelope', async () => {
   });
   await expectHeader(/Writing/);
   await step('reader-progress', 'increment');
-  await expectHeader(/The week’s close/);
+  await expectHeader(/End of the week/);
 
   await press(`reader-close-${SUNDAY}`);
   await screen.findByTestId('envelope-open');

@@ -7,7 +7,7 @@ export const reader = {
   tightDate: (_date: string, inFull: string): string => inFull,
   photoOf: (number: number, count: number): string => `Photo ${number} of ${count}`,
   writing: 'Writing',
-  close: 'The week’s close',
+  close: 'End of the week',
   writtenAt: (when: string): string => `Written at ${when}`,
   writtenOn: (when: string): string => `Written on ${when}`,
   start: 'The diary begins here',
