@@ -1,15 +1,19 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
+import { FIRST_DRAW_DATE } from '@/lib/constants/lottery';
 import type { TRoutes } from '@/lib/types/TRoutes';
-import { isDate, isWeekId } from '@/utils/dateUtils';
+import { getSaturday, isDate, isWeekId } from '@/utils/dateUtils';
 
 type TGetState = typeof getStateFromPath;
+
+const isDrawWeek = (text: string): boolean =>
+  isWeekId(text) && getSaturday(text) >= FIRST_DRAW_DATE;
 
 const isWellFormed = ({ params }: { params?: object }): boolean => {
   const { date, weekId } = { ...params } as { date?: unknown; weekId?: unknown };
   return (
     (date === undefined || isDate(String(date))) &&
-    (weekId === undefined || isWeekId(String(weekId)))
+    (weekId === undefined || isDrawWeek(String(weekId)))
   );
 };
 

@@ -70,7 +70,13 @@ test('acceptance check 5: at 320 points and 200% text, the seventh day and 21:00
 
 test('a malformed address leads home', async ({ app, page }) => {
   await app.launch();
-  for (const path of ['/write/2027-02-30', '/read/x', '/envelope/2027-01-04', '/nowhere']) {
+  for (const path of [
+    '/write/2027-02-30',
+    '/read/x',
+    '/envelope/2027-01-04',
+    '/result/2002-11-24',
+    '/nowhere'
+  ]) {
     await page.goto(path);
     await expect(page.getByTestId(/^slot-/).first()).toBeVisible();
   }
