@@ -33,13 +33,14 @@ export const getTextLength = (points: number, maxScale: number): number =>
 /** `onKey` says whether it used the key. Returns the function that stops watching. */
 export const watchKeys = (onKey: (key: string) => boolean): (() => void) => {
   const handleKey = (event: KeyboardEvent): void => {
-    // Shortcuts are the browser's, and an open dialog has the keys to itself.
+    // Shortcuts are the browser's, and an input method or an open dialog has the keys to itself.
     const isModified = event.altKey || event.ctrlKey || event.metaKey || event.shiftKey;
-    if (isModified || document.querySelector('[aria-modal]')) return;
+    if (isModified || event.isComposing || document.querySelector('[aria-modal]')) return;
     if (onKey(event.key)) event.preventDefault();
   };
-  document.addEventListener('keydown', handleKey);
-  return () => document.removeEventListener('keydown', handleKey);
+  // Captured, because a text field lets no key bubble.
+  document.addEventListener('keydown', handleKey, true);
+  return () => document.removeEventListener('keydown', handleKey, true);
 };
 
 /** A busy page gets its touches late and in bunches, so the event's own time is the true one. */
