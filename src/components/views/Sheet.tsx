@@ -27,6 +27,8 @@ const FULL_HEIGHT = ['100%'];
 // The library leaves the slide out when the system asks for reduced motion.
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 const PULL_SLOP: [number, number] = [-8, 8];
+// Past its foot, so that no gap opens beneath while a sheet slides down to shorter content.
+const SKIRT = { bottom: -1000 };
 
 const Grabber = (): ReactElement => (
   <View aria-hidden testID="sheet-grabber" className="h-5 items-center justify-center">
@@ -37,7 +39,8 @@ const Grabber = (): ReactElement => (
 const Backing = (): ReactElement => (
   <View
     pointerEvents="none"
-    className="absolute inset-0 rounded-t-[20px] border border-b-0 border-line bg-surface"
+    className="absolute inset-x-0 top-0 rounded-t-[20px] border border-line bg-surface"
+    style={SKIRT}
   />
 );
 
