@@ -15,9 +15,9 @@ import { createTourDiary, takeTour, TOUR_TIME } from './tour';
 
 const SHOTS: [TThemeName, screen: string][] = [
   ['retail', 'week'],
-  ['night', 'swipe'],
-  ['grid', 'continuous'],
-  ['night', 'calendar'],
+  ['retail', 'swipe'],
+  ['grid', 'found'],
+  ['night', 'result'],
   ['retail', 'receipt']
 ];
 const SCREEN = { width: 390, height: 844 };
@@ -46,16 +46,7 @@ const main = async (): Promise<void> => {
     await takeTour(page, async (screen) => {
       if (!SHOTS.some((shot) => shot[0] === theme && shot[1] === screen)) return;
       await page.waitForTimeout(SETTLE_MS);
-      // Far enough to show one day running into the next.
-      if (screen === 'continuous')
-        await page.getByTestId('reader-text-2027-01-24').evaluate((text) => text.scrollIntoView());
-      await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: join(folder, `${theme}-${screen}.png`) });
-      if (screen !== 'continuous') return;
-      // Back to the tour's own day, and up a little for the header.
-      await page.getByTestId('reader-photo-2027-01-25-0').evaluate((one) => one.scrollIntoView());
-      await page.waitForTimeout(SETTLE_MS);
-      await page.keyboard.press('ArrowUp');
     });
   }
 
