@@ -136,6 +136,28 @@ test('short days never outrun what is drawn, and the last one can be reached', a
   await expectHeader(page, 'Dec 6 – Dec 12');
 });
 
+test('a rush whose last two events come close together still ends on a sharp photo', async ({
+  app,
+  page
+}) => {
+  const photos = [{ width: 600, height: 200 }];
+  const days = createDays(12, { readMode: 'scroll', photos, body: 'A short day.' });
+  await app.launch({ diary: { days }, path: `/read/${days[0].date}` });
+  const photo = getPhoto(page, days[6].date, 0);
+  await expect(photo.getByTestId('picture-thumbnail')).toBeAttached();
+  await expect(photo.getByTestId('picture-full')).toHaveCount(0);
+
+  await photo.evaluate((element) => {
+    const scroller = element.closest('[data-testid=reader-scroller]');
+    addEventListener('scroll', (event) => event.isTrusted && event.stopPropagation(), true);
+    scroller.dispatchEvent(new Event('scroll'));
+    for (const start = Date.now(); Date.now() - start < 2;) element.scrollIntoView();
+    scroller.dispatchEvent(new Event('scroll'));
+  });
+
+  await expect(photo.getByTestId('picture-full')).toBeVisible();
+});
+
 test('Edit acts on the day whose last lines are read, and saving returns to the same line', async ({
   app,
   page

@@ -38,7 +38,8 @@ test('acceptance check 6: five matches and the bonus are 2nd, labelled by weekda
 
   // Correcting one number leaves its neighbour alone.
   await page.getByTestId('result-correct').tap();
-  await page.getByTestId('result-number-1').fill('');
+  await page.getByTestId('result-number-1').tap();
+  await page.waitForFunction(() => getSelection().toString() === '7');
   await page.keyboard.type('12');
   await page.keyboard.press('Backspace');
   await expect(page.getByTestId('result-number-1')).toHaveValue('1');

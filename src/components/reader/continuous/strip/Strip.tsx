@@ -17,8 +17,6 @@ interface IStripProps extends IStripOptions, Pick<ScrollViewProps, 'style' | 'te
 
 const KEY_LINE = 80;
 const KEY_PAGE_SHARE = 0.8;
-// Above 16, Android drops events, the last one too.
-const EVERY_FRAME = 16;
 
 /** Scrolls any number of rows, and mounts those near the view. */
 const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): ReactElement => {
@@ -55,7 +53,6 @@ const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): Re
       className={isPaged ? 'touch-pan-y' : undefined}
       tabIndex={options.isActive ? 0 : -1}
       showsVerticalScrollIndicator={!!isPaged}
-      scrollEventThrottle={EVERY_FRAME}
       onScroll={handleScroll}
       onScrollEndDrag={handleRest}
       onMomentumScrollEnd={handleRest}

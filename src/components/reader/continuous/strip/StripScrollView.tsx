@@ -5,6 +5,8 @@ import type { IStripScrollViewProps } from './IStripScrollViewProps';
 
 // As the last child, the marker is the anchor wherever it lies.
 const FOLLOW_MARKER = { minIndexForVisible: 1 };
+// Above 16, Android drops events, the last one too.
+const EVERY_FRAME = 16;
 
 /** It follows a marker at the strip's zero, in the frame that moves the rows, and keeps a fling. */
 const StripScrollView = ({
@@ -20,6 +22,7 @@ const StripScrollView = ({
       {...rest}
       contentOffset={opening}
       maintainVisibleContentPosition={FOLLOW_MARKER}
+      scrollEventThrottle={EVERY_FRAME}
       scrollsChildToFocus={false}
       scrollsToTop={false}
     >

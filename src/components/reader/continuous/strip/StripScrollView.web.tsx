@@ -27,6 +27,8 @@ const StripScrollView = ({
     <ScrollView
       {...rest}
       ref={ref}
+      // A busy page's events can come under a frame apart, and none may be dropped.
+      scrollEventThrottle={1}
       contentContainerStyle={[styles.content, { height: contentHeight }]}
     />
   );
