@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import { getPhotoSize } from '@/utils/reader/continuous/rowSizes';
 import { getFrame, getReading } from '@/utils/reader/continuous/stripFrame';
-import { changeContent, measureRow, openStrip } from '@/utils/reader/continuous/stripLayout';
+import {
+  changeContent,
+  measureRow,
+  measureView,
+  openStrip
+} from '@/utils/reader/continuous/stripLayout';
 import { followScroll } from '@/utils/reader/continuous/stripScroll';
 import { cutParagraphs } from '@/utils/reader/paragraphUtils';
 
@@ -105,6 +110,24 @@ describe('the strip', () => {
         }
       ),
       { numRuns: 60 }
+    );
+  });
+
+  test('shows its rows once they are measured, however late the view gives its own height', () => {
+    const rows = Array.from({ length: 40 }, (_, index) => ({ key: `${index}`, page: 0 }));
+    const content = { rows, hasStart: true, head: HEAD, tail: 0, guessHeight: () => 300 };
+    fc.assert(
+      fc.property(fc.nat(39), fc.integer({ min: 90, max: 400 }), fc.nat(6), (index, size, late) => {
+        let strip = openStrip(content, { index, fraction: 0 }, VIEW);
+        const getDrawn = () => getFrame(strip).sections.flatMap((section) => section.rows);
+        for (let turn = 0; turn < rows.length; turn++) {
+          if (turn === late) strip = measureView(strip, VIEW - 160);
+          const next = getDrawn().find(({ row }) => !(row.key in strip.heights));
+          if (next) strip = measureRow(strip, next.row.key, size);
+        }
+        expect(getDrawn().filter(({ isShown }) => !isShown)).toEqual([]);
+      }),
+      { numRuns: 400 }
     );
   });
 

@@ -18,8 +18,8 @@ import type {
 import { getFrame, getReading } from '@/utils/reader/continuous/stripFrame';
 import {
   changeContent,
-  layOut,
   measureRow,
+  measureView,
   openStrip
 } from '@/utils/reader/continuous/stripLayout';
 import { followScroll } from '@/utils/reader/continuous/stripScroll';
@@ -76,7 +76,6 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
   useLayoutEffect(() => update((strip) => changeContent(strip, content)), [update, content]);
   useEffect(() => report(), [report, isActive, frame.isReady]);
 
-  // A browser gives no height to whatever lies under another screen, hence the checks for one.
   return {
     frame,
     getView: () => {
@@ -90,16 +89,16 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
         viewHeight: nativeEvent.layoutMeasurement.height,
         time: timeStamp
       };
+      // A browser gives no height to whatever lies under another screen.
       if (scroll.viewHeight > 0) follow((strip) => followScroll(strip, scroll));
     },
     handleRest: () => update((strip) => ({ ...strip, focus: strip.viewTop })),
-    handleLayout: ({ nativeEvent: { layout } }) => {
-      if (layout.height > 0) update((strip) => layOut({ ...strip, viewHeight: layout.height }));
-    },
+    handleLayout: ({ nativeEvent: { layout } }) =>
+      update((strip) => measureView(strip, layout.height)),
     handleRowHeight: (key, height) => {
       // A row that has changed size overlaps its neighbour until it is placed again.
       const apply = key in latest.current.strip.heights ? update : follow;
-      if (height > 0) apply((strip) => measureRow(strip, key, height));
+      apply((strip) => measureRow(strip, key, height));
     }
   };
 };

@@ -24,6 +24,12 @@ export const findRow = ({ tops }: IStrip, point: number): number =>
     tops.length - 2
   );
 
+export const getRowsInView = (strip: IStrip): TRow[] =>
+  strip.rows.slice(
+    findRow(strip, strip.viewTop),
+    findRow(strip, strip.viewTop + strip.viewHeight) + 1
+  );
+
 /** Where the content ends: far enough down for the last page to reach the reading line. */
 export const getEnd = (strip: IStrip): number => {
   const { rows, head, tail, viewHeight } = strip;
@@ -64,7 +70,11 @@ export const layOut = (strip: IStrip): IStrip => {
     viewTop + head - getTop(stacked, pin.index) - pin.fraction * getHeight(stacked, pin.index);
   const fillingTheView = viewTop + viewHeight - getEnd(stacked);
   const first = Math.round(Math.min(Math.max(pinned, fillingTheView), -getOverrun(stacked)));
-  return { ...strip, tops: tops.map((top) => top + first) };
+  const placed = { ...strip, tops: tops.map((top) => top + first) };
+  return {
+    ...placed,
+    isReady: strip.isReady || getRowsInView(placed).every((row) => row.key in heights)
+  };
 };
 
 export const openStrip = (content: IStripContent, pin: IPin, viewHeight: number): IStrip => {
@@ -98,26 +108,19 @@ export const changeContent = (strip: IStrip, content: IStripContent): IStrip => 
   });
 };
 
-export const getRowsInView = (strip: IStrip): TRow[] =>
-  strip.rows.slice(
-    findRow(strip, strip.viewTop),
-    findRow(strip, strip.viewTop + strip.viewHeight) + 1
-  );
+// A browser gives no height to whatever lies under another screen, so both of these ignore a zero.
+export const measureView = (strip: IStrip, viewHeight: number): IStrip =>
+  viewHeight > 0 && viewHeight !== strip.viewHeight ? layOut({ ...strip, viewHeight }) : strip;
 
 export const measureRow = (strip: IStrip, key: string, height: number): IStrip => {
   const { rows, pin } = strip;
   const heights = { ...strip.heights, [key]: Math.round(height) };
   // A phone also reports a row that has only moved.
-  if (heights[key] === strip.heights[key]) return strip;
+  if (height === 0 || heights[key] === strip.heights[key]) return strip;
   // A scroll up can outrun the layout. The rows that were on show below this one stay put.
   const index = rows.findIndex((row) => row.key === key);
   const isOutrun = strip.direction < 0 && index >= pin.index && !(key in strip.heights);
   const shown = getRowsInView(strip).findLast((row) => row.key in strip.heights);
   if (isOutrun && shown) return pinRow(layOut({ ...pinRow(strip, rows.indexOf(shown)), heights }));
-
-  const next = layOut({ ...strip, heights });
-  return {
-    ...next,
-    isReady: next.isReady || getRowsInView(next).every((row) => row.key in heights)
-  };
+  return layOut({ ...strip, heights });
 };
