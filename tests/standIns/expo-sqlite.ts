@@ -45,6 +45,7 @@ class NativeStatement {
 class NativeDatabase {
   constructor(path) {
     this.path = path;
+    this.install = phone.root;
   }
   async initAsync() {
     const { Database } = await engine;
@@ -52,6 +53,8 @@ class NativeDatabase {
     this.db = files.get(this.path);
   }
   async execAsync(source) {
+    // An earlier test's app is gone. A late save of its own would take this test's journal away.
+    if (this.install !== phone.root) await new Promise(() => undefined);
     reachStep(source);
     this.db.exec(source);
   }

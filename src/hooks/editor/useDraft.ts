@@ -102,6 +102,8 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     });
     isConcluded.current = true;
     setSaveError(null);
+    // Else its timer would outlive the editor.
+    void autosave.flush();
     return result;
   };
 
