@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import OpeningLayer from '@/components/reader/opening/OpeningLayer';
 import Column from '@/components/views/Column';
 import Coverable from '@/components/views/Coverable';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
@@ -28,6 +27,7 @@ import {
   ShareDayPage,
   ShareWeekPage
 } from './lateScreens';
+import OpeningLayer from './OpeningLayer';
 import Tabs from './Tabs';
 import usePreloading from './usePreloading';
 

@@ -5,6 +5,9 @@ export const CalendarTab = createLateScreen(() => import('./tabs/CalendarTab'));
 export const StatsTab = createLateScreen(() => import('./tabs/StatsTab'));
 export const SettingsTab = createLateScreen(() => import('./tabs/SettingsTab'));
 export const WelcomePage = createLateScreen(() => import('./pages/WelcomePage'));
+export const OpeningStage = createLateScreen(
+  () => import('@/components/reader/opening/OpeningStage')
+);
 export const ReaderPage = createLateScreen(() => import('./pages/ReaderPage'));
 export const DayMapPage = createLateScreen(() => import('./pages/DayMapPage'));
 export const EnvelopePage = createLateScreen(() => import('./pages/EnvelopePage'));

@@ -1,7 +1,8 @@
-import { expectHeader, expectLanded, getPhoto, getRestingBox } from './support/reader';
+import { createProse, expectHeader, expectLanded, getPhoto, getRestingBox } from './support/reader';
 import { expect, test } from './support/test';
 
 const [SUNDAY, MONDAY] = ['2027-01-03', '2027-01-04'];
+const STAGE = '[data-testid=reader-stage]';
 const caption = `${'걷고 또 걸었다.\n'.repeat(40)}드디어 백운대`;
 const LAUNCH = {
   at: '2027-01-06T12:00',
@@ -14,30 +15,33 @@ const LAUNCH = {
 };
 
 /** Where an element was drawn and how opaque, at each change, from its coming until its going. */
-const follow = async (page, testID, work) => {
-  const watcher = await page.evaluateHandle((selector) => {
-    const steps = [];
-    const getOpacity = (element) =>
-      element ? getComputedStyle(element).opacity * getOpacity(element.parentElement) : 1;
-    const gone = new Promise((resolve) => {
-      const observer = new MutationObserver(() => {
-        const element = document.querySelector(selector);
-        if (!element) return steps.length > 0 && (observer.disconnect(), resolve(steps));
-        const { x, y, width, height } = element.getBoundingClientRect();
-        const behind = document.querySelector('[data-testid^=reader-photo] img');
-        steps.push({
-          x,
-          y,
-          width,
-          height,
-          opacity: getOpacity(element),
-          isBacked: !!behind && getOpacity(behind) === 1
+const follow = async (page, followed, work, backing = '[data-testid^=reader-photo] img') => {
+  const watcher = await page.evaluateHandle(
+    ([selector, backingSelector]) => {
+      const steps = [];
+      const getOpacity = (element) =>
+        element ? getComputedStyle(element).opacity * getOpacity(element.parentElement) : 1;
+      const gone = new Promise((resolve) => {
+        const observer = new MutationObserver(() => {
+          const element = document.querySelector(selector);
+          if (!element) return steps.length > 0 && (observer.disconnect(), resolve(steps));
+          const { x, y, width, height } = element.getBoundingClientRect();
+          const behind = document.querySelector(backingSelector);
+          steps.push({
+            x,
+            y,
+            width,
+            height,
+            opacity: getOpacity(element),
+            isBacked: !!behind && getOpacity(behind) === 1
+          });
         });
+        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
       });
-      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    });
-    return { gone };
-  }, `[data-testid="${testID}"]`);
+      return { gone };
+    },
+    [followed, backing]
+  );
   await work();
   return watcher.evaluate(({ gone }) => gone);
 };
@@ -50,7 +54,7 @@ const getDistance = (one, other) =>
 
 const expectGrowth = async (page, link, photo) => {
   const thumbnail = await getRestingBox(link.locator('img'));
-  const all = await follow(page, 'reader-stage', () => link.tap());
+  const all = await follow(page, STAGE, () => link.tap());
   const steps = all.slice(all.findIndex(({ opacity }) => opacity === 1));
   const landed = await expectLanded(photo);
 
@@ -62,7 +66,7 @@ const expectGrowth = async (page, link, photo) => {
 };
 
 const expectReturn = async (page, fingers, photoId, link) => {
-  const steps = await follow(page, `reader-photo-${photoId}`, () =>
+  const steps = await follow(page, `[data-testid=reader-photo-${photoId}]`, () =>
     fingers.drag([195, 300], [195, 560])
   );
   expect(getDistance(steps.at(-1), await link.locator('img').boundingBox())).toBeLessThan(2);
@@ -120,3 +124,34 @@ test('a result of Find opens on the words at the end of a long caption, and is p
   await expect(page.getByTestId('reader-caption').getByTestId('marked-word')).toBeInViewport();
   await expectReturn(page, fingers, `${SUNDAY}-1`, result);
 });
+
+for (const readMode of ['swipe', 'scroll']) {
+  test(`a found word shows on the stage where the reader will have it, in ${readMode} mode`, async ({
+    app,
+    page
+  }) => {
+    const bodies = [
+      '드디어 백운대',
+      `${createProse(12)}\n드디어 백운대\n${createProse(12)}`,
+      `${'걷고 또 걸었다. '.repeat(70)}드디어 백운대. ${'내려왔다. '.repeat(200)}`,
+      `${createProse(12)}\n드디어 백운대`,
+      `${createProse(12)}\n일기의 끝은 백운대`
+    ];
+    const days = bodies.map((body, index) => ({ date: `2027-01-0${index + 1}`, body, readMode }));
+    await app.launch({ at: LAUNCH.at, diary: { days }, path: '/find' });
+    await page.getByTestId('find-field').fill('백운대');
+
+    for (const { date } of days) {
+      const inReader = `[data-testid=reader-text-${date}] [data-testid=marked-word]`;
+      const tap = () => page.getByTestId(`find-result-${date}`).tap();
+      const all = await follow(page, `${STAGE} [data-testid=marked-word]`, tap, inReader);
+      const steps = all.slice(all.findIndex(({ opacity }) => opacity === 1));
+      const last = steps.findLast(({ width }) => width > 0);
+
+      expect(steps[0]).toMatchObject({ opacity: 1, isBacked: false });
+      expect(getDistance(last, await getRestingBox(page.locator(inReader)))).toBeLessThan(2);
+      expect(steps.filter(({ opacity, isBacked }) => opacity < 1 && !isBacked)).toEqual([]);
+      await page.goBack();
+    }
+  });
+}

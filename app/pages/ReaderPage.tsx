@@ -9,6 +9,7 @@ import useKeys from '@/hooks/reader/useKeys';
 import useStart, { type IStart } from '@/hooks/reader/useStart';
 import { WORDING } from '@/lib/constants/wording';
 import type { TRoutes } from '@/lib/types/TRoutes';
+import { MarksContext } from '@/providers/ReaderContext';
 
 const ReaderPage = ({
   route: { params },
@@ -25,7 +26,11 @@ const ReaderPage = ({
 
   if (!isDrawn) return opening ? null : <Paper />;
   if (!start) return <UnwrittenDay date={params.date} message={WORDING.reader.unwritten} />;
-  return <Reader start={start} opening={opening} />;
+  return (
+    <MarksContext value={start.marks}>
+      <Reader start={start} opening={opening} />
+    </MarksContext>
+  );
 };
 
 export default ReaderPage;

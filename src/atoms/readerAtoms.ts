@@ -23,8 +23,6 @@ export const isEndInViewAtom = atom(false);
 /** Goes up whenever the position is changed by anything but the mode in view. */
 export const jumpsAtom = atom(0);
 export const modeAtom = atom<TReadMode>('swipe');
-/** The words that Find asked to have marked. */
-export const marksAtom = atom('');
 export const pagesAtom = atom<TPage[]>([]);
 
 /** The index of swipe mode's page: pages turned since the last jump, less those turned back. */

@@ -7,6 +7,9 @@ export type TReaderStore = ReturnType<typeof createStore>;
 // The zoom view lies outside any reader, and sees an empty store.
 export const ReaderContext = createContext<TReaderStore>(createStore());
 
+/** The words that Find asked to have marked. */
+export const MarksContext = createContext('');
+
 export const useReaderStore = (): TReaderStore => use(ReaderContext);
 
 export const useReaderValue = <TValue>(atom: Atom<TValue>): Awaited<TValue> =>

@@ -1,9 +1,12 @@
 import '../support/inKorean';
 
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { seedEntry } from '../support/diary';
 import { press, renderApp } from '../support/renderApp';
+
+const HIDDEN_TOO = { includeHiddenElements: true };
 
 const type = (text) =>
   act(async () => fireEvent.changeText(screen.getByTestId('find-field'), text));
@@ -38,4 +41,30 @@ test('Find offers earlier years, searches while Korean is composed, and turns th
   await press('find-month-2026-04');
   expect(await screen.findByTestId('calendar-period')).toHaveTextContent('2026년 4월');
   expect(screen.queryByTestId('find-field')).toBeNull();
+});
+
+test('a touch on a result lays its word on the stage, although no two measurements agree', async () => {
+  const filler = '걷고 또 걸었다.\n\n'.repeat(30);
+  await renderApp({
+    path: 'find',
+    seed: (services) => seedEntry(services, '2027-01-03', { body: `${filler}백운대\n\n${filler}` })
+  });
+  await screen.findByTestId('find-field');
+  await type('백운대');
+  const result = await screen.findByTestId('find-result-2027-01-03');
+  let count = 0;
+  const measures = jest.spyOn(View.prototype, 'getBoundingClientRect');
+  measures.mockImplementation(function () {
+    const isRow = StyleSheet.flatten(this.props.style)?.position === 'absolute';
+    return { top: 0, left: 0, width: 0, height: isRow ? 100.5 - (count++ % 2) / 1e4 : 450 };
+  });
+
+  fireEvent(result, 'pressIn');
+  const stage = within(await screen.findByTestId('reader-stage', HIDDEN_TOO));
+  expect(stage.getByTestId('marked-word', HIDDEN_TOO)).toHaveTextContent('백운대');
+  expect(stage.getAllByText('걷고 또 걸었다.', HIDDEN_TOO).length).toBe(5);
+  measures.mockRestore();
+
+  fireEvent.press(result);
+  await waitFor(() => expect(screen.getByTestId('reader-header')).toHaveTextContent(/1월 3일/));
 });

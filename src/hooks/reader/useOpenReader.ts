@@ -2,7 +2,6 @@ import { createStore, useAtomValue } from 'jotai';
 import { useEffect, useLayoutEffect, useState } from 'react';
 
 import {
-  marksAtom,
   modeAtom,
   moveAtom,
   pagesAtom,
@@ -25,13 +24,9 @@ import type { IStart } from './useStart';
 // On each side of the page in view.
 const PAGES_PREPARED = 8;
 
-const createReaderStore = (
-  { window, position, mode, marks }: IStart,
-  today: string
-): TReaderStore => {
+const createReaderStore = ({ window, position, mode }: IStart, today: string): TReaderStore => {
   const store = createStore();
   store.set(modeAtom, mode);
-  store.set(marksAtom, marks);
   store.set(positionAtom, position);
   store.set(showWindowAtom, window, today);
   store.set(moveAtom, position);

@@ -5,6 +5,8 @@ import { THEMES } from './themes';
 export const PROGRESS_TOP = (BAR_HEIGHT + TOUCH_TARGET) / 2;
 export const SWIPE_HEADER_HEIGHT = PROGRESS_TOP + TOUCH_TARGET;
 export const TEXT_MARGIN = 24;
+/** How swipe mode's sheet of writing begins and ends. */
+export const SHEET_EDGES = { hasStart: true, head: TEXT_MARGIN, tail: 0 };
 /** A drag from this near the left edge is the system's back gesture. */
 export const BACK_EDGE = 20;
 export const CHROME_FADE_MS = 180;

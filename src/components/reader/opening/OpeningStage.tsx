@@ -17,11 +17,11 @@ import { clearStageAtom, type IOpening } from '@/hooks/reader/opening/opening';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import useStart from '@/hooks/reader/useStart';
 
-import OpeningPicture from './OpeningPicture';
+import OpeningPage from './OpeningPage';
 
 const GIVING_WAY = { duration: 140 };
 
-/** The reader's ground and first picture. It fades once the real ones lie in place behind it. */
+/** The reader's ground and first page. It fades once the real ones lie in place behind it. */
 const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
   const { id, target, pager, phase } = opening;
   const { touch, chrome } = pager;
@@ -73,7 +73,7 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
         {start && <Backdrop chrome={chrome} />}
         <PagerSurface pager={pager} testID="stage">
           <Slide isInView pager={pager} index={0}>
-            {start && <OpeningPicture start={start} pager={pager} />}
+            {start && <OpeningPage start={start} pager={pager} />}
           </Slide>
         </PagerSurface>
       </ThemeScope>

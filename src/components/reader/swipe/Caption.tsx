@@ -1,10 +1,9 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, use, useRef, useState } from 'react';
 import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 
-import { marksAtom } from '@/atoms/readerAtoms';
 import Tappable from '@/components/buttons/Tappable';
 import Passage from '@/components/reader/writing/Passage';
-import { useReaderValue } from '@/providers/ReaderContext';
+import { MarksContext } from '@/providers/ReaderContext';
 import { getMatchRanges } from '@/utils/find/matchRanges';
 
 interface ICaptionProps {
@@ -19,7 +18,7 @@ const MOST_OF_SCREEN = 0.35;
 const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
   const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
   const scroller = useRef<ScrollView>(null);
-  const [match] = getMatchRanges(text, useReaderValue(marksAtom));
+  const [match] = getMatchRanges(text, use(MarksContext));
   const [isOpen, setIsOpen] = useState(match !== undefined);
 
   const caption = (

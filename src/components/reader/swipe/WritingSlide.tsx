@@ -1,19 +1,20 @@
-import { memo, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { getBookmarkAtom, moveAtom, pageAtom } from '@/atoms/readerAtoms';
-import WritingSheet from '@/components/reader/writing/WritingSheet';
-import ThemeScope from '@/components/views/ThemeScope';
+import Strip from '@/components/reader/continuous/strip/Strip';
+import SheetRow from '@/components/reader/writing/SheetRow';
+import ShortWriting from '@/components/reader/writing/ShortWriting';
+import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
-import useReaderScreen from '@/hooks/reader/useReaderScreen';
-import useReaderThemes from '@/hooks/reader/useReaderThemes';
-import { MAX_MEASURE, SWIPE_HEADER_HEIGHT, TEXT_MARGIN } from '@/lib/constants/reader';
+import { SHEET_EDGES } from '@/lib/constants/reader';
 import type { IPosition } from '@/lib/types/reader/IPosition';
 import type { IWritingPage } from '@/lib/types/reader/TPage';
 import { useReaderStore } from '@/providers/ReaderContext';
+import { getPin, getPosition, getRows } from '@/utils/reader/continuous/rows';
+import { isShortWriting } from '@/utils/reader/paragraphUtils';
 
-import Onward from './Onward';
+import SheetFrame from './SheetFrame';
 
 interface IWritingSlideProps {
   page: IWritingPage;
@@ -22,39 +23,42 @@ interface IWritingSlideProps {
   isInView: boolean;
 }
 
-const MARGIN = 10;
-
-/** A day's writing on a sheet of the theme's paper, from the line that was last read in it. */
+/** A day's writing, from the line that was last read in it. */
 const WritingSlide = ({ page, pager, index, isInView }: IWritingSlideProps): ReactElement => {
   const store = useReaderStore();
-  const screen = useReaderScreen();
-  const { paper } = useReaderThemes();
   const handleLayout = usePageFrame(pager, index);
-  const [start] = useState(() => store.get(getBookmarkAtom)(page));
+  const guessHeight = useRowGuess();
 
-  const width = Math.min(screen.width - (screen.side + MARGIN) * 2, MAX_MEASURE + TEXT_MARGIN * 2);
+  const { date, body } = page.day;
+  const rows = getRows(page);
+  const isShort = isShortWriting(body);
 
   const handleMove = (position: IPosition, isEndInView: boolean): void => {
     // It may still be coasting after it has been turned away from.
     if (store.get(pageAtom)?.key === page.key) store.set(moveAtom, position, { isEndInView });
   };
 
+  const readWhole = useEffectEvent(() => handleMove({ date, offset: 0 }, true));
+  useEffect(() => {
+    if (isShort && isInView) readWhole();
+  }, [isShort, isInView]);
+
   return (
-    <ThemeScope theme={paper} className="flex-1 self-center" style={{ width }}>
-      <View
-        className="flex-1 rounded-t-xl bg-surface pt-3"
-        style={{ marginTop: screen.top + SWIPE_HEADER_HEIGHT }}
-      >
-        <WritingSheet page={page} start={start} isInView={isInView} onMove={handleMove} />
-      </View>
-      <View
-        className="-mt-px min-h-3 rounded-b-xl bg-surface"
-        style={{ marginBottom: Math.max(screen.bottom, MARGIN) }}
-        onLayout={handleLayout}
-      >
-        <Onward page={page} pager={pager} index={index} />
-      </View>
-    </ThemeScope>
+    <SheetFrame page={page} pager={pager} index={index} onFootLayout={handleLayout}>
+      {isShort ? (
+        <ShortWriting testID={`reader-text-${date}`} rows={rows} isInView={isInView} />
+      ) : (
+        <Strip
+          isPaged
+          isActive={isInView}
+          testID="reader-writing"
+          content={{ rows, guessHeight, ...SHEET_EDGES }}
+          RowView={SheetRow}
+          getStart={() => getPin(rows, page, store.get(getBookmarkAtom)(page))}
+          onRead={(reading) => handleMove(getPosition(reading), reading.isEndInView)}
+        />
+      )}
+    </SheetFrame>
   );
 };
 

@@ -1,14 +1,13 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import type { TextProps } from 'react-native';
 
-import { marksAtom } from '@/atoms/readerAtoms';
 import { readerTextScaleAtom } from '@/atoms/settingAtoms';
 import AppText from '@/components/text/AppText';
 import MarkedText from '@/components/text/MarkedText';
 import { getTextLength } from '@/device/views/views';
 import { MAX_TEXT_SCALE, TYPE_SCALE } from '@/lib/constants/typeScale';
-import { useReaderValue } from '@/providers/ReaderContext';
+import { MarksContext } from '@/providers/ReaderContext';
 
 interface IPassageProps extends TextProps {
   text: string;
@@ -24,7 +23,7 @@ const Passage = ({
   style,
   ...rest
 }: IPassageProps): ReactElement => {
-  const marks = useReaderValue(marksAtom);
+  const marks = use(MarksContext);
   const scale = useAtomValue(readerTextScaleAtom) * enlargement;
   const { size, leading } = TYPE_SCALE[variant];
   const scaled = scale !== 1 && {

@@ -5,7 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { clearStageAtom, openingAtom } from '@/hooks/reader/opening/opening';
 import useTurning from '@/hooks/reader/useTurning';
 
-import OpeningStage from './OpeningStage';
+import { OpeningStage } from './lateScreens';
 
 /** Lies over every screen, so that opening a day waits for neither the navigator nor the reader. */
 const OpeningLayer = ({ frontScreen }: { frontScreen: string }): ReactElement | null => {

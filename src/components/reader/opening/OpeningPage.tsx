@@ -10,15 +10,17 @@ import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import type { IStart } from '@/hooks/reader/useStart';
 import { useToday } from '@/providers/ClockProvider';
 import { getStackedLayout, getSwipeLayout } from '@/utils/reader/stageUtils';
-import { createPages, findPlace } from '@/utils/reader/windowUtils';
+import { createPages, findPlace, getRevision } from '@/utils/reader/windowUtils';
 
-interface IOpeningPictureProps {
+import OpeningWriting from './OpeningWriting';
+
+interface IOpeningPageProps {
   start: IStart;
   pager: IPagerState;
 }
 
-/** The photo that the reader will open on, where it will lie. */
-const OpeningPicture = ({ start, pager }: IOpeningPictureProps): ReactElement | null => {
+/** The photo or the writing that the reader will open on, where it will lie. */
+const OpeningPage = ({ start, pager }: IOpeningPageProps): ReactElement | null => {
   const openReader = useAtomValue(openingAtom)?.openReader;
   const screen = useReaderScreen();
   const pages = createPages(start.window, useToday());
@@ -40,6 +42,11 @@ const OpeningPicture = ({ start, pager }: IOpeningPictureProps): ReactElement | 
     if (isReady) openReader?.();
   }, [isReady, openReader]);
 
+  if (page?.kind === 'writing') {
+    // Its lines are placed once, and the next touch may aim elsewhere in the same day.
+    const key = JSON.stringify([getRevision(page.day), start.mode, start.position]);
+    return <OpeningWriting key={key} page={page} start={start} pager={pager} />;
+  }
   if (!isPhoto) return null;
   const layout =
     start.mode === 'swipe'
@@ -56,4 +63,4 @@ const OpeningPicture = ({ start, pager }: IOpeningPictureProps): ReactElement | 
   );
 };
 
-export default OpeningPicture;
+export default OpeningPage;
