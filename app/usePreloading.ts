@@ -5,7 +5,7 @@ import { runAfterPaint } from '@/device/views/views';
 import { useServices } from '@/providers/ServicesProvider';
 import { useTheme } from '@/providers/ThemeContext';
 
-import { EditorModal, PhotoModal, ReaderPage } from './lateScreens';
+import { EditorModal, OpeningStage, PhotoModal, ReaderPage } from './lateScreens';
 
 /** Once the first screen shows, loads what a day needs, so that opening one has no pause. */
 const usePreloading = (): void => {
@@ -15,7 +15,8 @@ const usePreloading = (): void => {
 
   useEffect(() => {
     runAfterPaint(() => {
-      for (const screen of [ReaderPage, EditorModal, PhotoModal]) void screen.preload(queryClient);
+      for (const screen of [OpeningStage, ReaderPage, EditorModal, PhotoModal])
+        void screen.preload(queryClient);
       fonts.preloadWriting(theme);
     });
   }, [queryClient, fonts, theme]);
