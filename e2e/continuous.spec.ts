@@ -68,12 +68,17 @@ test('the map and Share leave the reader where it was', async ({ app, page, fing
   }
 });
 
-test('nothing jumps while scrolling up through 60 earlier days', async ({ app, page }) => {
+test('nothing jumps while a slow browser scrolls up through 60 earlier days', async ({
+  app,
+  page,
+  context
+}) => {
   await app.launch({
     diary: { days: createDays(61, { readMode: 'scroll' }) },
     path: `/read/${SUNDAY}`
   });
   await expect(getPhoto(page, '2026-12-04', 0)).toBeAttached();
+  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 3 });
 
   const outcome = await page.getByTestId('reader-scroller').evaluate(async (scroller) => {
     const seen = { jumps: [], days: new Set(), mostSharp: 0 };

@@ -64,13 +64,15 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
 
   // Once it is open, rows are drawn ahead of the view, which must not hold up the next frame.
   const follow = (change: (strip: IStrip) => IStrip): void => {
-    const { pin, isReady } = latest.current.strip;
+    const { pin, isReady, origin } = latest.current.strip;
     const work = (): void => {
       update(change);
       if (latest.current.strip.pin !== pin) report();
     };
     if (isReady) startTransition(work);
     else work();
+    // A new top cannot wait its turn, or a fling would run on past the diary's start.
+    if (latest.current.strip.origin !== origin) setFrame(latest.current.frame);
   };
 
   useLayoutEffect(() => update((strip) => changeContent(strip, content)), [update, content]);
