@@ -13,6 +13,13 @@ import {
 } from './support/reader';
 import { expect, test } from './support/test';
 
+const openShortDays = async (app, count) => {
+  const photos = [{ width: 600, height: 200 }];
+  const days = createDays(count, { readMode: 'scroll', photos, body: 'A short day.' });
+  await app.launch({ diary: { days }, path: `/read/${days[0].date}` });
+  return days;
+};
+
 test('photos keep their proportions, the header follows the scroll, and a photo opens and closes in place', async ({
   app,
   page,
@@ -112,9 +119,7 @@ test('short days never outrun what is drawn, and the last one can be reached', a
   app,
   page
 }) => {
-  const photos = [{ width: 600, height: 200 }];
-  const days = createDays(40, { readMode: 'scroll', photos, body: 'A short day.' });
-  await app.launch({ diary: { days }, path: `/read/${days[0].date}` });
+  const days = await openShortDays(app, 40);
   await expect(getPhoto(page, days[6].date, 0)).toBeAttached();
 
   const blankFrames = await page.getByTestId('reader-scroller').evaluate(async (scroller) => {
@@ -145,9 +150,7 @@ test('a rush whose last two events come close together still ends on a sharp pho
   app,
   page
 }) => {
-  const photos = [{ width: 600, height: 200 }];
-  const days = createDays(12, { readMode: 'scroll', photos, body: 'A short day.' });
-  await app.launch({ diary: { days }, path: `/read/${days[0].date}` });
+  const days = await openShortDays(app, 12);
   const photo = getPhoto(page, days[6].date, 0);
   await expect(photo.getByTestId('picture-thumbnail')).toBeAttached();
   await expect(photo.getByTestId('picture-full')).toHaveCount(0);
