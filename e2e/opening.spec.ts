@@ -155,3 +155,15 @@ for (const readMode of ['swipe', 'scroll']) {
     }
   });
 }
+
+test('writing that was touched but never opened takes no focus', async ({ app, page, fingers }) => {
+  const days = [{ date: SUNDAY, body: '드디어 백운대' }, { date: MONDAY }];
+  await app.launch({ at: LAUNCH.at, diary: { days }, path: '/find' });
+  await page.getByTestId('find-field').fill('백운대');
+  const { y } = await getRestingBox(page.getByTestId(`find-result-${SUNDAY}`));
+  await fingers.down([195, y + 20]);
+
+  const nextDay = page.locator(`${STAGE} button`);
+  await nextDay.focus();
+  await expect(nextDay).not.toBeFocused();
+});

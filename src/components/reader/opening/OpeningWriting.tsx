@@ -7,6 +7,7 @@ import SheetFrame from '@/components/reader/swipe/SheetFrame';
 import SheetRow from '@/components/reader/writing/SheetRow';
 import ShortWriting from '@/components/reader/writing/ShortWriting';
 import Paper from '@/components/views/Paper';
+import { COVERED_PROPS } from '@/device/views/views';
 import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
@@ -46,7 +47,12 @@ const OpeningWriting = ({ page, start, pager }: IOpeningWritingProps): ReactElem
   }));
 
   return (
-    <Animated.View testID="reader-stage" pointerEvents="none" style={[FILL, motion]}>
+    <Animated.View
+      testID="reader-stage"
+      pointerEvents="none"
+      style={[FILL, motion]}
+      {...COVERED_PROPS}
+    >
       <MarksContext value={start.marks}>
         {start.mode === 'scroll' ? (
           <View className="flex-1" style={{ paddingTop: screen.top + BAR_HEIGHT }}>
