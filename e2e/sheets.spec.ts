@@ -53,7 +53,9 @@ test('a sheet stays up through a double tap on its button, and a turn of the pho
   await page.setViewportSize({ width: 640, height: 280 });
   await expect(page.getByTestId('reader-dark')).toBeInViewport();
   await page.setViewportSize({ width: 390, height: 844 });
-  await page.getByTestId('reader-map').tap();
+  const map = page.getByTestId('reader-map');
+  await expect.poll(async () => (await getCentre(map))[1]).toBeGreaterThan(760);
+  await map.tap();
   await expect(page).toHaveURL(/\/map\//);
 });
 
