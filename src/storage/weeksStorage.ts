@@ -1,3 +1,5 @@
+import { DAYS_IN_WEEK, MAIN_COUNT } from '@/lib/constants/lottery';
+
 import type { TSql } from './database';
 import { insertRows } from './insertRows';
 
@@ -30,6 +32,21 @@ export const getDeliveriesBetween = async (
     to
   );
   return rows.map((row) => ({ ...row, isOpened: row.isOpened === 1 }));
+};
+
+/** The six main numbers, ascending, of each week that has all seven entries. */
+export const getLinesBetween = async (
+  sql: TSql,
+  from: string,
+  to: string
+): Promise<Map<string, number[]>> => {
+  const rows = await sql.getAllAsync<{ weekId: string; line: string }>(
+    `SELECT weekId, json_group_array(ball ORDER BY ball) FILTER (WHERE ballIndex < ${MAIN_COUNT}) AS line
+     FROM entries WHERE weekId BETWEEN ? AND ? GROUP BY weekId HAVING count(*) = ${DAYS_IN_WEEK}`,
+    from,
+    to
+  );
+  return new Map(rows.map(({ weekId, line }) => [weekId, JSON.parse(line)]));
 };
 
 /** The diary begins with its oldest entry. Null while it has none. */

@@ -6,6 +6,7 @@ import type { IMoment } from '@/lib/types/IMoment';
 import { getCalendarDay, getSaturday } from './dateUtils';
 import { formatFullDate, formatLocalDayTime } from './formatUtils';
 
+const DRAW_AFTER_CLOSING_MS = 35 * 60_000;
 const RANK_BY_MATCHES: Record<number, number> = { 6: 1, 5: 3, 4: 4, 3: 5 };
 
 /** There has been one draw every Saturday since the first. */
@@ -18,6 +19,9 @@ export const formatDraw = (weekId: string): string =>
 
 export const getSalesCloseInstant = (weekId: string): number =>
   Date.parse(getSaturday(weekId) + SALES_CLOSE_TIME);
+
+export const getDrawInstant = (weekId: string): number =>
+  getSalesCloseInstant(weekId) + DRAW_AFTER_CLOSING_MS;
 
 /** When a week's sales close on the diarist's clock, or what it means that they have. */
 export const formatSales = (weekId: string, { instant, zone }: IMoment): string => {

@@ -2,7 +2,7 @@ import type { IRecentWeeks, IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
 import type { THomeStatus, THomeTarget, TNextStep } from '@/lib/types/diary/THomeStatus';
 import type { IMoment } from '@/lib/types/IMoment';
 import { addDays, getInstantAt, getLocalDate } from '@/utils/dateUtils';
-import { getSalesCloseInstant } from '@/utils/drawUtils';
+import { getDrawInstant, getSalesCloseInstant } from '@/utils/drawUtils';
 import {
   createWeek,
   getDayAccess,
@@ -13,8 +13,6 @@ import {
   isLineLost,
   isLockingTonight
 } from '@/utils/weekUtils';
-
-const DRAW_AFTER_CLOSING_MS = 35 * 60_000;
 
 const isDelivered = ({ id, balls, deliveredAt }: IWeekFacts, moment: IMoment): boolean =>
   createWeek(id, balls, deliveredAt, moment).status === 'delivered';
@@ -30,7 +28,7 @@ const getDeliveredStep = (week: IWeekFacts, { instant }: IMoment): TNextStep => 
   if (result) return { kind: 'result', weekId, result, won: purchase?.won ?? 0, target: toResult };
   if (!week.isOpened) return { kind: 'envelope', weekId, target: toEnvelope };
   // East of Korea the envelope comes before the draw.
-  const drawAt = getSalesCloseInstant(weekId) + DRAW_AFTER_CLOSING_MS;
+  const drawAt = getDrawInstant(weekId);
   return instant < drawAt
     ? { kind: 'awaitingDraw', weekId, drawAt, target: toEnvelope }
     : { kind: 'unchecked', weekId, target: toResult };

@@ -7,6 +7,8 @@ export const week = {
       days.length > 0 ? `The week’s balls: ${days.join(', ')}` : 'No balls yet',
     openNumbers: (numbers: string): string => `Your six numbers: ${numbers}`
   },
+  toGo: (count: number): string =>
+    `${count} more ${count === 1 ? 'ball' : 'balls'} for your six numbers`,
   status: {
     days: (count: number): string => `${count}\u00A0d`,
     hours: (count: number): string => `${count}\u00A0h`,
@@ -68,6 +70,8 @@ export const week = {
   whyLocked: {
     future: (day: string): string => `${day} has not come yet. It can be written on the day.`,
     beforeDiary: (day: string): string => `${day} is locked. It came before your diary began.`,
+    saturday: (day: string): string =>
+      `${day} is locked. A week’s last day can be written only until its own midnight.`,
     closed: (day: string): string =>
       `${day} is locked. A missed day can be filled in only before its week’s Saturday.`
   }

@@ -6,6 +6,7 @@ export const week: typeof english = {
     label: (days) => (days.length > 0 ? `한 주의 공: ${days.join(', ')}` : '아직 공이 없어요'),
     openNumbers: (numbers) => `여섯 번호: ${numbers}`
   },
+  toGo: (count) => `${count}개만 더 모으면 번호 6개가 완성돼요`,
   status: {
     days: (count) => `${count}일`,
     hours: (count) => `${count}시간`,
@@ -72,6 +73,9 @@ export const week: typeof english = {
   whyLocked: {
     future: (day) => `${day} 일기는 그날이 되면 쓸 수 있어요.`,
     beforeDiary: (day) => `${day} 일기는 쓸 수 없어요. 일기를 시작하기 전이에요.`,
-    closed: (day) => `${day} 일기는 잠겼어요. 빠진 날은 그 주 금요일까지만 채울 수 있어요.`
+    saturday: (day) =>
+      `${day} 일기는 쓸 수 있는 기간이 지났어요. 한 주의 마지막 날은 그날 자정까지만 쓸 수 있어요.`,
+    closed: (day) =>
+      `${day} 일기는 쓸 수 있는 기간이 지났어요. 밀린 일기는 그 주 금요일까지만 쓸 수 있어요.`
   }
 };
