@@ -1,9 +1,14 @@
+import { getOneLine } from '@/utils/textUtils';
+
 // A phone cannot draw one text view of any height, so longer runs are cut.
 const MAX_CHARACTERS = 1000;
 const MAX_LINES = 30;
 // Very short paragraphs of a long text share a block, to bound the number of views.
 const USUAL_MOST_BLOCKS = 150;
 const SHORT = { characters: 100, lines: 5 };
+export const LEAD_LINES = 2;
+/** More than the lead's lines can hold at the widest. */
+const LEAD_CHARACTERS = 300;
 
 // A sentence's end, else a space, else anything but the middle of an emoji or an accented letter.
 const BREAKS = [
@@ -65,3 +70,7 @@ export const cutParagraphs = (body: string): IParagraph[] => {
 /** Whether it would look lost on a page at the usual size. */
 export const isShortWriting = (body: string): boolean =>
   body.length <= SHORT.characters && body.trimEnd().split('\n').length <= SHORT.lines;
+
+/** How writing begins, run together so that a short first line or a blank one wastes no room. */
+export const getLead = (body: string): string =>
+  getOneLine(body.trimStart().slice(0, LEAD_CHARACTERS));
