@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { clearStageAtom, openingAtom } from '@/hooks/reader/opening/opening';
-import useTurning from '@/hooks/reader/useTurning';
+import useRotation from '@/hooks/reader/useRotation';
 
 import { OpeningStage } from './lateScreens';
 
@@ -11,7 +11,7 @@ import { OpeningStage } from './lateScreens';
 const OpeningLayer = ({ frontScreen }: { frontScreen: string }): ReactElement | null => {
   const opening = useAtomValue(openingAtom);
   const clearStage = useSetAtom(clearStageAtom);
-  useTurning(frontScreen);
+  useRotation(frontScreen);
 
   useEffect(() => {
     if (frontScreen !== 'Reader') clearStage();

@@ -15,7 +15,7 @@ import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
 import { addDays, getSaturday, getWeekId } from '@/utils/dateUtils';
 import { getPanRanges, getSettlingPage, zoomAround } from '@/utils/motionUtils';
 import { carryOffset } from '@/utils/reader/carryUtils';
-import { getDoubleTapScale, getMaxScale, getSwipeLayout } from '@/utils/reader/stageUtils';
+import { getDoubleTapScale, getMaxScale, getSwipeLayout } from '@/utils/reader/photoLayout';
 import { getStartMode, getStartPosition } from '@/utils/reader/startUtils';
 import { createPages, findPlace, getPageStart } from '@/utils/reader/windowUtils';
 

@@ -12,7 +12,7 @@ import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
-import { STAGE_VEIL } from '@/lib/constants/reader';
+import { SWIPE_VEIL } from '@/lib/constants/reader';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { formatDay } from '@/utils/formatUtils';
 import { getPageName } from '@/utils/reader/pageNames';
@@ -29,7 +29,7 @@ const HEADER = {
   left: 0,
   right: 0,
   zIndex: 1,
-  backgroundColor: STAGE_VEIL
+  backgroundColor: SWIPE_VEIL
 } as const;
 
 /** Swipe mode's own zoom view, for a single photo. */

@@ -10,6 +10,7 @@ import ThemeScope from '@/components/views/ThemeScope';
 import { findThumbnail, GROWTH, type IOpening } from '@/hooks/reader/opening/opening';
 import useChrome from '@/hooks/reader/useChrome';
 import useOpenReader from '@/hooks/reader/useOpenReader';
+import useReachedDate from '@/hooks/reader/useReachedDate';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import type { IStart } from '@/hooks/reader/useStart';
 import useRouter from '@/hooks/useRouter';
@@ -42,6 +43,7 @@ const Reader = ({ start, opening }: IReaderProps): ReactElement => {
   const isLoaded = useAtomValue(isLoadedAtom, { store });
   const theme = useReaderThemes()[mode];
   const { entry, pull, origin } = chrome;
+  useReachedDate(store);
 
   // While the picture grows, the stage shows all that there is to see.
   const motion = useAnimatedStyle(() => ({ opacity: entry.get() < 1 && pull.get() === 0 ? 0 : 1 }));

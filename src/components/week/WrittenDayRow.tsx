@@ -22,7 +22,10 @@ interface IWrittenDayRowProps {
 
 /** A written day in a `RowGroup`: its date, cover, first words and ball. It opens the reader. */
 const WrittenDayRow = ({ entry, note, testID }: IWrittenDayRowProps): ReactElement => {
-  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date: entry.date });
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink(
+    { date: entry.date },
+    entry.coverFileUri
+  );
   const firstWords = getOneLine(entry.firstWords);
   return (
     <Tappable

@@ -1,5 +1,5 @@
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 
 /** The default follows the phone, unless its owner has locked rotation. */
-export const allowTurning = (isAllowed: boolean): Promise<void> =>
+export const allowRotation = (isAllowed: boolean): Promise<void> =>
   lockAsync(isAllowed ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP);

@@ -1,2 +1,2 @@
-/** A browser turns every page with the phone, and lets none say otherwise. */
-export const allowTurning = async (_isAllowed: boolean): Promise<void> => undefined;
+/** A browser rotates every page with the phone, and lets none say otherwise. */
+export const allowRotation = async (_isAllowed: boolean): Promise<void> => undefined;

@@ -33,7 +33,7 @@ interface IReaderLink {
 const FIRST_ENTRY = 0.05;
 
 /** What a row or cell needs to open a written day: a touch loads its picture, and a tap grows it. */
-const useReaderLink = (target: TRoutes['Reader']): IReaderLink => {
+const useReaderLink = (target: TRoutes['Reader'], _fileUri?: string | null): IReaderLink => {
   const router = useRouter();
   const screen = useRoute().key;
   const queryClient = useQueryClient();

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { IScreen } from '@/utils/reader/stageUtils';
+import type { IScreen } from '@/utils/reader/photoLayout';
 
 import useReaderWidth from './useReaderWidth';
 

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import { useAtomValue } from 'jotai';
 
 import { isReaderDarkAtom, themeNameAtom } from '@/atoms/settingAtoms';
-import { STAGE_COLORS } from '@/lib/constants/reader';
+import { SWIPE_COLORS } from '@/lib/constants/reader';
 import { THEMES } from '@/lib/constants/themes';
 import type { TReadMode } from '@/lib/types/diary/TReadMode';
 import type { ITheme, TThemeName } from '@/lib/types/ITheme';
@@ -10,14 +10,14 @@ import type { ITheme, TThemeName } from '@/lib/types/ITheme';
 const darken = (colors: ITheme['colors']): Record<TThemeName, ITheme> =>
   mapValues(THEMES, (theme): ITheme => ({ ...theme, colors, isDark: true, paper: 'plain' }));
 
-const STAGES = darken(STAGE_COLORS);
+const SWIPE_GROUNDS = darken(SWIPE_COLORS);
 const DARK_PAGES = darken(THEMES.night.colors);
 
 /** Each mode's ground, in the theme's own type. Writing is always on `paper`. */
 const useReaderThemes = (): Record<TReadMode | 'paper', ITheme> => {
   const name = useAtomValue(themeNameAtom);
   const paper = (useAtomValue(isReaderDarkAtom) ? DARK_PAGES : THEMES)[name];
-  return { swipe: STAGES[name], scroll: paper, paper };
+  return { swipe: SWIPE_GROUNDS[name], scroll: paper, paper };
 };
 
 export default useReaderThemes;

@@ -1,19 +1,14 @@
 import useRouter from '@/hooks/useRouter';
-import { WORDING } from '@/lib/constants/wording';
 import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
-import { isFillable } from '@/utils/weekUtils';
+import { formatLockReason } from '@/utils/week/lockReason';
 
 /** Opens a day in the reader or the editor. For a locked one it returns why not, calling it `name`. */
 const useDayOpener = (): ((slot: IDaySlot, name: string) => string | null) => {
   const router = useRouter();
-  return ({ date, entry, access, hasDraft, isBeforeDiary }, name) => {
-    if (!entry && !hasDraft && !isFillable(access)) {
-      return WORDING.week.whyLocked[access === 'closed' && isBeforeDiary ? 'beforeDiary' : access](
-        name
-      );
-    }
-    router.navigate(entry ? 'Reader' : 'Editor', { date });
-    return null;
+  return (slot, name) => {
+    const whyLocked = slot.entry || slot.hasDraft ? null : formatLockReason(slot, name);
+    if (whyLocked === null) router.navigate(slot.entry ? 'Reader' : 'Editor', { date: slot.date });
+    return whyLocked;
   };
 };
 

@@ -12,12 +12,13 @@ export const BACK_EDGE = 20;
 export const CHROME_FADE_MS = 180;
 /** The longest line of writing, in points, that is still comfortable to follow. */
 export const MAX_MEASURE = 560;
-/** These turn with the phone. Every other screen stays upright. */
-export const TURNING_SCREENS = ['Reader', 'Photo'];
+/** These rotate with the phone. Every other screen stays upright. */
+export const ROTATING_SCREENS = ['Reader', 'Photo'];
+export const TURNING_SCREENS = ROTATING_SCREENS;
 export const TEXT_SCALES = [0.85, 1, 1.15, 1.3, 1.45, 1.6];
 
 /** What photos are shown on, in every theme. */
-export const STAGE_COLORS = {
+export const SWIPE_COLORS = {
   ...THEMES.night.colors,
   ground: '#14110E',
   surface: '#26221E',
@@ -28,4 +29,4 @@ export const STAGE_COLORS = {
   line: '#4A443D'
 };
 /** Under controls that lie over a photo. Soft text keeps a contrast of 4.5 even over white. */
-export const STAGE_VEIL = `${STAGE_COLORS.ground}CC`;
+export const SWIPE_VEIL = `${SWIPE_COLORS.ground}CC`;

@@ -24,7 +24,7 @@ const IN_CORNER = { position: 'absolute', bottom: 2, right: 2 } as const;
 
 const DayCell = ({ slot, onPress }: IDayCellProps): ReactElement => {
   const { date, entry, access, hasDraft } = slot;
-  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date });
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date }, entry?.coverFileUri);
   const isToday = access === 'empty';
   const isOpen = isFillable(access);
   const state = entry ? common.ball(entry.ball) : week.slotState[access];

@@ -11,6 +11,8 @@ import type { TRoutes } from '@/lib/types/TRoutes';
 interface IDayLinkProps {
   day: { ball: number; coverFileUri: string | null };
   target: TRoutes['Reader'];
+  /** The photo that it opens on, if that is not the cover. */
+  fileUri?: string;
   /** What a screen reader says before the ball. */
   label: string;
   testID: string;
@@ -18,8 +20,18 @@ interface IDayLinkProps {
 }
 
 /** A row that opens the reader: a day's cover, some words and its ball. */
-const DayLink = ({ day, target, label, testID, children }: IDayLinkProps): ReactElement => {
-  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink(target);
+const DayLink = ({
+  day,
+  target,
+  fileUri,
+  label,
+  testID,
+  children
+}: IDayLinkProps): ReactElement => {
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink(
+    target,
+    fileUri ?? day.coverFileUri
+  );
 
   const handleOpen = (): void => {
     Keyboard.dismiss();

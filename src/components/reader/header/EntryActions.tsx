@@ -41,16 +41,21 @@ const EntryActions = ({ entry, onOpen, onDelete }: IEntryActionsProps): ReactEle
           </AppText>
         )}
       </View>
-      <View className="flex-row flex-wrap px-1">
+      <View className="flex-row px-1">
         {actions.map(([name, handlePress]) => (
           <Tappable
             key={name}
             testID={`reader-${name}`}
-            className="min-w-[20%] grow items-center gap-1 px-1 py-3"
+            className="flex-1 items-center gap-1 py-3"
             onPress={handlePress}
           >
             <Glyph name={name} color={name === 'delete' ? 'danger' : 'accent'} />
-            <AppText variant="note" color={name === 'delete' ? 'danger' : 'ink'}>
+            <AppText
+              variant="note"
+              maxScale={1.3}
+              className="text-center"
+              color={name === 'delete' ? 'danger' : 'ink'}
+            >
               {WORDING.reader[name]}
             </AppText>
           </Tappable>

@@ -10,7 +10,7 @@ import useModeChoice from '@/hooks/reader/useModeChoice';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
-import { STAGE_VEIL, SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
+import { SWIPE_HEADER_HEIGHT, SWIPE_VEIL } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
 import type { TPage } from '@/lib/types/reader/TPage';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
@@ -50,7 +50,7 @@ const ReaderHeader = ({ chrome }: { chrome: IChrome }): ReactElement => {
           height: top + (isSwipe ? SWIPE_HEADER_HEIGHT : BAR_HEIGHT),
           paddingTop: top,
           paddingHorizontal: side,
-          backgroundColor: isSwipe ? STAGE_VEIL : colors.ground
+          backgroundColor: isSwipe ? SWIPE_VEIL : colors.ground
         }}
       >
         <View className="flex-row items-center px-1" style={{ height: BAR_HEIGHT }}>

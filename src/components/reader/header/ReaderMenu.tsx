@@ -26,6 +26,7 @@ const ReaderMenu = ({ page, onClose }: IReaderMenuProps): ReactElement => {
   const [isDeleting, setIsDeleting] = useState(false);
 
   const { date } = page.day;
+  const photoId = page.kind === 'photo' ? page.photo.id : undefined;
 
   const leave = (go: () => void): void => {
     onClose();
@@ -53,7 +54,13 @@ const ReaderMenu = ({ page, onClose }: IReaderMenuProps): ReactElement => {
             {page.kind !== 'close' && (
               <EntryActions
                 entry={page.day}
-                onOpen={(screen) => leave(() => router.navigate(screen, { date }))}
+                onOpen={(screen) =>
+                  leave(() =>
+                    screen === 'DayMap'
+                      ? router.navigate(screen, { date, photoId })
+                      : router.navigate(screen, { date })
+                  )
+                }
                 onDelete={() => setIsDeleting(true)}
               />
             )}

@@ -9,7 +9,7 @@ import { type IPagerState, setPageFrame } from '@/hooks/reader/pager/pagerState'
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import type { IStart } from '@/hooks/reader/useStart';
 import { useToday } from '@/providers/ClockProvider';
-import { getStackedLayout, getSwipeLayout } from '@/utils/reader/stageUtils';
+import { getStackedLayout, getSwipeLayout } from '@/utils/reader/photoLayout';
 import { createPages, findPlace, getRevision } from '@/utils/reader/windowUtils';
 
 import OpeningWriting from './OpeningWriting';

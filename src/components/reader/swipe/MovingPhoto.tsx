@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { type IPagerState, setPageFrame } from '@/hooks/reader/pager/pagerState';
-import { type IPhotoLayout, mixZooms, UNZOOMED } from '@/utils/reader/stageUtils';
+import { type IPhotoLayout, mixZooms, UNZOOMED } from '@/utils/reader/photoLayout';
 
 interface IMovingPhotoProps extends ViewProps {
   pager: IPagerState;

@@ -13,11 +13,11 @@ import { toggleZoom } from '@/hooks/reader/pager/zoomMotion';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import { GUTTER } from '@/lib/constants/layout';
 import { PHOTO_SIZE } from '@/lib/constants/limits';
-import { STAGE_VEIL } from '@/lib/constants/reader';
+import { SWIPE_VEIL } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { describePhoto } from '@/utils/reader/pageNames';
-import { getFoldedLines, getSwipeLayout, isLongPicture } from '@/utils/reader/stageUtils';
+import { getFoldedLines, getSwipeLayout, isLongPicture } from '@/utils/reader/photoLayout';
 import { isBlank } from '@/utils/textUtils';
 
 import Caption from './Caption';
@@ -63,7 +63,7 @@ const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): React
         <View pointerEvents="none" style={{ height: photoBottom, flexShrink: 1 }} />
         <View
           style={{
-            backgroundColor: STAGE_VEIL,
+            backgroundColor: SWIPE_VEIL,
             paddingHorizontal: screen.side + GUTTER,
             marginBottom: screen.bottom
           }}

@@ -3,7 +3,7 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import type { IChrome } from '@/hooks/reader/chrome';
 import type { TRange } from '@/utils/motionUtils';
 import type { ISize } from '@/utils/photoUtils';
-import type { IPhotoLayout } from '@/utils/reader/stageUtils';
+import type { IPhotoLayout } from '@/utils/reader/photoLayout';
 
 /** What a gesture must know of a mounted page. */
 export interface IPageFrame {

@@ -2,7 +2,7 @@ import { Easing, withDecay, withTiming } from 'react-native-reanimated';
 
 import { showChrome } from '@/hooks/reader/chrome';
 import { clampTo, getPanRanges, type IZoom, keepInFrame, zoomAround } from '@/utils/motionUtils';
-import { getDoubleTapScale, getMaxScale, mixZooms, UNZOOMED } from '@/utils/reader/stageUtils';
+import { getDoubleTapScale, getMaxScale, mixZooms, UNZOOMED } from '@/utils/reader/photoLayout';
 
 import { getPhotoInView, type IPagerState, type ITouch } from './pagerState';
 

@@ -15,6 +15,8 @@ interface IPage {
 export interface IPhotoPage extends IPage {
   kind: 'photo';
   photo: IPhoto;
+  /** A day of one photo and a few sentences has them here, and no writing page. */
+  hasWriting?: boolean;
 }
 
 export interface IWritingPage extends IPage {
