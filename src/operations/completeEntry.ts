@@ -9,8 +9,9 @@ import { getDrawResult, saveDrawResults } from '@/storage/resultsStorage';
 import { getSetting } from '@/storage/settingsStorage';
 import { createBall } from '@/utils/ballUtils';
 import { getLocalDate, getUtcStamp, getWeekdayIndex, getWeekId } from '@/utils/dateUtils';
-import { getFinishedDraft, getLockReason } from '@/utils/draftUtils';
+import { getFinishedDraft } from '@/utils/draftUtils';
 import { getDrawScore } from '@/utils/drawUtils';
+import { getLockReason } from '@/utils/lockUtils';
 import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
 import { writeWithJournal } from './autosave';

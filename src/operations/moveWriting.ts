@@ -3,8 +3,9 @@ import { DiaryError } from '@/lib/DiaryError';
 import { deleteDraftRow, getDraft, saveDrafts } from '@/storage/draftsStorage';
 import { getEntry } from '@/storage/entriesStorage';
 import { getLocalDate } from '@/utils/dateUtils';
-import { getLockReason, joinTexts } from '@/utils/draftUtils';
+import { joinTexts } from '@/utils/draftUtils';
 import { formatDay } from '@/utils/formatUtils';
+import { getLockReason } from '@/utils/lockUtils';
 
 import { storeJournal, writeWithJournal } from './autosave';
 import type { IServices } from './services';

@@ -5,7 +5,8 @@ import { deleteDraftRow } from '@/storage/draftsStorage';
 import { getEntry, saveEntryBody } from '@/storage/entriesStorage';
 import { saveEntryPhotos } from '@/storage/photosStorage';
 import { getUtcStamp } from '@/utils/dateUtils';
-import { getFileUris, getFinishedDraft, isSameWriting } from '@/utils/draftUtils';
+import { getFileUris } from '@/utils/draftPhotoUtils';
+import { getFinishedDraft, isSameWriting } from '@/utils/draftUtils';
 
 import { writeWithJournal } from './autosave';
 import { deleteUnusedPhotoFiles, requirePhotoFiles } from './photoStore';

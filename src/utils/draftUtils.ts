@@ -4,42 +4,15 @@ import { MAX_BODY_LENGTH, MAX_CAPTION_LENGTH, MAX_PHOTOS } from '@/lib/constants
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
 import type { IDraft } from '@/lib/types/diary/IDraft';
-import type { IPhoto } from '@/lib/types/diary/IPhoto';
-import type { IMoment } from '@/lib/types/IMoment';
 
-import { addDays, getInstantAt, getLocalDate, getWeekdayIndex } from './dateUtils';
-import { formatWeekday } from './formatUtils';
-import { sortByTime } from './photoUtils';
+import { arrangePhotos } from './draftPhotoUtils';
 import { countCharacters, getStorableText, isBlank } from './textUtils';
-import { getDayAccess, isFillable, isLockingTonight } from './weekUtils';
 
-const LOCK_WARNING_MS = 15 * 60_000;
+export { getSourceKey, getSourceKeyOf } from './draftPhotoUtils';
 
 const words = WORDING.editor;
 
 const formatCount = (count: number): string => count.toLocaleString('en-US');
-
-// Photos
-
-export const starPhoto = (photos: IPhoto[], id: string | undefined): IPhoto[] =>
-  photos.map((photo) => ({ ...photo, isCover: photo.id === id }));
-
-/** In time order, with exactly one cover: the last listed with a star, or else the earliest. */
-export const arrangePhotos = (photos: IPhoto[]): IPhoto[] => {
-  const sorted = sortByTime(photos);
-  return starPhoto(sorted, (photos.findLast((photo) => photo.isCover) ?? sorted[0])?.id);
-};
-
-/** Tells one original from another. A file's time is known only to the second. */
-export const getSourceKey = (instant: number, name?: string | null): string =>
-  `${Math.floor(instant / 1000)} ${name ?? ''}`;
-
-export const getSourceKeyOf = ({ takenAt, sourceName }: IPhoto): string =>
-  getSourceKey(Date.parse(takenAt), sourceName);
-
-export const getFileUris = (photos: IPhoto[]): string[] => photos.map((photo) => photo.fileUri);
-
-// Writing
 
 export const joinTexts = (texts: string[]): string =>
   texts.filter((text) => !isBlank(text)).join('\n\n');
@@ -84,23 +57,4 @@ export const getFinishedDraft = (draft: IDraft): IDraft => {
   const problem = getDraftProblem(finished);
   if (problem) throw new DiaryError(problem);
   return finished;
-};
-
-// Locks
-
-/** Why an unwritten day cannot issue a ball, or null if it can. */
-export const getLockReason = (date: string, today: string): string | null => {
-  const access = getDayAccess(date, today);
-  return isFillable(access)
-    ? null
-    : WORDING.week.whyLocked[access](formatWeekday(getWeekdayIndex(date)));
-};
-
-/** True from 23:45 on the last day on which an unwritten day can be filled. */
-export const isAboutToLock = (date: string, moment: IMoment): boolean => {
-  const today = getLocalDate(moment);
-  return (
-    isLockingTonight(date, today) &&
-    getInstantAt(addDays(today, 1), 0, moment.zone) - moment.instant <= LOCK_WARNING_MS
-  );
 };

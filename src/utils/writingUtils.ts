@@ -1,7 +1,7 @@
 import type { IDraft } from '@/lib/types/diary/IDraft';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
-import { arrangePhotos } from './draftUtils';
+import { arrangePhotos } from './draftPhotoUtils';
 
 // A day holds one entry and one draft. These rules fit more than that into it, and lose nothing.
 

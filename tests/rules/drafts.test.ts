@@ -11,8 +11,10 @@ import {
   zoomCrop
 } from '@/utils/cropUtils';
 import { addDays } from '@/utils/dateUtils';
-import { arrangePhotos, getLengthProblem, isAboutToLock } from '@/utils/draftUtils';
+import { arrangePhotos } from '@/utils/draftPhotoUtils';
+import { getLengthProblem } from '@/utils/draftUtils';
 import { readCapture } from '@/utils/exifUtils';
+import { isAboutToLock } from '@/utils/lockUtils';
 import { getPlace } from '@/utils/photoUtils';
 
 import { createCapturedPicture } from '../../scripts/sampleDiary/createCapturedPicture';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
-import { arrangePhotos, getSourceKeyOf, starPhoto } from '@/utils/draftUtils';
+import { arrangePhotos, getSourceKeyOf, starPhoto } from '@/utils/draftPhotoUtils';
 
 import type { IDraftState } from './useDraft';
 

@@ -10,8 +10,8 @@ import { completeEntry } from '@/operations/completeEntry';
 import { moveWriting } from '@/operations/moveWriting';
 import { saveEdit } from '@/operations/saveEdit';
 import { useMoment, useToday } from '@/providers/ClockProvider';
-import { getLockReason, isAboutToLock } from '@/utils/draftUtils';
 import { getErrorMessage } from '@/utils/errorUtils';
+import { getLockReason, isAboutToLock } from '@/utils/lockUtils';
 
 import useDraft, { type IDraftState } from './useDraft';
 import useDraftPhotos, { type IDraftPhotos } from './useDraftPhotos';
@@ -23,6 +23,10 @@ type TEnding = { kind: 'complete' | 'save' | 'discard' } | { kind: 'move'; to: s
 
 export interface IEditor extends Pick<IDraftState, 'outline' | 'firstBody' | 'getDraft'> {
   photos: IDraftPhotos;
+  /** The way back from the last removal, of a photo or of much text. */
+  undo: { label: string; handleUndo: () => void } | null;
+  /** Rises when text is put back from outside the fields, which must then start from `getDraft`. */
+  revision: number;
   status: keyof typeof WORDING.editor.status;
   /** The ball of the entry that is being edited. */
   keptBall: number | undefined;
@@ -106,6 +110,11 @@ const useEditor = (day: IOpenedDay): IEditor => {
     firstBody,
     getDraft,
     photos,
+    undo:
+      photos.canUndo && !lockReason
+        ? { label: WORDING.editor.removed, handleUndo: photos.handleUndo }
+        : null,
+    revision: 0,
     status: getStatus(),
     keptBall,
     issuedBall,
