@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { keys, promisifyRequest, set } from 'idb-keyval';
+import { promisifyRequest, set } from 'idb-keyval';
 
 import { photoFiles } from '../photoFiles/photoFiles.web';
-import { PHOTO_STORES } from '../photoFiles/photoStores.web';
+import { listFolder, PHOTO_STORES } from '../photoFiles/photoStores.web';
 import { DATABASE_FOLDER, type IDiaryFiles, SET_ASIDE_FOLDER } from './IDiaryFiles';
 
 // SQLite keeps a pool of randomly named files, each behind a header that starts with its real path.

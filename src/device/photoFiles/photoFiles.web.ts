@@ -1,9 +1,9 @@
-import { clear, delMany, keys, promisifyRequest, set } from 'idb-keyval';
+import { clear, delMany, promisifyRequest, set } from 'idb-keyval';
 
 import { photoWorker } from '@/device/photoWorker/photoWorker.web';
 
-import type { IPhotoFiles, TPhotoSize } from './IPhotoFiles';
-import { OUTDATED_THUMBNAILS, PHOTO_STORES } from './photoStores.web';
+import { type IPhotoFiles, PHOTO_FOLDER, type TPhotoSize } from './IPhotoFiles';
+import { listFolder, OUTDATED_THUMBNAILS, PHOTO_STORES } from './photoStores.web';
 
 // One address for each file, so that the browser decodes it once.
 const ADDRESSES: Record<TPhotoSize, Map<string, string>> = {
@@ -33,7 +33,7 @@ export const photoFiles: IPhotoFiles = {
 
   peekUri: (fileUri, size) => ADDRESSES[size].get(fileUri),
 
-  list: () => keys<string>(PHOTO_STORES.full),
+  list: () => listFolder(PHOTO_FOLDER),
 
   remove: async (fileUris) => {
     for (const size of ['thumbnail', 'full'] as const) {

@@ -1,4 +1,4 @@
-import { createStore, type UseStore } from 'idb-keyval';
+import { createStore, keys, type UseStore } from 'idb-keyval';
 
 import type { TPhotoSize } from './IPhotoFiles';
 
@@ -7,5 +7,8 @@ export const PHOTO_STORES: Record<TPhotoSize, UseStore> = {
   // A new size rule takes a new store, so that thumbnails are built again.
   thumbnail: createStore('diary-thumbnails-2', 'files')
 };
+
+export const listFolder = async (folder: string): Promise<string[]> =>
+  (await keys<string>(PHOTO_STORES.full)).filter((path) => path.startsWith(`${folder}/`));
 
 export const OUTDATED_THUMBNAILS = 'diary-thumbnails';
