@@ -45,7 +45,7 @@ const SEE_THROUGH: StackNavigationOptions = {
   cardOverlayEnabled: false
 };
 
-// The opening stage shows the reader's arrival, so the navigator animates only its leaving.
+// The stage shows a photo's arrival, so the navigator animates only the reader's leaving.
 const ARRIVED: StackNavigationOptions['transitionSpec'] = {
   open: { animation: 'timing', config: { duration: 0 } },
   close:
@@ -106,7 +106,10 @@ const RootStack = (): ReactElement => {
       <Stack.Screen
         name="Reader"
         component={ReaderPage}
-        options={{ ...getSeeThrough('slide_from_right'), transitionSpec: ARRIVED }}
+        options={({ route }) => ({
+          ...getSeeThrough('slide_from_right'),
+          ...(route.params.offset === undefined && { transitionSpec: ARRIVED })
+        })}
       />
       <Stack.Screen name="Photo" component={PhotoModal} options={getSeeThrough('fade')} />
       <Stack.Screen name="Editor" component={EditorModal} getId={getDayId} />

@@ -44,7 +44,7 @@ export const LINKING: LinkingOptions<TRoutes> = {
         // The navigator leaves this word out, so no search reaches the address or the history.
         stringify: { marks: () => 'undefined' }
       },
-      Photo: 'read/:date/:photoId',
+      Photo: { path: 'read/:date/:photoId', parse: { at: Number } },
       DayMap: 'map/:date',
       Envelope: 'envelope/:weekId',
       Find: 'find',

@@ -8,8 +8,9 @@ const DISK_FULL =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota|공간이 (부족|없|충분)/i;
 // The last is all that SQLite in a browser says of a write that failed.
 const SQLITE_FAULT = /disk I\/O error|Error finalizing statement/;
+const DAMAGE = /image is malformed|malformed database|not a database|SQLITE_CORRUPT/i;
 const KINDS: [RegExp, string][] = [
-  [/malformed|not a database|SQLITE_CORRUPT/i, failure.kinds.damagedDiary],
+  [DAMAGE, failure.kinds.damagedDiary],
   [/out ?of ?memory|allocation failed|failed to allocate/i, failure.kinds.memory],
   [/EACCES|EPERM|permission|NotAllowedError|SecurityE|권한/i, failure.kinds.denied],
   [/ENOENT|no such file|NotFoundError|FileNotFound|파일이 없/i, failure.kinds.fileGone],
@@ -26,6 +27,10 @@ export const isOutOfSpace = (error: unknown): boolean =>
 /** SQLite does not always know a full disk for what it is. */
 export const mayBeOutOfSpace = (error: unknown): boolean =>
   isOutOfSpace(error) || SQLITE_FAULT.test(String(error));
+
+/** SQLite cannot read the diary's file. */
+export const isDamage = (error: unknown): boolean =>
+  !(error instanceof DiaryError) && DAMAGE.test(String(error));
 
 /** What to tell the diarist about a failure. A library's own words are for programmers. */
 export const getErrorMessage = (error: unknown): string => {

@@ -14,7 +14,8 @@ export type TRoutes = {
   Reader: { date: string; photoId?: string; offset?: number; marks?: string };
   /** From the calendar, choosing a month turns the calendar instead of opening the reader. */
   Find: { from?: 'calendar' } | undefined;
-  Photo: { date: string; photoId: string };
+  /** `at` is how far along its longer side the picture was tapped, from 0 to 1. */
+  Photo: { date: string; photoId: string; at?: number };
   DayMap: { date: string; photoId?: string };
   Envelope: { weekId: string };
   Numbers: { weekId: string };
