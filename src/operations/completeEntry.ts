@@ -1,32 +1,20 @@
 import { createId, sha256 } from '@/device/crypto';
 import { DiaryError } from '@/lib/DiaryError';
 import type { IDraft } from '@/lib/types/diary/IDraft';
-import type { TSql } from '@/storage/database';
 import { deleteDraftRow } from '@/storage/draftsStorage';
 import { getWeekBalls, saveNewEntries } from '@/storage/entriesStorage';
 import { saveNewPhotos } from '@/storage/photosStorage';
-import { getDrawResult, saveDrawResults } from '@/storage/resultsStorage';
 import { getSetting } from '@/storage/settingsStorage';
 import { createBall } from '@/utils/ballUtils';
 import { getLocalDate, getUtcStamp, getWeekdayIndex, getWeekId } from '@/utils/dateUtils';
 import { getFinishedDraft } from '@/utils/draftUtils';
-import { getDrawScore } from '@/utils/drawUtils';
 import { getLockReason } from '@/utils/lockUtils';
-import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
+import { getIssuedBalls } from '@/utils/weekUtils';
 
 import { writeWithJournal } from './autosave';
 import { requirePhotoFiles } from './photoStore';
+import { rescoreWeeks } from './rescoreWeeks';
 import type { IServices } from './services';
-
-/** A result outlives a deleted day, so a line that is whole again is scored again. */
-export const rescoreWeek = async (sql: TSql, weekId: string): Promise<void> => {
-  const result = await getDrawResult(sql, weekId);
-  if (!result) return;
-  const balls = await getWeekBalls(sql, weekId);
-  if (balls.includes(null)) return;
-  const score = getDrawScore(getSixNumbers(balls), result.winning, result.winningBonus);
-  await saveDrawResults(sql, [{ ...result, ...score }]);
-};
 
 /** Makes a draft its day's entry and returns the ball. Asked again, it returns the same ball. */
 export const completeEntry = async (services: IServices, draft: IDraft): Promise<number> => {
@@ -67,7 +55,7 @@ export const completeEntry = async (services: IServices, draft: IDraft): Promise
       sql,
       photos.map((photo) => ({ ...photo, entryId: id }))
     );
-    await rescoreWeek(sql, weekId);
+    await rescoreWeeks(sql, weekId);
     return ball;
   });
 };

@@ -20,9 +20,9 @@ import { getWeekId } from '@/utils/dateUtils';
 import { getKeptAs, joinWritings, type TKeptAs } from '@/utils/writingUtils';
 
 import { eraseWithJournal, writeWithJournal } from './autosave';
-import { rescoreWeek } from './completeEntry';
 import { deleteLooseCopies, tidyUp, withRoom } from './housekeeping';
 import { createFileHold, type IFileHold } from './photoStore';
+import { rescoreWeeks } from './rescoreWeeks';
 import type { IServices } from './services';
 
 /** All that Undo needs. It is only in memory, so a kill completes the deletion. */
@@ -93,7 +93,7 @@ const restoreEntry = async (
 ): Promise<void> => {
   await saveNewEntries(sql, [entry]);
   await saveEntryPhotos(sql, entry.id, entry.photos);
-  await rescoreWeek(sql, entry.weekId);
+  await rescoreWeeks(sql, entry.weekId);
   if (envelope && isEqual(envelope.balls, await getWeekBalls(sql, entry.weekId))) {
     await saveDeliveries(sql, [envelope.delivery]);
   }

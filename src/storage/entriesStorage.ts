@@ -20,6 +20,11 @@ const COLUMNS = [
   'body'
 ] as const;
 
+export const FIRST_WORDS_SQL = 'substr(ltrim(body, char(32, 9, 10, 13)), 1, 120)';
+export const COVER_SQL = '(SELECT fileUri FROM photos WHERE entryId = entries.id AND isCover = 1)';
+/** The columns of an `IEntrySummary`. */
+export const SUMMARY_SQL = `date, ball, ${FIRST_WORDS_SQL} AS firstWords, ${COVER_SQL} AS coverFileUri`;
+
 // Save
 
 export const saveNewEntries = (sql: TSql, entries: IEntry[]): Promise<void> =>
@@ -67,9 +72,7 @@ export const getEntry = async (sql: TSql, date: string): Promise<IEntryWithPhoto
 
 export const getEntrySummaries = (sql: TSql, from: string, to: string): Promise<IEntrySummary[]> =>
   sql.getAllAsync<IEntrySummary>(
-    `SELECT date, ball, substr(ltrim(body, char(32, 9, 10, 13)), 1, 120) AS firstWords,
-       (SELECT fileUri FROM photos WHERE entryId = entries.id AND isCover = 1) AS coverFileUri
-     FROM entries WHERE date BETWEEN ? AND ? ORDER BY date`,
+    `SELECT ${SUMMARY_SQL} FROM entries WHERE date BETWEEN ? AND ? ORDER BY date`,
     from,
     to
   );

@@ -96,5 +96,18 @@ export const MIGRATIONS: string[] = [
   CREATE TRIGGER versionEditedWriting AFTER UPDATE OF body, updatedAt ON entries BEGIN
     UPDATE writingVersions SET version = random() WHERE date = new.date;
   END;
+  `,
+  `
+  CREATE TABLE removed (
+    id TEXT PRIMARY KEY NOT NULL,
+    date TEXT NOT NULL,
+    reason TEXT NOT NULL,
+    removedAt TEXT NOT NULL,
+    editOf TEXT,
+    entry TEXT,
+    envelope TEXT,
+    photos TEXT NOT NULL,
+    body TEXT NOT NULL
+  );
   `
 ];

@@ -1,19 +1,14 @@
-import { WORDING } from '@/lib/constants/wording';
 import type { IMoment } from '@/lib/types/IMoment';
 
-import { addDays, getInstantAt, getLocalDate, getWeekdayIndex } from './dateUtils';
-import { formatWeekday } from './formatUtils';
-import { getDayAccess, isFillable, isLockingTonight } from './weekUtils';
+import { addDays, getInstantAt, getLocalDate } from './dateUtils';
+import { formatLockReason } from './week/lockReason';
+import { getDayAccess, isLockingTonight } from './weekUtils';
 
 const LOCK_WARNING_MS = 15 * 60_000;
 
 /** Why an unwritten day cannot issue a ball, or null if it can. */
-export const getLockReason = (date: string, today: string): string | null => {
-  const access = getDayAccess(date, today);
-  return isFillable(access)
-    ? null
-    : WORDING.week.whyLocked[access](formatWeekday(getWeekdayIndex(date)));
-};
+export const getLockReason = (date: string, today: string): string | null =>
+  formatLockReason({ date, access: getDayAccess(date, today) });
 
 /** True from 23:45 on the last day on which an unwritten day can be filled. */
 export const isAboutToLock = (date: string, moment: IMoment): boolean => {

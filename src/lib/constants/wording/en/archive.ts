@@ -5,7 +5,7 @@ const ZIP_AGAIN = 'Choose the file that Export made, or';
 
 export const archive = {
   onlyBackup:
-    'Your diary is only on this device. An export is its only backup, so keep one somewhere else.',
+    'Your diary is only on this device. An export is its only backup, so keep one somewhere else. Export before changing phones.',
   exportLabel: 'Export',
   exportNote: 'Every entry and photo, in one zip file',
   importLabel: 'Import',
