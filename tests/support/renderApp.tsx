@@ -48,7 +48,8 @@ export const renderApp = async ({
     const { LINKING } = require('../../app/linking');
     LINKING.prefixes = ['test://'];
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(address ? `test://${address}` : null);
-    render(<App device={device} />);
+    // The app keeps a diary open for each device object, so a new one is a new runtime.
+    render(<App device={{ ...device }} />);
     await act(async () => undefined);
   };
   await start(path);
