@@ -16,6 +16,13 @@ import { NativeScroller } from '../support/nativeScroller';
 const VIEW = 800;
 const HEAD = 56;
 const LOADED = 40;
+const PLAIN = {
+  rows: Array.from({ length: 40 }, (_, index) => ({ key: `${index}`, page: 0 })),
+  hasStart: true,
+  head: HEAD,
+  tail: 0,
+  guessHeight: () => 300
+};
 
 /** A strip over `count` rows, of which those near the one being read are loaded, on a phone. */
 const createPhone = (count, start, sizes) => {
@@ -114,13 +121,11 @@ describe('the strip', () => {
   });
 
   test('shows its rows once they are measured, however late the view gives its own height', () => {
-    const rows = Array.from({ length: 40 }, (_, index) => ({ key: `${index}`, page: 0 }));
-    const content = { rows, hasStart: true, head: HEAD, tail: 0, guessHeight: () => 300 };
     fc.assert(
       fc.property(fc.nat(39), fc.integer({ min: 90, max: 400 }), fc.nat(6), (index, size, late) => {
-        let strip = openStrip(content, { index, fraction: 0 }, VIEW);
+        let strip = openStrip(PLAIN, { index, fraction: 0 }, VIEW);
         const getDrawn = () => getFrame(strip).sections.flatMap((section) => section.rows);
-        for (let turn = 0; turn < rows.length; turn++) {
+        for (let turn = 0; turn < PLAIN.rows.length; turn++) {
           if (turn === late) strip = measureView(strip, VIEW - 160);
           const next = getDrawn().find(({ row }) => !(row.key in strip.heights));
           if (next) strip = measureRow(strip, next.row.key, size);
@@ -163,6 +168,31 @@ describe('the strip', () => {
       expect(inView.map(({ index }) => index)).toContain(phone.getReading().row.index);
     }
   );
+
+  test.each([1.5, 2.625, 2.75, 3.5])(
+    'at density %d a row comes to rest, though its height rounds by where it lies',
+    (density) => {
+      fc.assert(
+        fc.property(fc.integer({ min: 60, max: 3000 }), (pixels) => {
+          const [less, more] = [pixels / density, (pixels + 1) / density];
+          const measureBoth = (strip) => measureRow(measureRow(strip, '1', less), '1', more);
+          const rested = measureBoth(openStrip(PLAIN, { index: 0, fraction: 0 }, VIEW));
+          expect(measureBoth(rested)).toBe(rested);
+        })
+      );
+    }
+  );
+
+  test.each([
+    ['no content', 100_000, 0],
+    ['a short page', 100_000, 2400],
+    ['an older strip', 3000, 3400]
+  ])('a recycled scroll view that first reports %s moves nothing', (_, offset, contentHeight) => {
+    const phone = createPhone(400, 200, [420]);
+    phone.native.events.unshift({ offset, contentHeight, viewHeight: VIEW, time: 0 });
+    expectStill(phone, phone.catchUp);
+    expect(phone.getReading().row.index).toBe(200);
+  });
 
   test('reading on begins with a scroll down, and lasts past the place where it opened', () => {
     const phone = createPhone(400, 200, [420]);

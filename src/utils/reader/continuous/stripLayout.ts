@@ -114,9 +114,9 @@ export const measureView = (strip: IStrip, viewHeight: number): IStrip =>
 
 export const measureRow = (strip: IStrip, key: string, height: number): IStrip => {
   const { rows, pin } = strip;
+  // A phone reports a row that has only moved, and rounds its height to pixels by where it lies.
+  if (Math.abs(height - (strip.heights[key] ?? 0)) < 1 || height === 0) return strip;
   const heights = { ...strip.heights, [key]: Math.round(height) };
-  // A phone also reports a row that has only moved.
-  if (height === 0 || heights[key] === strip.heights[key]) return strip;
   // A scroll up can outrun the layout. The rows that were on show below this one stay put.
   const index = rows.findIndex((row) => row.key === key);
   const isOutrun = strip.direction < 0 && index >= pin.index && !(key in strip.heights);

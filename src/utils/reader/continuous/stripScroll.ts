@@ -61,9 +61,11 @@ export const followScroll = (
   before: IStrip,
   { offset, contentHeight, viewHeight, time }: IScroll
 ): IStrip => {
-  const isShifted = Math.abs(contentHeight - (before.shift?.contentHeight ?? 0)) <= ROUNDING;
-  const shift = isShifted ? null : before.shift;
+  const isAsLongAs = (length: number = 0): boolean => Math.abs(contentHeight - length) <= ROUNDING;
   const end = Math.max(0, contentHeight - viewHeight);
+  // iOS recycles scroll views, and one can first report an offset past its former content.
+  if (offset > end + ROUNDING && !isAsLongAs(getContentHeight(before))) return before;
+  const shift = isAsLongAs(before.shift?.contentHeight) ? null : before.shift;
   // A bounce past either end is no move.
   const reported = (shift?.from ?? before.origin) + clamp(offset, 0, end);
   const isStill = Math.abs(reported - before.viewTop) < ROUNDING;
