@@ -2,8 +2,10 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { logFailure } from '@/device/log';
 import type { IDraft } from '@/lib/types/diary/IDraft';
+import type { IRemoved } from '@/lib/types/diary/IRemoved';
 
 import type { TSql } from './database';
+import { getStoredJson } from './getStoredJson';
 
 // SQLite writes later, on another thread, so each keystroke comes here first. Either store can be
 // behind after a kill. So changes are numbered, and the database notes the last that it took in.
@@ -15,6 +17,8 @@ interface IJournalChange {
   revision: number;
   date: string;
   draft: IDraft | null;
+  /** Text that this change wiped, on its way to Recently removed. */
+  wiped?: IRemoved;
 }
 
 const KEY = 'journal';
@@ -38,10 +42,15 @@ const setPending = (changes: IJournalChange[]): void => {
   }
 };
 
-export const saveToJournal = (journal: TJournal): void =>
+export const saveToJournal = (journal: TJournal, wiped?: IRemoved): void =>
   setPending([
-    ...pending.filter(({ date }) => !(date in journal)),
-    ...Object.entries(journal).map(([date, draft]) => ({ revision: ++lastRevision, date, draft }))
+    ...pending.filter((change) => change.wiped || !(change.date in journal)),
+    ...Object.entries(journal).map(([date, draft]) => ({
+      revision: ++lastRevision,
+      date,
+      draft,
+      wiped
+    }))
   ]);
 
 export const saveStoredRevision = async (sql: TSql, revision: number): Promise<void> => {
@@ -76,7 +85,7 @@ const numberChanges = async (sql: TSql, journal: TJournal): Promise<IJournalChan
 
 /** Takes up what an earlier run left, less what the database has had already. */
 export const openJournal = async (sql: TSql): Promise<void> => {
-  const left: IJournalChange[] | TJournal = JSON.parse(store.getString(KEY) ?? '[]');
+  const left: IJournalChange[] | TJournal = getStoredJson(store, KEY) ?? [];
   const storedRevision = await getStoredRevision(sql);
   const changes = Array.isArray(left) ? left : await numberChanges(sql, left);
   pending = changes.filter(({ revision }) => revision > storedRevision);

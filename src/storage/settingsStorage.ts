@@ -2,6 +2,8 @@ import { createMMKV } from 'react-native-mmkv';
 
 import type { ISettings } from '@/lib/types/ISettings';
 
+import { getStoredJson } from './getStoredJson';
+
 const DEFAULTS: ISettings = {
   theme: 'retail',
   reminderOn: false,
@@ -27,10 +29,8 @@ export const saveSetting = <TKey extends keyof ISettings>(
 
 // Read
 
-export const getSetting = <TKey extends keyof ISettings>(key: TKey): ISettings[TKey] => {
-  const stored = store.getString(key);
-  return stored === undefined ? DEFAULTS[key] : JSON.parse(stored);
-};
+export const getSetting = <TKey extends keyof ISettings>(key: TKey): ISettings[TKey] =>
+  getStoredJson(store, key) ?? DEFAULTS[key];
 
 /** Returns the function that stops watching. */
 export const watchSetting = (key: keyof ISettings, onChange: () => void): (() => void) => {
