@@ -11,7 +11,7 @@ import Column from '@/components/views/Column';
 import Coverable from '@/components/views/Coverable';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
 import useReminders from '@/hooks/reminder/useReminders';
-import { BACK_EDGE, TURNING_SCREENS } from '@/lib/constants/reader';
+import { BACK_EDGE, ROTATING_SCREENS } from '@/lib/constants/reader';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
 import {
@@ -97,7 +97,7 @@ const RootStack = (): ReactElement => {
       screenLayout={({ navigation, route, children }) => (
         <ScreenBoundary onGoHome={() => navigation.popTo('Tabs', { screen: 'ThisWeek' })}>
           <Coverable>
-            {TURNING_SCREENS.includes(route.name) ? children : <Column>{children}</Column>}
+            {ROTATING_SCREENS.includes(route.name) ? children : <Column>{children}</Column>}
           </Coverable>
         </ScreenBoundary>
       )}

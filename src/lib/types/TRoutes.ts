@@ -23,4 +23,6 @@ export type TRoutes = {
   Purchase: { weekId: string };
   ShareDay: { date: string };
   ShareWeek: { weekId: string };
+  /** The list, or one thing in it. */
+  Removed: { id: string } | undefined;
 };
