@@ -32,6 +32,8 @@ export interface IPhotoLibrary {
   browse: (zone: string) => Promise<IPicks>;
   /** Opens the system's camera, asking for it first, and saves the picture to the library. */
   takePhoto: (getMoment: () => IMoment) => Promise<IPicks | 'denied'>;
+  /** After a kill behind the camera, saves its shot to the library and gives the day to return to. */
+  recoverShot: (today: string) => Promise<string | null>;
   /** A file to crop from, downloaded if need be, and where it was taken. */
   open: (photo: ILibraryPhoto) => Promise<{ uri: string; place: TPlace }>;
   /** Deletes the copies of originals that the system's picker has made. */

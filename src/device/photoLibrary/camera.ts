@@ -4,9 +4,12 @@ import { Asset } from 'expo-media-library';
 import { logFailure } from '@/device/log';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
+import type { IMoment } from '@/lib/types/IMoment';
+import { getLocalDate } from '@/utils/dateUtils';
 import { getPlace } from '@/utils/photoUtils';
 
-import type { ILibraryPhoto, IPhotoLibrary } from './IPhotoLibrary';
+import type { ILibraryPhoto, IPhotoLibrary, IPicks } from './IPhotoLibrary';
+import { deleteCameraNote, readCameraNote, saveCameraNote } from './pickerFolder';
 
 const words = WORDING.photos;
 
@@ -17,8 +20,7 @@ const saveToLibrary = async (uri: string, now: number): Promise<ILibraryPhoto> =
   return { uri: asset.id, instant, name: await asset.getFilename() };
 };
 
-export const takePhoto: IPhotoLibrary['takePhoto'] = async (getMoment) => {
-  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+const shoot = async (getMoment: () => IMoment): Promise<IPicks> => {
   // Anything less than full quality is encoded again.
   const { assets } = await launchCameraAsync({ quality: 1 }).catch((error) => {
     logFailure('Opening the camera', error);
@@ -34,4 +36,18 @@ export const takePhoto: IPhotoLibrary['takePhoto'] = async (getMoment) => {
     logFailure('Saving a photo to the library', error);
     return { photos: [{ uri, instant, place: getPlace() }], refusals: [words.shotNotSaved] };
   }
+};
+
+export const takePhoto: IPhotoLibrary['takePhoto'] = async (getMoment) => {
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  // A disk with no room for this has none for a shot, and the diarist is told so.
+  saveCameraNote(getLocalDate(getMoment()));
+  return shoot(getMoment).finally(deleteCameraNote);
+};
+
+export const recoverShot: IPhotoLibrary['recoverShot'] = async (today) => {
+  const note = await readCameraNote();
+  if (note?.shotUri) await Asset.create(note.shotUri);
+  deleteCameraNote();
+  return note && (note.shotUri || note.date === today) ? note.date : null;
 };

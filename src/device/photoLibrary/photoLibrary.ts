@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 import {
   addListener,
@@ -20,8 +20,9 @@ import { DiaryError } from '@/lib/DiaryError';
 import { getLocalDate } from '@/utils/dateUtils';
 import { getDayBounds, getPlace, type TPlace } from '@/utils/photoUtils';
 
-import { takePhoto } from './camera';
+import { recoverShot, takePhoto } from './camera';
 import type { ILibraryPhoto, IPhotoLibrary } from './IPhotoLibrary';
+import { deletePickerCopies } from './pickerFolder';
 import { readPicks } from './readPicks';
 
 const words = WORDING.photos;
@@ -117,6 +118,8 @@ export const photoLibrary: IPhotoLibrary = {
 
   takePhoto,
 
+  recoverShot,
+
   browse: async (zone) => {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
@@ -141,10 +144,7 @@ export const photoLibrary: IPhotoLibrary = {
     };
   },
 
-  sweep: async () => {
-    const copies = new Directory(Paths.cache, 'ImagePicker');
-    if (copies.exists) copies.delete();
-  },
+  sweep: deletePickerCopies,
 
   watch: (onChange) => {
     const subscription = addListener(onChange);

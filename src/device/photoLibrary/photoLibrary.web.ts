@@ -39,6 +39,7 @@ export const photoLibrary: IPhotoLibrary = {
   widenAccess: async () => undefined,
   // A page's picks go with the page.
   sweep: async () => undefined,
+  recoverShot: async () => null,
 
   watch: () => () => undefined,
 
