@@ -3,6 +3,7 @@ import { Provider } from 'jotai';
 
 import Tappable from '@/components/buttons/Tappable';
 import TapShield from '@/components/buttons/TapShield';
+import useFinalControl from '@/hooks/useFinalControl';
 
 const onPress = jest.fn();
 
@@ -11,18 +12,27 @@ const tap = (testID, pageX, pageY) =>
 const findShield = () => screen.queryByTestId('tap-shield', { includeHiddenElements: true });
 const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 
+const FinalControl = () => {
+  useFinalControl();
+  return <Tappable testID="final" onPress={onPress} />;
+};
+
+const Controls = ({ hasFinal = false, hasSheet = false }) => (
+  <Provider>
+    <Tappable testID="opener" />
+    <Tappable testID="arrived" onPress={onPress} />
+    <Tappable testID="arrow" isRepeatable onPress={onPress} />
+    <Tappable testID="choice" role="checkbox" onPress={onPress} />
+    {hasFinal && <FinalControl />}
+    {hasSheet && <TapShield />}
+    <TapShield />
+  </Provider>
+);
+
 beforeEach(() => {
   jest.useFakeTimers();
   onPress.mockClear();
-  render(
-    <Provider>
-      <Tappable testID="opener" />
-      <Tappable testID="arrived" onPress={onPress} />
-      <Tappable testID="arrow" isRepeatable onPress={onPress} />
-      <Tappable testID="choice" role="checkbox" onPress={onPress} />
-      <TapShield />
-    </Provider>
-  );
+  render(<Controls />);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -54,4 +64,43 @@ test('a second half that is held down keeps the shield until it lifts', () => {
 
   fireEvent(findShield(), 'touchEnd', {});
   expect(findShield()).toBeNull();
+});
+
+test.each([
+  ['appears', {}],
+  ['is uncovered by a sheet', { hasFinal: true, hasSheet: true }]
+])(
+  'a final control that %s under the finger waits a second, however late it comes',
+  (_, before) => {
+    screen.rerender(<Controls {...before} />);
+    tap('opener', 100, 600);
+    wait(2000);
+    screen.rerender(<Controls hasFinal />);
+
+    wait(950);
+    tap('final', 110, 590);
+    expect(onPress).toHaveBeenCalledTimes(0);
+
+    wait(100);
+    tap('final', 110, 590);
+    expect(onPress).toHaveBeenCalledTimes(1);
+  }
+);
+
+test('a final control in another place takes a tap at once', () => {
+  tap('opener', 100, 600);
+  screen.rerender(<Controls hasFinal />);
+  tap('final', 100, 540);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that closes over no final control holds nothing up', () => {
+  screen.rerender(<Controls hasSheet />);
+  tap('opener', 100, 600);
+  wait(450);
+  screen.rerender(<Controls />);
+  tap('arrived', 100, 600);
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -1,24 +1,25 @@
-import { useAtom } from 'jotai';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useAtom, useSetAtom } from 'jotai';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
-import { SHIELD_REACH, tapShieldAtom } from '@/atoms/tapShieldAtom';
+import { renewShieldAtom, SHIELD_REACH, tapShieldAtom } from '@/atoms/tapShieldAtom';
 import { FOCUS_SPARING_PROPS } from '@/device/views/views';
-
-/** A little longer than the gap that phones allow in a double tap. */
-const SHIELD_MS = 400;
 
 /** An unseen patch over the last tap, which takes the second half of a double tap. One for each window. */
 const TapShield = (): ReactElement | null => {
   const [shield, setShield] = useAtom(tapShieldAtom);
+  const renewShield = useSetAtom(renewShieldAtom);
   // A patch that vanished under a finger would hand its tap to the control beneath.
   const [touched, setTouched] = useState<typeof shield>(null);
 
   useEffect(() => {
     if (!shield) return;
-    const timer = setTimeout(() => setShield(null), SHIELD_MS);
+    const timer = setTimeout(() => setShield(null), shield.duration);
     return () => clearTimeout(timer);
   }, [shield, setShield]);
+
+  // This window's closing uncovers the one beneath.
+  useLayoutEffect(() => renewShield, [renewShield]);
 
   const place = touched ?? shield;
   if (!place) return null;

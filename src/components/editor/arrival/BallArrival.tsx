@@ -9,6 +9,7 @@ import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
 import useBallDrop from '@/hooks/editor/useBallDrop';
 import { startCountdown } from '@/hooks/startCountdown';
+import useFinalControl from '@/hooks/useFinalControl';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
 import { useMoment } from '@/providers/ClockProvider';
@@ -35,6 +36,8 @@ const BallArrival = ({ date, ball, balls }: IBallArrivalProps): ReactElement => 
   const moment = useMoment();
   const isMotionReduced = useReducedMotion();
   const { rest, place, ballStyle, reveal, isPlaced, land } = useBallDrop();
+  // A tap skips the drop, which is shown only once.
+  useFinalControl();
 
   const weekday = getWeekdayIndex(date);
   const getLine = (own: number | null): (number | null)[] =>
@@ -96,7 +99,6 @@ const BallArrival = ({ date, ball, balls }: IBallArrivalProps): ReactElement => 
           />
         </View>
       </View>
-      {/* Clear of where Complete was, which a slow second tap could still find. */}
       <View pointerEvents="box-none" className="px-4">
         {next && (
           <TextButton testID="arrival-next" label={next.label} onPress={() => handleLeave(next)} />
