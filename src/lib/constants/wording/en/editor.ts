@@ -12,6 +12,7 @@ export const editor = {
   photosHint: 'Add at least one photo taken on this day.',
   photos: 'Photos',
   addPhotos: 'Add photos',
+  hideKeyboard: 'Hide the keyboard',
   complete: 'Complete',
   coverGroup: 'Photos, and which is the cover',
   cover: 'Cover',
@@ -67,12 +68,12 @@ export const editor = {
   discardDraft: {
     action: 'Discard draft',
     question: 'Discard this draft?',
-    note: 'Its writing, photos and captions are removed from the diary for good.'
+    note: 'It stays in Recently removed, in Settings, for 30 days.'
   },
   discardEdit: {
     action: 'Discard changes',
     question: 'Discard these changes?',
-    note: 'The entry stays as it was last saved.'
+    note: 'The entry stays as it was last saved. The changes stay in Recently removed, in Settings, for 30 days.'
   },
   leaveUnsaved: {
     action: 'Leave anyway',

@@ -14,6 +14,7 @@ export const editor: typeof english = {
   photosHint: '이날 찍은 사진을 한 장 이상 넣어 주세요.',
   photos: '사진',
   addPhotos: '사진 추가',
+  hideKeyboard: '키보드 내리기',
   complete: '완료',
   coverGroup: '사진과 표지 선택',
   cover: '표지',
@@ -66,12 +67,12 @@ export const editor: typeof english = {
   discardDraft: {
     action: '버리기',
     question: '쓰던 일기를 버릴까요?',
-    note: '글과 사진, 사진 설명이 일기장에서 지워지고 되돌릴 수 없어요.'
+    note: '설정의 ‘최근 삭제한 항목’에 30일 동안 보관돼요.'
   },
   discardEdit: {
     action: '고친 내용 버리기',
     question: '고친 내용을 버릴까요?',
-    note: '일기는 마지막으로 저장한 그대로 남아요.'
+    note: '일기는 마지막으로 저장한 그대로 남아요. 고친 내용은 설정의 ‘최근 삭제한 항목’에 30일 동안 보관돼요.'
   },
   leaveUnsaved: {
     action: '그래도 나가기',
