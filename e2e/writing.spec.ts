@@ -194,7 +194,15 @@ test('the second half of a double tap skips no crop, removes no photo and issues
   for (const position of [1, 2, 3]) {
     await getPoint(page.getByTestId('crop-whole'));
     await expect(page.getByText(`${position} of 3`)).toBeVisible();
-    await doubleTap('crop-whole', 0.75);
+    if (position < 3) await doubleTap('crop-whole', 0.75);
+    else {
+      // The pace of someone who thinks that the first tap missed. Complete lies beneath.
+      const point = await getPoint(page.getByTestId('crop-confirm'));
+      await fingers.tap(point);
+      await page.getByTestId('crop-confirm').waitFor({ state: 'detached' });
+      await page.waitForTimeout(475);
+      await fingers.tap(point);
+    }
     await expect(photos).toHaveCount(position);
   }
   await getPoint(page.getByTestId('editor-complete'), 0.6);

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 
-import { MAX_CROP_ZOOM, MAX_STAGE_PIXELS } from '@/lib/constants/cropping';
+import { MAX_AREA_PIXELS,MAX_CROP_ZOOM } from '@/lib/constants/cropping';
 import type { ICropRect } from '@/lib/types/diary/IPhoto';
 
 import { clampTo, type IZoom, keepInFrame, zoomAround } from './motionUtils';
@@ -67,4 +67,4 @@ export const getCropRect = (shape: ISize, { frameShape, zoom }: ICrop): ICropRec
  * A phone decodes only the pixels that the layout needs, and zooming would stretch those.
  */
 export const getOversize = ({ width, height }: ISize, pixelRatio: number): number =>
-  clamp(Math.sqrt(MAX_STAGE_PIXELS / (width * height)) / pixelRatio, 1, MAX_CROP_ZOOM);
+  clamp(Math.sqrt(MAX_AREA_PIXELS / (width * height)) / pixelRatio, 1, MAX_CROP_ZOOM);

@@ -36,6 +36,7 @@ const layOutStage = async () =>
   fireEvent(await screen.findByTestId('crop-stage'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 600 } }
   });
+const pressBack = () => act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 const getPhotos = async ({ services }, date = DAY) =>
   (await services.database.read((sql) => getDraft(sql, date))).photos;
 
@@ -124,7 +125,7 @@ test('a pick from another day is refused by its date, and the rest come back sel
   ]);
 });
 
-test('Keep all whole stops at a photo that will not load, and a full disk loses no other', async () => {
+test('adding all at once stops at a photo that will not load, and a full disk loses no other', async () => {
   await takePhoto(`${DAY}T07:00`);
   await takePhoto(`${DAY}T08:00`, { path: undefined });
   await takePhoto(`${DAY}T09:00`);
@@ -150,7 +151,7 @@ test('Keep all whole stops at a photo that will not load, and a full disk loses 
   ]);
 });
 
-test('going back in the cropper shows the crop again and replaces it, under the midnight warning', async () => {
+test('Back steps back one photo, whose crop can be replaced, under the midnight warning', async () => {
   const friday = '2027-01-08';
   for (const time of ['08:00', '09:00']) await takePhoto(`${friday}T${time}`);
   const app = await openSheet(friday, { at: `${friday}T23:50` });
@@ -158,7 +159,7 @@ test('going back in the cropper shows the crop again and replaces it, under the 
   for (const index of [0, 1]) await pressNth('sheet-photo', index);
   expect(countWarnings()).toBe(2);
   await press('sheet-confirm');
-  await press('crop-back');
+  await pressBack();
   await press('sheet-confirm');
   await layOutStage();
   expect(countWarnings()).toBe(2);
@@ -167,15 +168,39 @@ test('going back in the cropper shows the crop again and replaces it, under the 
   await screen.findByText('2 of 2');
   await waitFor(() => expect(screen.getByTestId('crop-confirm')).toBeEnabled());
 
-  await press('crop-back');
+  await pressBack();
   expect(screen.getByLabelText('1:1')).toBeChecked();
-  await pressWhenEnabled('crop-all');
+  await pressWhenEnabled('crop-whole');
+  await screen.findByText('2 of 2');
+  await pressWhenEnabled('crop-confirm');
 
   await waitUntilGone('crop-confirm');
   expect(await getPhotos(app, friday)).toMatchObject([
     { width: 80, height: 60, isCover: true },
     { width: 80, height: 60, isCover: false }
   ]);
+});
+
+test('adding all at once keeps every crop that was made, and the rest whole', async () => {
+  for (const time of ['07:00', '08:00', '09:00']) await takePhoto(`${DAY}T${time}`);
+  const app = await openSheet();
+  for (const index of [0, 1, 2]) await pressNth('sheet-photo', index);
+  await press('sheet-confirm');
+  await layOutStage();
+  for (const next of ['2 of 3', '3 of 3']) {
+    fireEvent.press(screen.getByText('1:1'));
+    await pressWhenEnabled('crop-confirm');
+    await screen.findByText(next);
+  }
+  await waitFor(() => expect(screen.getByTestId('crop-confirm')).toBeEnabled());
+  await press('crop-back');
+  expect(screen.getByTestId('crop-all')).toHaveTextContent('Add the last 2 now');
+  await press('crop-back');
+
+  await pressWhenEnabled('crop-all');
+
+  await waitUntilGone('crop-confirm');
+  expect((await getPhotos(app)).map(({ width }) => width)).toEqual([60, 60, 80]);
 });
 
 test('at midnight the sheet says that the day has locked, and stays for a camera above it', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import EmptyLine from '@/components/views/EmptyLine';
 import Overlay from '@/components/views/Overlay';
@@ -8,7 +8,7 @@ import usePhotoSheet from '@/hooks/editor/usePhotoSheet';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
-import Cropper from './parts/Cropper';
+import Cropper, { type ICropperHandle } from './parts/Cropper';
 import PhotoSheet from './parts/PhotoSheet';
 
 interface IPhotoPickerProps {
@@ -34,12 +34,16 @@ const PhotoPicker = ({
 }: IPhotoPickerProps): ReactElement => {
   const [chosen, setChosen] = useState<ILibraryPhoto[]>([]);
   const sheet = usePhotoSheet(date, held, setChosen);
+  const cropper = useRef<ICropperHandle>(null);
 
   const isCropping = chosen.length > 0 && !lockReason;
   const { title } = WORDING.photos;
 
+  // The cropper's sheet is pinned, so only Back or Escape can ask it to close.
+  const handleDismiss = (): void => (cropper.current ? cropper.current.stepBack() : onClose());
+
   return (
-    <Overlay size="full" isPinned={isCropping} label={title} onClose={onClose}>
+    <Overlay size="full" isPinned={isCropping} label={title} onClose={handleDismiss}>
       {lockReason ? (
         <>
           <SheetHeader title={title} />
@@ -47,6 +51,7 @@ const PhotoPicker = ({
         </>
       ) : isCropping ? (
         <Cropper
+          ref={cropper}
           chosen={chosen}
           warning={warning}
           onAdd={onAdd}

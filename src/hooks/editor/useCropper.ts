@@ -29,8 +29,8 @@ interface ICropper {
   problem: string | null;
   handleShape: (frameShape: ISize | null) => void;
   handleKeep: (crop: ICrop) => void;
-  /** Keeps this photo and all after it whole. It stops at one that fails. */
-  handleKeepAll: () => void;
+  /** Also keeps each later photo: as it was cropped, or else whole. It stops at one that fails. */
+  handleKeepRest: (crop: ICrop) => void;
   handleSkip: () => void;
   handlePrevious: () => void;
   handleRetry: () => void;
@@ -49,10 +49,12 @@ const useCropper = ({ chosen, onAdd, onBack, onClose }: ICropperProps): ICropper
   const open = (at: number): Promise<IOpenedPhoto> =>
     openPhoto(services, chosen[at] as ILibraryPhoto);
 
+  const getStart = (at: number): ICrop => kept.current.get(at) ?? UNCROPPED;
+
   const goTo = (at: number): void => {
     if (at < 0) onBack();
     else if (at === chosen.length) onClose();
-    else setStep({ index: at, start: kept.current.get(at) ?? UNCROPPED });
+    else setStep({ index: at, start: getStart(at) });
   };
 
   const keep = async (at: number, opened: IOpenedPhoto, crop: ICrop): Promise<void> => {
@@ -72,7 +74,7 @@ const useCropper = ({ chosen, onAdd, onBack, onClose }: ICropperProps): ICropper
         // One that will not load is tried again as the current photo, which then says why.
         const opened = await open(at).catch(() => null);
         if (!opened) return;
-        await keep(at, opened, UNCROPPED);
+        await keep(at, opened, getStart(at));
       }
     },
     onError: (error) => logFailure('Keeping a photo', error),
@@ -119,7 +121,7 @@ const useCropper = ({ chosen, onAdd, onBack, onClose }: ICropperProps): ICropper
     problem: error ? getErrorMessage(error) : null,
     handleShape: (frameShape) => setStep({ index, start: { ...UNCROPPED, frameShape } }),
     handleKeep: (crop) => startKeeping(crop, false),
-    handleKeepAll: () => startKeeping(UNCROPPED, true),
+    handleKeepRest: (crop) => startKeeping(crop, true),
     handleSkip: () => leaveFor(index + 1),
     handlePrevious: () => leaveFor(index - 1),
     handleRetry: () => void loading.refetch()

@@ -8,7 +8,8 @@ import type { IPhoto } from '@/lib/types/diary/IPhoto';
 import { useMoment, useToday } from '@/providers/ClockProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { getLocalDate } from '@/utils/dateUtils';
-import { getPhotoCountProblem, getSourceKey, getSourceKeyOf } from '@/utils/draftUtils';
+import { getSourceKey, getSourceKeyOf } from '@/utils/draftPhotoUtils';
+import { getPhotoCountProblem } from '@/utils/draftUtils';
 import { getErrorMessage } from '@/utils/errorUtils';
 import { formatFullDate } from '@/utils/formatUtils';
 

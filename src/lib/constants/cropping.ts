@@ -11,4 +11,4 @@ export const CROP_SHAPES = [
 
 export const MAX_CROP_ZOOM = 5;
 /** The cropper draws this much of a photo at most, so that it is sharp when zoomed: about 50 MB. */
-export const MAX_STAGE_PIXELS = 12_500_000;
+export const MAX_AREA_PIXELS = 12_500_000;

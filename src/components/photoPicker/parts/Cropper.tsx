@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import GlyphButton from '@/components/buttons/GlyphButton';
@@ -10,12 +10,20 @@ import SheetHeader from '@/components/views/SheetHeader';
 import useCropper, { type ICropperProps } from '@/hooks/editor/useCropper';
 import { CROP_SHAPES } from '@/lib/constants/cropping';
 import { WORDING } from '@/lib/constants/wording';
-import { UNCROPPED } from '@/utils/cropUtils';
+import { type ICrop, UNCROPPED } from '@/utils/cropUtils';
 import type { ISize } from '@/utils/photoUtils';
 
-import ConfirmButton from './ConfirmButton';
-import CropStage, { type ICropStage } from './CropStage';
+import CropArea, { type ICropArea } from './CropArea';
 import Spinner from './Spinner';
+
+export interface ICropperHandle {
+  stepBack: () => void;
+}
+
+interface ICropperViewProps extends ICropperProps {
+  ref: Ref<ICropperHandle>;
+  warning: string | null;
+}
 
 const words = WORDING.photos;
 
@@ -24,19 +32,21 @@ const SHAPES = [null, ...CROP_SHAPES].map((value) => ({
   label: value ? `${value.width}:${value.height}` : words.original
 }));
 
-const Cropper = ({
-  warning,
-  ...props
-}: ICropperProps & { warning: string | null }): ReactElement => {
+const Cropper = ({ ref, warning, ...props }: ICropperViewProps): ReactElement => {
   const cropper = useCropper(props);
   const { index, opened, start, isBusy, problem } = cropper;
 
-  const stage = useRef<ICropStage>(null);
+  const area = useRef<ICropArea>(null);
   const [room, setRoom] = useState<ISize>();
 
   const count = props.chosen.length;
   const isLast = index === count - 1;
   const canKeep = !isBusy && opened !== undefined;
+  const isUnloadable = problem !== null && !opened;
+
+  useImperativeHandle(ref, () => ({ stepBack: cropper.handlePrevious }));
+
+  const getCrop = (): ICrop => area.current?.getCrop() ?? start;
 
   return (
     <>
@@ -44,29 +54,16 @@ const Cropper = ({
         title={words.cropTitle}
         subtitle={words.progress(index + 1, count)}
         onClose={props.onClose}
-      >
-        <GlyphButton
-          testID="crop-back"
-          icon="previous"
-          label={index > 0 ? words.previous : words.backToSheet}
-          onPress={cropper.handlePrevious}
-        />
-        <ConfirmButton
-          testID="crop-confirm"
-          label={isLast ? words.done : words.next}
-          disabled={!canKeep}
-          onPress={() => cropper.handleKeep(stage.current?.getCrop() ?? start)}
-        />
-      </SheetHeader>
+      />
       <View
         testID="crop-stage"
         className="flex-1 overflow-hidden bg-black"
         onLayout={({ nativeEvent: { layout } }) => setRoom(layout)}
       >
         {opened && room && (
-          <CropStage
+          <CropArea
             key={JSON.stringify([index, start])}
-            ref={stage}
+            ref={area}
             uri={opened.uri}
             shape={opened.shape}
             start={start}
@@ -75,47 +72,67 @@ const Cropper = ({
         )}
         {isBusy && <Spinner />}
       </View>
-      <View className="gap-2 px-4 py-2">
+      <View className="gap-1 px-4 py-2">
         <FooterError message={compact([problem, warning]).join('\n')} />
-        {problem && (
-          <TextButton
-            testID="crop-skip"
-            kind="secondary"
-            label={words.skip}
-            onPress={cropper.handleSkip}
-          />
-        )}
-        {problem && !opened ? (
-          <TextButton
-            kind="secondary"
-            label={WORDING.common.tryAgain}
-            onPress={cropper.handleRetry}
-          />
-        ) : (
-          <>
+        {!isUnloadable && (
+          <View className="items-center">
             <SegmentedChoice<ISize | null>
               label={words.shape}
               options={SHAPES}
               chosen={start.frameShape}
               onChoose={cropper.handleShape}
             />
-            {!isLast && (
-              <TextButton
-                testID="crop-all"
-                label={index === 0 ? words.keepAll : words.keepRest}
-                disabled={!canKeep}
-                onPress={cropper.handleKeepAll}
-              />
-            )}
-            <TextButton
-              testID="crop-whole"
-              kind="secondary"
-              label={words.keepWhole}
-              disabled={!canKeep}
-              onPress={() => cropper.handleKeep(UNCROPPED)}
-            />
-          </>
+          </View>
         )}
+        {problem && (
+          <TextButton
+            testID="crop-skip"
+            kind="plain"
+            label={words.leaveOut}
+            onPress={cropper.handleSkip}
+          />
+        )}
+        {!problem && !isLast && (
+          <TextButton
+            testID="crop-all"
+            kind="plain"
+            label={(index === 0 ? words.addAll : words.addRest)(count - index)}
+            disabled={!canKeep}
+            onPress={() => cropper.handleKeepRest(getCrop())}
+          />
+        )}
+        <View className="flex-row flex-wrap items-center gap-2">
+          <GlyphButton
+            testID="crop-back"
+            icon="previous"
+            label={index > 0 ? words.previous : words.backToSheet}
+            onPress={cropper.handlePrevious}
+          />
+          {isUnloadable ? (
+            <TextButton
+              className="grow"
+              label={WORDING.common.tryAgain}
+              onPress={cropper.handleRetry}
+            />
+          ) : (
+            <>
+              <TextButton
+                testID="crop-whole"
+                kind="secondary"
+                label={words.keepWhole}
+                disabled={!canKeep}
+                onPress={() => cropper.handleKeep(UNCROPPED)}
+              />
+              <TextButton
+                testID="crop-confirm"
+                className="grow"
+                label={isLast ? words.done : words.next}
+                disabled={!canKeep}
+                onPress={() => cropper.handleKeep(getCrop())}
+              />
+            </>
+          )}
+        </View>
       </View>
     </>
   );

@@ -14,19 +14,19 @@ import { getFittedSize, type ISize } from '@/utils/photoUtils';
 
 import CropFrame from './CropFrame';
 
-export interface ICropStage {
+export interface ICropArea {
   getCrop: () => ICrop;
 }
 
-interface ICropStageProps {
-  ref: Ref<ICropStage>;
+interface ICropAreaProps {
+  ref: Ref<ICropArea>;
   uri: string;
   shape: ISize;
   start: ICrop;
   room: ISize;
 }
 
-const STAGE = {
+const AREA = {
   position: 'absolute',
   inset: 0,
   alignItems: 'center',
@@ -47,7 +47,7 @@ const ZOOM_STEPS = [
 ];
 
 /** The photo, which is dragged and pinched under a fixed frame. */
-const CropStage = ({ ref, uri, shape, start, room }: ICropStageProps): ReactElement => {
+const CropArea = ({ ref, uri, shape, start, room }: ICropAreaProps): ReactElement => {
   const zoom = useSharedValue(start.zoom);
 
   const layout = getCropLayout(shape, start.frameShape);
@@ -65,7 +65,7 @@ const CropStage = ({ ref, uri, shape, start, room }: ICropStageProps): ReactElem
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={STAGE}>
+        <View collapsable={false} style={AREA}>
           <Animated.View style={[scaleSize(picture, oversize), pictureStyle]}>
             <Image
               source={{ uri }}
@@ -96,4 +96,4 @@ const CropStage = ({ ref, uri, shape, start, room }: ICropStageProps): ReactElem
   );
 };
 
-export default CropStage;
+export default CropArea;
