@@ -2,7 +2,7 @@ import { MAIN_COUNT } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import type { IMoment } from '@/lib/types/IMoment';
 
-import { getLocalDate, getWeekdayIndex, getWeekId } from './dateUtils';
+import { getLocalDate, getSaturday, getWeekdayIndex, getWeekId } from './dateUtils';
 import { formatWeekday } from './formatUtils';
 import { getEnvelopeInstant, getIssuedBalls, isLineLost } from './weekUtils';
 
@@ -20,21 +20,26 @@ const words = WORDING.editor.arrival;
 /** What a day's new ball means for its week, whose seven places `balls` holds it already. */
 export const getArrival = (date: string, balls: (number | null)[], moment: IMoment): IArrival => {
   const weekId = getWeekId(date);
+  const today = getLocalDate(moment);
   const title = words.ballOf(formatWeekday(getWeekdayIndex(date)));
 
   if (!balls.includes(null)) {
     const seventh = { kind: 'seventh', title: words.seventh } as const;
     if (moment.instant < getEnvelopeInstant(weekId, moment.zone)) {
-      return { ...seventh, note: words.envelopeComing };
+      // Travel can turn a Saturday that is written back into tomorrow.
+      return {
+        ...seventh,
+        note: today === getSaturday(weekId) ? words.envelopeToday : words.envelopeComing
+      };
     }
     const next = { screen: 'Envelope', label: words.openEnvelope } as const;
     return { ...seventh, note: words.envelopeHere, next };
   }
-  if (isLineLost(weekId, balls, getLocalDate(moment))) {
+  if (isLineLost(weekId, balls, today)) {
     return { kind: 'day', title, note: words.noLine };
   }
   const toGo = MAIN_COUNT - getIssuedBalls(balls.slice(0, MAIN_COUNT)).length;
-  if (toGo > 0) return { kind: 'day', title, note: words.toGo(toGo) };
+  if (toGo > 0) return { kind: 'day', title, note: WORDING.week.toGo(toGo) };
   const next = { screen: 'Numbers', label: words.seeNumbers } as const;
   return { kind: 'sixth', title: words.sixth, note: words.sixNumbers, next };
 };

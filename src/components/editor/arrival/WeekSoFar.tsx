@@ -5,7 +5,7 @@ import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react
 import Ball from '@/components/balls/Ball';
 import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
-import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
+import { WORDING } from '@/lib/constants/wording';
 import type { IArrival } from '@/utils/arrivalUtils';
 import { getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
 
@@ -32,7 +32,9 @@ const WeekSoFar = ({ kind, balls, reveal }: IWeekSoFarProps): ReactElement => {
       {kind !== 'day' && <Confetti progress={reveal} />}
       <Animated.View style={[CENTRED, style]}>
         {kind === 'day' && (
-          <AppText variant="hero">{`${getIssuedBalls(balls).length} / ${DAYS_IN_WEEK}`}</AppText>
+          <AppText variant="hero">
+            {WORDING.editor.arrival.count(getIssuedBalls(balls).length)}
+          </AppText>
         )}
         {kind === 'sixth' && (
           <View testID="arrival-numbers" className="flex-row flex-wrap gap-2" style={THREE_WIDE}>

@@ -84,13 +84,13 @@ export const editor = {
 
   arrival: {
     ballOf: (day: string): string => `Your ${day} ball`,
-    toGo: (count: number): string =>
-      `${count} more ${count === 1 ? 'day' : 'days'} for your six numbers.`,
+    count: (count: number): string => (count === 1 ? '1 ball' : `${count} balls`),
     noLine: 'This week has no line, but the ball is yours. A new line begins on Sunday.',
     sixth: 'The sixth ball',
     sixNumbers: 'Your six numbers are all here. Write on Saturday too, to get the envelope.',
     seeNumbers: 'See the six numbers',
     seventh: 'The seventh ball',
+    envelopeToday: 'The line is complete. Your envelope comes today at 21:00.',
     envelopeComing: 'The line is complete. Your envelope comes on Saturday at 21:00.',
     envelopeHere: 'The line is complete, and your envelope is here.',
     openEnvelope: 'Open the envelope',
