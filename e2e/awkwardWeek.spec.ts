@@ -27,13 +27,13 @@ test('an awkward first week in Korean, led by the status alone, ends in a fifth 
 
   await test.step('a Saturday install has missed nothing', async () => {
     await app.launch({ at: '2027-01-02T15:00' });
-    await expect(status).toContainText('첫 줄은 내일 시작돼요');
+    await expect(status).toContainText('번호는 내일부터 모아요');
     await expect(status).not.toContainText('봉투');
     await expect(page.getByText('일기를 시작하기 전')).toHaveCount(6);
   });
 
   await test.step('at 00:30 the status leads to Sunday', async () => {
-    await follow('04T00:30', '일요일 일기가 아직 비어 있어요');
+    await follow('04T00:30', '일요일 일기를 아직 안 썼어요');
     await write();
     await complete('03');
     await expect(status).toContainText('봉투 도착까지 5일 20시간');
@@ -48,7 +48,7 @@ test('an awkward first week in Korean, led by the status alone, ends in a fifth 
   });
 
   await test.step('on Friday at 23:50 Tuesday has no photo, and one of Friday will not do', async () => {
-    await follow('08T23:50', /화요일과 오늘 일기가 자정에 잠겨요\s*10분 남음/);
+    await follow('08T23:50', /화요일과 오늘 일기는 자정까지만 쓸 수 있어요\s*10분 남음/);
     await expect(page.getByTestId('editor-no-photo')).toContainText('화요일에 찍은 사진이 필요');
     await page.getByTestId('editor-body').fill(BODY);
     await tap('editor-add-photos');
@@ -59,14 +59,14 @@ test('an awkward first week in Korean, led by the status alone, ends in a fifth 
     });
     await browseFor(page, [await pick('08'), await pick('05')]);
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
-      /08\.jpg: 2027년 1월 8일 사진이에요.*자정에 잠겨요/s
+      /08\.jpg: 2027년 1월 8일 사진이에요.*자정/s
     );
     await keepSelection(page, 1);
     await complete('05');
   });
 
   const six = await test.step('the sixth ball leads to the numbers and a purchase', async () => {
-    await follow('08T23:54', /오늘 일기가 자정에 잠겨요\s*6분 남음/);
+    await follow('08T23:54', /오늘 일기는 자정까지만 쓸 수 있어요\s*6분 남음/);
     await write();
     await tap('editor-complete');
     await tap('arrival-next');
@@ -81,7 +81,7 @@ test('an awkward first week in Korean, led by the status alone, ends in a fifth 
   });
 
   await test.step('Saturday is written after 21:00, and its envelope comes at once', async () => {
-    await follow('09T22:00', '오늘 일기를 자정까지 써 주세요');
+    await follow('09T22:00', '오늘 일기는 자정까지만 쓸 수 있어요');
     await write();
     const bonus = await complete('09');
     await follow('09T22:10', '봉투가 도착했어요');

@@ -1,7 +1,9 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 
+import GlyphButton from '@/components/buttons/GlyphButton';
 import BarHeader from '@/components/headers/BarHeader';
+import NumbersToPlay from '@/components/numbers/NumbersToPlay';
 import CheckedResult from '@/components/results/CheckedResult';
 import ResultForm from '@/components/results/ResultForm';
 import EmptyLine from '@/components/views/EmptyLine';
@@ -14,6 +16,7 @@ import type { TRoutes } from '@/lib/types/TRoutes';
 import { useToday } from '@/providers/ClockProvider';
 import { formatDraw } from '@/utils/drawUtils';
 import { getLineStatus } from '@/utils/outcomeUtils';
+import { getSixNumbers } from '@/utils/weekUtils';
 
 const words = WORDING.result;
 
@@ -28,16 +31,31 @@ const ResultPage = ({ route, navigation }: StackScreenProps<TRoutes, 'Result'>):
   const result = records?.result;
   const status = week && getLineStatus(week, today);
   const isTyping = status === 'delivered' && (result === null || isCorrecting);
+  const sixNumbers = getSixNumbers(week?.balls ?? []);
 
   return (
     <Screen>
-      <BarHeader title={words.title} subtitle={formatDraw(weekId)} onLeave={navigation.goBack} />
+      <BarHeader title={words.title} subtitle={formatDraw(weekId)} onLeave={navigation.goBack}>
+        {status === 'delivered' && (
+          <GlyphButton
+            testID="result-envelope"
+            icon="envelope"
+            label={WORDING.envelope.title}
+            onPress={() => navigation.navigate('Envelope', { weekId }, { pop: true })}
+          />
+        )}
+      </BarHeader>
       {isTyping && (
         <ResultForm weekId={weekId} stored={result ?? null} onDone={() => setIsCorrecting(false)} />
       )}
-      {status && status !== 'delivered' && result === null && (
-        <EmptyLine message={words.whyNot[status]} />
-      )}
+      {status &&
+        status !== 'delivered' &&
+        result === null &&
+        (status === 'incomplete' && sixNumbers.length > 0 ? (
+          <NumbersToPlay weekId={weekId} numbers={sixNumbers} status={status} />
+        ) : (
+          <EmptyLine message={words.whyNot[status]} />
+        ))}
       {week && entries && result && !isTyping && (
         <CheckedResult
           week={week}

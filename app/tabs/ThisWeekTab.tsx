@@ -5,18 +5,21 @@ import TitleHeader from '@/components/headers/TitleHeader';
 import RowGroup from '@/components/views/RowGroup';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
-import LastWeekLink from '@/components/week/LastWeekLink';
+import LastWeek from '@/components/week/LastWeek';
 import LineRow from '@/components/week/LineRow';
 import StatusRow from '@/components/week/StatusRow';
 import UnwrittenDayRow from '@/components/week/UnwrittenDayRow';
 import WrittenDayRow from '@/components/week/WrittenDayRow';
 import useThisWeek from '@/hooks/week/useThisWeek';
 import { WORDING } from '@/lib/constants/wording';
+import { useToday } from '@/providers/ClockProvider';
 import { getDrawNumber } from '@/utils/drawUtils';
 import { formatWeekRange } from '@/utils/formatUtils';
 
 const ThisWeekTab = (): ReactElement => {
   const { weekId, weeks, slots } = useThisWeek();
+  // On Sunday last week is only hours old, and on a small phone it would lie below six empty days.
+  const isSunday = useToday() === weekId;
   return (
     <Screen isTab>
       <TitleHeader
@@ -29,6 +32,7 @@ const ThisWeekTab = (): ReactElement => {
             <LineRow week={weeks.thisWeek} />
             <StatusRow weeks={weeks} />
           </RowGroup>
+          {isSunday && <LastWeek weeks={weeks} />}
           <RowGroup>
             {slots.map((slot) =>
               slot.entry ? (
@@ -43,7 +47,7 @@ const ThisWeekTab = (): ReactElement => {
               )
             )}
           </RowGroup>
-          <LastWeekLink week={weeks.lastWeek} />
+          {!isSunday && <LastWeek weeks={weeks} />}
           <ExportNudge />
         </ScrollBody>
       )}

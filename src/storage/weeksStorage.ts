@@ -49,10 +49,17 @@ export const getLinesBetween = async (
   return new Map(rows.map(({ weekId, line }) => [weekId, JSON.parse(line)]));
 };
 
-/** The diary begins with its oldest entry. Null while it has none. */
-export const getDiaryStart = async (sql: TSql): Promise<string | null> =>
-  (await sql.getFirstAsync<{ date: string | null }>('SELECT min(date) AS date FROM entries'))
-    ?.date ?? null;
+/** The first day on which anything was written, even if it is now removed. Null in an empty diary. */
+export const getDiaryStart = async (sql: TSql): Promise<string | null> => {
+  const row = await sql.getFirstAsync<{ date: string | null }>(
+    `SELECT min(date) AS date FROM (
+       SELECT min(date) AS date FROM entries
+       UNION ALL SELECT min(date) FROM drafts
+       UNION ALL SELECT min(date) FROM removed WHERE reason = 'deleted'
+     )`
+  );
+  return row?.date ?? null;
+};
 
 // Delete
 

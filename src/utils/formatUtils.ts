@@ -63,9 +63,13 @@ export const formatFullShortDay = (date: string): string =>
 export const formatWeekRange = (weekId: string): string =>
   `${formatMonthDay(weekId)} – ${formatMonthDay(getSaturday(weekId))}`;
 
-/** Jan 3 – Jan 9, 2027 */
-export const formatFullWeekRange = (weekId: string): string =>
-  formats.rangeInYear(formatWeekRange(weekId), formatYear(weekId), formatYear(getSaturday(weekId)));
+/** Jan 3 – Jan 9, 2027, or Dec 27, 2026 – Jan 2, 2027 */
+export const formatFullWeekRange = (weekId: string): string => {
+  const saturday = getSaturday(weekId);
+  return formatYear(weekId) === formatYear(saturday)
+    ? formats.inYear(formatWeekRange(weekId), formatYear(weekId))
+    : `${formatFullDate(weekId)} – ${formatFullDate(saturday)}`;
+};
 
 /** 14:02, as the clock read where the datetime was stored. */
 export const formatStoredTime = (stamp: string): string => stamp.slice(11, 16);

@@ -1,32 +1,35 @@
 import { WORDING } from '@/lib/constants/wording';
-import type { IDrawResult } from '@/lib/types/diary/IDrawResult';
-import type { IWeekWithBalls } from '@/lib/types/diary/IWeek';
+import type { IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
+import type { IMoment } from '@/lib/types/IMoment';
 
+import { getLocalDate } from './dateUtils';
 import { formatWon } from './numberUtils';
 import { formatOutcome, getLineStatus } from './outcomeUtils';
-import { getIssuedBalls } from './weekUtils';
-
-/** What a week has come to. */
-export interface IWeekStanding {
-  week: IWeekWithBalls;
-  result: IDrawResult | undefined;
-  won: number;
-}
+import { createWeek, getIssuedBalls, getSixNumbers } from './weekUtils';
 
 const words = WORDING.calendar;
 
-const formatUnchecked = (week: IWeekWithBalls, today: string): string => {
-  const written = getIssuedBalls(week.balls).length;
-  const status = getLineStatus(week, today);
+const formatUnchecked = ({ id, balls, deliveredAt }: IWeekFacts, moment: IMoment): string => {
+  const written = getIssuedBalls(balls).length;
+  const status = getLineStatus(createWeek(id, balls, deliveredAt, moment), getLocalDate(moment));
   if (status === 'delivered') return words.notChecked;
   if (status === 'complete') return words.envelopeDue;
   if (status === 'open') return words.written(written);
+  if (getSixNumbers(balls).length > 0) return WORDING.week.noRank;
   return written === 0 ? words.unwritten : `${words.noLine} · ${words.written(written)}`;
 };
 
 /** A week's rank and winnings, or else how far it got. */
-export const formatStanding = ({ week, result, won }: IWeekStanding, today: string): string => {
+export const formatStanding = (week: IWeekFacts, moment: IMoment): string => {
+  const { result, purchase, balls, draftDates } = week;
+  const won = purchase?.won ?? 0;
   if (result) return formatOutcome(result.rank, won);
-  const winnings = won > 0 ? [WORDING.purchase.wonAmount(formatWon(won))] : [];
-  return [formatUnchecked(week, today), ...winnings].join(' · ');
+  const hasOnlyDrafts = draftDates.length > 0 && getIssuedBalls(balls).length === 0;
+  return [
+    !hasOnlyDrafts && formatUnchecked(week, moment),
+    draftDates.length > 0 && WORDING.week.drafts(draftDates.length),
+    won > 0 && WORDING.purchase.wonAmount(formatWon(won))
+  ]
+    .filter(Boolean)
+    .join(' · ');
 };

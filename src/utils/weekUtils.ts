@@ -40,6 +40,9 @@ export const isLastNight = (date: string, moment: IMoment): boolean => {
   );
 };
 
+export const isBeforeDiary = (date: string, diaryStart: string | null): boolean =>
+  diaryStart === null || date < diaryStart;
+
 export const createDaySlot = (
   { entries, draftDates, diaryStart }: IStoredDays,
   date: string,
@@ -49,7 +52,7 @@ export const createDaySlot = (
   entry: entries.find((entry) => entry.date === date),
   access: getDayAccess(date, today),
   hasDraft: draftDates.includes(date),
-  isBeforeDiary: diaryStart === null || date < diaryStart
+  isBeforeDiary: isBeforeDiary(date, diaryStart)
 });
 
 export const getUnwrittenDates = (weekId: string, balls: (number | null)[]): string[] =>

@@ -78,6 +78,6 @@ test('only real dates and Sundays are addresses', () => {
 
 test('times, ranges and places read as they were stored', () => {
   expect(formatStoredTime('2027-01-06T09:05:00.000-08:00')).toBe('09:05');
-  expect(formatFullWeekRange('2026-12-27')).toBe('Dec 27 – Jan 2, 2027');
+  expect(formatFullWeekRange('2026-12-27')).toBe('Dec 27, 2026 – Jan 2, 2027');
   expect(formatPlace(-36.854, 174.755)).toBe('36.85° S, 174.75° E');
 });

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 
 import { formatHomeStatus } from '@/utils/week/formatHomeStatus';
-import { getHomeStatus } from '@/utils/week/homeStatus';
+import { getHomeStatus, isStatusOfLastWeek } from '@/utils/week/homeStatus';
+import { formatLockReason } from '@/utils/week/lockReason';
 
 const BALLS = [7, 34, 28, 18, 3, 41, 12];
 const RESULT = { rank: 5, matchedMain: [3, 7, 18] };
@@ -15,6 +16,7 @@ const dayOf = (weekId, days) =>
 const createFacts = (id, days, more = {}) => ({
   id,
   balls: BALLS.map((ball, index) => (days[index] === 'x' ? ball : null)),
+  draftDates: [],
   deliveredAt: null,
   isOpened: false,
   result: null,
@@ -30,18 +32,22 @@ const say = (
   const moment = { instant: DateTime.fromISO(`2027-01-${time}`, { zone }).toMillis(), zone };
   const thisWeek = createFacts('2027-01-03', days, more);
   const lastWeek = createFacts('2026-12-27', last ? 'xxxxxxx' : '', last);
-  const status = getHomeStatus({ thisWeek, lastWeek, diaryStart: start }, moment);
-  const { label, note } = formatHomeStatus(status, thisWeek, moment);
+  const weeks = { thisWeek, lastWeek, diaryStart: start };
+  const status = getHomeStatus(weeks, moment);
+  const { label, note } = formatHomeStatus(status, weeks, moment);
   const place = status.target ? Object.values(status.target).join(' ') : 'nowhere';
   return `${label} | ${note} | ${place}`.replaceAll('\u00A0', ' ');
 };
 
 // prettier-ignore
 test.each([
-  ['06T17:00', '', {}, 'Envelope in 3 d 4 h | Write 3 earlier days and today before Saturday | Editor 2027-01-06'],
+  ['06T17:00', '', {}, 'Envelope in 3 d 4 h | Write 3 missed days and today before Saturday | Editor 2027-01-06'],
+  ['07T17:00', '', { start: null }, 'Envelope in 2 d 4 h | You can add this week’s earlier days too, until Friday | Editor 2027-01-07'],
+  ['07T17:00', '--x', { start: '2027-01-05' }, 'Envelope in 2 d 4 h | Write 3 earlier days and today before Saturday | Editor 2027-01-07'],
+  ['07T22:00', '', { last: {} }, 'Envelope in 1 d 23 h | Write 4 missed days and today before Saturday | Editor 2027-01-07'],
   ['06T17:00', 'xxx', {}, 'Envelope in 3 d 4 h | Write today to get its ball | Editor 2027-01-06'],
   ['06T21:00', 'x--x', {}, 'Envelope in 3 d | Write Monday and Tuesday before Saturday | Editor 2027-01-04'],
-  ['06T17:00', 'xxxx', {}, 'Envelope in 3 d 4 h | 4 of 7 days written | nowhere'],
+  ['06T17:00', 'xxxx', {}, 'Envelope in 3 d 4 h | 2 more balls for your six numbers | nowhere'],
   ['05T03:59', 'x', {}, 'Monday is still unwritten | It is past midnight. Tap to fill in yesterday. | Editor 2027-01-04'],
   ['05T04:00', 'x', {}, 'Envelope in 4 d 17 h | Write Monday and today before Saturday | Editor 2027-01-05'],
   ['03T00:30', '', {}, 'Envelope in 6 d 20 h | Write today to get its ball | Editor 2027-01-03'],
@@ -52,10 +58,10 @@ test.each([
   ['09T19:59', 'xxxxxx', {}, 'Sales close today at 20:00 | The envelope and result need today’s entry by midnight | Numbers 2027-01-03'],
   ['09T10:00', 'xxxxxx', { purchase: BOUGHT }, 'Write today by midnight | 14 h left to get the envelope and result | Editor 2027-01-09'],
   ['09T22:00', 'xxxxxx', {}, 'Write today by midnight | 2 h left to get the envelope and result | Editor 2027-01-09'],
-  ['09T20:00', 'xxxxxxx', {}, 'Envelope in 1 h | 7 of 7 days written | Numbers 2027-01-03'],
-  ['09T00:30', 'xxxxx', {}, 'No line this week | An earlier day is missing. Today can still be written. | Editor 2027-01-09'],
+  ['09T20:00', 'xxxxxxx', {}, 'Envelope in 1 h | All seven days are written | Numbers 2027-01-03'],
+  ['09T23:50', 'xxxxx', {}, 'No line this week | Today locks at midnight · 10 min left | Editor 2027-01-09'],
   ['09T21:00', 'xx-xxxx', {}, 'No line this week | An earlier day is missing. A new line begins tomorrow. | nowhere'],
-  ['09T10:00', '', { start: null }, 'Your first line can begin tomorrow | No line this week, but today can be written. | Editor 2027-01-09'],
+  ['09T10:00', '', { start: null }, 'Your first line can begin tomorrow | Today locks at midnight · 14 h left | Editor 2027-01-09'],
   ['09T11:00', '------x', { start: '2027-01-09' }, 'Your first line can begin tomorrow | No line this week: a line runs from Sunday. | nowhere'],
   ['09T21:00', 'xxxxxxx', {}, 'Your envelope has arrived | Tap to open it | Envelope 2027-01-03'],
   ['09T21:01', 'xxxxxxx', { isOpened: true }, 'Check your result | Draw 1258 · Type in the winning numbers | Result 2027-01-03'],
@@ -64,7 +70,7 @@ test.each([
   ['05T09:00', 'xx', { last: {} }, 'Last week’s envelope has arrived | Next envelope in 4 d 12 h | Envelope 2026-12-27'],
   ['05T09:00', 'xx', { last: { isOpened: true } }, 'Check last week’s result | Draw 1257 · Next envelope in 4 d 12 h | Result 2026-12-27'],
   ['03T09:00', '', { last: { result: RESULT } }, 'Last week: 5th prize | 3 matches · Next envelope in 6 d 12 h | Result 2026-12-27'],
-  ['03T21:00', 'x', { last: { result: RESULT } }, 'Envelope in 6 d | 1 of 7 days written | nowhere']
+  ['03T21:00', 'x', { last: { result: RESULT } }, 'Envelope in 6 d | 5 more balls for your six numbers | nowhere']
 ])('on the %s with "%s" written and %j', (time, days, more, expected) => {
   expect(say(time, days, more)).toBe(expected);
 });
@@ -81,7 +87,7 @@ const ZONES = [
 
 const storedWeek = fc.record({
   days: fc.oneof(
-    fc.constantFrom('xxxxxxx', 'xxxxxx-'),
+    fc.constantFrom('xxxxxxx', 'xxxxxx-', '-------'),
     fc.string({ unit: fc.constantFrom('x', 'x', '-'), minLength: 7, maxLength: 7 })
   ),
   isOpened: fc.boolean(),
@@ -108,9 +114,10 @@ const situation = fc
     ),
     zone: fc.constantFrom(...ZONES),
     current: storedWeek,
-    last: storedWeek
+    last: storedWeek,
+    isNewDiary: fc.boolean()
   })
-  .map(({ weekId, weekday, minute, zone, current, last }) => {
+  .map(({ weekId, weekday, minute, zone, current, last, isNewDiary }) => {
     const today = dayOf(weekId, weekday);
     const now = DateTime.fromISO(today, { zone }).set({
       hour: Math.floor(minute / 60),
@@ -118,12 +125,15 @@ const situation = fc
     });
     const moment = { instant: now.toMillis(), zone };
     const thisWeek = createFacts(weekId, current.days, current);
-    const lastWeek = createFacts(dayOf(weekId, -7), last.days, last);
-    const status = getHomeStatus({ thisWeek, lastWeek, diaryStart: '2020-01-01' }, moment);
-    const { label, note } = formatHomeStatus(status, thisWeek, moment);
+    const lastWeek = createFacts(dayOf(weekId, -7), isNewDiary ? '' : last.days, last);
+    const firstDay = current.days.indexOf('x');
+    const newStart = firstDay < 0 ? null : dayOf(weekId, firstDay);
+    const weeks = { thisWeek, lastWeek, diaryStart: isNewDiary ? newStart : '2020-01-01' };
+    const status = getHomeStatus(weeks, moment);
+    const { label, note } = formatHomeStatus(status, weeks, moment);
     const empty = [0, 1, 2, 3, 4, 5, 6].filter((day) => current.days[day] !== 'x');
     return {
-      ...{ now, weekday, thisWeek, lastWeek, status, said: `${label} ${note}` },
+      ...{ now, today, weekday, ...weeks, status, said: `${label} ${note}` },
       isLost: weekday === 6 && empty.some((day) => day < 6),
       hasSix: empty.every((day) => day === 6),
       openDates: empty
@@ -151,13 +161,13 @@ test('it never offers or promises what cannot be had', () =>
     if (kind === 'sales') expect(+now).toBeLessThan(getKoreanTime(thisWeek.id, '20:00'));
     if (/envelope in/i.test(said)) expect(weekday < 6 || now.hour < 21).toBe(true);
     if (isLost) expect(said).not.toMatch(/envelope/i);
-    expect(kind === 'noLine').toBe(isLost);
+    expect(['noLine', 'firstLine'].includes(kind)).toBe(isLost);
     expect(said).not.toMatch(/undefined|NaN|-\d| {2}/);
   }));
 
-test('it names midnight exactly when the line would be lost then', () =>
-  always(({ now, weekday, status, said, isLost, openDates }) => {
-    const isAtStake = weekday >= 5 && !isLost && openDates.length > 0;
+test('it names midnight exactly when an unwritten day locks then, with or without a line', () =>
+  always(({ now, weekday, status, said, openDates }) => {
+    const isAtStake = weekday >= 5 && openDates.length > 0;
     expect(status.locksAt).toBe(isAtStake ? +now.plus({ days: 1 }).startOf('day') : null);
     expect(/(at|by) midnight/.test(said)).toBe(isAtStake);
     // Only sales that close sooner come first.
@@ -173,6 +183,33 @@ test('it leads with an open yesterday until 04:00, and leaves no open day withou
     if (status.kind === 'yesterday') expect(status.target.date).toBe(yesterday);
     if (openDates.length > 0) expect(status.target).not.toBeNull();
   }));
+
+test('last week gives way to the days owed and their deadline, and has the status or its row', () =>
+  always(({ today, status, said, openDates, ...weeks }) => {
+    const isOfLastWeek = status.weekId === weeks.lastWeek.id;
+    expect(/last week/i.test(said)).toBe(isOfLastWeek);
+    expect(isStatusOfLastWeek(weeks, today)).toBe(isOfLastWeek);
+    if (openDates.some((date) => date < today)) {
+      expect(isOfLastWeek).toBe(false);
+      expect(said).toMatch(/before Saturday|until Friday|midnight/);
+    }
+  }));
+
+test('days older than the diary are never called missed, and get one invitation', () =>
+  always(({ today, weekday, diaryStart, status, said, openDates }) => {
+    const earlier = openDates.filter((date) => date < today);
+    const older = earlier.filter((date) => diaryStart === null || date < diaryStart);
+    if (older.length > 0) expect(said).not.toMatch(/miss/);
+    const isInvited = older.length > 0 && older.length === earlier.length;
+    expect(/You can add/.test(said)).toBe(isInvited && weekday < 5 && status.kind !== 'yesterday');
+  }));
+
+test('a locked Saturday is not told that it had to be written before Saturday', () => {
+  expect(formatLockReason({ date: '2027-01-08', access: 'closed' })).toMatch(
+    /before its week’s Saturday/
+  );
+  expect(formatLockReason({ date: '2027-01-09', access: 'closed' })).toMatch(/its own midnight/);
+});
 
 test('from Sunday to Thursday only an open yesterday hides the countdown', () =>
   always(({ weekday, status, said, hasSix }) => {

@@ -1,10 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { databaseFile } from 'expo-sqlite';
 
+import { deleteEntry } from '@/operations/deleteEntry';
+import { saveDrafts } from '@/storage/draftsStorage';
 import { getDeliveriesBetween } from '@/storage/weeksStorage';
 
 import { seedWeek } from '../support/diary';
 import { press, renderApp } from '../support/renderApp';
+import { type, waitUntilGone } from '../support/writing';
 
 const WEEK = '2027-01-03';
 const BALLS = [7, 34, 28, 18, 3, 41, 12];
@@ -34,6 +37,7 @@ test('acceptance check 1: a fresh install shows seven slots without a ball', asy
   ]);
   expect(screen.queryByTestId('ball')).toBeNull();
   expect(screen.getByText('Envelope in 3 d 4 h')).toBeOnTheScreen();
+  expect(screen.getAllByText(/earlier days|Fill in|missed/i)).toHaveLength(1);
 });
 
 test('acceptance check 4: on Saturday an empty Tuesday is locked and says why', async () => {
@@ -91,6 +95,100 @@ test('a week first looked at on Tuesday is delivered then, and stays within reac
   expect(await services.database.read((sql) => getDeliveriesBetween(sql, WEEK, WEEK))).toEqual([
     { id: WEEK, deliveredAt: '2027-01-12T00:00:00.000Z', isOpened: false }
   ]);
+});
+
+test('last week is in the status or in its own row, never in both', async () => {
+  const app = await renderApp({
+    at: '2027-01-10T09:00',
+    seed: (services) => seedWeek(services, WEEK, BALLS)
+  });
+  expect(await screen.findByTestId('week-status')).toHaveTextContent(/Last week’s envelope/);
+  expect(screen.getAllByText(/Last week/)).toHaveLength(1);
+
+  await app.setTime('2027-01-14T22:00');
+  expect(screen.getByTestId('week-status')).toHaveTextContent(
+    /4 missed days and today before Saturday/
+  );
+  expect(screen.getByTestId('week-last-envelope')).toHaveTextContent(/Not opened yet/);
+  expect(screen.getAllByText(/Last week/)).toHaveLength(1);
+});
+
+test('an unchecked result that has the status still leads back to its envelope', async () => {
+  await renderApp({
+    at: '2027-01-10T09:00',
+    path: `result/${WEEK}`,
+    seed: (services) => seedWeek(services, WEEK, BALLS)
+  });
+  await press('result-envelope');
+
+  expect(await screen.findByTestId('envelope-open')).toBeOnTheScreen();
+});
+
+test('six numbers outlive a missed Saturday, in This Week, the calendar and Result', async () => {
+  const app = await renderApp({
+    at: '2027-01-10T09:00',
+    seed: (services) => seedWeek(services, WEEK, BALLS.slice(0, 6))
+  });
+  const expectNumbers = async () => {
+    expect(await getBalls('numbers-line')).toEqual([3, 7, 18, 28, 34, 41]);
+    expect(screen.getByText('Draw 1258 · Jan 9, 2027')).toBeOnTheScreen();
+    expect(screen.getByTestId('numbers-saturday')).toHaveTextContent(/Saturday has no entry/);
+  };
+
+  expect(await screen.findByTestId('week-last-numbers')).toHaveTextContent(/Draw 1258 · No rank/);
+  await press('week-last-numbers');
+  await expectNumbers();
+  await press('numbers-purchase');
+  await type('purchase-tickets', '1');
+  await type('purchase-won', '5000');
+  await press('purchase-save');
+  await waitUntilGone('purchase-save');
+
+  await app.restart(`result/${WEEK}`);
+  await expectNumbers();
+  expect(await screen.findByTestId('numbers-logged')).toHaveTextContent(/Won ₩5,000/);
+
+  await app.restart('calendar');
+  await screen.findByText(/No rank without Saturday/);
+  expect(await getBalls(`calendar-week-${WEEK}`)).toEqual([3, 7, 18, 28, 34, 41]);
+  await press(`calendar-week-${WEEK}`);
+  await press('calendar-numbers');
+  await expectNumbers();
+});
+
+test('a Saturday draft that midnight locked has a row, and its week counts it', async () => {
+  const app = await renderApp({ at: '2027-01-09T23:50', path: 'write/2027-01-09' });
+  await type('editor-body', 'Half a thought');
+  app.device.clock.set('2027-01-10T00:30');
+  await app.restart();
+  await press('week-last-draft-2027-01-09');
+
+  expect(await screen.findByText(/Saturday is locked.*its own midnight/)).toBeOnTheScreen();
+
+  await app.restart('calendar');
+  expect(await screen.findByText('1 draft')).toBeOnTheScreen();
+  expect(screen.getByTestId(`calendar-week-${WEEK}`)).not.toHaveTextContent(/No entries/);
+});
+
+test.each([
+  [
+    'deleted',
+    async (services) => {
+      await seedWeek(services, WEEK, [null, 7]);
+      await deleteEntry(services, '2027-01-04');
+    }
+  ],
+  [
+    'only drafted',
+    ({ database }) =>
+      database.write((sql) => saveDrafts(sql, [{ date: '2027-01-04', body: 'a', photos: [] }]))
+  ]
+])('a first day that was %s is missed, and not before the diary', async (_, seed) => {
+  await renderApp({ at: '2027-01-09T10:00', seed });
+
+  expect(await screen.findByTestId('slot-2027-01-03')).toHaveTextContent(/Before your diary/);
+  expect(screen.getByTestId('slot-2027-01-04')).toHaveTextContent(/Missed/);
+  expect(screen.getByTestId('slot-2027-01-05')).toHaveTextContent(/Missed/);
 });
 
 test('a delivery that cannot be recorded still gives the envelope', async () => {

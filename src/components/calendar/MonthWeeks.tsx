@@ -16,16 +16,16 @@ interface IMonthWeeksProps {
 /** Those of a month's weeks that have started. */
 const MonthWeeks = ({ period, onOpenWeek }: IMonthWeeksProps): ReactElement | null => {
   const today = useToday();
-  const getStanding = useWeekStandings(period);
+  const standings = useWeekStandings(period);
   const weekIds = getPeriodWeekIds(period).filter((weekId) => weekId <= today);
   if (weekIds.length === 0) return null;
   return (
     <TitledGroup title={WORDING.calendar.weeks}>
-      {weekIds.map((weekId) => (
+      {weekIds.map((weekId, index) => (
         <WeekRow
           key={weekId}
           weekId={weekId}
-          standing={getStanding?.(weekId)}
+          standing={standings?.[index]}
           onPress={() => onOpenWeek(weekId)}
         />
       ))}

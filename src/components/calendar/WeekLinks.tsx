@@ -10,11 +10,13 @@ import useWeek from '@/hooks/useWeek';
 import { WORDING } from '@/lib/constants/wording';
 import { useToday } from '@/providers/ClockProvider';
 import { formatMatches } from '@/utils/comparisonUtils';
+import { getDrawNumber } from '@/utils/drawUtils';
 import { formatPurchase, getLineStatus } from '@/utils/outcomeUtils';
+import { getSixNumbers } from '@/utils/weekUtils';
 
 const words = WORDING.calendar;
 
-/** The ways to a week's envelope, result and purchase, each with how it stands. */
+/** The ways to a week's numbers or envelope, its result and purchase, each with how it stands. */
 const WeekLinks = ({ weekId }: { weekId: string }): ReactElement | null => {
   const router = useRouter();
   const week = useWeek(weekId);
@@ -26,14 +28,23 @@ const WeekLinks = ({ weekId }: { weekId: string }): ReactElement | null => {
 
   const { result, purchase } = records;
   const status = getLineStatus(week, today);
-  const unchecked = status === 'incomplete' ? words.nothingToCheck : words.notChecked;
+  const sixNumbers = getSixNumbers(week.balls);
+  const whyNoRank = sixNumbers.length > 0 ? WORDING.week.noRank : words.nothingToCheck;
+  const unchecked = status === 'incomplete' ? whyNoRank : words.notChecked;
   const links = [
-    {
-      screen: 'Envelope',
-      icon: 'envelope',
-      label: words.envelope,
-      note: words.envelopeStates[status]
-    },
+    sixNumbers.length > 0 && status === 'incomplete'
+      ? ({
+          screen: 'Numbers',
+          icon: 'ticket',
+          label: WORDING.envelope.numbers.title,
+          note: `${sixNumbers.join(', ')} · ${WORDING.common.draw(getDrawNumber(weekId))}`
+        } as const)
+      : ({
+          screen: 'Envelope',
+          icon: 'envelope',
+          label: words.envelope,
+          note: words.envelopeStates[status]
+        } as const),
     {
       screen: 'Result',
       icon: 'trophy',

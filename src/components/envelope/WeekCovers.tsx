@@ -14,7 +14,7 @@ import { formatDay, formatShortWeekday } from '@/utils/formatUtils';
 const TILTS = [-3, 2, -1.5, 3, 2.5, -2, 1.5];
 
 const CoverPrint = ({ date, ball, coverFileUri }: IEntrySummary): ReactElement => {
-  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date });
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date }, coverFileUri);
   const weekday = getWeekdayIndex(date);
   return (
     <Tappable

@@ -34,6 +34,13 @@ const NumbersToPlay = ({ weekId, numbers, status }: INumbersToPlayProps): ReactE
   const moment = useMoment();
   const purchase = useWeekRecords(weekId)?.purchase ?? null;
   const size = Math.floor((useColumnWidth() - 2 * GUTTER + BALL_GAP) / MAIN_COUNT) - BALL_GAP;
+  // Once the week is over, why it has no rank matters more than its sales.
+  const isOver = status === 'incomplete';
+  const saturday = (
+    <AppText testID="numbers-saturday" variant="subtitle" color="ink">
+      {envelope.numbers.saturday[status]}
+    </AppText>
+  );
   return (
     <>
       <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="gap-3 px-4 py-2">
@@ -42,14 +49,16 @@ const NumbersToPlay = ({ weekId, numbers, status }: INumbersToPlayProps): ReactE
             <Ball key={ball} number={ball} size={size} />
           ))}
         </View>
-        <AppText variant="subtitle" color="ink" className="text-center">
-          {formatSales(weekId, moment)}
-        </AppText>
+        {isOver ? (
+          saturday
+        ) : (
+          <AppText variant="subtitle" color="ink" className="text-center">
+            {formatSales(weekId, moment)}
+          </AppText>
+        )}
         <PlaySlip numbers={numbers} />
         <View className="gap-1">
-          <AppText testID="numbers-saturday" variant="subtitle" color="ink">
-            {envelope.numbers.saturday[status]}
-          </AppText>
+          {!isOver && saturday}
           <AppText variant="note">{envelope.smallPrint}</AppText>
         </View>
       </ScrollView>

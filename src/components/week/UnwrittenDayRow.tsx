@@ -21,6 +21,8 @@ const QUIET = { frame: 'min-h-11', icon: null, color: 'soft' } as const;
 const LOOKS = {
   empty: { frame: 'min-h-14 bg-accent', icon: 'edit', color: 'onAccent' },
   backfillable: { frame: 'min-h-14', icon: 'add', color: 'accent' },
+  /** Open, but older than the diary, so not missed. The status invites the diarist to it. */
+  optional: { ...QUIET, icon: 'add' },
   future: QUIET,
   closed: QUIET
 } as const;
@@ -29,7 +31,7 @@ const words = WORDING.week;
 
 const getPrompt = ({ date, access, isBeforeDiary }: IDaySlot, today: string): string => {
   if (access === 'future') return getWeekdayIndex(date) === SATURDAY ? words.slot.bonus : '';
-  if (access === 'closed' && isBeforeDiary) return words.slot.beforeDiary;
+  if (isBeforeDiary && access !== 'empty') return access === 'closed' ? words.slot.beforeDiary : '';
   if (access === 'backfillable' && isLockingTonight(date, today)) return words.slot.lastChance;
   return words.slot[access];
 };
@@ -40,8 +42,9 @@ const UnwrittenDayRow = ({ slot }: { slot: IDaySlot }): ReactElement => {
   const openDay = useDayOpener();
   const [refusal, setRefusal] = useState<{ access: string; why: string | null }>();
 
-  const { date, access, hasDraft } = slot;
-  const { frame, icon, color } = LOOKS[access];
+  const { date, access, hasDraft, isBeforeDiary } = slot;
+  const look = access === 'backfillable' && isBeforeDiary ? 'optional' : access;
+  const { frame, icon, color } = LOOKS[look];
   const isToday = access === 'empty';
   const prompt = getPrompt(slot, today);
   // Midnight may have opened the day since it was refused.
@@ -60,7 +63,7 @@ const UnwrittenDayRow = ({ slot }: { slot: IDaySlot }): ReactElement => {
         className={`flex-row items-center gap-3 py-0.5 pl-2 pr-4 ${frame}`}
         onPress={handlePress}
       >
-        <DayStamp date={date} color={access === 'backfillable' ? undefined : color} />
+        <DayStamp date={date} color={look === 'backfillable' ? undefined : color} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
           <AppText
             variant={isToday ? 'strong' : 'subtitle'}

@@ -1,47 +1,23 @@
 import useDiaryQuery from '@/hooks/useDiaryQuery';
 import useDaySlots from '@/hooks/week/useDaySlots';
-import { useMoment } from '@/providers/ClockProvider';
-import { getEntrySummaries } from '@/storage/entriesStorage';
-import { getPurchasesBetween } from '@/storage/purchasesStorage';
-import { getDrawResultsBetween } from '@/storage/resultsStorage';
-import { getDeliveriesBetween } from '@/storage/weeksStorage';
-import type { IPeriod } from '@/utils/calendarUtils';
-import { getSaturday, getWeekDates, getWeekId } from '@/utils/dateUtils';
-import type { IWeekStanding } from '@/utils/weekStanding';
-import { createWeek } from '@/utils/weekUtils';
+import type { IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
+import { getStoredWeeks } from '@/storage/week/weekReads';
+import { getPeriodWeekIds, type IPeriod } from '@/utils/calendarUtils';
+import { getWeekId } from '@/utils/dateUtils';
 
-/** Gives what any week of a period has come to. Undefined while that loads. */
-const useWeekStandings = (period: IPeriod): ((weekId: string) => IWeekStanding) | undefined => {
-  const moment = useMoment();
-  const from = getWeekId(period.from);
-  const to = getSaturday(getWeekId(period.to));
+/** What each week of a period has come to, in order. Undefined while that loads. */
+const useWeekStandings = (period: IPeriod): IWeekFacts[] | undefined => {
+  const { from, to } = period;
   // The days above come first in the queue, and on the screen.
-  const enabled = useDaySlots(period.from, period.to) !== undefined;
-  const records = useDiaryQuery(
+  const enabled = useDaySlots(from, to) !== undefined;
+  return useDiaryQuery(
     ['standings', from, to],
-    (sql) =>
-      Promise.all([
-        getEntrySummaries(sql, from, to),
-        getDeliveriesBetween(sql, from, to),
-        getDrawResultsBetween(sql, from, to),
-        getPurchasesBetween(sql, from, to)
-      ]),
+    async (sql) => {
+      const { getFacts } = await getStoredWeeks(sql, getWeekId(from), getWeekId(to));
+      return getPeriodWeekIds(period).map(getFacts);
+    },
     { enabled }
   );
-  if (!records) return undefined;
-
-  const [entries, deliveries, results, purchases] = records;
-  return (weekId) => {
-    const balls = getWeekDates(weekId).map(
-      (date) => entries.find((entry) => entry.date === date)?.ball ?? null
-    );
-    const deliveredAt = deliveries.find(({ id }) => id === weekId)?.deliveredAt ?? null;
-    return {
-      week: createWeek(weekId, balls, deliveredAt, moment),
-      result: results.find((result) => result.weekId === weekId),
-      won: purchases.find((purchase) => purchase.weekId === weekId)?.won ?? 0
-    };
-  };
 };
 
 export default useWeekStandings;

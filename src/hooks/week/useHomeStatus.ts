@@ -29,7 +29,7 @@ const useHomeStatus = (weeks: IRecentWeeks): IHomeStatus => {
       ? router.navigate(target.screen, { date: target.date })
       : router.navigate(target.screen, { weekId: target.weekId });
 
-  return { status, ...formatHomeStatus(status, thisWeek, moment), handleFollow };
+  return { status, ...formatHomeStatus(status, weeks, moment), handleFollow };
 };
 
 export default useHomeStatus;

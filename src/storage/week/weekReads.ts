@@ -37,24 +37,33 @@ export const getStoredDays = async (sql: TSql, from: string, to: string): Promis
   return { entries, draftDates, diaryStart };
 };
 
-/** All that This Week shows, in one turn at the database. */
-export const getRecentWeeks = async (
+interface IStoredWeeks extends IStoredDays {
+  getFacts: (weekId: string) => IWeekFacts;
+}
+
+/** All that is stored about a run of weeks, in one turn at the database. */
+export const getStoredWeeks = async (
   sql: TSql,
-  weekId: string
-): Promise<IRecentWeeks & IStoredDays> => {
-  const lastWeekId = addDays(weekId, -DAYS_IN_WEEK);
+  first: string,
+  last: string
+): Promise<IStoredWeeks> => {
   const [days, deliveries, results, purchases] = await Promise.all([
-    getStoredDays(sql, lastWeekId, getSaturday(weekId)),
-    getDeliveriesBetween(sql, lastWeekId, weekId),
-    getDrawResultsBetween(sql, lastWeekId, weekId),
-    getPurchasesBetween(sql, lastWeekId, weekId)
+    getStoredDays(sql, first, getSaturday(last)),
+    getDeliveriesBetween(sql, first, last),
+    getDrawResultsBetween(sql, first, last),
+    getPurchasesBetween(sql, first, last)
   ]);
   const getFacts = (id: string): IWeekFacts => {
+    const dates = getWeekDates(id);
+    const balls = dates.map(
+      (date) => days.entries.find((each) => each.date === date)?.ball ?? null
+    );
     const delivery = deliveries.find((each) => each.id === id);
     return {
       id,
-      balls: getWeekDates(id).map(
-        (date) => days.entries.find((entry) => entry.date === date)?.ball ?? null
+      balls,
+      draftDates: dates.filter(
+        (date, day) => balls[day] === null && days.draftDates.includes(date)
       ),
       deliveredAt: delivery?.deliveredAt ?? null,
       isOpened: delivery?.isOpened ?? false,
@@ -62,5 +71,15 @@ export const getRecentWeeks = async (
       purchase: purchases.find((each) => each.weekId === id) ?? null
     };
   };
+  return { ...days, getFacts };
+};
+
+/** All that This Week shows. */
+export const getRecentWeeks = async (
+  sql: TSql,
+  weekId: string
+): Promise<IRecentWeeks & IStoredDays> => {
+  const lastWeekId = addDays(weekId, -DAYS_IN_WEEK);
+  const { getFacts, ...days } = await getStoredWeeks(sql, lastWeekId, weekId);
   return { ...days, thisWeek: getFacts(weekId), lastWeek: getFacts(lastWeekId) };
 };

@@ -1,12 +1,13 @@
+import { MAIN_COUNT } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
-import type { IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
+import type { IRecentWeeks } from '@/lib/types/diary/IRecentWeeks';
 import type { THomeStatus } from '@/lib/types/diary/THomeStatus';
 import type { IMoment } from '@/lib/types/IMoment';
 import { addDays, getLocalDate, getWeekdayIndex } from '@/utils/dateUtils';
 import { getDrawNumber } from '@/utils/drawUtils';
 import { formatList, formatLocalTime, formatWeekday } from '@/utils/formatUtils';
 import { formatOutcome } from '@/utils/outcomeUtils';
-import { getEnvelopeInstant, getIssuedBalls, getSixNumbers } from '@/utils/weekUtils';
+import { getEnvelopeInstant, getIssuedBalls, isBeforeDiary } from '@/utils/weekUtils';
 
 export interface IStatusWords {
   label: string;
@@ -42,30 +43,43 @@ const formatSoon = (instant: number, now: IMoment): string => {
 };
 
 /** "Tuesday and today", or "4 earlier days and today" */
-const formatDays = (dates: string[], today: string): string => {
+const formatDays = (dates: string[], today: string, diaryStart: string | null): string => {
   const earlier = dates.filter((date) => date !== today);
-  const names =
-    earlier.length > MOST_NAMED_DAYS
-      ? [words.earlierDays(earlier.length)]
-      : earlier.map(formatWeekdayOf);
+  if (earlier.length > MOST_NAMED_DAYS) {
+    const wereMissed = !earlier.some((date) => isBeforeDiary(date, diaryStart));
+    const count = words[wereMissed ? 'missedDays' : 'earlierDays'](earlier.length);
+    return dates.includes(today) ? words.countAndToday(count) : count;
+  }
+  const names = earlier.map(formatWeekdayOf);
   if (!dates.includes(today)) return formatList(names);
   return names.length > 0 ? words.andToday(names) : words.today;
 };
 
+/** What is still to be written, while none of it locks tonight. */
+const formatOwed = (dates: string[], today: string, diaryStart: string | null): string => {
+  const earlier = dates.filter((date) => date !== today);
+  if (earlier.length === 0) return words.writeToday;
+  if (earlier.every((date) => isBeforeDiary(date, diaryStart))) return words.invitation;
+  return words.owed(formatDays(dates, today, diaryStart));
+};
+
+const formatProgress = (balls: (number | null)[]): string => {
+  const toGo = MAIN_COUNT - getIssuedBalls(balls.slice(0, MAIN_COUNT)).length;
+  if (toGo > 0) return WORDING.week.toGo(toGo);
+  return balls.includes(null) ? words.saturdayNeeded : words.allWritten;
+};
+
 export const formatHomeStatus = (
   status: THomeStatus,
-  thisWeek: Pick<IWeekFacts, 'id' | 'balls'>,
+  { thisWeek, diaryStart }: IRecentWeeks,
   moment: IMoment
 ): IStatusWords => {
   const { owedDates, locksAt } = status;
   const today = getLocalDate(moment);
-  const owedDays = formatDays(owedDates, today);
-  const owed = owedDates[0] === today ? words.writeToday : words.owed(owedDays);
-  const locking = words.locking(owedDays, owedDates.length);
+  const locking = words.locking(formatDays(owedDates, today, diaryStart), owedDates.length);
   const timeLeft = locksAt === null ? '' : formatTimeLeft(locksAt, moment);
-  const written = getIssuedBalls(thisWeek.balls).length;
-  const needsOnlySaturday = getSixNumbers(thisWeek.balls).length === written && written > 0;
-  const progress = needsOnlySaturday ? words.saturdayNeeded : words.written(written);
+  const deadline = `${locking} · ${words.left(timeLeft)}`;
+  const progress = formatProgress(thisWeek.balls);
   const untilEnvelope = formatTimeLeft(getEnvelopeInstant(thisWeek.id, moment.zone), moment);
   // Last week may never be dealt with, so it must not hide this week's countdown.
   const nextCountdown = words.nextCountdown(untilEnvelope);
@@ -75,7 +89,7 @@ export const formatHomeStatus = (
     case 'yesterday':
       return {
         label: words.yesterday(formatWeekdayOf(status.date)),
-        note: locksAt === null ? words.yesterdayNote : `${locking} · ${words.left(timeLeft)}`
+        note: locksAt === null ? words.yesterdayNote : deadline
       };
     case 'locking':
       return { label: locking, note: words.lockingNote(timeLeft) };
@@ -89,12 +103,12 @@ export const formatHomeStatus = (
     case 'countdown':
       return {
         label: words.countdown(untilEnvelope),
-        note: owedDates.length > 0 ? owed : progress
+        note: owedDates.length > 0 ? formatOwed(owedDates, today, diaryStart) : progress
       };
     case 'noLine':
     case 'firstLine': {
-      const { label, note, todayOpen } = words[status.kind];
-      return { label, note: status.target ? todayOpen : note };
+      const { label, note } = words[status.kind];
+      return { label, note: locksAt === null ? note : deadline };
     }
     case 'envelope':
       return status.weekId === thisWeek.id

@@ -1,7 +1,8 @@
+import { MAIN_COUNT } from '@/lib/constants/lottery';
 import type { IRecentWeeks, IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
 import type { THomeStatus, THomeTarget, TNextStep } from '@/lib/types/diary/THomeStatus';
 import type { IMoment } from '@/lib/types/IMoment';
-import { addDays, getInstantAt, getLocalDate } from '@/utils/dateUtils';
+import { addDays, getInstantAt, getLocalDate, getWeekdayIndex } from '@/utils/dateUtils';
 import { getDrawInstant, getSalesCloseInstant } from '@/utils/drawUtils';
 import {
   createWeek,
@@ -13,6 +14,8 @@ import {
   isLineLost,
   isLockingTonight
 } from '@/utils/weekUtils';
+
+const FRIDAY = 5;
 
 const isDelivered = ({ id, balls, deliveredAt }: IWeekFacts, moment: IMoment): boolean =>
   createWeek(id, balls, deliveredAt, moment).status === 'delivered';
@@ -36,7 +39,7 @@ const getDeliveredStep = (week: IWeekFacts, { instant }: IMoment): TNextStep => 
 
 /** What a line that can still be finished needs next. The first case that fits is the most urgent. */
 const getOpenStep = (
-  { thisWeek, lastWeek }: IRecentWeeks,
+  thisWeek: IWeekFacts,
   { owedDates, locksAt }: Pick<THomeStatus, 'owedDates' | 'locksAt'>,
   moment: IMoment
 ): TNextStep => {
@@ -53,33 +56,45 @@ const getOpenStep = (
   if (locksAt !== null) {
     return { kind: hasSixNumbers ? 'saturday' : 'locking', target: write(owedDates[0]) };
   }
-  if (isDelivered(lastWeek, moment)) {
-    // A result that is known stays only until the new line has its first ball, or its first day ends.
-    const isNewWeekUntouched = today === thisWeek.id && owedDates.length > 0;
-    if (!lastWeek.result || isNewWeekUntouched) return getDeliveredStep(lastWeek, moment);
-  }
   return {
     kind: 'countdown',
     target: hasSixNumbers ? toNumbers : write(owedDates.includes(today) ? today : owedDates[0])
   };
 };
 
+/** Last week's envelope or result comes first only while this week is neither behind nor near its end. */
+export const isStatusOfLastWeek = (
+  { thisWeek, lastWeek }: IRecentWeeks,
+  today: string
+): boolean => {
+  const [firstUnwritten] = getUnwrittenDates(thisWeek.id, thisWeek.balls.slice(0, MAIN_COUNT));
+  if (
+    lastWeek.balls.includes(null) ||
+    !firstUnwritten ||
+    firstUnwritten < today ||
+    getWeekdayIndex(today) >= FRIDAY
+  )
+    return false;
+  // A result that is known stays only until the new line has its first ball.
+  return !lastWeek.result || firstUnwritten === thisWeek.id;
+};
+
 /** The next thing to do in the week that holds `moment`, with its real deadline. */
 export const getHomeStatus = (weeks: IRecentWeeks, moment: IMoment): THomeStatus => {
-  const { thisWeek, diaryStart } = weeks;
+  const { thisWeek, lastWeek, diaryStart } = weeks;
   const today = getLocalDate(moment);
-  const tomorrow = addDays(today, 1);
-  const unwritten = getUnwrittenDates(thisWeek.id, thisWeek.balls);
-  const nothingOwed = { owedDates: [], locksAt: null };
+  const owedDates = getUnwrittenDates(thisWeek.id, thisWeek.balls).filter((date) =>
+    isFillable(getDayAccess(date, today))
+  );
+  const isLocking = owedDates.some((date) => isLockingTonight(date, today));
+  const locksAt = isLocking ? getInstantAt(addDays(today, 1), 0, moment.zone) : null;
+  const owed = { owedDates, locksAt };
 
-  if (isDelivered(thisWeek, moment))
-    return { ...nothingOwed, ...getDeliveredStep(thisWeek, moment) };
+  if (isDelivered(thisWeek, moment)) return { ...owed, ...getDeliveredStep(thisWeek, moment) };
+  if (isStatusOfLastWeek(weeks, today)) return { ...owed, ...getDeliveredStep(lastWeek, moment) };
   if (isLineLost(thisWeek.id, thisWeek.balls, today)) {
     const kind = (diaryStart ?? today) < today ? 'noLine' : 'firstLine';
-    return { ...nothingOwed, kind, target: write(unwritten.find((date) => date === today)) };
+    return { ...owed, kind, target: write(owedDates[0]) };
   }
-  const owedDates = unwritten.filter((date) => isFillable(getDayAccess(date, today)));
-  const isLocking = owedDates.some((date) => isLockingTonight(date, today));
-  const owed = { owedDates, locksAt: isLocking ? getInstantAt(tomorrow, 0, moment.zone) : null };
-  return { ...owed, ...getOpenStep(weeks, owed, moment) };
+  return { ...owed, ...getOpenStep(thisWeek, owed, moment) };
 };

@@ -5,32 +5,38 @@ import Ball from '@/components/balls/Ball';
 import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
+import { SATURDAY } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
-import { useToday } from '@/providers/ClockProvider';
+import type { IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
+import { useMoment } from '@/providers/ClockProvider';
 import { formatWeekRange } from '@/utils/formatUtils';
-import { formatStanding, type IWeekStanding } from '@/utils/weekStanding';
+import { formatStanding } from '@/utils/weekStanding';
+import { getSixNumbers } from '@/utils/weekUtils';
 
 interface IWeekRowProps {
   weekId: string;
   /** Undefined while it loads. */
-  standing: IWeekStanding | undefined;
+  standing: IWeekFacts | undefined;
   onPress: () => void;
 }
 
 const BALL_SIZE = 22;
 
-/** A week of the month, with its line and what it came to. */
+/** A week of the month, with its numbers and what it came to. */
 const WeekRow = ({ weekId, standing, onPress }: IWeekRowProps): ReactElement => {
-  const today = useToday();
+  const moment = useMoment();
   const range = formatWeekRange(weekId);
-  const outcome = standing ? formatStanding(standing, today) : '';
-  const { mainNumbers = [], bonus } = standing?.week ?? {};
+  const outcome = standing ? formatStanding(standing, moment) : '';
+  const sixNumbers = getSixNumbers(standing?.balls ?? []);
+  const bonus = standing?.balls[SATURDAY];
+  const hasNumbers = sixNumbers.length > 0;
+  const line = bonus
+    ? WORDING.calendar.line(sixNumbers, bonus)
+    : WORDING.week.line.openNumbers(sixNumbers.join(', '));
   return (
     <Tappable
       testID={`calendar-week-${weekId}`}
-      aria-label={[range, bonus && WORDING.calendar.line(mainNumbers, bonus), outcome]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[range, hasNumbers && line, outcome].filter(Boolean).join(', ')}
       className="min-h-16 flex-row items-center gap-1 py-2 pl-4 pr-2"
       onPress={onPress}
     >
@@ -39,13 +45,17 @@ const WeekRow = ({ weekId, standing, onPress }: IWeekRowProps): ReactElement => 
           <AppText variant="subtitle" color="ink">
             {range}
           </AppText>
-          {!!bonus && (
+          {hasNumbers && (
             <View className="flex-row items-center gap-0.5">
-              {mainNumbers.map((ball) => (
+              {sixNumbers.map((ball) => (
                 <Ball key={ball} number={ball} size={BALL_SIZE} />
               ))}
-              <AppText variant="label">+</AppText>
-              <Ball number={bonus} size={BALL_SIZE} />
+              {!!bonus && (
+                <>
+                  <AppText variant="label">+</AppText>
+                  <Ball number={bonus} size={BALL_SIZE} />
+                </>
+              )}
             </View>
           )}
         </View>

@@ -8,7 +8,7 @@ export interface IDaySlot {
   entry: IEntrySummary | undefined;
   access: TDayAccess;
   hasDraft: boolean;
-  /** No entry is as old as this day, so it was never missed. */
+  /** Nothing was written on or before this day, so it was never missed. */
   isBeforeDiary: boolean;
 }
 
@@ -16,6 +16,6 @@ export interface IDaySlot {
 export interface IStoredDays {
   entries: IEntrySummary[];
   draftDates: string[];
-  /** The date of the whole diary's oldest entry. */
+  /** The first day on which anything was written. */
   diaryStart: string | null;
 }

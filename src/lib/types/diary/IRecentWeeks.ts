@@ -6,6 +6,8 @@ export interface IWeekFacts {
   id: string;
   /** Seven slots from Sunday; null where the day is unwritten. */
   balls: (number | null)[];
+  /** The unwritten days that have a draft. */
+  draftDates: string[];
   deliveredAt: string | null;
   isOpened: boolean;
   result: IDrawResult | null;
@@ -15,6 +17,6 @@ export interface IWeekFacts {
 export interface IRecentWeeks {
   thisWeek: IWeekFacts;
   lastWeek: IWeekFacts;
-  /** The date of the oldest entry. */
+  /** The first day on which anything was written. */
   diaryStart: string | null;
 }

@@ -17,8 +17,8 @@ export type TNextStep = { target: THomeTarget | null } &
   );
 
 export type THomeStatus = TNextStep & {
-  /** The days that the line still needs and that can be written now. */
+  /** The unwritten days that can be written now. */
   owedDates: string[];
-  /** The coming midnight, if those days lock then and take the line with them. */
+  /** The coming midnight, if those days lock then. */
   locksAt: number | null;
 };

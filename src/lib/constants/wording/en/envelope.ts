@@ -22,7 +22,8 @@ export const envelope = {
     none: 'A day from Sunday to Friday has no entry, so this week has no six numbers.',
     saturday: {
       open: 'Saturday’s entry is still needed, to get the envelope and check the result.',
-      incomplete: 'Saturday has no entry, so this week has no envelope and no result to check.',
+      incomplete:
+        'Saturday has no entry, so this week has no line for the app to rank. A ticket with these numbers still counts: compare it with the official results.',
       complete: 'All seven days are written. The envelope arrives on Saturday at 21:00.',
       delivered: 'All seven days are written, and the envelope has arrived.'
     }

@@ -28,9 +28,6 @@ export const formats = {
   onWeekday: (date: string, weekday: string): string => `${weekday}, ${date}`,
   onShortWeekday: (date: string, weekday: string): string => `${weekday}, ${date}`,
   atTime: (date: string, time: string): string => `${date} at ${time}`,
-  /** A week across New Year takes the year of the date that the year stands beside. */
-  rangeInYear: (range: string, _firstYear: string, lastYear: string): string =>
-    `${range}, ${lastYear}`,
   list: (items: string[]): string =>
     [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and '),
   latitude: (degrees: string, isSouth: boolean): string => `${degrees}° ${isSouth ? 'S' : 'N'}`,

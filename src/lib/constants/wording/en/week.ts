@@ -18,6 +18,8 @@ export const week = {
     tomorrow: 'tomorrow',
     at: (day: string, time: string): string => `${day} at ${time}`,
     earlierDays: (count: number): string => `${count} earlier days`,
+    missedDays: (count: number): string => `${count} missed days`,
+    countAndToday: (count: string): string => `${count} and today`,
     andToday: (days: string[]): string => `${days.join(', ')} and today`,
 
     yesterday: (weekday: string): string => `${weekday} is still unwritten`,
@@ -34,16 +36,15 @@ export const week = {
     nextCountdown: (time: string): string => `Next envelope in ${time}`,
     writeToday: 'Write today to get its ball',
     owed: (days: string): string => `Write ${days} before Saturday`,
-    written: (count: number): string => `${count} of 7 days written`,
+    invitation: 'You can add this week’s earlier days too, until Friday',
+    allWritten: 'All seven days are written',
     noLine: {
       label: 'No line this week',
-      note: 'An earlier day is missing. A new line begins tomorrow.',
-      todayOpen: 'An earlier day is missing. Today can still be written.'
+      note: 'An earlier day is missing. A new line begins tomorrow.'
     },
     firstLine: {
       label: 'Your first line can begin tomorrow',
-      note: 'No line this week: a line runs from Sunday.',
-      todayOpen: 'No line this week, but today can be written.'
+      note: 'No line this week: a line runs from Sunday.'
     },
     arrived: 'Your envelope has arrived',
     lastArrived: 'Last week’s envelope has arrived',
@@ -55,7 +56,15 @@ export const week = {
     uncheckedNote: (draw: string): string => `${draw} · Type in the winning numbers`,
     lastResult: (outcome: string): string => `Last week: ${outcome}`
   },
-  lastEnvelope: 'Last week’s envelope',
+  lastWeek: {
+    envelope: 'Last week’s envelope',
+    sealed: 'Not opened yet',
+    numbers: 'Last week’s six numbers',
+    draft: (weekday: string): string => `Last ${weekday}’s draft`,
+    draftNote: 'The day has locked, but your writing is kept'
+  },
+  noRank: 'No rank without Saturday’s entry',
+  drafts: (count: number): string => (count === 1 ? '1 draft' : `${count} drafts`),
   draft: 'Draft',
   unsavedEdit: 'Unsaved edit',
   slot: {

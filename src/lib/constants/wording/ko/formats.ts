@@ -11,7 +11,6 @@ export const formats: typeof english = {
   onWeekday: (date, weekday) => `${date} ${weekday}`,
   onShortWeekday: (date, weekday) => `${date}(${weekday})`,
   atTime: (date, time) => `${date} ${time}`,
-  rangeInYear: (range, firstYear) => `${firstYear} ${range}`,
   list: (items) => items.join(', '),
   latitude: (degrees, isSouth) => `${isSouth ? '남위' : '북위'} ${degrees}°`,
   longitude: (degrees, isWest) => `${isWest ? '서경' : '동경'} ${degrees}°`

@@ -1,11 +1,11 @@
 import type { share as english } from '../en/share';
 
 export const share: typeof english = {
-  dayTitle: '하루 공유',
-  weekTitle: '한 주 공유',
+  dayTitle: '일기 공유',
+  weekTitle: '한 주 기록 공유',
   noEntry: '이날은 일기가 없어서 카드를 만들 수 없어요.',
   notDelivered: '봉투가 오면 카드를 만들 수 있어요.',
-  noLine: '일기가 빠진 날이 있어서 카드를 만들 수 없는 주예요.',
+  noLine: '일기를 쓰지 않은 날이 있어서 이 주는 카드를 만들 수 없어요.',
   styles: '카드 스타일',
   quotedDay: '문장을 가져올 요일',
   preview: (style) => `${style} 카드 미리 보기`,
@@ -20,7 +20,7 @@ export const share: typeof english = {
   lineNames: { receipt: '영수증', balls: '공', collage: '콜라주', quote: '한 문장' },
   storyNames: {
     photo: '사진',
-    instant: '즉석 사진',
+    instant: '즉석사진',
     magazine: '잡지',
     lucky: '행운',
     film: '필름',
@@ -39,7 +39,7 @@ export const share: typeof english = {
 
   print: {
     myLine: '번호로 남은 한 주',
-    myWeek: '일곱 날의 기록',
+    myWeek: '일주일의 기록',
     myQuote: '한 문장으로 남은 한 주',
     luckyNumber: '나의 행운 번호',
     capitals: (text) => text,
@@ -53,7 +53,7 @@ export const share: typeof english = {
     seat: '좌석',
     masthead: (weekday) => `${weekday} 신문`,
     edition: '석간',
-    sideA: '앞면',
-    medium: '평범한 하루에 빛'
+    sideA: 'A면',
+    medium: '평범한 하루, 빛으로 기록'
   }
 };

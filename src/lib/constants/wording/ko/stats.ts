@@ -2,7 +2,7 @@ import type { stats as english } from '../en/stats';
 
 export const stats: typeof english = {
   empty: '당첨을 확인하면 통계를 볼 수 있어요',
-  checked: (count) => `${count}주 확인`,
+  checked: (count) => `지금까지 ${count}회 확인`,
   spent: '구매 금액',
   won: '당첨금',
   net: '손익',
@@ -15,7 +15,7 @@ export const stats: typeof english = {
   later: '다음 기간',
   topNumbers: '자주 맞힌 번호',
   times: (count) => `×${count}`,
-  timesMatched: (ball, count) => `${ball}번, ${count}차례 일치`,
+  timesMatched: (ball, count) => `${ball}번, ${count}회 일치`,
   noMatches: '아직 맞힌 번호가 없어요',
   winningWeeks: '당첨된 주',
   noWins: '아직 당첨된 주가 없어요',

@@ -3,8 +3,8 @@ import type { week as english } from '../en/week';
 export const week: typeof english = {
   title: '이번 주',
   line: {
-    label: (days) => (days.length > 0 ? `한 주의 공: ${days.join(', ')}` : '아직 공이 없어요'),
-    openNumbers: (numbers) => `여섯 번호: ${numbers}`
+    label: (days) => (days.length > 0 ? `모은 공: ${days.join(', ')}` : '아직 모은 공이 없어요'),
+    openNumbers: (numbers) => `내 번호: ${numbers}`
   },
   toGo: (count) => `${count}개만 더 모으면 번호 6개가 완성돼요`,
   status: {
@@ -15,37 +15,37 @@ export const week: typeof english = {
     today: '오늘',
     tomorrow: '내일',
     at: (day, time) => `${day} ${time}`,
-    earlierDays: (count) => `빠진 ${count}일분`,
-    // A weekday and a count of days both end in a consonant, so the particle is always 과.
+    earlierDays: (count) => `지난 ${count}일 치`,
+    missedDays: (count) => `밀린 ${count}일 치`,
+    countAndToday: (count) => `${count}와 오늘`,
     andToday: (days) => `${days.join(', ')}과 오늘`,
 
-    yesterday: (weekday) => `${weekday} 일기가 아직 비어 있어요`,
-    yesterdayNote: '자정이 지났어요. 눌러서 어제 일기를 써요.',
-    locking: (days) => `${days} 일기가 자정에 잠겨요`,
-    lockingNote: (time) => `${time} 남음 · 다 써야 한 줄이 돼요`,
+    yesterday: (weekday) => `${weekday} 일기를 아직 안 썼어요`,
+    yesterdayNote: '자정이 지났어요. 어제 일기부터 써 볼까요?',
+    locking: (days) => `${days} 일기는 자정까지만 쓸 수 있어요`,
+    lockingNote: (time) => `${time} 남음 · 다 써야 번호 6개가 완성돼요`,
     sales: (when) => `${when}에 판매가 마감돼요`,
-    saturdayNeeded: '토요일에도 써야 봉투를 받고 당첨을 확인해요',
-    saturdayToday: '오늘 일기를 자정까지 써야 봉투를 받고 당첨도 확인해요',
-    saturday: '오늘 일기를 자정까지 써 주세요',
-    saturdayNote: (time) => `${time} 남음 · 봉투와 당첨 확인에 필요해요`,
+    saturdayNeeded: '토요일까지 써야 봉투를 받고 당첨도 확인할 수 있어요',
+    saturdayToday: '오늘 일기를 자정까지 써야 봉투를 받고 당첨도 확인할 수 있어요',
+    saturday: '오늘 일기는 자정까지만 쓸 수 있어요',
+    saturdayNote: (time) => `${time} 남음 · 써야 봉투를 받고 당첨도 확인할 수 있어요`,
     countdown: (time) => `봉투 도착까지 ${time}`,
     nextCountdown: (time) => `다음 봉투까지 ${time}`,
     writeToday: '오늘 일기를 쓰고 공을 받아 보세요',
     owed: (days) => `${days} 일기는 금요일까지 쓸 수 있어요`,
-    written: (count) => `7일 중 ${count}일을 썼어요`,
+    invitation: '이번 주의 지난 날들도 금요일까지 채울 수 있어요',
+    allWritten: '7일을 모두 썼어요',
     noLine: {
-      label: '한 줄을 못 채운 주예요',
-      note: '빠진 날이 있어요. 내일 새 줄이 시작돼요.',
-      todayOpen: '빠진 날이 있어요. 오늘 일기는 쓸 수 있어요.'
+      label: '이번 주는 번호를 다 모으지 못했어요',
+      note: '쓰지 않은 날이 있어요. 내일부터 새로 모아요.'
     },
     firstLine: {
-      label: '첫 줄은 내일 시작돼요',
-      note: '한 줄은 일요일부터 토요일까지 채워요.',
-      todayOpen: '한 줄은 일요일부터 채워요. 오늘 일기는 쓸 수 있어요.'
+      label: '번호는 내일부터 모아요',
+      note: '일요일부터 토요일까지 하루에 하나씩 모아요.'
     },
     arrived: '봉투가 도착했어요',
     lastArrived: '지난주 봉투가 도착했어요',
-    arrivedNote: '눌러서 열어 보세요',
+    arrivedNote: '지금 열어 보세요',
     awaitingDraw: (when) => `${when}쯤 추첨해요`,
     awaitingDrawNote: '추첨이 끝나면 당첨을 확인할 수 있어요',
     unchecked: '당첨을 확인해 보세요',
@@ -53,13 +53,21 @@ export const week: typeof english = {
     uncheckedNote: (draw) => `${draw} 당첨 번호를 입력하면 돼요`,
     lastResult: (outcome) => `지난주 결과: ${outcome}`
   },
-  lastEnvelope: '지난주 봉투',
+  lastWeek: {
+    envelope: '지난주 봉투',
+    sealed: '아직 열어 보지 않았어요',
+    numbers: '지난주 내 번호',
+    draft: (weekday) => `쓰다 만 지난주 ${weekday} 일기`,
+    draftNote: '쓸 수 있는 기간은 지났지만 내용은 남아 있어요'
+  },
+  noRank: '토요일 일기가 없어 등수는 안 나와요',
+  drafts: (count) => `임시 저장 ${count}개`,
   draft: '임시 저장',
   unsavedEdit: '수정 중',
   slot: {
     empty: '오늘 일기 쓰기',
     backfillable: '금요일까지 쓸 수 있어요',
-    lastChance: '오늘까지 쓸 수 있어요',
+    lastChance: '오늘까지만 쓸 수 있어요',
     bonus: '보너스 공',
     closed: '쓰지 않은 날',
     beforeDiary: '일기를 시작하기 전'
@@ -67,8 +75,8 @@ export const week: typeof english = {
   slotState: {
     empty: '비어 있음',
     backfillable: '아직 쓸 수 있음',
-    future: '잠김',
-    closed: '잠김'
+    future: '아직 쓸 수 없음',
+    closed: '쓸 수 있는 기간이 지남'
   },
   whyLocked: {
     future: (day) => `${day} 일기는 그날이 되면 쓸 수 있어요.`,
