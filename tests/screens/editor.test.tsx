@@ -374,5 +374,5 @@ test('the seventh ball stays longer than a day’s, and then leads to This Week 
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(screen.getByTestId('ball-arrival')).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(5000));
-  expect(screen.getByTestId('week-status')).toHaveTextContent(/7 of 7/);
+  expect(screen.getByTestId('week-status')).toHaveTextContent(/All seven days are written/);
 });

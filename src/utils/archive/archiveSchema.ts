@@ -9,7 +9,7 @@ import { photoSchema } from '@/lib/photoSchema';
 
 import { isWeekId } from '../dateUtils';
 import { amountSchema, ballSchema, ticketsSchema } from '../recordSchemas';
-import { countCharacters, getStorableText, isBlank } from '../textUtils';
+import { countCharacters, getStorableText } from '../textUtils';
 
 type TRawIssue = z.core.$ZodRawIssue;
 
@@ -57,7 +57,8 @@ const entry = z.object({
   id,
   date,
   weekId: date,
-  body: getLimitedText(MAX_BODY_LENGTH).refine((body) => !isBlank(body), faults.blank),
+  // Not `isBlank`: earlier releases completed a body of invisible characters.
+  body: getLimitedText(MAX_BODY_LENGTH).refine((body) => body.trim() !== '', faults.blank),
   writtenAt: datetime,
   ball: ballSchema,
   ballIndex: z.int().min(0).max(SATURDAY),
