@@ -32,6 +32,9 @@ const bookmarksAtom = atom<Record<string, { offset: number; fraction?: number; b
 /** The position in a day that was deleted while it was being read. Undo leads back there. */
 const deletedAtom = atom<IPosition | null>(null);
 
+/** Where reading was before the handle was first dragged. */
+export const wayBackAtom = atom<IPosition | null>(null);
+
 export const dateAtom = atom((get) => get(positionAtom).date);
 export const weekIdAtom = atom((get) => getWeekId(get(dateAtom)));
 /** -1 while a far-off day loads. */

@@ -1,28 +1,40 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { jumpsAtom, moveAtom, pageAtom, pagesAtom, positionAtom } from '@/atoms/readerAtoms';
 import { type IChrome, showChrome } from '@/hooks/reader/chrome';
 import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
+import useRowSpace from '@/hooks/reader/continuous/useRowSpace';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
 import type { IReading } from '@/utils/reader/continuous/IStrip';
 import { getPin, getPosition, getRows } from '@/utils/reader/continuous/rows';
+import { getLeadHeight } from '@/utils/reader/continuous/rowSizes';
 
 import StackedRow from './StackedRow';
 import Strip from './strip/Strip';
 
+interface IContinuousModeProps {
+  chrome: IChrome;
+  /** How far a finger scrolled while the reader was opening. */
+  pushed?: SharedValue<number>;
+}
+
 /** The diary as one scroll. It opens at the reader's position, and from then on moves it. */
-const ContinuousMode = ({ chrome }: { chrome: IChrome }): ReactElement => {
+const ContinuousMode = ({ chrome, pushed }: IContinuousModeProps): ReactElement => {
   const store = useReaderStore();
   const pages = useReaderValue(pagesAtom);
+  const space = useRowSpace();
   const guessHeight = useRowGuess();
   const { top, bottom } = useSafeAreaInsets();
   const [jumps] = useState(() => store.get(jumpsAtom));
   const wasOnwards = useRef(false);
 
-  const rows = pages.flatMap(getRows);
+  const rows = pages
+    .flatMap(getRows)
+    .filter(({ kind, page }) => kind !== 'lead' || getLeadHeight(page.day, space) > 0);
   const content = {
     rows,
     guessHeight,
@@ -48,6 +60,7 @@ const ContinuousMode = ({ chrome }: { chrome: IChrome }): ReactElement => {
       testID="reader-scroller"
       style={{ marginTop: top }}
       content={content}
+      pushed={pushed}
       RowView={StackedRow}
       getStart={() => getPin(rows, store.get(pageAtom), store.get(positionAtom))}
       onRead={handleRead}

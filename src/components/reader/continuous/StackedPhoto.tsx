@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type GestureResponderEvent, useWindowDimensions } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
-import PhotoFacts from '@/components/reader/parts/PhotoFacts';
 import Picture from '@/components/reader/parts/Picture';
-import { column } from '@/components/reader/writing/column';
-import Passage from '@/components/reader/writing/Passage';
 import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import useRouter from '@/hooks/useRouter';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { getPhotoSize } from '@/utils/reader/continuous/rowSizes';
 import { describePhoto } from '@/utils/reader/pageNames';
-import { isBlank } from '@/utils/textUtils';
+import { isLongCaption } from '@/utils/reader/paragraphUtils';
 
 import Panorama from './Panorama';
+import StackedCaption from './StackedCaption';
 
 interface IStackedPhotoProps {
   page: IPhotoPage;
   isSharp: boolean;
 }
+
+type TTap = Partial<Record<'locationX' | 'locationY' | 'offsetX' | 'offsetY', number>>;
 
 /** Its height comes from the stored size, so loading moves nothing. */
 const StackedPhoto = ({ page, isSharp }: IStackedPhotoProps): ReactElement => {
@@ -27,13 +27,21 @@ const StackedPhoto = ({ page, isSharp }: IStackedPhotoProps): ReactElement => {
   const { day, photo } = page;
   const size = getPhotoSize(photo, screen);
 
+  const handlePress = (event?: GestureResponderEvent): void => {
+    // A phone's touch has a location, a browser's click an offset, and a key's press neither.
+    const tap: TTap = event?.nativeEvent ?? {};
+    const [x, y] = [tap.locationX ?? tap.offsetX ?? 0, tap.locationY ?? tap.offsetY ?? 0];
+    const at = size.height > size.width ? y / size.height : x / size.width;
+    router.navigate('Photo', { date: day.date, photoId: photo.id, at });
+  };
+
   const picture = (
     <Tappable
       aria-label={describePhoto(page)}
       testID={`reader-photo-${photo.id}`}
       unstable_pressDelay={120}
       style={[size, { alignSelf: 'center' }]}
-      onPress={() => router.navigate('Photo', { date: day.date, photoId: photo.id })}
+      onPress={handlePress}
     >
       <Picture fileUri={photo.fileUri} detail={isSharp ? 'screen' : 'thumbnail'} />
     </Tappable>
@@ -42,12 +50,7 @@ const StackedPhoto = ({ page, isSharp }: IStackedPhotoProps): ReactElement => {
   return (
     <>
       {size.width > screen.width ? <Panorama>{picture}</Panorama> : picture}
-      <View className="pb-2" style={column}>
-        {!isBlank(photo.caption) && (
-          <Passage selectable variant="caption" text={photo.caption} className="-mb-2 pt-3" />
-        )}
-        <PhotoFacts date={day.date} photo={photo} />
-      </View>
+      {!isLongCaption(photo.caption) && <StackedCaption page={page} text={photo.caption} />}
     </>
   );
 };

@@ -1,11 +1,10 @@
-import { useAtomValue } from 'jotai';
 import { type ReactElement, use } from 'react';
 import type { TextProps } from 'react-native';
 
-import { readerTextScaleAtom } from '@/atoms/settingAtoms';
 import AppText from '@/components/text/AppText';
 import MarkedText from '@/components/text/MarkedText';
 import { getTextLength } from '@/device/views/views';
+import useTextScale from '@/hooks/reader/continuous/useTextScale';
 import { MAX_TEXT_SCALE, TYPE_SCALE } from '@/lib/constants/typeScale';
 import { MarksContext } from '@/providers/ReaderContext';
 
@@ -24,7 +23,7 @@ const Passage = ({
   ...rest
 }: IPassageProps): ReactElement => {
   const marks = use(MarksContext);
-  const scale = useAtomValue(readerTextScaleAtom) * enlargement;
+  const scale = useTextScale() * enlargement;
   const { size, leading } = TYPE_SCALE[variant];
   const scaled = scale !== 1 && {
     fontSize: getTextLength(size * scale, MAX_TEXT_SCALE),

@@ -3,12 +3,11 @@ import { useRef, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
-import { dateAtom, jumpAtom, positionAtom } from '@/atoms/readerAtoms';
-import useDiaryQuery from '@/hooks/useDiaryQuery';
-import type { IPosition } from '@/lib/types/reader/IPosition';
+import { dateAtom, jumpAtom, positionAtom, wayBackAtom } from '@/atoms/readerAtoms';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
 import { useServices } from '@/providers/ServicesProvider';
-import { getWrittenDates } from '@/storage/readerStorage';
+
+import useWrittenDates from './useWrittenDates';
 
 interface IDayHandle {
   gesture: PanGesture;
@@ -17,15 +16,12 @@ interface IDayHandle {
   date: string;
   place: number;
   isHeld: boolean;
-  /** Whether the track is too short to reach every day without the slower gear. */
+  /** Whether the track is too short to reach every day without sliding left. */
   isCoarse: boolean;
-  /** Where reading was before the handle was first dragged. */
-  wayBack: IPosition | null;
   handleStep: (step: number) => void;
-  handleWayBack: (isTaken: boolean) => void;
 }
 
-// With the finger this far from the handle, each day takes the same stretch however long the diary.
+// With the finger this far left of the handle, it moves day by day however long the diary is.
 const FINE_GEAR_FROM = 60;
 const FINE_POINTS_A_DAY = 12;
 /** A tap wobbles by less than this, which in a long diary would be months. */
@@ -36,16 +32,13 @@ const useDayHandle = (trackLength: number): IDayHandle => {
   const store = useReaderStore();
   const dateInView = useReaderValue(dateAtom);
   const { haptics } = useServices().device;
-  const dates =
-    useDiaryQuery(['writtenDates'], getWrittenDates, { structuralSharing: false }) ?? [];
+  const dates = useWrittenDates();
   const [held, setHeld] = useState<number | null>(null);
-  const [left, setLeft] = useState<IPosition | null>(null);
   // Touches come faster than renders, and a shared value would answer late on a phone.
   const drag = useRef({ place: 0, hasMoved: false });
 
   const inView = Math.max(0, dates.indexOf(dateInView));
   const pointsADay = trackLength / Math.max(1, dates.length - 1);
-  const wayBack = left && left.date !== dateInView && dates.includes(left.date) ? left : null;
 
   const handleBegin = useLatestCallback((): void => {
     drag.current = { place: inView, hasMoved: false };
@@ -68,7 +61,9 @@ const useDayHandle = (trackLength: number): IDayHandle => {
   const handleEnd = useLatestCallback((_: unknown, isLifted: boolean): void => {
     const date = dates[Math.round(drag.current.place)];
     if (!isLifted || !drag.current.hasMoved || !date || date === dateInView) return;
-    setLeft(wayBack ?? store.get(positionAtom));
+    store.set(wayBackAtom, (left) =>
+      left && left.date !== dateInView && dates.includes(left.date) ? left : store.get(positionAtom)
+    );
     store.set(jumpAtom, { date });
   });
 
@@ -87,7 +82,6 @@ const useDayHandle = (trackLength: number): IDayHandle => {
 
   return {
     gesture,
-    wayBack,
     count: dates.length,
     date: dates[held ?? inView] ?? dateInView,
     place: held ?? inView,
@@ -96,10 +90,6 @@ const useDayHandle = (trackLength: number): IDayHandle => {
     handleStep: (step) => {
       const date = dates[inView + step];
       if (date) store.set(jumpAtom, { date });
-    },
-    handleWayBack: (isTaken) => {
-      if (isTaken && wayBack) store.set(jumpAtom, wayBack);
-      setLeft(null);
     }
   };
 };

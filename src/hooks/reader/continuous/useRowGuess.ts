@@ -1,17 +1,12 @@
-import { useAtomValue } from 'jotai';
-import { useWindowDimensions } from 'react-native';
-
-import { readerTextScaleAtom } from '@/atoms/settingAtoms';
-import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import { guessRowHeight } from '@/utils/reader/continuous/rowSizes';
 import type { TRow } from '@/utils/reader/continuous/TRow';
 
+import useRowSpace from './useRowSpace';
+
 /** Guesses a row's height on this screen, at this text size. */
 const useRowGuess = (): ((row: TRow) => number) => {
-  const width = useReaderWidth();
-  const { height, fontScale } = useWindowDimensions();
-  const textScale = useAtomValue(readerTextScaleAtom) * fontScale;
-  return (row) => guessRowHeight(row, { width, height }, textScale);
+  const space = useRowSpace();
+  return (row) => guessRowHeight(row, space);
 };
 
 export default useRowGuess;

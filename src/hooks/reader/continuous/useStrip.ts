@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit/predicate';
 import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
@@ -15,9 +14,10 @@ import type {
   IStripContent,
   IStripFrame
 } from '@/utils/reader/continuous/IStrip';
-import { getFrame, getReading } from '@/utils/reader/continuous/stripFrame';
+import { getFrame, getReading, isOutdated } from '@/utils/reader/continuous/stripFrame';
 import {
   changeContent,
+  isRushing,
   measureRow,
   measureView,
   openStrip
@@ -42,44 +42,63 @@ interface IStripState {
   handleRowHeight: (key: string, height: number) => void;
 }
 
-/** Feeds a strip its scroll and layout events, and renders only when what is drawn changes. */
+type TChange = (strip: IStrip) => IStrip;
+
+/**
+ * Feeds a strip its scroll and layout events. A phone pays for every commit, so the strip is drawn
+ * only when it is out of date near the view, or when a new page makes the header commit anyway.
+ */
 const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStripState => {
   const window = useWindowDimensions();
-  const [opened] = useState(() => openStrip(content, getStart(), window.height));
-  const [frame, setFrame] = useState(() => getFrame(opened));
-  const latest = useRef({ strip: opened, frame });
+  const [drawn, setDrawn] = useState(() => openStrip(content, getStart(), window.height));
+  // Events come faster than renders. `told` is the strip when its reading was last passed on.
+  const latest = useRef({ strip: drawn, drawn, told: drawn });
 
-  const update = useLatestCallback((change: (strip: IStrip) => IStrip): void => {
-    const strip = change(latest.current.strip);
-    if (strip === latest.current.strip) return;
-    const next = getFrame(strip);
-    if (!isEqual(next, latest.current.frame)) setFrame(next);
-    latest.current = { strip, frame: next };
-  });
+  const draw = (): void => {
+    latest.current.drawn = latest.current.strip;
+    setDrawn(latest.current.strip);
+  };
 
-  const report = useLatestCallback((): void => {
-    const reading = isActive && getReading(latest.current.strip);
+  const tell = useLatestCallback((): void => {
+    const { strip } = latest.current;
+    const reading = isActive && getReading(strip);
+    latest.current.told = strip;
     if (reading) onRead(reading);
   });
 
-  // Once it is open, rows are drawn ahead of the view, which must not hold up the next frame.
-  const follow = (change: (strip: IStrip) => IStrip): void => {
-    const { pin, isReady, origin } = latest.current.strip;
+  const update = useLatestCallback((change: TChange): void => {
+    const before = latest.current.strip;
+    latest.current.strip = change(before);
+    if (latest.current.strip !== before && isOutdated(latest.current.drawn, latest.current.strip))
+      draw();
+  });
+
+  const follow = (change: TChange): void => {
+    const { strip: before, drawn: drawnBefore, told } = latest.current;
     const work = (): void => {
       update(change);
-      if (latest.current.strip.pin !== pin) report();
+      const { strip } = latest.current;
+      if (strip.pin === told.pin) return;
+      const [was, now] = [getReading(told), getReading(strip)];
+      const [from, to] = [was?.row.page, now?.row.page];
+      // Nobody can read the header in a rush, but it must name the right day.
+      const isNews = from?.day !== to?.day || was?.isOnwards !== now?.isOnwards;
+      if (isRushing(strip) && !isNews && latest.current.drawn === drawnBefore) return;
+      if (from !== to) draw();
+      tell();
     };
-    if (isReady) startTransition(work);
+    // Once it is open, rows are drawn ahead of the view, which must not hold up the next frame.
+    if (before.isReady) startTransition(work);
     else work();
-    // A new top cannot wait its turn, or a fling would run on past the diary's start.
-    if (latest.current.strip.origin !== origin) setFrame(latest.current.frame);
+    // A new origin cannot wait, or a fling would run on past the diary's start.
+    if (latest.current.strip.origin !== before.origin) draw();
   };
 
   useLayoutEffect(() => update((strip) => changeContent(strip, content)), [update, content]);
-  useEffect(() => report(), [report, isActive, frame.isReady]);
+  useEffect(() => tell(), [tell, isActive, drawn.isReady]);
 
   return {
-    frame,
+    frame: getFrame(drawn),
     getView: () => {
       const { viewTop, origin, viewHeight } = latest.current.strip;
       return { offset: viewTop - origin, height: viewHeight };
@@ -94,11 +113,11 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
       // A browser gives no height to whatever lies under another screen.
       if (scroll.viewHeight > 0) follow((strip) => followScroll(strip, scroll));
     },
-    handleRest: () => update((strip) => ({ ...strip, focus: strip.viewTop })),
+    handleRest: () => follow((strip) => ({ ...strip, focus: strip.viewTop })),
     handleLayout: ({ nativeEvent: { layout } }) =>
       update((strip) => measureView(strip, layout.height)),
     handleRowHeight: (key, height) => {
-      // A row that has changed size overlaps its neighbour until it is placed again.
+      // A row that has changed size overlaps its neighbour until it is drawn again, so that cannot wait.
       const apply = key in latest.current.strip.heights ? update : follow;
       apply((strip) => measureRow(strip, key, height));
     }

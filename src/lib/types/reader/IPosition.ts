@@ -8,6 +8,8 @@ export interface IPosition {
   date: string;
   photoId?: string;
   offset?: number;
+  /** With `photoId`: a character of its caption, if that is long. */
+  captionOffset?: number;
   isClose?: boolean;
   /** How much of the photo or paragraph has passed the top. Negative if it starts lower down. */
   fraction?: number;

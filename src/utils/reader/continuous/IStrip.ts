@@ -5,7 +5,7 @@ export interface IStripContent {
   rows: TRow[];
   /** Whether nothing will ever be loaded above the first row. */
   hasStart: boolean;
-  /** The reading line, from the top of the view. It is also the room above the start. */
+  /** How far below the view's top the line lies that is being read. It is also the room above the start. */
   head: number;
   /** The least room under the last row. */
   tail: number;
@@ -27,14 +27,14 @@ export interface IStrip extends IStripContent {
   pin: IPin;
   viewTop: number;
   viewHeight: number;
-  /** Where the scroll view's content begins. */
+  /** The point of the strip at which the scroll view's content begins. */
   origin: number;
-  /** Set from a move of the origin until the scroll view reports content of this height. */
+  /** A move of the origin that the scroll view has yet to confirm, by reporting this height. */
   shift: { from: number; contentHeight: number } | null;
   /** Whether the first screenful has been laid out. */
   isReady: boolean;
   direction: 1 | -1;
-  /** Whether it is going down because it was scrolled so, not because it has just opened. */
+  /** Whether the last scroll was downwards. False before any. */
   isOnwards: boolean;
   /** The furthest `viewTop` since the direction last changed. */
   furthest: number;
@@ -72,6 +72,6 @@ export interface IReading {
   /** Whether it is part of a day's writing, and the last of that is in view. */
   isEndInView: boolean;
   direction: 1 | -1;
-  /** Whether the diarist is scrolling on, past the start. */
+  /** Whether the diarist is scrolling down, and has left the diary's start. */
   isOnwards: boolean;
 }

@@ -1,34 +1,54 @@
 import { clamp } from 'es-toolkit/math';
 
 import type { IPosition } from '@/lib/types/reader/IPosition';
-import type { TPage } from '@/lib/types/reader/TPage';
-import { cutParagraphs } from '@/utils/reader/paragraphUtils';
+import type { IPhotoPage, IWritingPage, TPage } from '@/lib/types/reader/TPage';
+import { cutParagraphs, isLongCaption } from '@/utils/reader/paragraphUtils';
 import { getPageStart } from '@/utils/reader/windowUtils';
 
 import type { IPin, IReading } from './IStrip';
 import type { TRow } from './TRow';
 
 /** A word that was searched for is shown with about this many characters before it. */
-const LEAD_IN = 60;
+const CONTEXT = 60;
 
-const createRows = (page: TPage): TRow[] => {
-  const { key, day } = page;
-  if (page.kind === 'close') return [{ kind: 'close', key, page }];
-  if (page.kind === 'photo') {
-    const photo: TRow = { kind: 'photo', key, page };
-    return page.number > 0 ? [photo] : [{ kind: 'title', key: `title ${day.date}`, page }, photo];
-  }
-  const paragraphs = cutParagraphs(day.body);
+const createPhotoRows = (page: IPhotoPage): TRow[] => {
+  const { key, day, photo, number } = page;
+  const heading = number === 0 ? (['title', 'lead'] as const) : [];
+  const pieces = isLongCaption(photo.caption) ? cutParagraphs(photo.caption) : [];
+  return [
+    ...heading.map((kind): TRow => ({ kind, key: `${kind} ${day.date}`, page })),
+    { kind: 'photo', key, page },
+    ...pieces.map((piece): TRow => ({
+      ...piece,
+      kind: 'caption',
+      key: `${key} ${piece.start}`,
+      page,
+      isLast: piece === pieces.at(-1)
+    }))
+  ];
+};
+
+const createWritingRows = (page: IWritingPage | IPhotoPage): TRow[] => {
+  const { date, body } = page.day;
+  const paragraphs = cutParagraphs(body);
   return [
     ...paragraphs.map((paragraph): TRow => ({
       ...paragraph,
       kind: 'paragraph',
-      key: `${key} ${paragraph.start}`,
+      key: `paragraph ${date} ${paragraph.start}`,
       page
     })),
-    { kind: 'ending', key: `${key} end`, page, start: paragraphs.at(-1)?.start ?? 0 }
+    { kind: 'ending', key: `ending ${date}`, page, start: paragraphs.at(-1)?.start ?? 0 }
   ];
 };
+
+const createRows = (page: TPage): TRow[] => {
+  if (page.kind === 'close') return [{ kind: 'close', key: page.key, page }];
+  if (page.kind === 'writing') return createWritingRows(page);
+  return [...createPhotoRows(page), ...(page.hasWriting ? createWritingRows(page) : [])];
+};
+
+export const isWritingRow = ({ kind }: TRow): boolean => kind === 'paragraph' || kind === 'ending';
 
 const rowsByPage = new WeakMap<TPage, TRow[]>();
 
@@ -39,24 +59,28 @@ export const getRows = (page: TPage): TRow[] => {
   return rows;
 };
 
-/** The row of a position's page that holds it, and how far in. */
+const isReached = (row: TRow, { offset = -1, captionOffset = -1 }: IPosition): boolean => {
+  if (row.kind === 'caption') return row.start <= captionOffset;
+  if (row.kind === 'paragraph')
+    return row.start <= (row.page.kind === 'writing' ? Math.max(0, offset) : offset);
+  return row.kind === 'photo' || row.kind === 'close';
+};
+
+/** The row of a position's page that holds it, and how far in. A day's start includes its lead. */
 export const getPin = (rows: TRow[], page: TPage | undefined, position: IPosition): IPin => {
   const { offset = 0, fraction } = position;
-  const index = rows.findLastIndex(
-    (row) =>
-      row.page.key === page?.key &&
-      row.kind !== 'ending' &&
-      (row.kind !== 'paragraph' || row.start <= offset)
-  );
+  const index = rows.findLastIndex((row) => row.page.key === page?.key && isReached(row, position));
+  if (fraction !== undefined) return { index: Math.max(0, index), fraction };
   const row = rows[index];
-  const within = row?.kind === 'paragraph' ? (offset - row.start - LEAD_IN) / row.text.length : 0;
-  return { index: Math.max(0, index), fraction: fraction ?? clamp(within, 0, 1) };
+  const within = row?.kind === 'paragraph' ? (offset - row.start - CONTEXT) / row.text.length : 0;
+  const first = rows[index - 1]?.kind === 'lead' ? index - 1 : index;
+  return { index: Math.max(0, first), fraction: clamp(within, 0, 1) };
 };
 
 export const getPosition = ({ row, fraction }: IReading): IPosition => {
-  const start = getPageStart(row.page);
-  if (row.kind === 'ending') return { ...start, offset: row.start, fraction: 1 };
-  return row.kind === 'paragraph'
-    ? { ...start, offset: row.start, fraction }
-    : { ...start, fraction };
+  const { date } = row.page.day;
+  if (row.kind === 'ending') return { date, offset: row.start, fraction: 1 };
+  if (row.kind === 'paragraph') return { date, offset: row.start, fraction };
+  const position = { ...getPageStart(row.page), fraction };
+  return row.kind === 'caption' ? { ...position, captionOffset: row.start } : position;
 };

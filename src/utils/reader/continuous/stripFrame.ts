@@ -1,5 +1,14 @@
 import type { IReading, ISection, IStrip, IStripFrame } from './IStrip';
-import { findRow, getEnd, getHeight, getRowsInView, getTop, pinRow } from './stripLayout';
+import { isWritingRow } from './rows';
+import {
+  findRow,
+  getEnd,
+  getHeight,
+  getRowsInView,
+  getTop,
+  isRushing,
+  pinRow
+} from './stripLayout';
 import type { TRow } from './TRow';
 
 interface IReach {
@@ -7,19 +16,17 @@ interface IReach {
   ahead: number;
 }
 
-// In screens beyond the view.
-const DRAWN: IReach = { behind: 2, ahead: 3 };
+type TRange = [first: number, last: number];
+
+// In screens beyond the view. More is drawn than is needed, so that a drawing lasts for a while.
+const DRAWN: IReach = { behind: 2, ahead: 3.5 };
+const NEEDED: IReach = { behind: 1, ahead: 2 };
 const SHARP: IReach = { behind: 0.25, ahead: 0.75 };
-/** What is drawn moves in steps of this many screens, so that rows come and go in one commit. */
-const STEP = 0.5;
+const IN_VIEW: IReach = { behind: 0, ahead: 0 };
 /** A row with less than this left under the line, and less than half of it, has been read. */
 const LEAST_REMAINDER = 160;
 
-const getRange = (
-  strip: IStrip,
-  viewTop: number,
-  { behind, ahead }: IReach
-): [first: number, last: number] => {
+const getRange = (strip: IStrip, viewTop: number, { behind, ahead }: IReach): TRange => {
   const [above, below] = strip.direction > 0 ? [behind, ahead] : [ahead, behind];
   return [
     findRow(strip, viewTop - above * strip.viewHeight),
@@ -27,18 +34,14 @@ const getRange = (
   ];
 };
 
-const getDrawnRange = (strip: IStrip): [first: number, last: number] => {
-  const step = strip.viewHeight * STEP;
-  return strip.isReady
-    ? getRange(strip, Math.round(strip.viewTop / step) * step, DRAWN)
-    : getRange(strip, strip.viewTop, { behind: 0, ahead: 0 });
-};
+const getDrawnRange = (strip: IStrip): TRange =>
+  getRange(strip, strip.viewTop, strip.isReady ? DRAWN : IN_VIEW);
 
 /** It always reaches the bottom of the view, so the scroll view has no cause to clamp its offset. */
 export const getContentHeight = (strip: IStrip): number => {
   const { viewTop, viewHeight, origin } = strip;
   const length = getEnd(strip) - origin;
-  // A far end is rough, so that measuring a row need not commit a new height.
+  // A far end is given in whole screens, so that it never has the length that marks a shift.
   const isFar = length + origin - viewTop > (DRAWN.ahead + 2) * viewHeight;
   const unit = isFar ? Math.round(viewHeight) : 1;
   return Math.max(Math.floor(length / unit) * unit, Math.floor(viewTop + viewHeight - origin));
@@ -46,7 +49,7 @@ export const getContentHeight = (strip: IStrip): number => {
 
 const getBox = (strip: IStrip, { kind, page }: TRow): ISection['box'] => {
   if (kind !== 'paragraph') return undefined;
-  const isOfPage = (row: TRow): boolean => row.page === page;
+  const isOfPage = (row: TRow): boolean => row.page === page && isWritingRow(row);
   const top = getTop(strip, strip.rows.findIndex(isOfPage));
   const ending = getTop(strip, strip.rows.findLastIndex(isOfPage));
   return { date: page.day.date, top: top - strip.origin, height: ending - top };
@@ -81,13 +84,33 @@ export const getFrame = (strip: IStrip): IStripFrame => {
   };
 };
 
+/** Whether near the view a strip differs from the one that was drawn. What lies further off can wait. */
+export const isOutdated = (drawn: IStrip, strip: IStrip): boolean => {
+  if (!drawn.isReady || drawn.origin !== strip.origin || drawn.shift !== strip.shift) return true;
+  const [drawnEnd, end] = [getContentHeight(drawn), getContentHeight(strip)];
+  const horizon = strip.viewTop - strip.origin + (1 + NEEDED.ahead) * strip.viewHeight;
+  if (drawnEnd !== end && Math.min(drawnEnd, end) < horizon) return true;
+
+  const lacks = ([first, last]: TRange, [firstDrawn, lastDrawn]: TRange): boolean =>
+    strip.rows.slice(first, last + 1).some((row, step) => {
+      const index = drawn.rows.indexOf(row, firstDrawn);
+      return index < 0 || index > lastDrawn || getTop(drawn, index) !== getTop(strip, first + step);
+    });
+  return (
+    lacks(getRange(strip, strip.viewTop, NEEDED), getDrawnRange(drawn)) ||
+    (!isRushing(strip) &&
+      lacks(getRange(strip, strip.viewTop, IN_VIEW), getRange(drawn, drawn.focus, SHARP)))
+  );
+};
+
 export const getReading = (strip: IStrip): IReading | undefined => {
   const { rows, pin, viewTop, direction } = strip;
   const height = getHeight(strip, pin.index);
   const remainder = (1 - pin.fraction) * height;
   const isRead = remainder < Math.min(height / 2, LEAST_REMAINDER) && pin.index < rows.length - 1;
   const next = pin.index + (isRead ? 1 : 0);
-  const index = next + (rows[next]?.kind === 'title' ? 1 : 0);
+  // A day's date and lead count as the top of its first photo.
+  const index = rows.findIndex(({ kind }, at) => at >= next && kind !== 'title' && kind !== 'lead');
   const isAtStart = strip.hasStart && viewTop < getTop(strip, 0);
   const row = rows[index];
   return (

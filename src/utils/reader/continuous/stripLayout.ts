@@ -24,6 +24,9 @@ export const findRow = ({ tops }: IStrip, point: number): number =>
     tops.length - 2
   );
 
+/** Whether photos are going by too fast to be made out. */
+export const isRushing = ({ focus, viewTop }: IStrip): boolean => focus !== viewTop;
+
 export const getRowsInView = (strip: IStrip): TRow[] =>
   strip.rows.slice(
     findRow(strip, strip.viewTop),
@@ -45,11 +48,11 @@ export const pinRow = (strip: IStrip, row?: number): IStrip => {
   return { ...strip, pin: { index, fraction } };
 };
 
-/** Where the scroll view's content would best begin. */
+/** Where the scroll view's content should begin: at the diary's start, or a runway above the view. */
 export const getBestOrigin = (strip: IStrip): number =>
   Math.round(strip.hasStart ? getTop(strip, 0) - strip.head : strip.viewTop - RUNWAY);
 
-/** How far the view is above the place where a scroll must stop. */
+/** How far the view has been scrolled above the highest place that it may show. */
 export const getOverrun = (strip: IStrip): number =>
   getTop(strip, 0) -
   strip.head -
@@ -99,13 +102,13 @@ export const openStrip = (content: IStripContent, pin: IPin, viewHeight: number)
 
 export const changeContent = (strip: IStrip, content: IStripContent): IStrip => {
   const keys = content.rows.map(({ key }) => key);
-  const index = keys.indexOf(strip.rows[strip.pin.index]?.key ?? '');
-  return layOut({
-    ...strip,
-    ...content,
-    heights: pick(strip.heights, keys),
-    pin: index < 0 ? { index: 0, fraction: 0 } : { ...strip.pin, index }
-  });
+  // If the pinned row has gone, the next that is left takes its place.
+  const [pinned, ...later] = strip.rows.slice(strip.pin.index).map(({ key }) => keys.indexOf(key));
+  const pin =
+    pinned !== undefined && pinned >= 0
+      ? { ...strip.pin, index: pinned }
+      : { index: later.find((index) => index >= 0) ?? 0, fraction: 0 };
+  return layOut({ ...strip, ...content, heights: pick(strip.heights, keys), pin });
 };
 
 // A browser gives no height to whatever lies under another screen, so both of these ignore a zero.
@@ -117,7 +120,7 @@ export const measureRow = (strip: IStrip, key: string, height: number): IStrip =
   // A phone reports a row that has only moved, and rounds its height to pixels by where it lies.
   if (Math.abs(height - (strip.heights[key] ?? 0)) < 1 || height === 0) return strip;
   const heights = { ...strip.heights, [key]: Math.round(height) };
-  // A scroll up can outrun the layout. The rows that were on show below this one stay put.
+  // A fast scroll up can bring a row into view before it is measured. The rows below it stay put.
   const index = rows.findIndex((row) => row.key === key);
   const isOutrun = strip.direction < 0 && index >= pin.index && !(key in strip.heights);
   const shown = getRowsInView(strip).findLast((row) => row.key in strip.heights);

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import type { IStrip } from './IStrip';
 import { getContentHeight } from './stripFrame';
-import { getBestOrigin, getOverrun, layOut, pinRow } from './stripLayout';
+import { getBestOrigin, getOverrun, isRushing, layOut, pinRow } from './stripLayout';
 
 /** What a scroll event says. */
 interface IScroll {
@@ -15,7 +15,7 @@ interface IScroll {
 /** Less than this is rounding to pixels. */
 const ROUNDING = 1;
 /** A scroll has changed direction once it has come back this far. */
-const TURN = 24;
+const REVERSAL = 24;
 // In points a millisecond. Photos that rush past are not worth decoding at full size.
 const RUSHING_FROM = 1.5;
 const RUSHING_UNTIL = 0.5;
@@ -23,10 +23,11 @@ const RUSHING_UNTIL = 0.5;
 const NEAR_THE_TOP = 1.5;
 
 /**
- * Moves the content's top to the start as that comes near, or further up when the runway is used
- * up. The content keeps its length meanwhile, because a phone clamps the offset to shorter content
- * before it makes up for the move. The odd length also tells later scroll events from earlier ones.
- * Only a scroll event leads here: before one, the view may not be mounted, and would not follow.
+ * Moves the content's top when the view comes near it: down to the diary's start, or up for a new
+ * runway. The scroll view then moves its offset to match, but a phone would first clamp it to
+ * shorter content, so the content is made longer until that is done. Scroll events report that
+ * length, which tells those from after the move from those before it.
+ * It runs only on a scroll event, which proves that the scroll view is mounted and will follow.
  */
 const shiftOrigin = (strip: IStrip): IStrip => {
   const origin = getBestOrigin(strip);
@@ -40,19 +41,19 @@ const shiftOrigin = (strip: IStrip): IStrip => {
 };
 
 const followMotion = (strip: IStrip, viewTop: number, time: number): IStrip => {
-  const limit = strip.focus === strip.viewTop ? RUSHING_FROM : RUSHING_UNTIL;
-  const isRushing = Math.abs(viewTop - strip.viewTop) > limit * (time - strip.scrolledAt);
+  const limit = isRushing(strip) ? RUSHING_UNTIL : RUSHING_FROM;
+  const isFast = Math.abs(viewTop - strip.viewTop) > limit * (time - strip.scrolledAt);
   const gain = (viewTop - strip.furthest) * strip.direction;
-  const isTurning = gain < -TURN;
-  const direction = isTurning ? (-strip.direction as 1 | -1) : strip.direction;
+  const isReversing = gain < -REVERSAL;
+  const direction = isReversing ? (-strip.direction as 1 | -1) : strip.direction;
   return {
     ...strip,
     viewTop,
     scrolledAt: time,
-    focus: isRushing ? strip.focus : viewTop,
-    furthest: gain > 0 || isTurning ? viewTop : strip.furthest,
+    focus: isFast ? strip.focus : viewTop,
+    furthest: gain > 0 || isReversing ? viewTop : strip.furthest,
     direction,
-    isOnwards: direction > 0 && (strip.isOnwards || isTurning || viewTop > TURN)
+    isOnwards: direction > 0 && (strip.isOnwards || isReversing || viewTop > REVERSAL)
   };
 };
 
@@ -70,10 +71,10 @@ export const followScroll = (
   const reported = (shift?.from ?? before.origin) + clamp(offset, 0, end);
   const isStill = Math.abs(reported - before.viewTop) < ROUNDING;
   const viewTop = isStill ? before.viewTop : reported;
-  // The view has grown, and the scroll view has pulled its offset back.
+  // The view has grown, so the scroll view has pulled its offset back. The rows go back with it.
   const isClamped = offset >= end - ROUNDING && viewTop < before.viewTop;
   if (isClamped) {
-    const pushed = { ...before, shift, viewTop, focus: viewTop, furthest: viewTop };
+    const pushed = { ...before, shift, viewTop, viewHeight, focus: viewTop, furthest: viewTop };
     return shiftOrigin(layOut(pushed));
   }
 

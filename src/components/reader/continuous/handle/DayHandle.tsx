@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,15 +13,11 @@ import { BAR_HEIGHT, GUTTER, TOUCH_TARGET } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
 import { formatFullDate } from '@/utils/formatUtils';
 
-import WayBack from './WayBack';
-
 const words = WORDING.continuous;
 
 /** The label stands clear of the thumb. */
 const LABEL_LIFT = 64;
 const SLIDE = 64;
-/** Android's Back gesture owns about 30 points at each edge. */
-const EDGE = Platform.OS === 'android' ? 32 : 0;
 
 /** A handle that drags through the whole diary. It comes and goes with the header. */
 const DayHandle = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
@@ -29,11 +25,10 @@ const DayHandle = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
   const trackTop = insets.top + BAR_HEIGHT + LABEL_LIFT;
   const floor = insets.bottom + GUTTER;
   const trackLength = useWindowDimensions().height - trackTop - floor - 2 * TOUCH_TARGET;
-  const { gesture, count, date, place, isHeld, isCoarse, wayBack, handleStep, handleWayBack } =
-    useDayHandle(trackLength);
+  const { gesture, count, date, place, isHeld, isCoarse, handleStep } = useDayHandle(trackLength);
 
   if (count < 2) return null;
-  const right = Math.max(insets.right, EDGE);
+  const { right } = insets;
   const y = trackTop + (trackLength * place) / (count - 1);
   return (
     <>
@@ -43,7 +38,7 @@ const DayHandle = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
         style={{ position: 'absolute', top: 0, bottom: 0, right }}
       >
         <GestureDetector gesture={gesture}>
-          {/* It takes no touch beyond its rim, which would be meant as a scroll. */}
+          {/* A thumb's width takes the touch, but only the margin beside the text is drawn on. */}
           <View
             accessible
             collapsable={false}
@@ -53,15 +48,15 @@ const DayHandle = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
             aria-valuemax={count}
             aria-valuenow={place + 1}
             aria-valuetext={formatFullDate(date)}
-            className="h-11 w-11 p-1"
+            className="h-11 w-11 items-end"
             style={{ transform: [{ translateY: y }] }}
             {...getStepProps(handleStep)}
           >
             <View
               pointerEvents="none"
-              className="flex-1 items-center justify-center rounded-full border border-line bg-surface"
+              className="w-[22px] flex-1 items-center justify-center rounded-l-xl border border-r-0 border-line bg-surface"
             >
-              <Glyph name="handle" color="accent" size={20} />
+              <Glyph name="handle" color="accent" size={18} />
             </View>
           </View>
         </GestureDetector>
@@ -82,15 +77,6 @@ const DayHandle = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
             </AppText>
           )}
         </View>
-      )}
-      {wayBack && (
-        <ChromeLayer
-          chrome={chrome}
-          slide={SLIDE}
-          style={{ position: 'absolute', left: GUTTER, right: GUTTER, bottom: floor }}
-        >
-          <WayBack date={wayBack.date} onAnswer={handleWayBack} />
-        </ChromeLayer>
       )}
     </>
   );

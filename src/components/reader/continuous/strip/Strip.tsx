@@ -1,6 +1,13 @@
 import { type ReactElement, useRef } from 'react';
 import { type ScrollView, type ScrollViewProps, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  type SharedValue,
+  useAnimatedReaction,
+  useReducedMotion
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import useStrip, { type IStripOptions } from '@/hooks/reader/continuous/useStrip';
 import useKeys from '@/hooks/reader/useKeys';
@@ -11,19 +18,40 @@ import StripScrollView from './StripScrollView';
 
 interface IStripProps extends IStripOptions, Pick<ScrollViewProps, 'style' | 'testID'> {
   RowView: TRowView;
-  /** Whether it lies in a pager, which then has the sideways touches and the keys that turn. */
+  /** Whether it lies in a pager, which then has the sideways touches and the keys that turn a page. */
   isPaged?: boolean;
+  /** How far a finger has scrolled that came down before the strip was there to take it. */
+  pushed?: SharedValue<number>;
 }
 
 const KEY_LINE = 80;
 const KEY_PAGE_SHARE = 0.8;
 
 /** Scrolls any number of rows, and mounts those near the view. */
-const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): ReactElement => {
+const Strip = ({
+  RowView,
+  isPaged,
+  pushed,
+  style,
+  testID,
+  ...options
+}: IStripProps): ReactElement => {
   const scroller = useRef<ScrollView>(null);
   const isAnimated = !useReducedMotion();
   const { frame, getView, handleScroll, handleRest, handleLayout, handleRowHeight } =
     useStrip(options);
+
+  const { origin, isReady } = frame;
+
+  const handlePush = useLatestCallback((distance: number): void =>
+    scroller.current?.scrollTo({ y: distance - origin, animated: false })
+  );
+  useAnimatedReaction(
+    () => (isReady && pushed ? pushed.get() : 0),
+    (distance, before) => {
+      if (distance !== (before ?? 0)) scheduleOnRN(handlePush, distance);
+    }
+  );
 
   const scrollBy = (distance: number, animated: boolean): void =>
     scroller.current?.scrollTo({ y: getView().offset + distance, animated });
@@ -46,13 +74,14 @@ const Strip = ({ RowView, isPaged, style, testID, ...options }: IStripProps): Re
   return (
     <StripScrollView
       ref={scroller}
-      origin={frame.origin}
+      origin={origin}
       contentHeight={frame.contentHeight}
       testID={testID}
       style={style}
       className={isPaged ? 'touch-pan-y' : undefined}
       tabIndex={options.isActive ? 0 : -1}
       showsVerticalScrollIndicator={!!isPaged}
+      onTouchStart={pushed && (() => cancelAnimation(pushed))}
       onScroll={handleScroll}
       onScrollEndDrag={handleRest}
       onMomentumScrollEnd={handleRest}

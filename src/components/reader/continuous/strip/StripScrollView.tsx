@@ -3,12 +3,15 @@ import { ScrollView, View } from 'react-native';
 
 import type { IStripScrollViewProps } from './IStripScrollViewProps';
 
-// As the last child, the marker is the anchor wherever it lies.
+// The scroll view holds its first visible child still, or else its last, which is the marker.
 const FOLLOW_MARKER = { minIndexForVisible: 1 };
 // Above 16, Android drops events, the last one too.
 const EVERY_FRAME = 16;
 
-/** It follows a marker at the strip's zero, in the frame that moves the rows, and keeps a fling. */
+/**
+ * When the origin moves, so does a marker at the strip's zero. The native view moves its offset by
+ * as much in the same frame, without stopping a fling.
+ */
 const StripScrollView = ({
   origin,
   contentHeight,

@@ -8,7 +8,7 @@ const styles = StyleSheet.create({
   content: { overflowAnchor: 'none', overflow: 'clip' } as object as ViewStyle
 });
 
-/** A browser has neither an opening offset nor a marker to follow, but scrolls before it paints. */
+/** When the origin moves, a browser is scrolled by as much before it paints. */
 const StripScrollView = ({
   ref,
   origin,
@@ -22,6 +22,15 @@ const StripScrollView = ({
     element?.scrollBy(0, followed.current - origin);
     followed.current = origin;
   }, [ref, origin]);
+
+  // A taller view pulls its offset back at once. The browser would say so a frame later, with the
+  // content as it is by then, and that reads as a scroll.
+  useLayoutEffect(() => {
+    const element: HTMLElement | undefined = ref.current?.getScrollableNode();
+    const observer = new ResizeObserver(() => element?.dispatchEvent(new Event('scroll')));
+    if (element) observer.observe(element);
+    return () => observer.disconnect();
+  }, [ref]);
 
   return (
     <ScrollView
