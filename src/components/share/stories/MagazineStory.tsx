@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CARD_COLORS } from '@/lib/constants/cards';
 import { WORDING } from '@/lib/constants/wording';
 import type { IStory } from '@/lib/types/share/IStory';
-import { isTooWideToFill } from '@/utils/cardPhotoUtils';
+import { getFrameHeight, isTooWideToFill } from '@/utils/cardPhotoUtils';
 import { getWeekdayIndex } from '@/utils/dateUtils';
 import { formatFullDate, formatMonth, formatWeekday } from '@/utils/formatUtils';
 
@@ -15,14 +15,19 @@ import Passage from '../parts/Passage';
 
 const { white } = CARD_COLORS;
 const { print } = WORDING.share;
+const COVER = { y: 312, w: 508 };
+const HEADLINE_FOOT = 750;
 
 /** A magazine cover, with the weekday as its title. */
 const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactElement => {
   const title = formatWeekday(getWeekdayIndex(date));
   const titleSize = Math.min(124, Math.floor(780 / title.length));
+  const coverHeight = getFrameHeight(photos[0], COVER.w, [0, 332]);
+  // A wide cover stands whole, and leaves the headline all that lies under it.
+  const headlineTop = isTooWideToFill(photos[0]) ? COVER.y + coverHeight + 12 : 586;
   return (
     <>
-      <Backdrop photos={photos} clearing={{ y: 312, w: 508, h: 332 }} topShade={0.55} />
+      <Backdrop photos={photos} clearing={{ ...COVER, h: coverHeight }} topShade={0.55} />
       <Label x={36} y={132} font="PretendardBold" size={15} tracking={3} color={white}>
         {print.capitals(print.issue(formatMonth(date)))}
       </Label>
@@ -51,9 +56,11 @@ const MagazineStory = ({ date, ball, headline, rest, photos }: IStory): ReactEle
       </Label>
       <Passage
         x={36}
-        {...(isTooWideToFill(photos[0]) ? { y: 654, w: 468, h: 100 } : { y: 586, w: 420, h: 160 })}
+        y={headlineTop}
+        w={468}
+        h={HEADLINE_FOOT - headlineTop}
         font="GowunBatangBold"
-        sizes={[28, 52]}
+        sizes={[22, 52]}
         leading={1.2}
         color="#FFE58A"
         anchor="bottom"

@@ -48,7 +48,7 @@ const NotebookStory = ({ date, ball, text, photos }: IStory): ReactElement => {
         h={826 - writingTop}
         font="NanumPenScript"
         sizes={[HAND, 2 * HAND]}
-        step={HAND}
+        ruling={RULING}
         leading={RULING / HAND}
         color={navy}
       >
