@@ -121,3 +121,16 @@ test('Reanimated is not taken back to a release that forgets where a sheet stood
 
   assert.ok(version.localeCompare('4.5.5', 'en', { numeric: true }) >= 0, version);
 });
+
+test("Android's launchers of the camera and the pickers outlive their activity", () => {
+  const core = 'node_modules/expo-modules-core';
+  const registry = readText(
+    ROOT,
+    core,
+    'android/src/main/java/expo/modules/kotlin/activityresult/AppContextActivityResultRegistry.kt'
+  );
+
+  assert.doesNotMatch(registry, /ON_DESTROY -> \{[^}]*unregister/, 'npm ci applies patches/');
+  // A prebuilt library would be used in place of the patched source.
+  assert.equal(readJson(ROOT, core, 'expo-module.config.json').android.publication, undefined);
+});
