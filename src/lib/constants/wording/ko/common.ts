@@ -23,9 +23,9 @@ export const common: typeof english = {
 
   diskFull: '저장 공간이 부족해요. 공간을 확보하고 다시 시도해 주세요. 기록은 그대로예요.',
   crashTitle: '화면을 표시하지 못했어요',
-  crashNote: '일기는 안전해요.',
+  crashNote: '일기는 그대로 있어요.',
   cannotOpenTitle: '일기장을 열지 못했어요',
-  cannotOpenNote: '일기장에서 바뀐 것은 없어요.',
-  newerDatabase: '더 높은 버전에서 저장한 일기장이에요. 앱을 업데이트하면 열 수 있어요.',
+  cannotOpenNote: '일기장은 그대로 있어요.',
+  newerDatabase: '더 새로운 버전의 앱에서 저장한 일기장이에요. 앱을 업데이트하면 열 수 있어요.',
   openElsewhere: '다른 탭에 일기장이 열려 있어요. 그 탭을 닫고 다시 시도해 주세요.'
 };
