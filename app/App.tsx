@@ -20,7 +20,9 @@ import useLaunch from '@/hooks/useLaunch';
 import { THEMES } from '@/lib/constants/themes';
 import { WORDING } from '@/lib/constants/wording';
 import ClockProvider from '@/providers/ClockProvider';
+import { RelaunchContext } from '@/providers/RelaunchContext';
 import ServicesProvider from '@/providers/ServicesProvider';
+import { isDamage } from '@/utils/errorUtils';
 
 import Navigation from './Navigation';
 
@@ -43,20 +45,26 @@ const Diary = ({ device }: { device: TDevice }): ReactElement => {
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       {/* As wide as a sideways reader. Every other screen keeps to a column of its own. */}
       <Column maxWidth={width}>
-        {error !== undefined && (
-          <FailureView title={common.cannotOpenTitle} note={common.cannotOpenNote} error={error}>
-            <TextButton label={common.tryAgain} onPress={handleRetry} />
-          </FailureView>
-        )}
-        {diary && (
-          <ServicesProvider {...diary}>
-            <ClockProvider>
-              <ScreenBoundary>
-                <Navigation />
-              </ScreenBoundary>
-            </ClockProvider>
-          </ServicesProvider>
-        )}
+        <RelaunchContext value={{ device, relaunch: handleRetry }}>
+          {error !== undefined && (
+            <FailureView title={common.cannotOpenTitle} note={common.cannotOpenNote} error={error}>
+              <TextButton
+                kind={isDamage(error) ? 'plain' : 'primary'}
+                label={common.tryAgain}
+                onPress={handleRetry}
+              />
+            </FailureView>
+          )}
+          {diary && (
+            <ServicesProvider {...diary}>
+              <ClockProvider>
+                <ScreenBoundary>
+                  <Navigation />
+                </ScreenBoundary>
+              </ClockProvider>
+            </ServicesProvider>
+          )}
+        </RelaunchContext>
       </Column>
     </ThemeScope>
   );

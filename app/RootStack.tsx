@@ -10,7 +10,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import Column from '@/components/views/Column';
 import Coverable from '@/components/views/Coverable';
 import ScreenBoundary from '@/components/views/ScreenBoundary';
-import useReminders from '@/hooks/reminder/useReminders';
 import { BACK_EDGE, ROTATING_SCREENS } from '@/lib/constants/reader';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
@@ -29,7 +28,6 @@ import {
 } from './lateScreens';
 import OpeningLayer from './OpeningLayer';
 import Tabs from './Tabs';
-import usePreloading from './usePreloading';
 
 const Stack = createStackNavigator<TRoutes>();
 
@@ -70,8 +68,6 @@ const STILL: StackNavigationOptions = {
 
 const RootStack = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
-  useReminders();
-  usePreloading();
 
   const getSeeThrough = (onIos: StackNavigationOptions['animation']): StackNavigationOptions => ({
     ...SEE_THROUGH,

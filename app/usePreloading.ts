@@ -1,24 +1,21 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { runAfterPaint } from '@/device/views/views';
 import { useServices } from '@/providers/ServicesProvider';
 import { useTheme } from '@/providers/ThemeContext';
 
 import { EditorModal, OpeningStage, PhotoModal, ReaderPage } from './lateScreens';
 
-/** Once the first screen shows, loads what a day needs, so that opening one has no pause. */
+/** Loads what a day needs, so that opening one has no pause. */
 const usePreloading = (): void => {
   const queryClient = useQueryClient();
   const { fonts } = useServices().device;
   const theme = useTheme();
 
   useEffect(() => {
-    runAfterPaint(() => {
-      for (const screen of [OpeningStage, ReaderPage, EditorModal, PhotoModal])
-        void screen.preload(queryClient);
-      fonts.preloadWriting(theme);
-    });
+    for (const screen of [OpeningStage, ReaderPage, EditorModal, PhotoModal])
+      void screen.preload(queryClient);
+    fonts.preloadWriting(theme);
   }, [queryClient, fonts, theme]);
 };
 

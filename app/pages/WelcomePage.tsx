@@ -9,9 +9,11 @@ import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
 import Screen from '@/components/views/Screen';
 import ScrollBody from '@/components/views/ScrollBody';
+import AbsentDiaryNote from '@/components/welcome/AbsentDiaryNote';
 import Disclaimer from '@/components/welcome/Disclaimer';
 import PointList from '@/components/welcome/PointList';
 import ReminderStep from '@/components/welcome/ReminderStep';
+import useDayCount from '@/hooks/useDayCount';
 import { WORDING } from '@/lib/constants/wording';
 
 const ONE_OF_EACH_COLOR = [7, 14, 21, 35, 42];
@@ -20,6 +22,7 @@ const words = WORDING.welcome;
 
 const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
   const [isAccepted, setIsAccepted] = useAtom(disclaimerAcceptedAtom);
+  const days = useDayCount();
   return (
     <Screen>
       {/* Each step starts at its top. */}
@@ -28,6 +31,7 @@ const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
           <ReminderStep onDone={onDone} />
         ) : (
           <>
+            {days === 0 && <AbsentDiaryNote />}
             <View className="grow justify-center gap-4">
               <View aria-hidden className="flex-row gap-2">
                 {ONE_OF_EACH_COLOR.map((number) => (
@@ -56,7 +60,7 @@ const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
                 label={words.accept}
                 onPress={() => setIsAccepted(true)}
               />
-              <RestoreButton />
+              <RestoreButton days={days ?? 0} />
             </View>
           </>
         )}

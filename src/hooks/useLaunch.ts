@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import type { TDevice } from '@/device/device';
 import { logFailure } from '@/device/log';
 import { THEMES } from '@/lib/constants/themes';
-import { openDiary, sweepLeftovers } from '@/operations/launch';
+import { openDiaryOnce, sweepLeftovers } from '@/operations/launch';
 import type { IServices } from '@/operations/services';
 import { getSetting } from '@/storage/settingsStorage';
 import { getLocalDate, getWeekId } from '@/utils/dateUtils';
@@ -37,7 +37,7 @@ const createQueryClient = (): QueryClient =>
 
 /** Reads the week while the fonts load, so that the first screen is drawn once, and whole. */
 const openAtThisWeek = async (device: TDevice): Promise<IOpenDiary> => {
-  const services = await openDiary(device);
+  const services = await openDiaryOnce(device);
   const queryClient = createQueryClient();
   const weekId = getWeekId(getLocalDate(device.clock.getMoment()));
   await queryClient.prefetchQuery(getDiaryQuery(services.database, ...getWeeksRead(weekId)));

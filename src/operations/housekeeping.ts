@@ -8,7 +8,7 @@ export const tidyUp = (work: () => Promise<void>): Promise<void> =>
   work().catch((error) => logFailure('Tidying up', error));
 
 /** Deletes what was copied on its way in or out: zips, cards, and the picker's originals. */
-export const deleteLooseCopies = async ({ device }: IServices): Promise<void> => {
+export const deleteLooseCopies = async ({ device }: Pick<IServices, 'device'>): Promise<void> => {
   await tidyUp(device.archiveFiles.sweep);
   await tidyUp(device.cardImages.sweep);
   await tidyUp(device.photoLibrary.sweep);
@@ -16,7 +16,7 @@ export const deleteLooseCopies = async ({ device }: IServices): Promise<void> =>
 
 /** Runs work, and once more after giving up the app's own caches if storage was full. */
 export const withRoom = async <TResult>(
-  services: IServices,
+  services: Pick<IServices, 'device'>,
   work: () => Promise<TResult>,
   freeMore?: () => Promise<void>
 ): Promise<TResult> => {

@@ -1,6 +1,5 @@
 import type { TDevice } from '@/device/device';
 import { type IDatabase, openDatabase } from '@/storage/database';
-import { openJournal } from '@/storage/draftJournal';
 
 /** What every operation works with. */
 export interface IServices {
@@ -14,7 +13,6 @@ export interface IServices {
 
 export const openServices = async (device: TDevice): Promise<IServices> => {
   await device.diaryLock.acquire();
-  const database = await openDatabase();
-  await database.read(openJournal);
+  const database = await openDatabase(async () => (await device.photoFiles.list()).length > 0);
   return { database, device, freshFiles: new Set(), fileHolds: new Set() };
 };

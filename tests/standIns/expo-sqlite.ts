@@ -1,12 +1,26 @@
 // The library's own JavaScript, over real SQLite (sql.js) in place of its native module.
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { attempt } from 'es-toolkit/util';
+import { Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import { reachStep } from '../support/faults';
 import { getFreeBytes, onPhoneReset, phone } from '../support/phone';
 
 const engine = initSqlJs();
-const files = new Map();
-onPhoneReset(() => files.clear());
+// A database is in memory while it is open, and reaches its file when it is closed.
+const connections = new Map();
+onPhoneReset(() => connections.clear());
+
+const DIARY = 'SQLite/diary.db';
+
+// Even a deletion first copies the pages that it changes to a journal.
+const requireRoom = () => {
+  if (phone.filledAt !== null && getFreeBytes() < 32_768)
+    throw new Error('database or disk is full');
+};
 
 const bind = (statement, params) =>
   statement.bind(
@@ -18,9 +32,7 @@ class NativeStatement {
     reachStep(this.source);
     if (phone.isDiskFull && /^\s*(INSERT|UPDATE)/i.test(this.source))
       throw new Error('database or disk is full');
-    // Even a deletion first copies the pages that it changes to a journal.
-    if (phone.filledAt !== null && !/^\s*SELECT/i.test(this.source) && getFreeBytes() < 32_768)
-      throw new Error('database or disk is full');
+    if (!/^\s*(SELECT|PRAGMA \w+$)/i.test(this.source)) requireRoom();
     bind(this.statement, params);
     this.isDone = !this.statement.step();
     const firstRowValues = this.isDone ? [] : this.statement.get();
@@ -42,20 +54,37 @@ class NativeStatement {
   }
 }
 
+const getPath = (name) => join(phone.root, 'documents', name);
+
+const saveFile = (name, bytes) => {
+  mkdirSync(dirname(getPath(name)), { recursive: true });
+  writeFileSync(getPath(name), bytes);
+};
+
+/** As on both phones, every handle on one path gets the same connection, which counts them. */
 class NativeDatabase {
   constructor(path) {
     this.path = path;
     this.install = phone.root;
   }
+  get db() {
+    if (this.connection.isClosed) throw new Error('Access to closed resource');
+    return this.connection.db;
+  }
   async initAsync() {
     const { Database } = await engine;
-    if (!files.has(this.path)) files.set(this.path, new Database());
-    this.db = files.get(this.path);
+    if (!connections.has(this.path)) {
+      const bytes = existsSync(getPath(this.path)) ? readFileSync(getPath(this.path)) : undefined;
+      connections.set(this.path, { db: new Database(bytes && new Uint8Array(bytes)), handles: 0 });
+    }
+    this.connection = connections.get(this.path);
+    this.connection.handles++;
   }
   async execAsync(source) {
     // An earlier test's app is gone. A late save of its own would take this test's journal away.
     if (this.install !== phone.root) await new Promise(() => undefined);
     reachStep(source);
+    if (/\b(CREATE|ALTER|DROP) /.test(source)) requireRoom();
     this.db.exec(source);
   }
   async prepareAsync(native, source) {
@@ -69,7 +98,14 @@ class NativeDatabase {
       return true;
     }
   }
-  async closeAsync() {}
+  async closeAsync() {
+    const { db } = this;
+    if (--this.connection.handles > 0) return;
+    // sql.js cannot export a file that is no database, and has not changed it.
+    attempt(() => saveFile(this.path, db.export()));
+    this.connection.isClosed = true;
+    connections.delete(this.path);
+  }
 }
 
 jest.doMock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
@@ -90,13 +126,25 @@ export const { openDatabaseAsync } = jest.requireActual(
 /** For tests: the diary's database file, as bytes. */
 export const databaseFile = {
   read: () => {
-    const db = files.get('SQLite/diary.db');
+    if (!connections.has(DIARY)) return new Uint8Array(readFileSync(getPath(DIARY)));
+    const { db } = connections.get(DIARY);
     const bytes = db.export();
     // Exporting reopens the connection.
     db.exec('PRAGMA foreign_keys = ON');
     return bytes;
   },
   /** As SQLite does on opening a file whose last user was killed. */
-  rollBack: () => files.get('SQLite/diary.db').exec('SAVEPOINT inCaseNoneIsOpen; ROLLBACK'),
-  write: async (bytes) => files.set('SQLite/diary.db', new (await engine).Database(bytes))
+  rollBack: () => connections.get(DIARY).db.exec('SAVEPOINT inCaseNoneIsOpen; ROLLBACK'),
+  /** Puts another file there, for the next runtime to open. */
+  write: async (bytes) => {
+    connections.delete(DIARY);
+    saveFile(DIARY, bytes);
+  }
+};
+
+/** For tests: collects all handles but the newest. On Android that closes the shared connection. */
+export const collectOldHandles = () => {
+  for (const connection of connections.values()) {
+    if (Platform.OS === 'android' && connection.handles > 1) connection.isClosed = true;
+  }
 };

@@ -1,22 +1,29 @@
 import type { ReactElement } from 'react';
 
 import TextButton from '@/components/buttons/TextButton';
+import AppText from '@/components/text/AppText';
 import useImport from '@/hooks/archive/useImport';
 import { WORDING } from '@/lib/constants/wording';
 
 import { ImportView } from './parts/FlowViews';
 
-/** Import, as the first launch offers it. */
-const RestoreButton = ({ onRestored }: { onRestored?: () => void }): ReactElement => {
-  const flow = useImport(onRestored);
+/** Import, as the first launch offers it while no day is written. */
+const RestoreButton = ({ days }: { days: number }): ReactElement => {
+  const flow = useImport();
   return (
     <>
-      <TextButton
-        kind="plain"
-        label={WORDING.archive.restoreLabel}
-        testID="welcome-restore"
-        onPress={flow.handleStart}
-      />
+      {days > 0 ? (
+        <AppText testID="welcome-days" variant="subtitle" className="p-2 text-center">
+          {WORDING.welcome.daysHere(days)}
+        </AppText>
+      ) : (
+        <TextButton
+          kind="plain"
+          label={WORDING.archive.restoreLabel}
+          testID="welcome-restore"
+          onPress={flow.handleStart}
+        />
+      )}
       <ImportView flow={flow} />
     </>
   );

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { lazy, type ReactElement, type ReactNode, Suspense } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
-import { getErrorMessage } from '@/utils/errorUtils';
+import { WORDING } from '@/lib/constants/wording';
+import { getErrorMessage, isDamage } from '@/utils/errorUtils';
 
 import Screen from './Screen';
 import ScrollBody from './ScrollBody';
@@ -16,6 +17,8 @@ interface IFailureViewProps {
   children: ReactNode;
 }
 
+const DamageActions = lazy(() => import('@/components/damage/DamageActions'));
+
 const FailureView = ({ title, note, error, children }: IFailureViewProps): ReactElement => (
   <Screen>
     <ScrollBody>
@@ -24,8 +27,9 @@ const FailureView = ({ title, note, error, children }: IFailureViewProps): React
           {title}
         </AppText>
         <ErrorNote message={getErrorMessage(error)} />
-        <AppText>{note}</AppText>
+        <AppText>{isDamage(error) ? WORDING.failure.damage.note : note}</AppText>
       </View>
+      <Suspense>{isDamage(error) && <DamageActions />}</Suspense>
       {children}
     </ScrollBody>
   </Screen>

@@ -18,6 +18,12 @@ const ReminderStep = ({ onDone }: { onDone: () => void }): ReactElement => {
     if (await handleToggle(true)) onDone();
   };
 
+  // A restored export may have turned it on. After a refusal the wish is kept.
+  const handleSkip = (): void => {
+    if (!fault) void handleToggle(false);
+    onDone();
+  };
+
   return (
     <>
       <View className="grow justify-center gap-4">
@@ -40,7 +46,7 @@ const ReminderStep = ({ onDone }: { onDone: () => void }): ReactElement => {
         testID="reminder-skip"
         kind={wasRefused ? 'primary' : 'secondary'}
         label={fault ? words.carryOn : words.reminderSkip}
-        onPress={onDone}
+        onPress={handleSkip}
       />
     </>
   );
