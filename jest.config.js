@@ -7,6 +7,7 @@ const SHIPPED_AS_MODULES = [
   'standard-navigation',
   'nativewind',
   '@shopify/flash-list',
+  '@gorhom',
   '@howincodes',
   '@hookform',
   'react-error-boundary',
@@ -27,6 +28,7 @@ const createProject = (platform, testMatch) => ({
   displayName: platform,
   roots: ['<rootDir>/tests', '<rootDir>/src', '<rootDir>/app'],
   testMatch,
+  testEnvironment: '<rootDir>/tests/support/layout/environment.mjs',
   // As in a build, React Compiler takes the app's own code and no library's.
   transform: {
     '^(?!.*/(node_modules|tests)/).*\\.tsx?$': createBabel(platform, true),

@@ -1,13 +1,16 @@
-const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-const FRAME = { x: 0, y: 0, width: 390, height: 844 };
+import { held } from '../support/layout/phones';
+
 const real = jest.requireActual('../../node_modules/react-native-safe-area-context/src');
 
 module.exports = {
   ...real,
-  SafeAreaProvider: ({ children }) =>
-    require('react').createElement(
+  SafeAreaProvider: ({ children }) => {
+    const { insets, window } = held.phone;
+    const frame = { x: 0, y: 0, width: window.width, height: window.height };
+    return require('react').createElement(
       real.SafeAreaProvider,
-      { initialMetrics: { insets: INSETS, frame: FRAME } },
+      { initialMetrics: { insets, frame } },
       children
-    )
+    );
+  }
 };
