@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import Ball from '@/components/balls/Ball';
 import GlyphButton from '@/components/buttons/GlyphButton';
@@ -17,15 +18,17 @@ import EditorFooter from './parts/EditorFooter';
 import EditorPage from './parts/EditorPage';
 import EditorQuestion from './parts/EditorQuestion';
 
+const FILL = { flex: 1 };
+
 const words = WORDING.editor;
 
 const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
   const router = useRouter();
   const today = useToday();
   const editor = useEditor(day);
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
 
   const [isPicking, setIsPicking] = useState(false);
-  const [footerHeight, setFooterHeight] = useState(0);
 
   const { date } = day;
   const { keptBall, issuedBall } = editor;
@@ -45,7 +48,15 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
         subtitle={words.status[editor.status]}
         onLeave={router.goBack}
       >
-        {editor.canDiscard && (
+        {isTyping && (
+          <GlyphButton
+            testID="editor-hide-keyboard"
+            icon="keyboardDown"
+            label={words.hideKeyboard}
+            onPress={() => Keyboard.dismiss()}
+          />
+        )}
+        {editor.canDiscard && !isTyping && (
           <GlyphButton
             testID="editor-discard"
             icon="delete"
@@ -59,13 +70,15 @@ const Editor = ({ day }: { day: IOpenedDay }): ReactElement => {
           </View>
         )}
       </BarHeader>
-      <EditorPage
-        editor={editor}
-        footerHeight={footerHeight}
-        isCovered={isPicking}
-        onAddPhotos={handleAddPhotos}
-      />
-      <EditorFooter editor={editor} onAddPhotos={handleAddPhotos} onHeight={setFooterHeight} />
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <EditorPage
+          editor={editor}
+          isTyping={isTyping}
+          isCovered={isPicking}
+          onAddPhotos={handleAddPhotos}
+        />
+        <EditorFooter editor={editor} onAddPhotos={handleAddPhotos} />
+      </KeyboardAvoidingView>
       {isPicking && (
         <PhotoPicker
           date={date}

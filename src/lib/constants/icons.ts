@@ -26,6 +26,7 @@ export const ICONS = {
   envelope: { symbol: 'envelope', glyph: '\ue158' },
   handle: { symbol: 'arrow.up.and.down', glyph: '\ue5d7' },
   info: { symbol: 'info.circle', glyph: '\ue88e' },
+  keyboardDown: { symbol: 'keyboard.chevron.compact.down', glyph: '\ue31a' },
   lock: { symbol: 'lock', glyph: '\ue897' },
   map: { symbol: 'map', glyph: '\ue55b' },
   missingPhoto: { symbol: 'questionmark.square.dashed', glyph: '\ue3ad' },

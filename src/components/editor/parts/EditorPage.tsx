@@ -1,15 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef
-} from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
-import TopFade from '@/components/views/TopFade';
 import { COVERED_PROPS } from '@/device/views/views';
 import type { IEditor } from '@/hooks/editor/useEditor';
 import { GUTTER } from '@/lib/constants/layout';
@@ -17,6 +12,7 @@ import { MAX_BODY_LENGTH } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
 import { useToday } from '@/providers/ClockProvider';
 
+import Foldable from './Foldable';
 import MoveWriting from './MoveWriting';
 import NoPhotoNote from './NoPhotoNote';
 import PhotoStrip from './PhotoStrip';
@@ -24,83 +20,95 @@ import WritingField from './WritingField';
 
 interface IEditorPageProps {
   editor: IEditor;
-  /** The caret is kept above the footer, which rides on the keyboard. */
-  footerHeight: number;
+  /** The keyboard is up, so all but the field in use folds away. */
+  isTyping: boolean;
   /** The photo sheet lies over it. */
   isCovered: boolean;
   onAddPhotos: () => void;
 }
 
-const CONTENT = { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER, paddingTop: 12 };
-const PAGE = { minHeight: 220, paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 14 };
+const BODY_PADDING = { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 12 };
 
 const words = WORDING.editor;
 
-/** The writing, and below it the photos. */
+/** The writing, and below it the photos. They share the screen, however long the writing is. */
 const EditorPage = ({
   editor,
-  footerHeight,
+  isTyping,
   isCovered,
   onAddPhotos
 }: IEditorPageProps): ReactElement => {
   const today = useToday();
   const { outline, lockReason, hasPage } = editor;
 
-  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const scroller = useRef<ScrollView>(null);
   const [startsBlank] = useState(editor.status === 'fresh');
   // A day that ends under the diarist's hands must not put up a question for access.
   const [isEarlierDay] = useState(outline.date < today);
 
+  const [field, setField] = useState<'body' | 'caption'>('body');
+
   const isNew = editor.keptBall === undefined;
   const isLocked = lockReason !== null;
-  const needsPhoto = outline.photos.length === 0 && !isLocked;
+  const hasPhotos = outline.photos.length > 0;
+  const needsPhoto = !hasPhotos && !isLocked;
+  const isCaptioning = isTyping && hasPhotos && field === 'caption';
   const canMove = isNew && outline.hasBody;
 
   return (
-    <View className="flex-1" {...(isCovered && COVERED_PROPS)}>
-      <KeyboardAwareScrollView
+    <View className="min-h-24 flex-1" {...(isCovered && COVERED_PROPS)}>
+      <ScrollView
         ref={scroller}
         tabIndex={isLocked ? 0 : undefined}
-        bottomOffset={footerHeight + GUTTER}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={CONTENT}
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow gap-3 px-4 pb-1"
       >
-        {isLocked && (
-          <View className="gap-2 rounded-xl border border-line bg-surface p-4">
-            <ErrorNote message={lockReason} />
-            {hasPage && <AppText variant="subtitle">{words.lockedDraft}</AppText>}
-          </View>
-        )}
-        {isNew && isEarlierDay && needsPhoto && (
-          <NoPhotoNote date={outline.date} onPress={onAddPhotos} />
-        )}
+        <Foldable isFolded={isTyping}>
+          {isLocked && (
+            <View className="gap-2 rounded-xl border border-line bg-surface p-4">
+              <ErrorNote message={lockReason} />
+              {hasPage && <AppText variant="subtitle">{words.lockedDraft}</AppText>}
+            </View>
+          )}
+          {isNew && isEarlierDay && needsPhoto && (
+            <NoPhotoNote date={outline.date} onPress={onAddPhotos} />
+          )}
+        </Foldable>
         {hasPage && (
-          <View className="rounded-xl border border-line bg-surface">
+          <Foldable
+            isFolded={isCaptioning}
+            className="grow overflow-hidden rounded-xl border border-line bg-surface"
+          >
             <WritingField
+              key={editor.revision}
               testID="editor-body"
               variant="prose"
               label={words.body}
               hint={words.bodyHint}
-              text={editor.firstBody}
+              getText={() => editor.getDraft().body}
               limit={MAX_BODY_LENGTH}
-              frame={PAGE}
+              frame={{ flexGrow: 1, minHeight: isTyping ? 0 : 128 }}
+              padding={BODY_PADDING}
               autoFocus={startsBlank}
               readOnly={isLocked}
+              onFocus={() => setField('body')}
               onChange={editor.handleBody}
             />
-          </View>
+          </Foldable>
         )}
-        <PhotoStrip
-          photos={outline.photos}
-          actions={editor.photos}
-          isLocked={isLocked}
-          isCovered={isCovered}
-          onGain={() => scroller.current?.scrollToEnd({ animated: false })}
-        />
-        {needsPhoto && (
+        <Foldable isFolded={!hasPhotos || (isTyping && !isCaptioning)} className="grow">
+          <PhotoStrip
+            editor={editor}
+            isTyping={isCaptioning}
+            isCovered={isCovered}
+            onGain={() => scroller.current?.scrollToEnd({ animated: false })}
+            onCaptionFocus={() => setField('caption')}
+          />
+        </Foldable>
+        {needsPhoto && !isTyping && (
           <Tappable
-            className="items-center gap-2 rounded-xl border border-dashed border-soft px-6 py-10"
+            className="items-center gap-2 rounded-xl border border-dashed border-soft p-6"
             onPress={onAddPhotos}
           >
             <Glyph name="photos" color="soft" size={28} />
@@ -109,15 +117,10 @@ const EditorPage = ({
             </AppText>
           </Tappable>
         )}
-        {canMove && (
-          <MoveWriting
-            date={outline.date}
-            hasPhotos={outline.photos.length > 0}
-            onMove={editor.handleMove}
-          />
+        {canMove && !isTyping && (
+          <MoveWriting date={outline.date} hasPhotos={hasPhotos} onMove={editor.handleMove} />
         )}
-      </KeyboardAwareScrollView>
-      <TopFade />
+      </ScrollView>
     </View>
   );
 };

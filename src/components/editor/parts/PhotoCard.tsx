@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
@@ -8,7 +8,6 @@ import Thumbnail from '@/components/photos/Thumbnail';
 import AppText from '@/components/text/AppText';
 import type { IDraftPhotos } from '@/hooks/editor/useDraftPhotos';
 import usePhotoUri from '@/hooks/usePhotoUri';
-import { TOUCH_TARGET } from '@/lib/constants/layout';
 import { MAX_CAPTION_LENGTH } from '@/lib/constants/limits';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
@@ -21,19 +20,19 @@ interface IPhotoCardProps {
   index: number;
   width: number;
   actions: IDraftPhotos;
+  /** The caption starts again from the draft when this changes. */
+  revision: number;
   isLocked: boolean;
+  /** The keyboard is up, so the photo leaves its caption the room. */
+  isTyping: boolean;
   /** In view or next to it. The others are only thumbnails, to bound memory. */
   isNear: boolean;
   onView: (index: number) => void;
+  onCaptionFocus: () => void;
 }
 
-const PICTURE = { height: 240 };
-const CAPTION = {
-  minHeight: TOUCH_TARGET,
-  paddingHorizontal: 12,
-  paddingTop: 6,
-  paddingBottom: 12
-};
+const CAPTION_PADDING = { paddingHorizontal: 12, paddingTop: 6, paddingBottom: 8 };
+const TWO_LINES = 64;
 const CORNER = 'absolute top-0 p-2';
 const BADGE = 'h-9 min-w-9 flex-row items-center justify-center gap-1 rounded-full';
 
@@ -44,12 +43,16 @@ const PhotoCard = ({
   index,
   width,
   actions,
+  revision,
   isLocked,
+  isTyping,
   isNear,
-  onView
+  onView,
+  onCaptionFocus
 }: IPhotoCardProps): ReactElement => {
   const { id, fileUri, isCover, lat, lng } = photo;
   const sharpUri = usePhotoUri(isNear ? fileUri : null, 'full');
+  const { fontScale } = useWindowDimensions();
 
   const time = formatStoredTime(photo.takenAt);
   const name = words.photoName(index + 1, time);
@@ -63,13 +66,13 @@ const PhotoCard = ({
       <Tappable
         testID="editor-view"
         aria-label={words.view(name)}
-        style={PICTURE}
+        className={`grow ${isTyping ? 'h-11' : 'h-32'}`}
         onPress={() => onView(index)}
       >
         <Thumbnail fileUri={fileUri} className="absolute inset-0" />
         {!!sharpUri && <PictureLayer uri={sharpUri} fit="cover" />}
       </Tappable>
-      {!isLocked && (
+      {!isLocked && !isTyping && (
         <>
           <Tappable
             testID="editor-cover"
@@ -100,18 +103,23 @@ const PhotoCard = ({
           </Tappable>
         </>
       )}
-      <AppText variant="chip" maxScale={1.4} className="px-3 pt-2">
-        {lat === null || lng === null ? time : `${time} · ${formatPlace(lat, lng)}`}
-      </AppText>
+      {!isTyping && (
+        <AppText variant="chip" maxScale={1.4} className="px-3 pt-2">
+          {lat === null || lng === null ? time : `${time} · ${formatPlace(lat, lng)}`}
+        </AppText>
+      )}
       <WritingField
+        key={revision}
         testID="editor-caption"
         variant="caption"
         label={words.captionOf(name)}
         hint={words.captionHint}
-        text={photo.caption}
+        getText={() => photo.caption}
         limit={MAX_CAPTION_LENGTH}
-        frame={CAPTION}
+        frame={isTyping ? { flexGrow: 1 } : { minHeight: TWO_LINES * fontScale }}
+        padding={CAPTION_PADDING}
         readOnly={isLocked}
+        onFocus={onCaptionFocus}
         onChange={(caption) => actions.handleCaption(id, caption)}
       />
     </View>

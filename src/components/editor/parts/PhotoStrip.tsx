@@ -1,38 +1,39 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
-import type { IDraftPhotos } from '@/hooks/editor/useDraftPhotos';
+import type { IEditor } from '@/hooks/editor/useEditor';
 import useColumnWidth from '@/hooks/useColumnWidth';
 import { GUTTER } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
-import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
 import PhotoCard from './PhotoCard';
 import WholePhoto from './WholePhoto';
 
 interface IPhotoStripProps {
-  photos: IPhoto[];
-  actions: IDraftPhotos;
-  isLocked: boolean;
+  editor: IEditor;
+  /** The keyboard is up for a caption. */
+  isTyping: boolean;
   /** Photos that come meanwhile are brought into view afterwards. */
   isCovered: boolean;
   onGain: () => void;
+  onCaptionFocus: () => void;
 }
 
 const GAP = 8;
 // Enough of the next photo to show that there is one, and its star.
 const PEEK = 64;
 const BLEED = { marginHorizontal: -GUTTER };
-const CONTENT = { gap: GAP, paddingHorizontal: GUTTER, alignItems: 'flex-start' } as const;
+const CONTENT = { gap: GAP, paddingHorizontal: GUTTER };
 
 /** An entry's photos side by side, each with its caption. */
 const PhotoStrip = ({
-  photos,
-  actions,
-  isLocked,
+  editor,
+  isTyping,
   isCovered,
-  onGain
+  onGain,
+  onCaptionFocus
 }: IPhotoStripProps): ReactElement | null => {
+  const { photos } = editor.outline;
   const room = useColumnWidth() - 2 * GUTTER;
 
   const scroller = useRef<ScrollView>(null);
@@ -40,6 +41,7 @@ const PhotoStrip = ({
   const [inView, setInView] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
 
+  const isLocked = editor.lockReason !== null;
   const width = photos.length > 1 ? room - PEEK : room;
   const step = width + GAP;
   const viewedPhoto = viewed === null ? undefined : photos[viewed];
@@ -61,17 +63,22 @@ const PhotoStrip = ({
     setViewed(index);
   };
 
+  const handleCaptionFocus = (index: number): void => {
+    scroller.current?.scrollTo({ x: index * step });
+    onCaptionFocus();
+  };
+
   if (photos.length === 0) return null;
   return (
     <View
+      className="grow"
       role={isLocked ? undefined : 'radiogroup'}
       aria-label={isLocked ? undefined : WORDING.editor.coverGroup}
     >
       <ScrollView
         ref={scroller}
         horizontal
-        // On iOS a strip that fits would be taken for the page, which then would not clear the keyboard.
-        scrollEnabled={photos.length > 1}
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         snapToInterval={step}
@@ -87,10 +94,13 @@ const PhotoStrip = ({
             photo={photo}
             index={index}
             width={width}
-            actions={actions}
+            actions={editor.photos}
+            revision={editor.revision}
             isLocked={isLocked}
+            isTyping={isTyping}
             isNear={Math.abs(index - Math.min(inView, photos.length - 1)) <= 1}
             onView={handleView}
+            onCaptionFocus={() => handleCaptionFocus(index)}
           />
         ))}
       </ScrollView>
