@@ -21,7 +21,7 @@ const SegmentedChoice = <TValue,>({
   chosen,
   onChoose
 }: ISegmentedChoiceProps<TValue>): ReactElement => (
-  <View role="radiogroup" aria-label={label} className="flex-row px-0.5">
+  <View role="radiogroup" aria-label={label} className="flex-row self-center px-0.5">
     {/* Slimmer than the 44 points that take a tap. */}
     <View className="absolute inset-x-0 inset-y-1 rounded-full border border-line bg-surface" />
     {options.map(({ value, label: name, icon, testID }) => {
@@ -33,7 +33,7 @@ const SegmentedChoice = <TValue,>({
           testID={testID}
           aria-label={name}
           aria-checked={value === chosen}
-          className="h-11 min-w-11 grow py-1.5"
+          className="h-11 min-w-11 py-1.5"
           onPress={() => onChoose(value)}
         >
           <View

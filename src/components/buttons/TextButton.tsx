@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import AppText from '@/components/text/AppText';
+import useFinalControl from '@/hooks/useFinalControl';
 
 import Tappable from './Tappable';
 
@@ -15,6 +16,8 @@ interface ITextButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof LOOKS;
+  /** Its tap cannot be undone. */
+  isFinal?: boolean;
   isRepeatable?: boolean;
   disabled?: boolean;
   testID?: string;
@@ -24,17 +27,21 @@ interface ITextButtonProps {
 const TextButton = ({
   label,
   kind = 'primary',
+  isFinal = kind === 'danger',
   className = '',
   ...rest
-}: ITextButtonProps): ReactElement => (
-  <Tappable
-    className={`min-h-[50px] items-center justify-center rounded-xl border px-4 py-2 ${LOOKS[kind].frame} ${className}`}
-    {...rest}
-  >
-    <AppText variant="strong" color={LOOKS[kind].color} maxScale={1.6} className="text-center">
-      {label}
-    </AppText>
-  </Tappable>
-);
+}: ITextButtonProps): ReactElement => {
+  useFinalControl(isFinal);
+  return (
+    <Tappable
+      className={`min-h-[50px] items-center justify-center rounded-xl border px-3 py-2 ${LOOKS[kind].frame} ${className}`}
+      {...rest}
+    >
+      <AppText variant="strong" color={LOOKS[kind].color} maxScale={1.6} className="text-center">
+        {label}
+      </AppText>
+    </Tappable>
+  );
+};
 
 export default TextButton;

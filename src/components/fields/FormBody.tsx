@@ -3,12 +3,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import TextButton from '@/components/buttons/TextButton';
-import AppText from '@/components/text/AppText';
-import Overlay from '@/components/views/Overlay';
-import Prompt from '@/components/views/Prompt';
 import useRouter from '@/hooks/useRouter';
-import { WORDING } from '@/lib/constants/wording';
+
+import DiscardQuestion from './DiscardQuestion';
 
 interface IFormBodyProps {
   /** Leaving the screen then asks first. */
@@ -19,8 +16,6 @@ interface IFormBodyProps {
 // Room between a field and the keyboard, for its error or the button that follows.
 const ROOM_BELOW_FIELD = 96;
 
-const words = WORDING.common;
-
 /** A form's scrolling content, which keeps the focused field above the keyboard. */
 const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {
   const router = useRouter();
@@ -30,8 +25,6 @@ const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {
     Keyboard.dismiss();
     setLeaving(data.action);
   });
-
-  const handleStay = (): void => setLeaving(null);
 
   const handleDiscard = (action: NavigationAction): void => {
     setLeaving(null);
@@ -44,18 +37,7 @@ const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {
         <View className="gap-4 px-4 pb-4 pt-3">{children}</View>
       </KeyboardAwareScrollView>
       {leaving && (
-        <Overlay label={words.leaveTitle} onClose={handleStay}>
-          <Prompt title={words.leaveTitle}>
-            <AppText>{words.leaveNote}</AppText>
-            <TextButton testID="form-stay" label={words.stay} onPress={handleStay} />
-            <TextButton
-              testID="form-discard"
-              kind="danger"
-              label={words.discard}
-              onPress={() => handleDiscard(leaving)}
-            />
-          </Prompt>
-        </Overlay>
+        <DiscardQuestion onStay={() => setLeaving(null)} onDiscard={() => handleDiscard(leaving)} />
       )}
     </View>
   );

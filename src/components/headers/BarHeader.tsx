@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import GlyphButton from '@/components/buttons/GlyphButton';
 import AppText from '@/components/text/AppText';
-import useColumnWidth from '@/hooks/useColumnWidth';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
 
@@ -13,13 +12,9 @@ interface IBarHeaderProps {
   /** A page goes back; a sheet closes. */
   leave?: 'back' | 'close';
   onLeave: () => void;
-  /** With many controls there is no room for the title to grow. */
-  isCrowded?: boolean;
   /** Controls at the right, such as a sheet's confirm. */
   children?: ReactNode;
 }
-
-const NARROW_WIDTH = 360;
 
 /** The head of a page or a sheet. */
 const BarHeader = ({
@@ -27,32 +22,22 @@ const BarHeader = ({
   subtitle,
   leave = 'back',
   onLeave,
-  isCrowded = false,
   children
-}: IBarHeaderProps): ReactElement => {
-  const isNarrow = useColumnWidth() < NARROW_WIDTH;
-  return (
-    <View className="flex-row items-center gap-1 px-1" style={{ height: BAR_HEIGHT }}>
-      <GlyphButton icon={leave} label={WORDING.common[leave]} onPress={onLeave} />
-      <View className="flex-1">
-        <AppText
-          role="heading"
-          variant={isCrowded && isNarrow ? 'tightTitle' : 'barTitle'}
-          maxScale={isCrowded ? 1 : undefined}
-          adjustsFontSizeToFit
-          numberOfLines={1}
-        >
-          {title}
+}: IBarHeaderProps): ReactElement => (
+  <View className="flex-row items-center gap-1 px-1" style={{ height: BAR_HEIGHT }}>
+    <GlyphButton icon={leave} label={WORDING.common[leave]} onPress={onLeave} />
+    <View className="flex-1">
+      <AppText role="heading" variant="barTitle" adjustsFontSizeToFit numberOfLines={1}>
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="label" numberOfLines={1}>
+          {subtitle}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="label" maxScale={isCrowded ? 1.1 : undefined} numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      {children}
+      )}
     </View>
-  );
-};
+    {children}
+  </View>
+);
 
 export default BarHeader;

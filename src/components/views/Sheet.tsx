@@ -20,6 +20,8 @@ export interface ISheetProps {
   isPinned?: boolean;
   /** Leaves the screen behind it bright, for settings that take effect there. */
   isUndimmed?: boolean;
+  /** Keeps it phone-wide in a wider frame, all of which is dimmed and closes it. */
+  sideMargin?: number;
   children: ReactNode;
 }
 
@@ -51,6 +53,7 @@ const Sheet = ({
   size = 'fit',
   isPinned = false,
   isUndimmed = false,
+  sideMargin = 0,
   children
 }: ISheetProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
@@ -82,6 +85,7 @@ const Sheet = ({
       <ScrimContext value={{ isPinned, isUndimmed }}>
         <BottomSheet
           ref={sheet}
+          style={{ marginHorizontal: sideMargin }}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
@@ -94,7 +98,6 @@ const Sheet = ({
           enablePanDownToClose={!isPinned}
           enableOverDrag={false}
           overDragResistanceFactor={0}
-          enableBlurKeyboardOnGesture
           activeOffsetY={PULL_SLOP}
           animationConfigs={SLIDE}
           handleComponent={Grabber}

@@ -19,6 +19,7 @@ const SheetHeader = ({ onClose, ...bar }: ISheetHeaderProps): ReactElement => {
   const { close } = useBottomSheet();
   const { handlePanGestureHandler: pull } = useBottomSheetGestureHandlers();
   const gesture = Gesture.Pan()
+    .withTestId('sheet-pull')
     .activeOffsetY(8)
     .onStart(pull.handleOnStart)
     .onChange(pull.handleOnChange)

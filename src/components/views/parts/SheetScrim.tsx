@@ -1,7 +1,8 @@
 import { type BottomSheetBackdropProps, useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, use } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { type GestureResponderEvent, Keyboard, Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import useTapShield from '@/hooks/useTapShield';
 
@@ -9,6 +10,9 @@ import useTapShield from '@/hooks/useTapShield';
 export const ScrimContext = createContext({ isPinned: false, isUndimmed: false });
 
 const DIM = { backgroundColor: '#00000080' };
+const PULLED = -0.02;
+
+const dismissKeyboard = (): void => Keyboard.dismiss();
 
 /** Dims the screen as its sheet rises, and sends the sheet down when tapped. */
 const SheetScrim = ({ animatedIndex }: BottomSheetBackdropProps): ReactElement => {
@@ -16,6 +20,14 @@ const SheetScrim = ({ animatedIndex }: BottomSheetBackdropProps): ReactElement =
   const { isPinned, isUndimmed } = use(ScrimContext);
   const raiseShield = useTapShield();
   const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // The library puts the keyboard away only for its own kind of field.
+  useAnimatedReaction(
+    () => animatedIndex.get() < PULLED,
+    (isLow, wasLow) => {
+      if (isLow && wasLow === false) scheduleOnRN(dismissKeyboard);
+    }
+  );
 
   const handlePress = (event: GestureResponderEvent): void => {
     const { pageX, pageY } = event?.nativeEvent ?? {};
