@@ -37,6 +37,15 @@ export const formatPurchase = (purchase: IPurchase | null): string => {
   return won > 0 ? `${cost} · ${formatWinnings(purchase)}` : cost;
 };
 
+/** Whether the logged winnings are more or less than this rank could pay on the tickets bought. */
+export const hasOtherWinnings = (purchase: IPurchase | null, rank: number | null): boolean => {
+  if (!purchase?.won) return false;
+  if (rank === null) return true;
+  const prize = getFixedPrize(rank);
+  if (prize === null) return purchase.won <= Math.max(...Object.values(FIXED_PRIZES));
+  return purchase.won < prize || purchase.won > prize * purchase.tickets;
+};
+
 /** The label of a button that opens the purchase log. */
 export const getPurchaseAction = (purchase: IPurchase | null, rank: number | null): string => {
   const mayHaveWinningsToLog = !purchase || (purchase.bought && purchase.won === 0);

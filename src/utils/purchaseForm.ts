@@ -13,7 +13,7 @@ export type TPurchaseTexts = z.input<typeof purchaseFormSchema>;
 
 const words = WORDING.purchase;
 
-const NOT_BOUGHT = { bought: false, tickets: '0', spent: '0', won: '0' };
+const NOTHING_BOUGHT = { tickets: '0', spent: '0', won: '0' };
 
 const getAmountFault = (text: string): string => {
   if (parseWon(text) > MAX_AMOUNT) return words.tooLarge(formatWon(MAX_AMOUNT));
@@ -36,38 +36,41 @@ const typedTickets = z
 /** Turns what was typed into a purchase. With "not bought" the other fields are ignored. */
 export const purchaseFormSchema = z
   .object({ bought: z.boolean(), tickets: z.string(), spent: z.string(), won: z.string() })
-  .transform((texts) =>
-    texts.bought ? { ...texts, won: isBlank(texts.won) ? '0' : texts.won } : NOT_BOUGHT
+  .refine(({ bought, tickets }) => !bought || !isBlank(tickets), {
+    path: ['tickets'],
+    error: words.howMany
+  })
+  .transform(({ bought, ...texts }) =>
+    bought ? { ...texts, won: isBlank(texts.won) ? '0' : texts.won } : NOTHING_BOUGHT
   )
   .pipe(
     z
-      .object({ bought: z.boolean(), tickets: typedTickets, spent: typedAmount, won: typedAmount })
+      .object({ tickets: typedTickets, spent: typedAmount, won: typedAmount })
       .superRefine(({ tickets, spent, won }, context) => {
         if (tickets !== 0 || spent + won === 0) return;
         const message = won > 0 ? words.wonWithoutTickets : words.spentWithoutTickets;
         context.addIssue({ code: 'custom', path: ['tickets'], message });
       })
-  );
+  )
+  .transform((figures) => ({ bought: figures.tickets > 0, ...figures }));
 
-/** Plain digits, because a phone's number pad could not put a comma back. */
-export const getPurchaseTexts = (stored: IPurchase | null): TPurchaseTexts => {
-  const { tickets, spent, won } = stored?.bought
-    ? stored
-    : { tickets: 1, spent: TICKET_PRICE, won: 0 };
-  return {
-    bought: stored?.bought ?? false,
-    tickets: `${tickets}`,
-    spent: `${spent}`,
-    won: won === 0 ? '' : `${won}`
-  };
+/**
+ * Plain digits, because a phone's number pad could not put a comma back. Before the draw, a new log
+ * is opened only by someone who has bought.
+ */
+export const getPurchaseTexts = (stored: IPurchase | null, isDrawn: boolean): TPurchaseTexts => {
+  if (!stored?.bought) return { bought: !stored && !isDrawn, tickets: '', spent: '', won: '' };
+  const { tickets, spent, won } = stored;
+  return { bought: true, tickets: `${tickets}`, spent: `${spent}`, won: won === 0 ? '' : `${won}` };
 };
 
 /** Whether saving "not bought" over a purchase would erase anything. */
 export const hasFigures = (stored: IPurchase | null): boolean =>
   stored !== null && stored.tickets + stored.spent + stored.won > 0;
 
-/** What a typed number of tickets costs, or null if it is not such a number. */
-export const getTicketCost = (text: string): number | null => {
-  const { success, data } = typedTickets.safeParse(text);
-  return success ? data * TICKET_PRICE : null;
+/** The cost that follows from typed tickets, or the tickets from a typed cost. Null if none plainly does. */
+export const getFollowingText = (typed: 'tickets' | 'spent', text: string): string | null => {
+  const tickets = typed === 'tickets' ? parseWholeNumber(text) : parseWon(text) / TICKET_PRICE;
+  if (!ticketsSchema.safeParse(tickets).success) return null;
+  return `${typed === 'tickets' ? tickets * TICKET_PRICE : tickets}`;
 };

@@ -7,7 +7,7 @@ import type { IDrawResult } from '@/lib/types/diary/IDrawResult';
 import { getSaturday } from './dateUtils';
 import { getDrawNumber } from './drawUtils';
 import { formatFullDate } from './formatUtils';
-import { getHalfWidthText, parseWholeNumber } from './numberUtils';
+import { parseWholeNumber } from './numberUtils';
 import { ballSchema } from './recordSchemas';
 import { isBlank } from './textUtils';
 
@@ -21,7 +21,11 @@ export type TWinningLine = Pick<IDrawResult, 'winning' | 'winningBonus'>;
 
 const words = WORDING.result;
 
-const isBall = (text: string): boolean => ballSchema.safeParse(parseWholeNumber(text)).success;
+export const isBall = (text: string): boolean =>
+  ballSchema.safeParse(parseWholeNumber(text)).success;
+
+export const formatOwnDraw = (weekId: string): string =>
+  words.wrongDraw(getDrawNumber(weekId), formatFullDate(getSaturday(weekId)));
 
 const getNumberFault = (text: string, index: number, texts: string[]): string | null => {
   if (isBlank(text)) return index < MAIN_COUNT ? words.missingNumber : words.missingBonus;
@@ -38,7 +42,7 @@ export const createResultFormSchema = (weekId: string): z.ZodType<TWinningLine, 
         .string()
         .refine(
           (text) => parseWholeNumber(text.replace(/^\s*제|회\s*$/g, '')) === drawNo,
-          words.wrongDraw(drawNo, formatFullDate(getSaturday(weekId)))
+          formatOwnDraw(weekId)
         ),
       numbers: z
         .array(z.string())
@@ -65,23 +69,3 @@ export const getResultTexts = (weekId: string, stored: TWinningLine | null): IRe
     ? [...stored.winning, stored.winningBonus].map(String)
     : Array(MAIN_COUNT + 1).fill('')
 });
-
-/**
- * Deals what was typed or pasted into one box over the boxes that are left, and says how many of
- * them are finished. Text that would not fit stays whole, to be refused when it is checked.
- * Two digits finish a box only before an empty one: the next key must not land on a right number.
- */
-export const dealNumbers = (
-  text: string,
-  boxesLeft: string[]
-): { texts: string[]; finished: number } => {
-  const plain = getHalfWidthText(text);
-  const texts = plain.split(/[\s,+]+/).filter(Boolean);
-  const last = texts.at(-1);
-  if (last === undefined) return { texts: [''], finished: 0 };
-  if (texts.length > boxesLeft.length) return { texts: [text], finished: 0 };
-  const isNextEmpty = isBlank(boxesLeft[texts.length] ?? '');
-  const isLastFinished =
-    isBall(last) && (!plain.endsWith(last) || (last.length > 1 && isNextEmpty));
-  return { texts, finished: texts.length - (isLastFinished ? 0 : 1) };
-};

@@ -2,8 +2,13 @@ import fc from 'fast-check';
 
 import { MAX_AMOUNT } from '@/lib/constants/purchases';
 import { formatWon, parseWon } from '@/utils/numberUtils';
-import { formatOutcome, formatPurchase, formatWinnings } from '@/utils/outcomeUtils';
-import { purchaseFormSchema } from '@/utils/purchaseForm';
+import {
+  formatOutcome,
+  formatPurchase,
+  formatWinnings,
+  hasOtherWinnings
+} from '@/utils/outcomeUtils';
+import { getFollowingText, purchaseFormSchema } from '@/utils/purchaseForm';
 
 const check = (texts) =>
   purchaseFormSchema.safeParse({ bought: true, tickets: '1', spent: '0', won: '0', ...texts });
@@ -44,11 +49,49 @@ test.each([
 
 test('tickets run from 0 to 100', () => {
   expect(['0', '100'].map((tickets) => check({ tickets }).data.tickets)).toEqual([0, 100]);
-  for (const tickets of ['101', '-1', '1.5', '', 'two']) {
+  for (const tickets of ['101', '-1', '1.5', 'two']) {
     expect(check({ tickets }).error.issues).toMatchObject([
       { path: ['tickets'], message: expect.stringContaining('0 to 100') }
     ]);
   }
+});
+
+test.each([{}, { won: '5000' }, { spent: '4500' }])(
+  'with no count and %j, it asks how many',
+  (texts) => {
+    expect(check({ tickets: '', spent: '', won: '', ...texts }).error.issues).toMatchObject([
+      { path: ['tickets'], message: 'How many tickets did you buy?' }
+    ]);
+  }
+);
+
+test('no tickets and no money is "not bought"', () => {
+  expect(check({ tickets: '0' }).data.bought).toBe(false);
+});
+
+test('tickets and their cost follow from each other, and nothing follows from an odd amount', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 100 }), (tickets) => {
+      const cost = getFollowingText('tickets', `${tickets}`);
+      expect([cost, getFollowingText('spent', cost)]).toEqual([`${tickets * 1000}`, `${tickets}`]);
+    })
+  );
+  for (const spent of ['', '500', '4500', '101000']) {
+    expect(getFollowingText('spent', spent)).toBeNull();
+  }
+});
+
+test.each([
+  [null, 0, false],
+  [null, 5000, true],
+  [5, 5000, false],
+  [5, 10_000, false],
+  [5, 50_000, true],
+  [4, 5000, true],
+  [3, 50_000, true],
+  [3, 1_500_000, false]
+])('rank %s with ₩%i won on two tickets calls for a review: %s', (rank, won, isOther) => {
+  expect(hasOtherWinnings({ bought: true, tickets: 2, spent: 2000, won }, rank)).toBe(isOther);
 });
 
 test('winnings left blank are zero', () => {

@@ -17,7 +17,7 @@ import type { IEntrySummary } from '@/lib/types/diary/IEntrySummary';
 import type { IPurchase } from '@/lib/types/diary/IPurchase';
 import type { IWeekWithBalls } from '@/lib/types/diary/IWeek';
 import { formatScore, getMatchedDays } from '@/utils/comparisonUtils';
-import { formatPurchase, getPurchaseAction } from '@/utils/outcomeUtils';
+import { formatPurchase, getPurchaseAction, hasOtherWinnings } from '@/utils/outcomeUtils';
 
 import Comparison from './Comparison';
 
@@ -41,6 +41,7 @@ const CheckedResult = ({
 }: ICheckedResultProps): ReactElement => {
   const router = useRouter();
   const matchedDays = getMatchedDays(entries, result);
+  const shouldReview = hasOtherWinnings(purchase, result.rank);
 
   const handleLog = (): void => router.navigate('Purchase', { weekId: week.id });
 
@@ -61,6 +62,11 @@ const CheckedResult = ({
             {formatScore(result)}
           </AppText>
         </View>
+        {shouldReview && (
+          <AppText testID="result-review" variant="subtitle" color="ink" className="text-center">
+            {words.otherWinnings}
+          </AppText>
+        )}
         {week.mainNumbers.length === 0 && <AppText variant="subtitle">{words.withdrawn}</AppText>}
         <Comparison balls={week.balls} result={result} />
         {matchedDays.length > 0 && (
@@ -103,7 +109,11 @@ const CheckedResult = ({
         <TextButton
           testID="result-purchase"
           className="grow"
-          label={getPurchaseAction(purchase, result.rank)}
+          label={
+            shouldReview
+              ? WORDING.purchase.reviewWinnings
+              : getPurchaseAction(purchase, result.rank)
+          }
           onPress={handleLog}
         />
       </ButtonBar>

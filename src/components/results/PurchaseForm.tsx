@@ -4,6 +4,7 @@ import TextButton from '@/components/buttons/TextButton';
 import CheckRow from '@/components/fields/CheckRow';
 import FormBody from '@/components/fields/FormBody';
 import NumberRow from '@/components/fields/NumberRow';
+import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import RowGroup from '@/components/views/RowGroup';
 import SheetHeader from '@/components/views/SheetHeader';
@@ -14,6 +15,7 @@ import { WORDING } from '@/lib/constants/wording';
 import type { IPurchase } from '@/lib/types/diary/IPurchase';
 import { formatFullWeekRange } from '@/utils/formatUtils';
 import { formatWon, parseWon } from '@/utils/numberUtils';
+import { hasOtherWinnings } from '@/utils/outcomeUtils';
 
 import EraseQuestion from './parts/EraseQuestion';
 import PrizeSuggestion from './parts/PrizeSuggestion';
@@ -63,6 +65,7 @@ const PurchaseForm = ({ weekId, stored, rank }: IPurchaseFormProps): ReactElemen
           <NumberRow
             {...shared}
             name="tickets"
+            takesFocus={form.isNewPurchase}
             testID="purchase-tickets"
             label={words.tickets}
             onType={(text) => form.handleType('tickets', text)}
@@ -70,25 +73,29 @@ const PurchaseForm = ({ weekId, stored, rank }: IPurchaseFormProps): ReactElemen
           />
           <NumberRow
             {...shared}
+            isLast={!form.canLogWinnings}
             name="spent"
             testID="purchase-spent"
             label={words.spent}
             getNote={getAmountNote}
             onType={(text) => form.handleType('spent', text)}
-            onReturn={() => form.focus.moveTo('won')}
+            onReturn={form.canLogWinnings ? () => form.focus.moveTo('won') : form.handleSave}
           />
-          <NumberRow
-            {...shared}
-            isLast
-            name="won"
-            testID="purchase-won"
-            label={words.won}
-            getNote={getAmountNote}
-            onType={(text) => form.handleType('won', text)}
-            onReturn={form.handleSave}
-          />
+          {form.canLogWinnings && (
+            <NumberRow
+              {...shared}
+              isLast
+              name="won"
+              testID="purchase-won"
+              label={words.won}
+              getNote={getAmountNote}
+              onType={(text) => form.handleType('won', text)}
+              onReturn={form.handleSave}
+            />
+          )}
         </RowGroup>
-        {!form.hasWinnings && (
+        {!form.canLogWinnings && <AppText variant="note">{words.afterDraw}</AppText>}
+        {(!form.hasWinnings || hasOtherWinnings(stored, rank)) && (
           <PrizeSuggestion rank={rank} onAccept={(won) => form.handleType('won', `${won}`)} />
         )}
       </FormBody>

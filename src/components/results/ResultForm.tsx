@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import TextButton from '@/components/buttons/TextButton';
+import DiscardQuestion from '@/components/fields/DiscardQuestion';
 import FormBody from '@/components/fields/FormBody';
 import NumberBox from '@/components/fields/NumberBox';
 import NumberRow from '@/components/fields/NumberRow';
@@ -25,7 +26,16 @@ const words = WORDING.result;
 
 const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement => {
   const form = useResultForm(weekId, stored, onDone);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+
   const shared = { control: form.control, focus: form.focus };
+
+  const handleCancel = (): void => {
+    Keyboard.dismiss();
+    if (form.isDirty) setIsAskingToDiscard(true);
+    else onDone();
+  };
+
   return (
     <View className="flex-1">
       <FormBody isUnsaved={form.isDirty}>
@@ -36,6 +46,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
             name="drawNo"
             testID="result-draw"
             label={words.drawNumber}
+            onType={form.handleTypeDraw}
             onReturn={() => form.handleFocusNumber(0)}
           />
         </RowGroup>
@@ -54,6 +65,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
                   testID={`result-number-${index}`}
                   label={words.winningNumber(index + 1)}
                   className="w-[31.5%]"
+                  takesFocus={form.carriedTo === index}
                   onType={(text) => form.handleTypeNumber(index, text)}
                   onReturn={() => form.handleFocusNumber(index + 1)}
                 />
@@ -67,6 +79,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
             name={`numbers.${MAIN_COUNT}`}
             testID="result-bonus"
             label={words.bonusNumber}
+            takesFocus={form.carriedTo === MAIN_COUNT}
             onType={(text) => form.handleTypeNumber(MAIN_COUNT, text)}
             onReturn={form.handleSave}
           />
@@ -79,10 +92,20 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
             disabled={form.isSaving}
             onPress={form.handleSave}
           />
-          {stored && <TextButton kind="secondary" label={WORDING.common.cancel} onPress={onDone} />}
+          {stored && (
+            <TextButton
+              testID="result-cancel"
+              kind="secondary"
+              label={WORDING.common.cancel}
+              onPress={handleCancel}
+            />
+          )}
         </View>
       </FormBody>
       <TopFade />
+      {isAskingToDiscard && (
+        <DiscardQuestion onStay={() => setIsAskingToDiscard(false)} onDiscard={onDone} />
+      )}
     </View>
   );
 };

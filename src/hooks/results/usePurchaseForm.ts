@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -8,11 +8,13 @@ import useRouter from '@/hooks/useRouter';
 import { TICKET_PRICE } from '@/lib/constants/purchases';
 import type { IPurchase } from '@/lib/types/diary/IPurchase';
 import { logPurchase } from '@/operations/logPurchase';
+import { useMoment } from '@/providers/ClockProvider';
+import { getDrawInstant } from '@/utils/drawUtils';
 import { getErrorMessage } from '@/utils/errorUtils';
 import { parseWon } from '@/utils/numberUtils';
 import {
+  getFollowingText,
   getPurchaseTexts,
-  getTicketCost,
   hasFigures,
   purchaseFormSchema,
   type TPurchaseTexts,
@@ -26,7 +28,11 @@ type TBoxName = Exclude<keyof TPurchaseTexts, 'bought'>;
 interface IPurchaseForm {
   control: Control<TPurchaseTexts, unknown, TPurchaseValues>;
   focus: IBoxFocus;
+  /** It opened ready for the count of tickets. */
+  isNewPurchase: boolean;
   isBought: boolean;
+  /** From the draw on, or if some are logged already. */
+  canLogWinnings: boolean;
   hasWinnings: boolean;
   isUnsaved: boolean;
   isSaving: boolean;
@@ -42,17 +48,19 @@ interface IPurchaseForm {
 
 const usePurchaseForm = (weekId: string, stored: IPurchase | null): IPurchaseForm => {
   const router = useRouter();
+  const isDrawn = useMoment().instant >= getDrawInstant(weekId);
+  const firstTexts = getPurchaseTexts(stored, isDrawn);
   const { control, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(purchaseFormSchema),
-    defaultValues: getPurchaseTexts(stored)
+    defaultValues: firstTexts
   });
   const { isDirty, isSubmitted } = useFormState({ control });
   const [isBought, won] = useWatch({ control, name: ['bought', 'won'] });
   const focus = useBoxFocus();
   const { mutate, error, isPending, isSuccess } = useDiaryMutation(logPurchase);
-  const [isSpentEdited, setIsSpentEdited] = useState(
-    stored !== null && stored.spent !== stored.tickets * TICKET_PRICE
-  );
+  // A box that was typed in follows no other. Figures that were logged apart count as typed.
+  const isLoggedApart = stored !== null && stored.spent !== stored.tickets * TICKET_PRICE;
+  const isTyped = useRef({ tickets: isLoggedApart, spent: isLoggedApart });
   const [isAskingToErase, setIsAskingToErase] = useState(false);
 
   // Only once the form is drawn as saved, or leaving would ask about unsaved typing.
@@ -68,9 +76,10 @@ const usePurchaseForm = (weekId: string, stored: IPurchase | null): IPurchaseFor
   const handleType = (name: TBoxName, text: string): void => {
     change('bought', true);
     change(name, text);
-    if (name === 'spent') setIsSpentEdited(true);
-    const cost = name === 'tickets' && !isSpentEdited ? getTicketCost(text) : null;
-    if (cost !== null) change('spent', String(cost));
+    if (name === 'won') return;
+    isTyped.current[name] = text !== '';
+    const other = name === 'tickets' ? 'spent' : 'tickets';
+    if (!isTyped.current[other]) change(other, getFollowingText(name, text) ?? firstTexts[other]);
   };
 
   const save = (values: TPurchaseValues): void => mutate({ weekId, ...values });
@@ -95,7 +104,9 @@ const usePurchaseForm = (weekId: string, stored: IPurchase | null): IPurchaseFor
   return {
     control,
     focus,
+    isNewPurchase: !stored && !isDrawn,
     isBought,
+    canLogWinnings: isDrawn || firstTexts.won !== '',
     hasWinnings: parseWon(won) > 0,
     isUnsaved: isDirty && !isSuccess,
     isSaving: isPending || isSuccess,

@@ -2,6 +2,7 @@ export const purchase = {
   title: 'Purchase log',
   log: 'Log purchase',
   logWinnings: 'Log winnings',
+  reviewWinnings: 'Review winnings',
   edit: 'Edit purchase',
   bought: 'I bought tickets',
   tickets: 'Tickets',
@@ -9,6 +10,7 @@ export const purchase = {
   won: 'Won',
   fixedPrize: (rank: string, amount: string): string => `${rank} pays ${amount} a game.`,
   fillIn: (amount: string): string => `Fill in ${amount}`,
+  afterDraw: 'Winnings can be logged after the draw.',
   notStarted: 'This week has not started, so it has no purchase to log yet.',
 
   money: (digits: string): string => `₩${digits}`,
@@ -24,6 +26,7 @@ export const purchase = {
   keep: 'Keep it',
   erase: 'Erase and save',
 
+  howMany: 'How many tickets did you buy?',
   notTickets: 'Type a whole number of tickets, from 0 to 100.',
   wonWithoutTickets: 'There are winnings but no tickets. Type how many you bought.',
   spentWithoutTickets: 'There is money spent but no tickets. Type how many you bought.',

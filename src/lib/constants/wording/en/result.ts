@@ -2,17 +2,22 @@ const RANKS = ['1st', '2nd', '3rd', '4th', '5th'];
 
 export const result = {
   title: 'Result check',
-  intro: 'Type the numbers from the official announcement, in any order.',
+  intro:
+    'Type the officially announced numbers in any order, or paste the announcement into any box.',
   drawNumber: 'Draw number',
   winningNumbers: 'Winning numbers',
   winningNumber: (position: number): string => `Winning number ${position}`,
   typingHint: 'After two digits the next box opens, so type 7 as 07.',
   bonusNumber: 'Bonus number',
+  returnKey: { next: 'Next', done: 'Done' },
   save: 'Check and save',
   correct: 'Edit numbers',
 
   wrongDraw: (drawNo: number, day: string): string =>
     `This week’s line belongs to draw ${drawNo}, on ${day}.`,
+  otherDraw: (drawNo: number): string => `That text is about draw ${drawNo}, so it was not used.`,
+  unclearText:
+    'That text does not hold one clear line of winning numbers, so nothing was changed. Copy just the six numbers and the bonus.',
   missingNumber: 'Type all six winning numbers.',
   missingBonus: 'Type the bonus number.',
   notABall: 'Each number must be a whole number from 1 to 45.',
@@ -40,5 +45,7 @@ export const result = {
     `Your ${ball} is the winning bonus. With five matches, that makes 2nd prize.`,
   bonusIdle: (ball: number): string =>
     `Your ${ball} is the winning bonus, which counts only with five matches.`,
+  otherWinnings:
+    'The winnings that you logged do not follow from this result. Review them, unless another game won.',
   saturdayNote: 'A real ticket has six numbers, so Saturday’s ball never affects the rank.'
 };
