@@ -38,5 +38,12 @@ export const KeyboardAvoidingView = ({ behavior, keyboardVerticalOffset = 0, sty
   );
 };
 
+export const KeyboardStickyView = ({ offset, ...props }) => {
+  const height = useKeyboardState((state) => state.height);
+  return (
+    <View {...props} style={{ transform: [{ translateY: height && offset.opened - height }] }} />
+  );
+};
+
 /** The layout reads `bottomOffset`, and scrolls the focused field clear of the keyboard. */
 export const KeyboardAwareScrollView = (props) => <ScrollView bottomOffset={0} {...props} />;

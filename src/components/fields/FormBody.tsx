@@ -1,7 +1,8 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useRouter from '@/hooks/useRouter';
 
@@ -10,15 +11,18 @@ import DiscardQuestion from './DiscardQuestion';
 interface IFormBodyProps {
   /** Leaving the screen then asks first. */
   isUnsaved: boolean;
+  /** A row of buttons at the screen's foot, which rides on the keyboard. */
+  buttons?: ReactNode;
   children: ReactNode;
 }
 
-// Room between a field and the keyboard, for its error or the button that follows.
+// Room between a field and the keyboard, for its error or the buttons.
 const ROOM_BELOW_FIELD = 96;
 
 /** A form's scrolling content, which keeps the focused field above the keyboard. */
-const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {
+const FormBody = ({ isUnsaved, buttons, children }: IFormBodyProps): ReactElement => {
   const router = useRouter();
+  const { bottom } = useSafeAreaInsets();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isUnsaved, ({ data }) => {
@@ -36,6 +40,11 @@ const FormBody = ({ isUnsaved, children }: IFormBodyProps): ReactElement => {
       <KeyboardAwareScrollView bottomOffset={ROOM_BELOW_FIELD} keyboardShouldPersistTaps="handled">
         <View className="gap-4 px-4 pb-4 pt-3">{children}</View>
       </KeyboardAwareScrollView>
+      {buttons && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View className="flex-row gap-2 bg-ground px-4 py-2">{buttons}</View>
+        </KeyboardStickyView>
+      )}
       {leaving && (
         <DiscardQuestion onStay={() => setLeaving(null)} onDiscard={() => handleDiscard(leaving)} />
       )}
