@@ -15,14 +15,14 @@ const PhotoModal = ({
   route,
   navigation
 }: StackScreenProps<TRoutes, 'Photo'>): ReactElement | null => {
-  const { date, photoId } = route.params;
+  const { date, photoId, at } = route.params;
   const loaded = useReaderWindow(getWeekId(date));
   const today = useToday();
   useKeys({ Escape: navigation.goBack });
 
   const pages = loaded ? createPages(loaded, today) : [];
   const page = pages[findPlace(pages, { date, photoId })];
-  if (page?.kind === 'photo' && page.photo.id === photoId) return <PhotoViewer page={page} />;
+  if (page?.kind === 'photo' && page.photo.id === photoId) return <PhotoViewer page={page} at={at} />;
   return loaded ? <UnwrittenDay date={date} message={WORDING.reader.noSuchPhoto} /> : null;
 };
 

@@ -10,6 +10,9 @@ import useEnlarged from '@/hooks/reader/pager/useEnlarged';
 import useChrome from '@/hooks/reader/useChrome';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
+import { createTransition } from '@/hooks/reader/transition';
+import { getSwipeLayout, isLongPicture } from '@/utils/reader/photoLayout';
+import { getZoomAt } from '@/utils/reader/zoomUtils';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { SWIPE_VEIL } from '@/lib/constants/reader';
@@ -32,13 +35,17 @@ const HEADER = {
   backgroundColor: SWIPE_VEIL
 } as const;
 
-/** Swipe mode's own zoom view, for a single photo. */
-const PhotoViewer = ({ page }: { page: IPhotoPage }): ReactElement => {
+/** Swipe mode's own zoom view, for a single photo. A long one opens enlarged `at` the part that was tapped. */
+const PhotoViewer = ({ page, at = NaN }: { page: IPhotoPage; at?: number }): ReactElement => {
   const router = useRouter();
   const isFocused = useIsFocused();
-  const { top, side } = useReaderScreen();
+  const screen = useReaderScreen();
   const chrome = useChrome();
-  const [pager] = useState(() => createPagerState(chrome));
+  const [pager] = useState(() => {
+    const layout = getSwipeLayout(page.photo, screen);
+    const isEnlarged = isLongPicture(layout) && Number.isFinite(at);
+    return createPagerState(chrome, createTransition(), isEnlarged ? getZoomAt(layout, screen, at) : undefined);
+  });
   const enlarged = useEnlarged(pager);
   useDismissal(pager, router.goBack);
 
@@ -50,11 +57,11 @@ const PhotoViewer = ({ page }: { page: IPhotoPage }): ReactElement => {
       onAccessibilityEscape={router.goBack}
     >
       {isFocused && <StatusBar style="light" />}
-      <Backdrop chrome={chrome} />
+      <Backdrop transition={pager.transition} />
       <ChromeLayer
         chrome={chrome}
         slide={-BAR_HEIGHT}
-        style={{ ...HEADER, paddingTop: top, paddingHorizontal: side }}
+        style={{ ...HEADER, paddingTop: screen.top, paddingHorizontal: screen.side }}
       >
         <BarHeader
           leave="close"

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { createStore, useAtomValue } from 'jotai';
 import { useEffect, useLayoutEffect, useState } from 'react';
 
@@ -11,6 +12,7 @@ import {
   weekIdAtom
 } from '@/atoms/readerAtoms';
 import useRouter from '@/hooks/useRouter';
+import type { TPage } from '@/lib/types/reader/TPage';
 import { useToday } from '@/providers/ClockProvider';
 import type { TReaderStore } from '@/providers/ReaderContext';
 import { useServices } from '@/providers/ServicesProvider';
@@ -21,8 +23,8 @@ import useKeptPosition from './useKeptPosition';
 import useReaderWindow from './useReaderWindow';
 import type { IStart } from './useStart';
 
-// On each side of the page in view.
-const PAGES_PREPARED = 8;
+// On each side of the page in view: further than either mode draws.
+const PAGES_PREPARED = { swipe: 8, scroll: 20 };
 
 const createReaderStore = ({ window, position, mode }: IStart, today: string): TReaderStore => {
   const store = createStore();
@@ -47,12 +49,15 @@ const useOpenReader = (start: IStart): TReaderStore => {
   }, [store, window, today, router]);
 
   useEffect(() => {
+    let prepared: TPage[] = [];
     const prepare = (): void => {
-      const pages = getPagesAround(store.get(pagesAtom), store.get(placeAtom), PAGES_PREPARED);
+      const reach = PAGES_PREPARED[store.get(modeAtom)];
+      const near = getPagesAround(store.get(pagesAtom), store.get(placeAtom), reach);
       preparePhotos(
         photoFiles,
-        pages.flatMap((page) => (page.kind === 'photo' ? page.photo : []))
+        difference(near, prepared).flatMap((page) => (page.kind === 'photo' ? page.photo : []))
       );
+      prepared = near;
     };
     prepare();
     return store.sub(placeAtom, prepare);

@@ -1,11 +1,15 @@
 import { BAR_HEIGHT, TOUCH_TARGET } from '@/lib/constants/layout';
-import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
+import { SHEET_MARGIN, SWIPE_HEADER_HEIGHT, TEXT_MARGIN } from '@/lib/constants/reader';
+import { TYPE_SCALE } from '@/lib/constants/typeScale';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
+import type { IPosition } from '@/lib/types/reader/IPosition';
+import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { clampTo, type IZoom } from '@/utils/motionUtils';
 import { getFittedSize, type ISize } from '@/utils/photoUtils';
 import { isBlank } from '@/utils/textUtils';
 
-import { getPhotoSize } from './continuous/rowSizes';
+import { getLeadHeight, getPhotoSize, type IRowSpace } from './continuous/rowSizes';
+import { getTextWidth, LEAD_LINES } from './paragraphUtils';
 
 /** The reader's size, and what the system's bars and the notch take of it. */
 export interface IScreen extends ISize {
@@ -14,19 +18,23 @@ export interface IScreen extends ISize {
   side: number;
 }
 
-/** A photo is laid out once, as large as the screen allows and in its middle. The rest is motion. */
+/** A photo is laid out once, as large as the screen allows and in its middle. Transforms do the rest. */
 export interface IPhotoLayout extends ISize {
-  /** How it makes room for the controls while they show. */
+  /** How it shrinks and shifts to make room for the chrome. */
   tuck: IZoom;
+  /** The scale that a double tap gives it. */
+  enlargement: number;
 }
 
 type TShape = Pick<IPhoto, 'width' | 'height' | 'caption'>;
 
 export const UNZOOMED: IZoom = { scale: 1, x: 0, y: 0 };
 
-const CAPTION_LINE = 25;
 const CAPTION_GAP = 4;
-const CHARACTER_WIDTH = 14;
+const SLIP_PADDING = 22;
+const WRITING_END = 56;
+
+export const isSideways = ({ width, height }: ISize): boolean => width > height;
 
 /** A long screenshot or a panorama, which cannot be made out until it is enlarged. */
 export const isLongPicture = ({ width, height }: ISize): boolean =>
@@ -34,56 +42,87 @@ export const isLongPicture = ({ width, height }: ISize): boolean =>
 
 export const getFoldedLines = (screen: ISize): number => (screen.height < 700 ? 2 : 3);
 
-// At the usual text size. Larger details rise over the photo, and so can never squeeze it away.
-const getDetailsHeight = (caption: string, screen: ISize): number => {
-  const lines = Math.ceil((caption.length * CHARACTER_WIDTH) / screen.width);
-  const text = CAPTION_GAP + CAPTION_LINE * Math.min(lines, getFoldedLines(screen));
-  return TOUCH_TARGET + (isBlank(caption) ? 0 : text);
+/** The most that writing takes from its photo on an upright screen. Longer writing scrolls. */
+export const getWritingRoom = (screen: ISize): number => screen.height / 2 - 130;
+
+/** Where swipe mode's header ends. Its progress bar has a row of its own, unless it is sideways. */
+export const getHeaderBottom = (screen: IScreen): number =>
+  screen.top + (isSideways(screen) ? BAR_HEIGHT : SWIPE_HEADER_HEIGHT);
+
+// At the usual text size. Larger text rises over the photo, and so can never squeeze it away.
+const guessTextHeight = (
+  text: string,
+  role: 'prose' | 'caption',
+  screen: ISize,
+  mostLines: number = Infinity
+): number => {
+  const { size, leading } = TYPE_SCALE[role];
+  const inALine = (screen.width - 2 * (SHEET_MARGIN + TEXT_MARGIN)) / (size / 2);
+  const lines = text.split('\n').map((line) => Math.ceil((getTextWidth(line) || 1) / inALine));
+  return (
+    leading *
+    Math.min(
+      mostLines,
+      lines.reduce((sum, count) => sum + count)
+    )
+  );
+};
+
+const guessWordsHeight = ({ day, number, hasWriting }: IPhotoPage, screen: ISize): number => {
+  if (number > 0) return 0;
+  if (!hasWriting) return SLIP_PADDING + guessTextHeight(day.body, 'caption', screen, LEAD_LINES);
+  const writing = guessTextHeight(day.body.trim(), 'prose', screen) + WRITING_END;
+  return SLIP_PADDING + Math.min(writing, getWritingRoom(screen)) + TOUCH_TARGET;
+};
+
+/** A long screenshot fills the width, a panorama half the height, and a photo grows 2.5 times. */
+const getFullLayout = (photo: ISize, screen: IScreen): IPhotoLayout => {
+  const { width, height } = getFittedSize(photo, screen);
+  const across = (screen.width - 2 * screen.side) / width;
+  const isTall = isLongPicture(photo) && across > 1.1 && height > width;
+  const enlargement = isTall ? across : Math.max(2.5, screen.height / 2 / height);
+  return { width, height, enlargement, tuck: UNZOOMED };
 };
 
 /** Between the header and its own details. Sideways there is no room for that, and they lie over it. */
-export const getSwipeLayout = (photo: TShape, screen: IScreen): IPhotoLayout => {
-  const full = getFittedSize(photo, screen);
-  if (screen.width > screen.height) return { ...full, tuck: UNZOOMED };
-  const top = screen.top + SWIPE_HEADER_HEIGHT;
-  const bottom = screen.height - screen.bottom - getDetailsHeight(photo.caption, screen);
+export const getSwipeLayout = (
+  photo: TShape,
+  screen: IScreen,
+  wordsHeight: number = 0
+): IPhotoLayout => {
+  const full = getFullLayout(photo, screen);
+  if (isSideways(screen)) return full;
+  const caption = isBlank(photo.caption)
+    ? 0
+    : CAPTION_GAP + guessTextHeight(photo.caption, 'caption', screen, getFoldedLines(screen));
+  const top = getHeaderBottom(screen);
+  const bottom = screen.height - screen.bottom - TOUCH_TARGET - caption - wordsHeight;
   const height = Math.min(full.height, bottom - top);
   const center = clampTo(screen.height / 2, [top + height / 2, bottom - height / 2]);
   return { ...full, tuck: { scale: height / full.height, x: 0, y: center - screen.height / 2 } };
 };
 
+/** A day's first photo also makes room for its words. Sideways, whole writing takes the right half. */
+export const getPageLayout = (page: IPhotoPage, screen: IScreen): IPhotoLayout => {
+  const layout = getSwipeLayout(page.photo, screen, guessWordsHeight(page, screen));
+  if (!page.hasWriting || !isSideways(screen)) return layout;
+  const top = getHeaderBottom(screen);
+  const half = { width: screen.width / 2 - screen.side, height: screen.height - top };
+  const scale = getFittedSize(layout, half).width / layout.width;
+  return { ...layout, tuck: { scale, x: -half.width / 2, y: top / 2 } };
+};
+
 /** Where continuous mode will draw the photo that it opens on. */
 export const getStackedLayout = (
-  photo: ISize,
-  screen: IScreen,
-  fraction: number = 0
+  { day, number, photo }: IPhotoPage,
+  { fraction, captionOffset }: IPosition,
+  screen: IScreen & IRowSpace
 ): IPhotoLayout => {
-  const full = getFittedSize(photo, screen);
+  const full = getFullLayout(photo, screen);
   const { width, height } = getPhotoSize(photo, screen);
-  const top = screen.top + BAR_HEIGHT;
+  const lead = number === 0 && fraction === undefined ? getLeadHeight(day, screen) : 0;
+  const passed = captionOffset === undefined ? (fraction ?? 0) : 1;
   const x = Math.max(0, width - screen.width) / 2;
-  const y = top + height * (0.5 - fraction) - screen.height / 2;
+  const y = screen.top + BAR_HEIGHT + lead + height * (0.5 - passed) - screen.height / 2;
   return { ...full, tuck: { scale: width / full.width, x, y } };
-};
-
-/** A long screenshot fills the width, a panorama half the height, and a photo grows 2.5 times. */
-export const getDoubleTapScale = (photo: ISize, screen: ISize): number => {
-  'worklet';
-  const acrossScreen = screen.width / photo.width;
-  const isTall = acrossScreen > 1.5 && photo.height > photo.width * 2;
-  return isTall ? acrossScreen : Math.max(2.5, screen.height / 2 / photo.height);
-};
-
-export const getMaxScale = (photo: ISize, screen: ISize): number => {
-  'worklet';
-  return getDoubleTapScale(photo, screen) * 2.4;
-};
-
-export const mixZooms = (from: IZoom, to: IZoom, share: number): IZoom => {
-  'worklet';
-  return {
-    scale: from.scale + (to.scale - from.scale) * share,
-    x: from.x + (to.x - from.x) * share,
-    y: from.y + (to.y - from.y) * share
-  };
 };

@@ -10,11 +10,12 @@ import useModeChoice from '@/hooks/reader/useModeChoice';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
-import { SWIPE_HEADER_HEIGHT, SWIPE_VEIL } from '@/lib/constants/reader';
+import { SWIPE_VEIL } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
 import type { TPage } from '@/lib/types/reader/TPage';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
 import { useTheme } from '@/providers/ThemeContext';
+import { getHeaderBottom } from '@/utils/reader/photoLayout';
 
 import PageTitle from './PageTitle';
 import ReaderMenu from './ReaderMenu';
@@ -33,7 +34,7 @@ const MODES = (['swipe', 'scroll'] as const).map((value) => ({
 const ReaderHeader = ({ chrome }: { chrome: IChrome }): ReactElement => {
   const router = useRouter();
   const store = useReaderStore();
-  const { top, side } = useReaderScreen();
+  const screen = useReaderScreen();
   const { colors } = useTheme();
   const handleMode = useModeChoice();
   const mode = useReaderValue(modeAtom);
@@ -47,9 +48,9 @@ const ReaderHeader = ({ chrome }: { chrome: IChrome }): ReactElement => {
       <View
         testID="reader-header"
         style={{
-          height: top + (isSwipe ? SWIPE_HEADER_HEIGHT : BAR_HEIGHT),
-          paddingTop: top,
-          paddingHorizontal: side,
+          height: isSwipe ? getHeaderBottom(screen) : screen.top + BAR_HEIGHT,
+          paddingTop: screen.top,
+          paddingHorizontal: screen.side,
           backgroundColor: isSwipe ? SWIPE_VEIL : colors.ground
         }}
       >

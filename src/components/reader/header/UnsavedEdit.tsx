@@ -12,7 +12,7 @@ import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useDiaryQuery from '@/hooks/useDiaryQuery';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
-import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
+import { getHeaderBottom } from '@/utils/reader/photoLayout';
 import { WORDING } from '@/lib/constants/wording';
 import { useReaderValue } from '@/providers/ReaderContext';
 import { getDraftDates } from '@/storage/draftsStorage';
@@ -22,7 +22,7 @@ const entryDateAtom = atom((get) => (get(pageAtom)?.kind === 'close' ? '' : get(
 /** Says that the day in view has an edit that was never saved, and leads to it. */
 const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
   const router = useRouter();
-  const { top, side } = useReaderScreen();
+  const screen = useReaderScreen();
   const dates = useDiaryQuery(['unsavedEdits'], (sql) => getDraftDates(sql, '0', '9'), {
     gcTime: 0
   });
@@ -37,8 +37,8 @@ const UnsavedEdit = ({ chrome }: { chrome: IChrome }): ReactElement | null => {
       style={{
         position: 'absolute',
         zIndex: 1,
-        top: top + (mode === 'swipe' ? SWIPE_HEADER_HEIGHT : BAR_HEIGHT),
-        right: side + GUTTER
+        top: mode === 'swipe' ? getHeaderBottom(screen) : screen.top + BAR_HEIGHT,
+        right: screen.side + GUTTER
       }}
     >
       <Tappable

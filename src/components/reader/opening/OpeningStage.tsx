@@ -1,10 +1,10 @@
 import { useSetAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
-  useSharedValue,
+  useDerivedValue,
   withTiming
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -16,65 +16,64 @@ import ThemeScope from '@/components/views/ThemeScope';
 import { clearStageAtom, type IOpening } from '@/hooks/reader/opening/opening';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import useStart from '@/hooks/reader/useStart';
+import { useToday } from '@/providers/ClockProvider';
+import { createPages, findPlace } from '@/utils/reader/windowUtils';
 
-import OpeningPage from './OpeningPage';
+import OpeningPicture from './OpeningPicture';
 
-const GIVING_WAY = { duration: 140 };
+const FADE = { duration: 140 };
 
-/** The reader's ground and first page. It fades once the real ones lie in place behind it. */
+/** Shows one picture, and follows the finger, from a tap on a day until the reader lies behind it. */
 const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
-  const { id, target, pager, phase } = opening;
-  const { touch, chrome } = pager;
-  const { entry } = chrome;
-  const start = useStart(target);
-  const themes = useReaderThemes();
+  const { day, pager, pushed, isReaderDrawn, openReader } = opening;
+  const { touch, range, transition } = pager;
+  const { growth } = transition;
+  const start = useStart(day?.target);
+  const today = useToday();
+  const theme = useReaderThemes()[start?.mode ?? 'swipe'];
   const clearStage = useSetAtom(clearStageAtom);
-  const opacity = useSharedValue(1);
-  const isGone = useSharedValue(false);
 
-  const mode = start?.mode ?? 'swipe';
-  // Only a pager can take over from the stage, so a scroller is let at the finger early.
-  const takesTouches = phase === 'tapped' || (phase === 'drawn' && mode === 'swipe');
-
-  const motion = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    display: isGone.get() ? 'none' : 'flex'
-  }));
-
-  useAnimatedReaction(
-    () => phase === 'drawn' && entry.get() === 1,
-    (isCovered, was) => {
-      if (isCovered && !was) opacity.set(withTiming(0, GIVING_WAY));
-    }
+  const opacity = useDerivedValue(() =>
+    isReaderDrawn.get() && growth.get() === 1 ? withTiming(0, FADE) : 1
   );
-
   // A finger that came down on the stage needs it until it lifts.
+  const isDone = useDerivedValue(() => opacity.get() === 0 && touch.get().action === 'none');
+  const fading = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    // The next finger must miss it, even before React has taken it away.
+    display: isDone.get() ? 'none' : 'flex'
+  }));
+  const scrolling = useAnimatedStyle(() => ({ transform: [{ translateY: -pushed.get() }] }));
+
+  const pages = start ? createPages(start.window, today) : [];
+  const place = start ? findPlace(pages, start.position) : 0;
+  const pagesAfter = Math.max(0, pages.length - 1 - place);
+
+  useLayoutEffect(() => range.set([-place, pagesAfter]), [range, place, pagesAfter]);
+
   useAnimatedReaction(
-    () => opacity.get() === 0 && touch.get().action === 'none',
-    (isDone, was) => {
-      if (!isDone || was) return;
-      // At once, or the next finger could land on it just before React takes it away.
-      isGone.set(true);
-      scheduleOnRN(clearStage, id);
+    () => isDone.get(),
+    (isNow) => {
+      if (isNow) scheduleOnRN(clearStage);
     }
   );
 
   return (
     <Animated.View
       aria-hidden
-      pointerEvents={takesTouches ? 'auto' : 'none'}
-      style={[StyleSheet.absoluteFill, motion]}
+      pointerEvents={openReader ? 'auto' : 'none'}
+      style={[StyleSheet.absoluteFill, fading]}
     >
-      <ThemeScope
-        theme={themes[mode]}
-        className="flex-1"
-        pointerEvents={mode === 'swipe' ? undefined : 'none'}
-      >
-        {start && <Backdrop chrome={chrome} />}
-        <PagerSurface pager={pager} testID="stage">
-          <Slide isInView pager={pager} index={0}>
-            {start && <OpeningPage start={start} pager={pager} />}
-          </Slide>
+      <ThemeScope theme={theme} className="flex-1">
+        {!!day?.fileUri && start && <Backdrop transition={transition} />}
+        <PagerSurface pager={pager} pushed={pushed} testID="stage">
+          <Animated.View style={[StyleSheet.absoluteFill, scrolling]}>
+            <Slide isInView pager={pager} index={0}>
+              {!!day?.fileUri && (
+                <OpeningPicture opening={opening} cover={day.fileUri} start={start} page={pages[place]} />
+              )}
+            </Slide>
+          </Animated.View>
         </PagerSurface>
       </ThemeScope>
     </Animated.View>

@@ -12,15 +12,14 @@ interface IChromeLayerProps {
   children: ReactNode;
 }
 
-// Once hidden it must take no taps.
+// Once hidden it slides this many times as far, off the screen, where it can take no tap.
 const OUT_OF_REACH = 20;
-const GONE_AT_PULL = 80;
 
 /** Something that hides with the rest of the chrome. */
 const ChromeLayer = ({ chrome, slide, style, children }: IChromeLayerProps): ReactElement => {
-  const { presence, pull } = chrome;
+  const { presence } = chrome;
   const motion = useAnimatedStyle(() => ({
-    opacity: presence.get() * Math.max(0, 1 - pull.get() / GONE_AT_PULL),
+    opacity: presence.get(),
     transform: [{ translateY: slide * (presence.get() === 0 ? OUT_OF_REACH : 1 - presence.get()) }]
   }));
   return (

@@ -1,10 +1,12 @@
 import { type ReactElement, use, useRef, useState } from 'react';
-import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
 import Passage from '@/components/reader/writing/Passage';
 import { MarksContext } from '@/providers/ReaderContext';
 import { getMatchRanges } from '@/utils/find/matchRanges';
+
+import { IS_SELECTABLE } from './isSelectable';
 
 interface ICaptionProps {
   text: string;
@@ -18,8 +20,31 @@ const MOST_OF_SCREEN = 0.35;
 const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
   const maxHeight = useWindowDimensions().height * MOST_OF_SCREEN;
   const scroller = useRef<ScrollView>(null);
+  // How much of the text has passed the top, and the height that this is a share of.
+  const place = useRef({ share: 0, height: 0 });
   const [match] = getMatchRanges(text, use(MarksContext));
   const [isOpen, setIsOpen] = useState(match !== undefined);
+  const [isMatchPlaced, setIsMatchPlaced] = useState(false);
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const { height } = place.current;
+    // A scroll that only follows a change of text size is not the diarist's.
+    if (Math.abs(nativeEvent.contentSize.height - height) < 1)
+      place.current = { share: nativeEvent.contentOffset.y / height, height };
+  };
+
+  const handleResize = (_width: number, height: number): void => {
+    // A browser gives no height to whatever lies under another screen.
+    if (height === 0) return;
+    place.current = { ...place.current, height };
+    if (place.current.share > 0)
+      scroller.current?.scrollTo({ y: place.current.share * height, animated: false });
+  };
+
+  const handleMatchLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    scroller.current?.scrollTo({ y: Math.max(0, layout.height - maxHeight / 2), animated: false });
+    setIsMatchPlaced(true);
+  };
 
   const caption = (
     <Tappable
@@ -28,11 +53,10 @@ const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
       className={`pb-2 pt-3 ${isOpen ? '' : '-mb-4'}`}
       onPress={() => setIsOpen(!isOpen)}
     >
-      {/* On Android a swipe over selectable text would select a word. */}
       <Passage
         variant="caption"
         text={text}
-        selectable={isOpen && Platform.OS !== 'android'}
+        selectable={isOpen && IS_SELECTABLE}
         numberOfLines={isOpen ? undefined : lines}
       />
     </Tappable>
@@ -40,20 +64,15 @@ const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
 
   if (!isOpen) return caption;
   return (
-    <ScrollView ref={scroller} className="touch-pan-y" style={{ maxHeight }}>
-      {match && (
+    <ScrollView ref={scroller} className="touch-pan-y" style={{ maxHeight }} scrollEventThrottle={16} onScroll={handleScroll} onContentSizeChange={handleResize}>
+      {match && !isMatchPlaced && (
         // The words before the match, set unseen, tell how far down it lies.
         <Passage
           aria-hidden
           variant="caption"
           text={text.slice(0, match.start)}
           className="absolute inset-x-0 opacity-0"
-          onLayout={({ nativeEvent: { layout } }) =>
-            scroller.current?.scrollTo({
-              y: Math.max(0, layout.height - maxHeight / 2),
-              animated: false
-            })
-          }
+          onLayout={handleMatchLayout}
         />
       )}
       {caption}

@@ -1,13 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import WeekClose from '@/components/reader/weekClose/WeekClose';
 import ThemeScope from '@/components/views/ThemeScope';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
-import { MAX_COLUMN_WIDTH } from '@/lib/constants/layout';
-import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
+import { BAR_HEIGHT, MAX_COLUMN_WIDTH } from '@/lib/constants/layout';
+import { EDGE_SHARE } from '@/lib/constants/reader';
 import type { IClosePage } from '@/lib/types/reader/TPage';
 
 import Onward from './Onward';
@@ -18,26 +20,40 @@ interface ICloseSlideProps {
   index: number;
 }
 
-const CENTERED = {
-  flexGrow: 1,
-  alignItems: 'center',
-  justifyContent: 'center',
-  paddingTop: SWIPE_HEADER_HEIGHT
-} as const;
+const CENTERED = { flex: 1, alignItems: 'center', justifyContent: 'center' } as const;
 
-/** The week's close, as a card in the middle of the stage. Sideways, large text makes it scroll. */
+/** The week's close, as a card that turns and is pulled down like a photo. */
 const CloseSlide = ({ page, pager, index }: ICloseSlideProps): ReactElement => {
   const { paper } = useReaderThemes();
-  const handleLayout = usePageFrame(pager, index);
+  const { top, width } = useReaderScreen();
+  const handleLayout = usePageFrame(pager, index, true);
+
+  const edge = width * EDGE_SHARE - Math.max(0, width - MAX_COLUMN_WIDTH) / 2;
+  const { growth, pull } = pager.transition;
+  const motion = useAnimatedStyle(() => ({
+    opacity: growth.get(),
+    transform: [{ translateY: pull.get() }]
+  }));
+
   return (
-    <ScrollView className="touch-pan-y" contentContainerStyle={CENTERED}>
+    <Animated.View style={[CENTERED, { paddingTop: top + BAR_HEIGHT }, motion]}>
       <View className="w-full" style={{ maxWidth: MAX_COLUMN_WIDTH }} onLayout={handleLayout}>
         <ThemeScope theme={paper} className="px-4">
           <WeekClose page={page} />
+          {/* A tap on either edge turns the page, and so must not reach the card. */}
+          {edge > 0 &&
+            ['left', 'right'].map((side) => (
+              <View
+                key={side}
+                collapsable={false}
+                className="absolute inset-y-0"
+                style={{ [side]: 0, width: edge }}
+              />
+            ))}
         </ThemeScope>
         <Onward page={page} pager={pager} index={index} />
       </View>
-    </ScrollView>
+    </Animated.View>
   );
 };
 

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
 
-import { type IPagerState, setPageFrame } from '@/hooks/reader/pager/pagerState';
-import { type IPhotoLayout, mixZooms, UNZOOMED } from '@/utils/reader/photoLayout';
+import type { IPagerState } from '@/hooks/reader/pager/pagerState';
+import { type IPhotoLayout, UNZOOMED } from '@/utils/reader/photoLayout';
+import { mixZooms } from '@/utils/reader/zoomUtils';
 
 interface IMovingPhotoProps extends ViewProps {
   pager: IPagerState;
@@ -18,20 +18,16 @@ const CENTERED = { position: 'absolute', left: '50%', top: '50%' } as const;
 /** A photo's frame: it makes room for the controls, zooms, is pulled down, and grows from its thumbnail. */
 const MovingPhoto = ({ pager, index, layout, ...rest }: IMovingPhotoProps): ReactElement => {
   const { width, height, tuck } = layout;
-  // One by one, since a style is worked out again whenever anything that it holds changes.
-  const { zoomedIndex, hold, scale, x, y } = pager;
-  const { presence, pull, entry, origin } = pager.chrome;
-
-  useEffect(
-    () => scheduleOnUI(setPageFrame, pager, index, { photo: layout }),
-    [pager, index, layout]
-  );
+  // Taken apart, because a style that held the whole pager would run again at every change in it.
+  const { zoomedIndex, zoomShare, scale, x, y } = pager;
+  const { presence } = pager.chrome;
+  const { pull, growth, origin } = pager.transition;
 
   const motion = useAnimatedStyle(() => {
     const zoom = mixZooms(
       mixZooms(UNZOOMED, tuck, presence.get()),
       { scale: scale.get(), x: x.get(), y: y.get() },
-      zoomedIndex.get() === index ? hold.get() : 0
+      zoomedIndex.get() === index ? zoomShare.get() : 0
     );
     const open = {
       ...zoom,
@@ -40,9 +36,9 @@ const MovingPhoto = ({ pager, index, layout, ...rest }: IMovingPhotoProps): Reac
     };
     const from = origin.get();
     const small = from && { x: from.x, y: from.y, scale: from.side / Math.sqrt(width * height) };
-    const shown = mixZooms(small ?? open, open, entry.get());
+    const shown = mixZooms(small ?? open, open, growth.get());
     return {
-      opacity: from ? Math.ceil(entry.get()) : entry.get(),
+      opacity: from ? Math.ceil(growth.get()) : growth.get(),
       transform: [{ translateX: shown.x }, { translateY: shown.y }, { scale: shown.scale }]
     };
   });

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { claimTouches } from '@/device/views/views';
@@ -11,19 +12,20 @@ import useReaderScreen from '@/hooks/reader/useReaderScreen';
 
 interface IPagerSurfaceProps {
   pager: IPagerState;
+  pushed?: SharedValue<number>;
   testID?: string;
   children: ReactNode;
 }
 
 const SURFACE = { flex: 1, overflow: 'hidden' } as const;
-const NOT_MOVING = ['none', 'undecided', 'spent'];
+const NOT_MOVING = ['none', 'undecided', 'ignored'];
 
 /** Where fingers move a pager. It fills the screen. */
-const PagerSurface = ({ pager, testID = 'pager', children }: IPagerSurfaceProps): ReactElement => {
-  const { width, height } = useReaderScreen();
-  const [gesture] = useState(() => createPagerGesture(pager).withTestId(testID));
+const PagerSurface = ({ pager, pushed, testID = 'pager', children }: IPagerSurfaceProps): ReactElement => {
+  const screen = useReaderScreen();
+  const [gesture] = useState(() => createPagerGesture(pager, pushed).withTestId(testID));
 
-  useLayoutEffect(() => scheduleOnUI(resizePager, pager, width, height), [pager, width, height]);
+  useLayoutEffect(() => scheduleOnUI(resizePager, pager, screen), [pager, screen]);
 
   return (
     <View

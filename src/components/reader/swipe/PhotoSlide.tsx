@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -9,15 +9,14 @@ import Picture from '@/components/reader/parts/Picture';
 import AppText from '@/components/text/AppText';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
-import { toggleZoom } from '@/hooks/reader/pager/zoomMotion';
+import { placePhoto, toggleZoom } from '@/hooks/reader/pager/zoomMotion';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
-import { GUTTER } from '@/lib/constants/layout';
 import { PHOTO_SIZE } from '@/lib/constants/limits';
 import { SWIPE_VEIL } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { describePhoto } from '@/utils/reader/pageNames';
-import { getFoldedLines, getSwipeLayout, isLongPicture } from '@/utils/reader/photoLayout';
+import { getFoldedLines, getHeaderBottom, getPageLayout, getSwipeLayout, isLongPicture, isSideways } from '@/utils/reader/photoLayout';
 import { isBlank } from '@/utils/textUtils';
 
 import Caption from './Caption';
@@ -28,12 +27,14 @@ interface IPhotoSlideProps {
   pager: IPagerState;
   index: number;
   isEnlarged: boolean;
+  /** The day's words, under its first photo. */
+  children?: ReactNode;
 }
 
 const words = WORDING.reader;
 
 /** A photo, whole, with its details directly under it. What has no room there rises over it. */
-const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): ReactElement => {
+const PhotoSlide = ({ page, pager, index, isEnlarged, children }: IPhotoSlideProps): ReactElement => {
   const screen = useReaderScreen();
   const handleLayout = usePageFrame(pager, index);
 
@@ -43,8 +44,11 @@ const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): React
     photo.width * photo.height > PHOTO_SIZE.maxPixels ||
     Math.max(photo.width, photo.height) > PHOTO_SIZE.maxEdge;
   const zoomDetail = isOversize ? 'closeUp' : 'all';
-  const layout = getSwipeLayout(photo, screen);
+  const layout = children ? getPageLayout(page, screen) : getSwipeLayout(photo, screen);
   const photoBottom = (screen.height + layout.height * layout.tuck.scale) / 2 + layout.tuck.y;
+  const isBeside = !!children && page.hasWriting && isSideways(screen);
+
+  useEffect(() => scheduleOnUI(placePhoto, pager, index, layout), [pager, index, layout]);
 
   return (
     <>
@@ -64,11 +68,15 @@ const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): React
         <View
           style={{
             backgroundColor: SWIPE_VEIL,
-            paddingHorizontal: screen.side + GUTTER,
+            maxHeight: screen.height - getHeaderBottom(screen) - screen.bottom,
+            paddingLeft: isBeside ? 0 : screen.side,
+            paddingRight: screen.side,
+            marginLeft: isBeside ? '50%' : 0,
             marginBottom: screen.bottom
           }}
           onLayout={handleLayout}
         >
+          <View className="shrink px-4">
           {!isBlank(photo.caption) && (
             <Caption text={photo.caption} lines={getFoldedLines(screen)} />
           )}
@@ -87,8 +95,10 @@ const PhotoSlide = ({ page, pager, index, isEnlarged }: IPhotoSlideProps): React
               </Tappable>
             )}
           </View>
+          </View>
+          {children}
           {page.isDiaryStart && (
-            <AppText variant="note" maxScale={1.3}>
+            <AppText variant="note" maxScale={1.3} className="px-4">
               {words.start}
             </AppText>
           )}

@@ -4,11 +4,12 @@ import ChromeLayer from '@/components/reader/parts/ChromeLayer';
 import Scrubber from '@/components/reader/parts/Scrubber';
 import type { IChrome } from '@/hooks/reader/chrome';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
-import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
+import { BAR_HEIGHT, GUTTER, TOUCH_TARGET } from '@/lib/constants/layout';
 import { PROGRESS_TOP } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
 import type { TPage } from '@/lib/types/reader/TPage';
 import { getPageName } from '@/utils/reader/pageNames';
+import { isSideways } from '@/utils/reader/photoLayout';
 
 import ProgressPreview from './ProgressPreview';
 import ProgressTrack from './ProgressTrack';
@@ -20,17 +21,26 @@ interface IProgressBarProps {
   onStep: (step: number) => void;
 }
 
-/** One segment for each page of the day. A tap or a drag chooses one. */
+// Sideways it lies in the header's own row, before the ball and the buttons.
+const HEADER_BUTTONS = 190;
+
+/**
+ * One segment for each page of the day, which a tap or a drag chooses. A page that stands alone, such
+ * as the week's close, shows no bar, but a screen reader still steps through it.
+ */
 const ProgressBar = ({ page, chrome, onStep }: IProgressBarProps): ReactElement => {
   const screen = useReaderScreen();
   const [held, setHeld] = useState<number | null>(null);
 
-  const left = screen.side + GUTTER;
-  const width = screen.width - left * 2;
-  const count = page.day.photos.length + 1;
+  const isInRow = isSideways(screen);
+  const top = screen.top + (isInRow ? (BAR_HEIGHT - TOUCH_TARGET) / 2 : PROGRESS_TOP);
+  const right = screen.side + (isInRow ? HEADER_BUTTONS : GUTTER);
+  const width = isInRow ? screen.width / 4 : screen.width - right * 2;
+  const isAlone = page.kind === 'close' || (page.kind === 'photo' && page.hasWriting);
+  const [count, current] = isAlone ? [1, 0] : [page.day.photos.length + 1, page.number];
 
   const handleLift = (number: number): void => {
-    onStep(number - page.number);
+    onStep(number - current);
     setHeld(null);
   };
 
@@ -38,22 +48,22 @@ const ProgressBar = ({ page, chrome, onStep }: IProgressBarProps): ReactElement 
     <ChromeLayer
       chrome={chrome}
       slide={-BAR_HEIGHT}
-      style={{ position: 'absolute', zIndex: 2, top: screen.top + PROGRESS_TOP, left }}
+      style={{ position: 'absolute', zIndex: 2, top, right, width }}
     >
       <Scrubber
         testID="reader-progress"
         label={WORDING.reader.progress}
         width={width}
         count={count}
-        value={page.number}
+        value={current}
         valueText={getPageName(page)}
         onHold={setHeld}
         onLift={handleLift}
         onStep={onStep}
       >
-        <ProgressTrack count={count} current={held ?? page.number} width={width} />
+        {!isAlone && <ProgressTrack count={count} current={held ?? current} width={width} />}
       </Scrubber>
-      {held !== null && <ProgressPreview day={page.day} number={held} width={width} />}
+      {held !== null && !isAlone && <ProgressPreview day={page.day} number={held} width={width} />}
     </ChromeLayer>
   );
 };

@@ -5,7 +5,6 @@ import { useTheme } from '@/providers/ThemeContext';
 
 interface IProgressTrackProps {
   count: number;
-  /** None is marked if it is past the last. */
   current: number;
   width: number;
 }
@@ -31,7 +30,7 @@ const ProgressTrack = ({ count, current, width }: IProgressTrackProps): ReactEle
         strokeOpacity={0.3}
         strokeDasharray={[stride - gap, gap]}
       />
-      {current < count && <Line {...line} x1={left} x2={left + mark} stroke={colors.accent} />}
+      <Line {...line} x1={left} x2={left + mark} stroke={colors.accent} />
     </Svg>
   );
 };

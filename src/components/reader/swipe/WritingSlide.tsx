@@ -1,64 +1,93 @@
-import { memo, type ReactElement, useEffect, useEffectEvent } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { getBookmarkAtom, moveAtom, pageAtom } from '@/atoms/readerAtoms';
 import Strip from '@/components/reader/continuous/strip/Strip';
-import SheetRow from '@/components/reader/writing/SheetRow';
-import ShortWriting from '@/components/reader/writing/ShortWriting';
+import ThemeScope from '@/components/views/ThemeScope';
 import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
-import { SHEET_EDGES } from '@/lib/constants/reader';
-import type { IPosition } from '@/lib/types/reader/IPosition';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
+import useReaderThemes from '@/hooks/reader/useReaderThemes';
+import { MAX_MEASURE, SHEET_MARGIN, TEXT_MARGIN } from '@/lib/constants/reader';
 import type { IWritingPage } from '@/lib/types/reader/TPage';
 import { useReaderStore } from '@/providers/ReaderContext';
+import type { IReading } from '@/utils/reader/continuous/IStrip';
 import { getPin, getPosition, getRows } from '@/utils/reader/continuous/rows';
 import { isShortWriting } from '@/utils/reader/paragraphUtils';
+import { getHeaderBottom, isSideways } from '@/utils/reader/photoLayout';
 
-import SheetFrame from './SheetFrame';
+import Onward from './Onward';
+import SheetRow from './SheetRow';
+import ShortWriting from './ShortWriting';
 
 interface IWritingSlideProps {
   page: IWritingPage;
   pager: IPagerState;
   index: number;
   isInView: boolean;
+  pushed?: SharedValue<number>;
 }
 
-/** A day's writing, from the line that was last read in it. */
-const WritingSlide = ({ page, pager, index, isInView }: IWritingSlideProps): ReactElement => {
+/** A day's writing on a sheet of the theme's paper, from the line that was last read in it. */
+const WritingSlide = ({
+  page,
+  pager,
+  index,
+  isInView,
+  pushed
+}: IWritingSlideProps): ReactElement => {
   const store = useReaderStore();
+  const screen = useReaderScreen();
+  const { paper } = useReaderThemes();
   const handleLayout = usePageFrame(pager, index);
   const guessHeight = useRowGuess();
 
   const { date, body } = page.day;
   const rows = getRows(page);
-  const isShort = isShortWriting(body);
+  const room = screen.width - (screen.side + SHEET_MARGIN) * 2;
+  const width = Math.min(room, MAX_MEASURE + TEXT_MARGIN * 2);
+  const head = isSideways(screen) ? 0 : TEXT_MARGIN;
 
-  const handleMove = (position: IPosition, isEndInView: boolean): void => {
+  // When it is next mounted, its bookmark will already include this scroll.
+  useEffect(() => () => pushed?.set(0), [pushed]);
+
+  const handleRead = (reading: IReading): void => {
     // It may still be coasting after it has been turned away from.
-    if (store.get(pageAtom)?.key === page.key) store.set(moveAtom, position, { isEndInView });
+    if (store.get(pageAtom)?.key === page.key)
+      store.set(moveAtom, getPosition(reading), { isEndInView: reading.isEndInView });
   };
 
-  const readWhole = useEffectEvent(() => handleMove({ date, offset: 0 }, true));
-  useEffect(() => {
-    if (isShort && isInView) readWhole();
-  }, [isShort, isInView]);
-
   return (
-    <SheetFrame page={page} pager={pager} index={index} onFootLayout={handleLayout}>
-      {isShort ? (
-        <ShortWriting testID={`reader-text-${date}`} rows={rows} isInView={isInView} />
-      ) : (
-        <Strip
-          isPaged
-          isActive={isInView}
-          testID="reader-writing"
-          content={{ rows, guessHeight, ...SHEET_EDGES }}
-          RowView={SheetRow}
-          getStart={() => getPin(rows, page, store.get(getBookmarkAtom)(page))}
-          onRead={(reading) => handleMove(getPosition(reading), reading.isEndInView)}
-        />
-      )}
-    </SheetFrame>
+    <ThemeScope theme={paper} className="flex-1 self-center" style={{ width }}>
+      <View
+        className="flex-1 rounded-t-xl bg-surface pt-3"
+        style={{ marginTop: getHeaderBottom(screen) }}
+      >
+        {isShortWriting(body) ? (
+          <ShortWriting testID={`reader-text-${date}`} rows={rows} />
+        ) : (
+          <Strip
+            isPaged
+            isActive={isInView}
+            testID="reader-writing"
+            content={{ rows, guessHeight, hasStart: true, head, tail: 0 }}
+            RowView={SheetRow}
+            pushed={pushed}
+            getStart={() => getPin(rows, page, store.get(getBookmarkAtom)(page))}
+            onRead={handleRead}
+          />
+        )}
+      </View>
+      <View
+        className="-mt-px min-h-3 rounded-b-xl bg-surface"
+        style={{ marginBottom: Math.max(screen.bottom, SHEET_MARGIN) }}
+        onLayout={handleLayout}
+      >
+        <Onward page={page} pager={pager} index={index} />
+      </View>
+    </ThemeScope>
   );
 };
 

@@ -20,7 +20,7 @@ const words = WORDING.continuous.close;
 const CARD = 'w-full gap-2 self-center rounded-xl border border-line bg-surface p-3';
 const WIDTH = { maxWidth: MAX_COLUMN_WIDTH - 2 * GUTTER };
 // As a page of swipe mode it does not scroll, and must fit a phone held sideways.
-const MAX_SCALE = 1.4;
+const MAX_SCALE = 1.3;
 
 /** The page after a week's last day: its covers and balls, and the way to its envelope. */
 const WeekClose = ({ page: { weekId, days } }: { page: IClosePage }): ReactElement => {
@@ -37,24 +37,21 @@ const WeekClose = ({ page: { weekId, days } }: { page: IClosePage }): ReactEleme
 
   const card = (
     <View testID={`reader-close-${weekId}`} className={CARD} style={WIDTH}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="strong" maxScale={MAX_SCALE}>
-          {title}
-        </AppText>
-        {hasLine ? (
-          <View className="flex-row items-center">
-            <AppText variant="strong" color="accent" maxScale={MAX_SCALE}>
-              {rank ?? words.envelope}
-            </AppText>
-            <Glyph name="next" color="soft" />
-          </View>
-        ) : (
-          <AppText variant="subtitle" maxScale={MAX_SCALE}>
-            {words.noLine}
-          </AppText>
-        )}
-      </View>
+      <AppText variant="strong" maxScale={MAX_SCALE} className="text-center">
+        {title}
+      </AppText>
       <WeekLine balls={balls} covers={hasLine ? covers : undefined} />
+      {/* In the middle, since a tap near the edge turns swipe mode's page. */}
+      <View className="flex-row items-center justify-center">
+        <AppText
+          variant={hasLine ? 'strong' : 'subtitle'}
+          color={hasLine ? 'accent' : 'soft'}
+          maxScale={MAX_SCALE}
+        >
+          {hasLine ? (rank ?? words.envelope) : words.noLine}
+        </AppText>
+        {hasLine && <Glyph name="next" color="soft" />}
+      </View>
     </View>
   );
 

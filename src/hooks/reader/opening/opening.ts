@@ -1,63 +1,43 @@
 import { atom } from 'jotai';
-import type { RefObject } from 'react';
-import { Dimensions, type View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
-import { createChrome, type IThumbnailPlace } from '@/hooks/reader/chrome';
+import { createChrome } from '@/hooks/reader/chrome';
 import { createPagerState, type IPagerState } from '@/hooks/reader/pager/pagerState';
+import { createTransition } from '@/hooks/reader/transition';
 import type { TRoutes } from '@/lib/types/TRoutes';
 
-/** A stage that waits unseen, takes the picture of whichever day is touched, and opens one reader. */
+export interface ITouchedDay {
+  target: TRoutes['Reader'];
+  /** The picture that grows until the day has been read. Null opens without one. */
+  fileUri: string | null;
+  /** The key of the screen that it was touched on. */
+  screen: string;
+}
+
+/** What the stage hands to one reader, so that a finger that is already moving loses nothing. */
 export interface IOpening {
   id: number;
-  /** The stage and the reader move the same pager, so a swipe begun on one carries on in the other. */
   pager: IPagerState;
-  phase: 'waiting' | 'tapped' | 'drawn';
-  target?: TRoutes['Reader'];
-  /** The key of the screen that it opens from. */
-  screen?: string;
-  /** Set by the tap. Only its first call counts. */
+  /** How far a finger on the stage has scrolled, in points. */
+  pushed: SharedValue<number>;
+  isReaderDrawn: SharedValue<boolean>;
+  day?: ITouchedDay;
+  /** Present from the tap on. Only its first call counts. */
   openReader?: () => void;
 }
 
-export const GROWTH = { duration: 220, easing: Easing.out(Easing.cubic) };
-
-const createOpening = (id: number): IOpening => ({
+export const createOpening = (id: number): IOpening => ({
   id,
-  pager: createPagerState(createChrome(0)),
-  phase: 'waiting'
+  pager: createPagerState(createChrome(), createTransition(0)),
+  pushed: makeMutable(0),
+  isReaderDrawn: makeMutable(false)
 });
 
-/** Null at first, so that launch does not pay for it. */
+/** Null at first, so that launch does not pay for the stage. */
 export const openingAtom = atom<IOpening | null>(null);
 
-export const readyStageAtom = atom(null, (get, set, aim?: Pick<IOpening, 'target' | 'screen'>) => {
-  const opening = get(openingAtom) ?? createOpening(0);
-  if (opening.phase === 'waiting') set(openingAtom, { ...opening, ...aim });
-});
-
-/** Replaces a stage that has been touched, or only the one with this id. */
-export const clearStageAtom = atom(null, (get, set, id?: number) => {
+/** Empties a stage that has been used, for the next day. */
+export const clearStageAtom = atom(null, (get, set) => {
   const opening = get(openingAtom);
-  if (opening?.target && (id ?? opening.id) === opening.id)
-    set(openingAtom, createOpening(opening.id + 1));
+  if (opening?.day) set(openingAtom, createOpening(opening.id + 1));
 });
-
-/** Every mounted thumbnail that leads to the reader. */
-export const thumbnails = new Set<{ screen: string; date: string; ref: RefObject<View | null> }>();
-
-/** Null unless it is in view. */
-export const measureThumbnail = (view: View | null): IThumbnailPlace | null => {
-  const box = view?.getBoundingClientRect();
-  if (!box?.width) return null;
-  const { width, height } = Dimensions.get('window');
-  const [x, y] = [box.left + (box.width - width) / 2, box.top + (box.height - height) / 2];
-  const isInView = Math.abs(x) < width / 2 && Math.abs(y) < height / 2;
-  return isInView ? { x, y, side: Math.sqrt(box.width * box.height) } : null;
-};
-
-export const findThumbnail = (screen: string | undefined, date: string): IThumbnailPlace | null =>
-  [...thumbnails]
-    .filter((thumbnail) => thumbnail.screen === screen && thumbnail.date === date)
-    .map(({ ref }) => measureThumbnail(ref.current))
-    .find(Boolean) ?? null;

@@ -4,13 +4,14 @@ import {
   PointerType,
   type TouchData
 } from 'react-native-gesture-handler';
-import { cancelAnimation, withTiming } from 'react-native-reanimated';
+import { cancelAnimation, Easing, type SharedValue, withTiming } from 'react-native-reanimated';
 
 import { getTouchTime } from '@/device/views/views';
+import { showChrome } from '@/hooks/reader/chrome';
 import { getSettlingPage } from '@/utils/motionUtils';
 
 import { dragPages, getPageShift, turnBy, turnTo } from './pageMotion';
-import { getPhotoInView, type IPagerState, type ITouch, NO_TOUCH } from './pagerState';
+import { getPhotoInView, type IPagerState, isCardInView, type ITouch, NO_TOUCH } from './pagerState';
 import { followTap, isOnControls } from './taps';
 import { claimZoom, followPinch, isZoomed, panPhoto, settleZoom, throwPhoto } from './zoomMotion';
 
@@ -23,6 +24,9 @@ const SPEED_MEMORY_MS = 40;
 const EDGE_CATCH = 40;
 const CLOSING_PULL = 120;
 const CLOSING_SPEED = 900;
+// A push coasts on from the finger's own speed, which a cubic ease has over a third of its time.
+const COAST = { duration: 600, easing: Easing.out(Easing.cubic) };
+const COAST_SECONDS = 0.2;
 
 const trackFingers = (last: ITouch, [one, other]: TouchData[]): ITouch => {
   'worklet';
@@ -44,23 +48,28 @@ const trackFingers = (last: ITouch, [one, other]: TouchData[]): ITouch => {
   };
 };
 
-const chooseAction = (pager: IPagerState, touch: ITouch, isMouse: boolean): ITouch['action'] => {
+const chooseAction = (pager: IPagerState, touch: ITouch, isMouse: boolean, canPush: boolean): ITouch['action'] => {
   'worklet';
   const [across, down] = [touch.x - touch.startX, touch.y - touch.startY];
   if (Math.hypot(across, down) < SLOP) return 'undecided';
-  if (isZoomed(pager)) return Math.abs(down) > Math.abs(across) ? 'scroll' : 'pan';
+  if (isZoomed(pager)) return Math.abs(down) > Math.abs(across) ? 'panDown' : 'pan';
   const isPhoto = getPhotoInView(pager) !== null;
   // A mouse dragged over writing selects it.
-  if (Math.abs(across) > Math.abs(down)) return isMouse && !isPhoto ? 'spent' : 'page';
-  return isPhoto && down > 0 && !isOnControls(pager, touch) ? 'pull' : 'spent';
+  if (Math.abs(across) > Math.abs(down)) return isMouse && !isPhoto ? 'ignored' : 'page';
+  if (canPush && !isPhoto) return 'push';
+  const canPull = isPhoto ? !isOnControls(pager, touch) : isCardInView(pager);
+  return canPull && down > 0 ? 'pull' : 'ignored';
 };
 
 const followMove = (pager: IPagerState, from: ITouch, to: ITouch): void => {
   'worklet';
   if (to.action === 'page') dragPages(pager, to.x - from.x);
   if (to.action === 'pinch') followPinch(pager, from, to);
-  if (to.action === 'pull') pager.chrome.pull.set(Math.max(0, to.y - to.startY));
-  if (to.action === 'scroll') panPhoto(pager, to.x - from.x, to.y - from.y);
+  if (to.action === 'pull') {
+    showChrome(pager.chrome, false);
+    pager.transition.pull.set(Math.max(0, to.y - to.startY));
+  }
+  if (to.action === 'panDown') panPhoto(pager, to.x - from.x, to.y - from.y);
   if (to.action === 'pan') {
     // What the photo cannot take moves the page, and the page comes back before the photo moves.
     const beyond = panPhoto(pager, getPageShift(pager) + to.x - from.x, to.y - from.y);
@@ -68,7 +77,13 @@ const followMove = (pager: IPagerState, from: ITouch, to: ITouch): void => {
   }
 };
 
-const followRelease = (pager: IPagerState, touch: ITouch): void => {
+const cancelPull = (pager: IPagerState): void => {
+  'worklet';
+  pager.transition.pull.set(withTiming(0));
+  showChrome(pager.chrome, true);
+};
+
+const followRelease = (pager: IPagerState, touch: ITouch, pushed?: SharedValue<number>): void => {
   'worklet';
   const hasRested = getTouchTime() - touch.time > REST_MS;
   const [speedX, speedY] = hasRested ? [0, 0] : [touch.speedX, touch.speedY];
@@ -80,20 +95,21 @@ const followRelease = (pager: IPagerState, touch: ITouch): void => {
     return turnTo(pager, getSettlingPage(pager.target.get(), pager.offset.get(), dragged, speedX));
   }
   turnBy(pager, 0);
-  if (action === 'pan' || action === 'scroll') throwPhoto(pager, speedX, speedY);
+  if (action === 'pan' || action === 'panDown') throwPhoto(pager, speedX, speedY);
   if (action === 'pinch') settleZoom(pager, pager.scale.get(), touch.x, touch.y);
   if (action === 'pull') {
-    const isFar = pager.chrome.pull.get() > CLOSING_PULL && speedY >= 0;
+    const isFar = pager.transition.pull.get() > CLOSING_PULL && speedY >= 0;
     if (isFar || speedY > CLOSING_SPEED) pager.isDismissed.set(true);
-    else pager.chrome.pull.set(withTiming(0));
+    else cancelPull(pager);
   }
+  if (action === 'push') pushed?.set(withTiming(pushed.get() - speedY * COAST_SECONDS, COAST));
 };
 
 /**
  * One recogniser for paging, zooming, panning, pulling and taps, so that none can be mistaken for
- * another and each can hand over to the next in mid-touch.
+ * another and each can hand over to the next in mid-touch. Only the stage has `pushed`.
  */
-export const createPagerGesture = (pager: IPagerState): PanGesture =>
+export const createPagerGesture = (pager: IPagerState, pushed?: SharedValue<number>): PanGesture =>
   Gesture.Pan()
     .manualActivation(true)
     .onTouchesDown(({ allTouches }, manager) => {
@@ -114,24 +130,26 @@ export const createPagerGesture = (pager: IPagerState): PanGesture =>
       // A second finger takes back whatever the first began.
       const isPinch = getPhotoInView(pager) !== null;
       turnBy(pager, 0);
-      if (last.action === 'pull') pager.chrome.pull.set(withTiming(0));
+      if (last.action === 'pull') cancelPull(pager);
       if (isPinch) claimZoom(pager);
-      pager.touch.set({ ...now, action: isPinch ? 'pinch' : 'spent' });
+      pager.touch.set({ ...now, action: isPinch ? 'pinch' : 'ignored' });
       manager.activate();
     })
     .onTouchesMove(({ allTouches, pointerType }, manager) => {
       'worklet';
       const last = pager.touch.get();
-      if (last.action === 'none' || last.action === 'spent') return;
+      if (last.action === 'none' || last.action === 'ignored') return;
       const now = trackFingers(last, allTouches);
       if (last.action === 'undecided')
-        now.action = chooseAction(pager, now, pointerType === PointerType.MOUSE);
+        now.action = chooseAction(pager, now, pointerType === PointerType.MOUSE, !!pushed);
       pager.touch.set(now);
       if (now.action === 'undecided') return;
       // The writing, or a long caption, scrolls by itself.
-      if (now.action === 'spent') return manager.fail();
+      if (now.action === 'ignored') return manager.fail();
       if (last.action === 'undecided') manager.activate();
-      if (now.fingers === last.fingers) followMove(pager, last, now);
+      if (now.fingers !== last.fingers) return;
+      if (now.action === 'push') pushed?.set(pushed.get() + last.y - now.y);
+      else followMove(pager, last, now);
     })
     .onTouchesUp(({ numberOfTouches }) => {
       'worklet';
@@ -139,7 +157,7 @@ export const createPagerGesture = (pager: IPagerState): PanGesture =>
       // The fingers that are left start afresh from where they are.
       if (numberOfTouches > 0) return pager.touch.set({ ...touch, fingers: 0 });
       pager.touch.set(NO_TOUCH);
-      followRelease(pager, touch);
+      followRelease(pager, touch, pushed);
       const time = getTouchTime();
       if (touch.action === 'undecided' && time - touch.startTime < LONGEST_TAP_MS)
         followTap(pager, { ...touch, time });
@@ -150,5 +168,5 @@ export const createPagerGesture = (pager: IPagerState): PanGesture =>
       const touch = pager.touch.get();
       if (touch.action === 'none') return;
       pager.touch.set(NO_TOUCH);
-      followRelease(pager, touch);
+      followRelease(pager, touch, pushed);
     });

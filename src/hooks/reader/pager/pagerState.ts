@@ -1,20 +1,25 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import type { IChrome } from '@/hooks/reader/chrome';
-import type { TRange } from '@/utils/motionUtils';
-import type { ISize } from '@/utils/photoUtils';
-import type { IPhotoLayout } from '@/utils/reader/photoLayout';
+import type { ITransition } from '@/hooks/reader/transition';
+import type { IZoom, TRange } from '@/utils/motionUtils';
+import { type IPhotoLayout, type IScreen, UNZOOMED } from '@/utils/reader/photoLayout';
 
 /** What a gesture must know of a mounted page. */
 export interface IPageFrame {
   photo?: IPhotoLayout;
   /** The heights between which the page's own controls lie. */
   controls?: TRange;
+  /** The week's close, which is pulled down like a photo, and turned by a tap on its edge. */
+  isCard?: boolean;
 }
 
 export interface ITouch {
-  /** A `scroll` is a pan that can turn no page. `spent` waits for the fingers to lift. */
-  action: 'none' | 'undecided' | 'page' | 'pan' | 'scroll' | 'pull' | 'pinch' | 'spent';
+  /**
+   * `pan` and `panDown` move a zoomed photo, and only `pan` can carry on into a turn. `push` scrolls
+   * a reader that is still opening. `ignored` is left to whatever lies under the finger.
+   */
+  action: 'none' | 'undecided' | 'page' | 'pan' | 'panDown' | 'pull' | 'push' | 'pinch' | 'ignored';
   startX: number;
   startY: number;
   startTime: number;
@@ -31,7 +36,8 @@ export interface ITouch {
 /** All that moves in the pager. Pages have whole-number indexes, which may be negative. */
 export interface IPagerState {
   chrome: IChrome;
-  screen: SharedValue<ISize>;
+  transition: ITransition;
+  screen: SharedValue<IScreen>;
   frames: SharedValue<Record<number, IPageFrame | undefined>>;
   /** The indexes that are loaded. */
   range: SharedValue<TRange>;
@@ -40,8 +46,8 @@ export interface IPagerState {
   /** Where the pages are just now, in pages. */
   offset: SharedValue<number>;
   zoomedIndex: SharedValue<number>;
-  /** How much of the zoom shows. At 0 the photo lies where it rests. */
-  hold: SharedValue<number>;
+  /** How much of the zoom applies. It falls to 0 as the photo returns to its place on the page. */
+  zoomShare: SharedValue<number>;
   /** The scale that the zoom is heading for. */
   goal: SharedValue<number>;
   scale: SharedValue<number>;
@@ -49,7 +55,7 @@ export interface IPagerState {
   y: SharedValue<number>;
   touch: SharedValue<ITouch>;
   lastTap: SharedValue<{ time: number; x: number; y: number } | null>;
-  /** Set once a photo has been pulled down far enough to leave. */
+  /** Set once a page has been pulled down far enough to leave. */
   isDismissed: SharedValue<boolean>;
 }
 
@@ -67,19 +73,20 @@ export const NO_TOUCH: ITouch = {
   speedY: 0
 };
 
-export const createPagerState = (chrome: IChrome): IPagerState => ({
+export const createPagerState = (chrome: IChrome, transition: ITransition, zoom: IZoom = UNZOOMED): IPagerState => ({
   chrome,
-  screen: makeMutable({ width: 1, height: 1 }),
+  transition,
+  screen: makeMutable({ width: 1, height: 1, top: 0, bottom: 0, side: 0 }),
   frames: makeMutable({}),
   range: makeMutable<TRange>([0, 0]),
   target: makeMutable(0),
   offset: makeMutable(0),
   zoomedIndex: makeMutable(0),
-  hold: makeMutable(0),
-  goal: makeMutable(1),
-  scale: makeMutable(1),
-  x: makeMutable(0),
-  y: makeMutable(0),
+  zoomShare: makeMutable(zoom.scale > 1 ? 1 : 0),
+  goal: makeMutable(zoom.scale),
+  scale: makeMutable(zoom.scale),
+  x: makeMutable(zoom.x),
+  y: makeMutable(zoom.y),
   touch: makeMutable(NO_TOUCH),
   lastTap: makeMutable<{ time: number; x: number; y: number } | null>(null),
   isDismissed: makeMutable(false)
@@ -97,4 +104,9 @@ export const setPageFrame = (pager: IPagerState, index: number, part: IPageFrame
 export const getPhotoInView = (pager: IPagerState): IPhotoLayout | null => {
   'worklet';
   return pager.frames.get()[pager.target.get()]?.photo ?? null;
+};
+
+export const isCardInView = (pager: IPagerState): boolean => {
+  'worklet';
+  return pager.frames.get()[pager.target.get()]?.isCard ?? false;
 };

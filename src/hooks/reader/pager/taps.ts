@@ -1,10 +1,10 @@
 import { showChrome } from '@/hooks/reader/chrome';
+import { EDGE_SHARE } from '@/lib/constants/reader';
 
 import { turnBy } from './pageMotion';
-import type { IPagerState, ITouch } from './pagerState';
+import { type IPagerState, isCardInView, type ITouch } from './pagerState';
 import { isZoomed, toggleZoom } from './zoomMotion';
 
-const EDGE_SHARE = 0.2;
 const DOUBLE_TAP_MS = 280;
 const DOUBLE_TAP_REACH = 48;
 
@@ -19,8 +19,11 @@ export const isOnControls = (pager: IPagerState, { startY }: ITouch): boolean =>
 /** An edge turns the page at once. The middle waits to see whether a second tap follows. */
 export const followTap = (pager: IPagerState, touch: ITouch): void => {
   'worklet';
-  if (isOnControls(pager, touch)) return;
   const { startX: x, startY: y, startTime: time } = touch;
+  const share = x / pager.screen.get().width;
+  const isAtEdge = share < EDGE_SHARE || share > 1 - EDGE_SHARE;
+  if (isOnControls(pager, touch) && !(isAtEdge && isCardInView(pager))) return;
+
   const last = pager.lastTap.get();
   pager.lastTap.set(null);
   if (
@@ -31,9 +34,7 @@ export const followTap = (pager: IPagerState, touch: ITouch): void => {
     return toggleZoom(pager, x, y);
   }
 
-  const share = x / pager.screen.get().width;
   const [first, final] = pager.range.get();
-  const isAtEdge = share < EDGE_SHARE || share > 1 - EDGE_SHARE;
   if (isAtEdge && first < final && !isZoomed(pager)) return turnBy(pager, share < 0.5 ? -1 : 1);
 
   pager.lastTap.set({ time: touch.time, x, y });

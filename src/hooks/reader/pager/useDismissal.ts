@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { IPagerState } from './pagerState';
 
-/** Calls back once, when a photo has been pulled down and let go. */
+/** Calls back once, when a page has been pulled down and let go. */
 const useDismissal = ({ isDismissed }: IPagerState, onDismiss: () => void): void => {
   const handleDismiss = useLatestCallback(onDismiss);
   useAnimatedReaction(

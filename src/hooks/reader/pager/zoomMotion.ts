@@ -2,9 +2,10 @@ import { Easing, withDecay, withTiming } from 'react-native-reanimated';
 
 import { showChrome } from '@/hooks/reader/chrome';
 import { clampTo, getPanRanges, type IZoom, keepInFrame, zoomAround } from '@/utils/motionUtils';
-import { getDoubleTapScale, getMaxScale, mixZooms, UNZOOMED } from '@/utils/reader/photoLayout';
+import { type IPhotoLayout, type IScreen, UNZOOMED } from '@/utils/reader/photoLayout';
+import { carryZoom, getMaxScale, getSafeFrame, mixZooms } from '@/utils/reader/zoomUtils';
 
-import { getPhotoInView, type IPagerState, type ITouch } from './pagerState';
+import { getPhotoInView, type IPagerState, type ITouch, setPageFrame } from './pagerState';
 
 const EASE = { duration: 220, easing: Easing.out(Easing.cubic) };
 // A pinch may go a little past its limits, and springs back.
@@ -32,19 +33,19 @@ export const isZoomed = (pager: IPagerState): boolean => {
 export const resetZoom = (pager: IPagerState): void => {
   'worklet';
   pager.goal.set(1);
-  pager.hold.set(withTiming(0, EASE));
+  pager.zoomShare.set(withTiming(0, EASE));
   showChrome(pager.chrome, true);
 };
 
-/** Takes hold of the photo in view, just as it lies. */
+/** Starts a zoom from the size and place that the photo in view has now, so that it does not jump. */
 export const claimZoom = (pager: IPagerState): void => {
   'worklet';
   const tuck = getPhotoInView(pager)?.tuck ?? UNZOOMED;
   const resting = mixZooms(UNZOOMED, tuck, pager.chrome.presence.get());
-  const hold = pager.zoomedIndex.get() === pager.target.get() ? pager.hold.get() : 0;
-  setZoom(pager, mixZooms(resting, getZoom(pager), hold));
+  const share = pager.zoomedIndex.get() === pager.target.get() ? pager.zoomShare.get() : 0;
+  setZoom(pager, mixZooms(resting, getZoom(pager), share));
   pager.zoomedIndex.set(pager.target.get());
-  pager.hold.set(1);
+  pager.zoomShare.set(1);
 };
 
 /** Eases to a scale around a point of the screen, within the photo's limits and edges. */
@@ -58,9 +59,9 @@ export const settleZoom = (
   const photo = getPhotoInView(pager);
   const screen = pager.screen.get();
   if (!photo || wanted < BARELY_ZOOMED) return resetZoom(pager);
-  const scale = Math.min(wanted, getMaxScale(photo, screen));
+  const scale = Math.min(wanted, getMaxScale(photo));
   const [fromX, fromY] = [pointX - screen.width / 2, pointY - screen.height / 2];
-  const { x, y } = keepInFrame(zoomAround(getZoom(pager), scale, fromX, fromY), photo, screen);
+  const { x, y } = keepInFrame(zoomAround(getZoom(pager), scale, fromX, fromY), photo, getSafeFrame(screen));
   pager.goal.set(scale);
   pager.scale.set(withTiming(scale, EASE));
   pager.x.set(withTiming(x, EASE));
@@ -73,7 +74,7 @@ export const toggleZoom = (pager: IPagerState, x: number, y: number): void => {
   const photo = getPhotoInView(pager);
   if (!photo) return;
   claimZoom(pager);
-  settleZoom(pager, isZoomed(pager) ? 1 : getDoubleTapScale(photo, pager.screen.get()), x, y);
+  settleZoom(pager, isZoomed(pager) ? 1 : photo.enlargement, x, y);
 };
 
 /** The photo follows the fingers, in size and in place. */
@@ -83,7 +84,7 @@ export const followPinch = (pager: IPagerState, from: ITouch, to: ITouch): void 
   if (!photo) return;
   const screen = pager.screen.get();
   const wanted = pager.scale.get() * (from.span > 0 ? to.span / from.span : 1);
-  const scale = clampTo(wanted, [LEAST_PINCH, getMaxScale(photo, screen) * PINCH_SLACK]);
+  const scale = clampTo(wanted, [LEAST_PINCH, getMaxScale(photo) * PINCH_SLACK]);
   const [fromX, fromY] = [from.x - screen.width / 2, from.y - screen.height / 2];
   const { x, y } = zoomAround(getZoom(pager), scale, fromX, fromY);
   setZoom(pager, { scale, x: x + to.x - from.x, y: y + to.y - from.y });
@@ -95,9 +96,10 @@ export const panPhoto = (pager: IPagerState, byX: number, byY: number): number =
   'worklet';
   const photo = getPhotoInView(pager);
   if (!photo) return byX;
-  const ranges = getPanRanges(photo, pager.screen.get(), pager.goal.get());
+  const ranges = getPanRanges(photo, getSafeFrame(pager.screen.get()), pager.goal.get());
   const wanted = pager.x.get() + byX;
   const x = clampTo(wanted, ranges.x);
+  showChrome(pager.chrome, false);
   pager.x.set(x);
   pager.y.set(clampTo(pager.y.get() + byY, ranges.y));
   return wanted - x;
@@ -107,18 +109,29 @@ export const throwPhoto = (pager: IPagerState, speedX: number, speedY: number): 
   'worklet';
   const photo = getPhotoInView(pager);
   if (!photo) return;
-  const ranges = getPanRanges(photo, pager.screen.get(), pager.goal.get());
+  const ranges = getPanRanges(photo, getSafeFrame(pager.screen.get()), pager.goal.get());
   if (ranges.x[0] < ranges.x[1]) pager.x.set(withDecay({ velocity: speedX, clamp: ranges.x }));
   if (ranges.y[0] < ranges.y[1]) pager.y.set(withDecay({ velocity: speedY, clamp: ranges.y }));
 };
 
-/** No zoom outlives a new size of screen. A phone turned on its side gives the photo all of it. */
-export const resizePager = (pager: IPagerState, width: number, height: number): void => {
+/** Tells the pager where a page's photo lies. One that is zoomed keeps its place at a new size. */
+export const placePhoto = (pager: IPagerState, index: number, photo: IPhotoLayout): void => {
   'worklet';
-  const before = pager.screen.get();
-  if (before.width === width && before.height === height) return;
-  pager.screen.set({ width, height });
-  if (isZoomed(pager)) resetZoom(pager);
-  const hasTurned = (before.width - before.height) * (width - height) < 0;
-  if (hasTurned) showChrome(pager.chrome, width < height || !getPhotoInView(pager));
+  const before = pager.frames.get()[index]?.photo;
+  setPageFrame(pager, index, { photo });
+  const isResized = before && before.width !== photo.width;
+  if (!isResized || !isZoomed(pager) || pager.zoomedIndex.get() !== index) return;
+  const zoom = carryZoom(getZoom(pager), before, photo, pager.screen.get());
+  pager.goal.set(zoom.scale);
+  setZoom(pager, zoom);
+};
+
+/** A phone that is rotated onto its side gives the photo all of its screen. */
+export const resizePager = (pager: IPagerState, screen: IScreen): void => {
+  'worklet';
+  const [before, { width, height }] = [pager.screen.get(), screen];
+  pager.screen.set(screen);
+  const hasRotated = (before.width - before.height) * (width - height) < 0;
+  if (hasRotated && !isZoomed(pager))
+    showChrome(pager.chrome, width < height || !getPhotoInView(pager));
 };
