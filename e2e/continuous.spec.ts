@@ -1,3 +1,5 @@
+import { addDays } from '@/utils/dateUtils';
+
 import {
   chooseFromMenu,
   createDays,
@@ -251,6 +253,37 @@ test('the line outlasts text size, turning, and an edit made from a reader above
   await expectPlace();
 });
 
+test('rotating upright at the diary’s end keeps the day, however late the browser tells of its scroll', async ({
+  app,
+  page
+}) => {
+  const days = createDays(3, { readMode: 'scroll', body: 'A short day.\n'.repeat(7) }).map(
+    (day) => ({ ...day, date: addDays(day.date, 31) })
+  );
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.launch({ diary: { days }, path: `/read/${days[2].date}` });
+  const scroller = page.getByTestId('reader-scroller');
+  const text = page.getByTestId(`reader-text-${days[2].date}`);
+  await getRestingBox(text);
+  await scroller.evaluate((element) => element.scrollBy(0, 9000));
+  await getRestingBox(text);
+  await expectHeader(page, 'Jan 6', 'Writing');
+  await scroller.evaluate((element) => {
+    const delay = (event) => {
+      if (!event.isTrusted) return;
+      event.stopPropagation();
+      setTimeout(() => element.dispatchEvent(new Event('scroll')), 300);
+    };
+    addEventListener('scroll', delay, true);
+  });
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.waitForTimeout(1000);
+
+  expect((await getRestingBox(text)).top).toBe(56);
+  await expectHeader(page, 'Jan 6', 'Writing');
+});
+
 test('a week closes with its line, which leads to the envelope, and long pictures can be read', async ({
   app,
   page,
@@ -305,13 +338,16 @@ test('the handle reaches any day in years of entries, takes no scroll beside it,
   });
   const handle = page.getByRole('slider', { name: 'Go to a day' });
   const label = page.getByTestId('reader-handle-label');
-  const knob = await getRestingBox(handle.locator('> *'));
+  const knob = await getRestingBox(handle);
 
   const { top } = await getRestingBox(getPhoto(page, SUNDAY, 0));
-  await fingers.drag([knob.x - 18, knob.y + 18], [knob.x - 18, knob.y + 88]);
+  await fingers.drag([knob.x - 14, knob.y + 18], [knob.x - 14, knob.y + 88]);
   const left = await getRestingBox(getPhoto(page, SUNDAY, 0));
   expect(left.top - top).toBeGreaterThan(40);
   await expect(page.getByTestId('reader-way-back')).toBeHidden();
+
+  const writing = await getRestingBox(page.getByTestId(`reader-text-${SUNDAY}`));
+  expect((await getRestingBox(handle.locator('> *'))).x).toBeGreaterThan(writing.right - 24);
 
   const { x, y } = await getRestingBox(handle);
   await fingers.down([x + 22, y + 22]);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { getPhotoSize } from '@/utils/reader/continuous/rowSizes';
-import { getFrame, getReading } from '@/utils/reader/continuous/stripFrame';
+import { getFrame, getReading, isOutdated } from '@/utils/reader/continuous/stripFrame';
 import {
   changeContent,
   measureRow,
@@ -25,7 +25,7 @@ const PLAIN = {
 };
 
 /** A strip over `count` rows, of which those near the one being read are loaded, on a phone. */
-const createPhone = (count, start, sizes) => {
+const createPhone = (count, start, sizes, { viewHeight = VIEW, tail = 600 } = {}) => {
   const all = Array.from({ length: count }, (_, index) => ({
     key: `${index}`,
     index,
@@ -35,17 +35,22 @@ const createPhone = (count, start, sizes) => {
   const load = (index) => {
     const first = Math.max(0, index - (index % 10) - LOADED);
     const rows = all.slice(first, index + LOADED + 10 - (index % 10));
-    return { rows, hasStart: first === 0, head: HEAD, tail: 600, guessHeight: () => 300 };
+    return { rows, hasStart: first === 0, head: HEAD, tail, guessHeight: () => 300 };
   };
   const content = load(start);
-  let strip = openStrip(content, { index: start - content.rows[0].index, fraction: 0 }, VIEW);
+  let strip = openStrip(content, { index: start - content.rows[0].index, fraction: 0 }, viewHeight);
+  let drawn = strip;
+  const update = (next) => {
+    strip = next;
+    if (isOutdated(drawn, strip)) drawn = strip;
+  };
   const props = {
     contentOffset: { y: -strip.origin },
     maintainVisibleContentPosition: { minIndexForVisible: 1 }
   };
   const native = new NativeScroller();
   let shown = [];
-  const getDrawn = () => getFrame(strip).sections.flatMap(({ rows }) => rows);
+  const getDrawn = () => getFrame(drawn).sections.flatMap(({ rows }) => rows);
 
   const phone = {
     native,
@@ -54,21 +59,23 @@ const createPhone = (count, start, sizes) => {
     getInView: () =>
       shown
         .map(({ row, top }) => ({ ...row, top: top - native.offset, height: getHeight(row) }))
-        .filter(({ top, height }) => top + height > 0 && top < VIEW),
-    deliver: () => native.events.splice(0).forEach((event) => (strip = followScroll(strip, event))),
-    load: () => (strip = changeContent(strip, load(getReading(strip).row.index))),
+        .filter(({ top, height }) => top + height > 0 && top < viewHeight),
+    deliver: () => native.events.splice(0).forEach((event) => update(followScroll(strip, event))),
+    load: () => update(changeContent(strip, load(getReading(strip).row.index))),
+    resize: (height) => (viewHeight = height),
+    measureView: () => update(measureView(strip, viewHeight)),
     measure: () => {
       for (let row; (row = getDrawn().find((one) => !(one.row.key in strip.heights))?.row);)
-        strip = measureRow(strip, row.key, getHeight(row));
+        update(measureRow(strip, row.key, getHeight(row)));
     },
     mount: () => {
-      const { origin, contentHeight } = getFrame(strip);
+      const { origin, contentHeight } = getFrame(drawn);
       shown = getDrawn().filter(({ isShown }) => isShown);
       const children = [
         { id: 'rows', top: 0, height: contentHeight },
         { id: 'marker', top: -origin, height: 0 }
       ];
-      native.mount({ props, viewHeight: VIEW, contentHeight, children });
+      native.mount({ props, viewHeight, contentHeight, children });
     },
     catchUp: () => ['deliver', 'load', 'measure', 'mount'].forEach((step) => phone[step]())
   };
@@ -192,6 +199,24 @@ describe('the strip', () => {
     phone.native.events.unshift({ offset, contentHeight, viewHeight: VIEW, time: 0 });
     expectStill(phone, phone.catchUp);
     expect(phone.getReading().row.index).toBe(200);
+  });
+
+  test.each([
+    ['layout first', ['measureView', 'deliver']],
+    ['layout first, and mounted', ['measureView', 'mount', 'deliver']],
+    ['scroll first', ['deliver', 'measureView']],
+    ['scroll first, and mounted', ['deliver', 'mount', 'deliver', 'mount', 'measureView']]
+  ])('at the end, a view that grows keeps its place: %s', (_, order) => {
+    const phone = createPhone(400, 398, [420], { viewHeight: 390, tail: 0 });
+    phone.native.scrollBy(9000);
+    phone.catchUp();
+    expect(phone.getInView()).toMatchObject([{ index: 399, top: -30 }]);
+
+    phone.resize(844);
+    ['mount', ...order, 'catchUp', 'catchUp'].forEach((step) => phone[step]());
+
+    expect(phone.getReading().row.index).toBe(399);
+    expect(phone.getInView().at(-1)).toMatchObject({ index: 399, top: HEAD });
   });
 
   test('reading on begins with a scroll down, and lasts past the place where it opened', () => {

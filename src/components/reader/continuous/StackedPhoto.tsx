@@ -20,6 +20,9 @@ interface IStackedPhotoProps {
 
 type TTap = Partial<Record<'locationX' | 'locationY' | 'offsetX' | 'offsetY', number>>;
 
+// A finger that lands to scroll must not dim the photo. A phone and a browser name this differently.
+const LATE_PRESS = { unstable_pressDelay: 120, delayPressIn: 120 };
+
 /** Its height comes from the stored size, so loading moves nothing. */
 const StackedPhoto = ({ page, isSharp }: IStackedPhotoProps): ReactElement => {
   const router = useRouter();
@@ -39,7 +42,7 @@ const StackedPhoto = ({ page, isSharp }: IStackedPhotoProps): ReactElement => {
     <Tappable
       aria-label={describePhoto(page)}
       testID={`reader-photo-${photo.id}`}
-      unstable_pressDelay={120}
+      {...LATE_PRESS}
       style={[size, { alignSelf: 'center' }]}
       onPress={handlePress}
     >

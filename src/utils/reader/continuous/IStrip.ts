@@ -21,6 +21,8 @@ export interface IPin {
 
 /** Rows on an endless strip, whose zero is where the view's top was when it opened. */
 export interface IStrip extends IStripContent {
+  /** Each row's guessed height, and by key the heights that have been measured. */
+  guesses: number[];
   heights: Record<string, number>;
   /** Each row's top, then the last one's bottom. */
   tops: number[];

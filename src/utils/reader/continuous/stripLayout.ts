@@ -61,11 +61,11 @@ export const getOverrun = (strip: IStrip): number =>
 
 /** Places every row, with the pin on the reading line or as near to it as the ends allow. */
 export const layOut = (strip: IStrip): IStrip => {
-  const { rows, heights, guessHeight, pin, head, viewTop, viewHeight } = strip;
+  const { rows, heights, guesses, pin, head, viewTop, viewHeight } = strip;
   let length = 0;
   const tops = [
     0,
-    ...rows.map((row) => (length += heights[row.key] ?? Math.ceil(guessHeight(row))))
+    ...rows.map(({ key }, index) => (length += heights[key] ?? guesses[index] ?? 0))
   ];
   const stacked = { ...strip, tops };
 
@@ -80,9 +80,13 @@ export const layOut = (strip: IStrip): IStrip => {
   };
 };
 
+const guessAll = ({ rows, guessHeight }: IStripContent): number[] =>
+  rows.map((row) => Math.ceil(guessHeight(row)));
+
 export const openStrip = (content: IStripContent, pin: IPin, viewHeight: number): IStrip => {
   const strip = layOut({
     ...content,
+    guesses: guessAll(content),
     heights: {},
     tops: [],
     pin,
@@ -108,7 +112,13 @@ export const changeContent = (strip: IStrip, content: IStripContent): IStrip => 
     pinned !== undefined && pinned >= 0
       ? { ...strip.pin, index: pinned }
       : { index: later.find((index) => index >= 0) ?? 0, fraction: 0 };
-  return layOut({ ...strip, ...content, heights: pick(strip.heights, keys), pin });
+  return layOut({
+    ...strip,
+    ...content,
+    guesses: guessAll(content),
+    heights: pick(strip.heights, keys),
+    pin
+  });
 };
 
 // A browser gives no height to whatever lies under another screen, so both of these ignore a zero.
