@@ -5,8 +5,10 @@ const MAX_CHARACTERS = 1000;
 const MAX_LINES = 30;
 // Very short paragraphs of a long text share a block, to bound the number of views.
 const USUAL_MOST_BLOCKS = 150;
-const SHORT = { characters: 100, lines: 5 };
-const SHORT_CAPTION = { characters: 140, lines: 4 };
+// Widths are in Latin letters.
+const SHORT = { width: 140, lines: 5 };
+const SHORT_CAPTION = { width: 200, lines: 4 };
+const FEW_SENTENCES = { width: 280, lines: 6 };
 export const LEAD_LINES = 2;
 /** More than the lead's lines can hold at the widest. */
 const LEAD_CHARACTERS = 300;
@@ -68,19 +70,23 @@ export const cutParagraphs = (body: string): IParagraph[] => {
   }));
 };
 
-const isWithin = (text: string, { characters, lines }: typeof SHORT): boolean =>
-  text.length <= characters && text.trimEnd().split('\n').length <= lines;
+/** In Latin letters, of which a Hangul syllable or an emoji is as wide as two. */
+export const getTextWidth = (text: string): number =>
+  text.length + (text.match(/[\u1100-\uD7FF]/g)?.length ?? 0);
+
+const isWithin = (text: string, { width, lines }: typeof SHORT): boolean => {
+  const written = text.trimEnd();
+  return getTextWidth(written.slice(0, width + 1)) <= width && written.split('\n').length <= lines;
+};
 
 /** Whether it would look lost on a page at the usual size. */
 export const isShortWriting = (body: string): boolean => isWithin(body, SHORT);
 
 /** Whether it is long enough to have a place in it. */
-export const isLongCaption = (caption: string): boolean =>
-  !isWithin(caption.trimEnd(), SHORT_CAPTION);
+export const isLongCaption = (caption: string): boolean => !isWithin(caption, SHORT_CAPTION);
 
-/** In Latin letters, of which a Hangul syllable or an emoji is as wide as two. */
-export const getTextWidth = (text: string): number =>
-  text.length + (text.match(/[\u1100-\uD7FF]/g)?.length ?? 0);
+/** Whether it fits on one page with a photo. */
+export const isFewSentences = (body: string): boolean => isWithin(body, FEW_SENTENCES);
 
 /** How writing begins, run together so that a short first line or a blank one wastes no room. */
 export const getLead = (body: string): string =>

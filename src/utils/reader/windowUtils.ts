@@ -4,6 +4,8 @@ import type { IWindow } from '@/lib/types/reader/IWindow';
 import type { TPage } from '@/lib/types/reader/TPage';
 import { getSaturday } from '@/utils/dateUtils';
 
+import { isFewSentences } from './paragraphUtils';
+
 const createDayPages = (
   { days, hasEarlier, hasLater }: IWindow,
   day: IEntryWithPhotos,
@@ -14,11 +16,16 @@ const createDayPages = (
   const next = days[index + 1];
   const saturday = next?.weekId === weekId ? null : getSaturday(weekId);
   const isClosing = saturday !== null && (date === saturday || today > saturday);
-  const last = photos.length + (isClosing ? 1 : 0);
+  const hasWriting = photos.length === 1 && isFewSentences(day.body);
 
   const parts = [
-    ...photos.map((photo) => ({ kind: 'photo' as const, key: `photo ${photo.id}`, photo })),
-    { kind: 'writing' as const, key: `writing ${date}` },
+    ...photos.map((photo) => ({
+      kind: 'photo' as const,
+      key: `photo ${photo.id}`,
+      photo,
+      hasWriting
+    })),
+    ...(hasWriting ? [] : [{ kind: 'writing' as const, key: `writing ${date}` }]),
     {
       kind: 'close' as const,
       key: `close ${weekId}`,
@@ -26,6 +33,7 @@ const createDayPages = (
       days: days.filter((other) => other.weekId === weekId)
     }
   ];
+  const last = parts.length - (isClosing ? 1 : 2);
   return parts.slice(0, last + 1).map((part, number) => ({
     ...part,
     day,

@@ -4,7 +4,7 @@ import type { TextProps } from 'react-native';
 import AppText from '@/components/text/AppText';
 import MarkedText from '@/components/text/MarkedText';
 import { getTextLength } from '@/device/views/views';
-import useTextScale from '@/hooks/reader/continuous/useTextScale';
+import useReaderSetting from '@/hooks/reader/useReaderSetting';
 import { MAX_TEXT_SCALE, TYPE_SCALE } from '@/lib/constants/typeScale';
 import { MarksContext } from '@/providers/ReaderContext';
 
@@ -23,7 +23,7 @@ const Passage = ({
   ...rest
 }: IPassageProps): ReactElement => {
   const marks = use(MarksContext);
-  const scale = useTextScale() * enlargement;
+  const scale = useReaderSetting('readerTextScale') * enlargement;
   const { size, leading } = TYPE_SCALE[variant];
   const scaled = scale !== 1 && {
     fontSize: getTextLength(size * scale, MAX_TEXT_SCALE),

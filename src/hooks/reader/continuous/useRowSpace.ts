@@ -3,11 +3,15 @@ import { useWindowDimensions } from 'react-native';
 import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import type { IRowSpace } from '@/utils/reader/continuous/rowSizes';
 
-import useTextScale from './useTextScale';
+import useReaderSetting from '@/hooks/reader/useReaderSetting';
 
 const useRowSpace = (): IRowSpace => {
   const { height, fontScale } = useWindowDimensions();
-  return { width: useReaderWidth(), height, textScale: useTextScale() * fontScale };
+  return {
+    width: useReaderWidth(),
+    height,
+    textScale: useReaderSetting('readerTextScale') * fontScale
+  };
 };
 
 export default useRowSpace;

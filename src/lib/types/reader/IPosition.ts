@@ -18,6 +18,4 @@ export interface IPosition {
 /** Where reading stopped, and in which mode. */
 export interface IKeptPosition extends IPosition {
   mode?: TReadMode;
-  /** In version 1.0's positions only: it counts the day's photos, then its paragraphs. */
-  block?: number;
 }

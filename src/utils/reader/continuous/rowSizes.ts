@@ -46,7 +46,7 @@ const countLines = (text: string, size: number, screen: ISize): number => {
   return sumBy(text.split('\n'), (line) => Math.ceil((getTextWidth(line) || 1) / inALine));
 };
 
-const guessText = (
+export const guessText = (
   text: string,
   variant: 'prose' | 'caption',
   { textScale, ...screen }: IRowSpace

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dateAtom, jumpAtom, modeAtom, wayBackAtom } from '@/atoms/readerAtoms';
 import GlyphButton from '@/components/buttons/GlyphButton';
@@ -11,7 +10,8 @@ import AppText from '@/components/text/AppText';
 import type { IChrome } from '@/hooks/reader/chrome';
 import useWrittenDates from '@/hooks/reader/continuous/useWrittenDates';
 import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
-import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
+import useReaderScreen from '@/hooks/reader/useReaderScreen';
+import { getHeaderBottom } from '@/utils/reader/photoLayout';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPosition } from '@/lib/types/reader/IPosition';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
@@ -21,7 +21,7 @@ const words = WORDING.continuous;
 
 const Offer = ({ chrome, left }: { chrome: IChrome; left: IPosition }): ReactElement | null => {
   const store = useReaderStore();
-  const insets = useSafeAreaInsets();
+  const screen = useReaderScreen();
   const dates = useWrittenDates();
   const dateInView = useReaderValue(dateAtom);
   // The foot of swipe mode belongs to the caption.
@@ -34,9 +34,7 @@ const Offer = ({ chrome, left }: { chrome: IChrome; left: IPosition }): ReactEle
   };
 
   if (left.date === dateInView || !dates.includes(left.date)) return null;
-  const edge = isAtTop
-    ? { top: insets.top + SWIPE_HEADER_HEIGHT }
-    : { bottom: insets.bottom + GUTTER };
+  const edge = isAtTop ? { top: getHeaderBottom(screen) } : { bottom: screen.bottom + GUTTER };
   return (
     <ChromeLayer
       chrome={chrome}
