@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import BackupGroup from '@/components/archive/BackupGroup';
+import SetAsideFiles from '@/components/damage/SetAsideFiles';
 import TitleHeader from '@/components/headers/TitleHeader';
+import RemovedLink from '@/components/removed/RemovedLink';
 import ReminderGroup from '@/components/settings/ReminderGroup';
 import ThemeGroup from '@/components/settings/ThemeGroup';
 import Screen from '@/components/views/Screen';
@@ -24,7 +26,9 @@ const SettingsTab = (): ReactElement => (
       </Section>
       <Section title={words.backup}>
         <BackupGroup />
+        <SetAsideFiles />
       </Section>
+      <RemovedLink />
       <Section title={words.disclaimer}>
         <Disclaimer />
       </Section>

@@ -2,8 +2,8 @@ import { createId, sha256 } from '@/device/crypto';
 import { DiaryError } from '@/lib/DiaryError';
 import type { IDraft } from '@/lib/types/diary/IDraft';
 import { deleteDraftRow } from '@/storage/draftsStorage';
-import { getWeekBalls, saveNewEntries } from '@/storage/entriesStorage';
-import { saveNewPhotos } from '@/storage/photosStorage';
+import { getWeekBalls, saveNewEntry } from '@/storage/entriesStorage';
+import { deleteWipedText } from '@/storage/removedStorage';
 import { getSetting } from '@/storage/settingsStorage';
 import { createBall } from '@/utils/ballUtils';
 import { getLocalDate, getUtcStamp, getWeekdayIndex, getWeekId } from '@/utils/dateUtils';
@@ -11,10 +11,10 @@ import { getFinishedDraft } from '@/utils/draftUtils';
 import { getLockReason } from '@/utils/lockUtils';
 import { getIssuedBalls } from '@/utils/weekUtils';
 
-import { writeWithJournal } from './autosave';
 import { requirePhotoFiles } from './photoStore';
 import { rescoreWeeks } from './rescoreWeeks';
 import type { IServices } from './services';
+import { writeWithJournal } from './writeWithJournal';
 
 /** Makes a draft its day's entry and returns the ball. Asked again, it returns the same ball. */
 export const completeEntry = async (services: IServices, draft: IDraft): Promise<number> => {
@@ -32,29 +32,24 @@ export const completeEntry = async (services: IServices, draft: IDraft): Promise
     if (lockReason) throw new DiaryError(lockReason);
     await requirePhotoFiles(services, photos);
 
-    const id = createId();
     const writtenAt = getUtcStamp(moment.instant);
     const ball = await createBall({ body, writtenAt, date }, getIssuedBalls(balls), sha256);
     // First, so that the entry takes the draft's room and the file need not grow.
     await deleteDraftRow(sql, date);
-    await saveNewEntries(sql, [
-      {
-        id,
-        date,
-        weekId,
-        body,
-        ball,
-        ballIndex,
-        readMode: getSetting('lastReadMode'),
-        writtenAt,
-        createdAt: writtenAt,
-        updatedAt: writtenAt
-      }
-    ]);
-    await saveNewPhotos(
-      sql,
-      photos.map((photo) => ({ ...photo, entryId: id }))
-    );
+    await deleteWipedText(sql, date);
+    await saveNewEntry(sql, {
+      id: createId(),
+      date,
+      weekId,
+      body,
+      photos,
+      ball,
+      ballIndex,
+      readMode: getSetting('lastReadMode'),
+      writtenAt,
+      createdAt: writtenAt,
+      updatedAt: writtenAt
+    });
     await rescoreWeeks(sql, weekId);
     return ball;
   });

@@ -7,8 +7,9 @@ import { joinTexts } from '@/utils/draftUtils';
 import { formatDay } from '@/utils/formatUtils';
 import { getLockReason } from '@/utils/lockUtils';
 
-import { storeJournal, writeWithJournal } from './autosave';
+import { storeJournal } from './autosave';
 import type { IServices } from './services';
+import { writeWithJournal } from './writeWithJournal';
 
 /** Adds one draft's writing to that of an open day. Photos belong to their day, so they stay. */
 export const moveWriting = async (services: IServices, from: string, to: string): Promise<void> => {

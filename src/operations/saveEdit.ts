@@ -4,19 +4,20 @@ import type { IDraft } from '@/lib/types/diary/IDraft';
 import { deleteDraftRow } from '@/storage/draftsStorage';
 import { getEntry, saveEntryBody } from '@/storage/entriesStorage';
 import { saveEntryPhotos } from '@/storage/photosStorage';
+import { deleteWipedText } from '@/storage/removedStorage';
 import { getUtcStamp } from '@/utils/dateUtils';
 import { getFileUris } from '@/utils/draftPhotoUtils';
 import { getFinishedDraft, isSameWriting } from '@/utils/draftUtils';
 
-import { writeWithJournal } from './autosave';
 import { deleteUnusedPhotoFiles, requirePhotoFiles } from './photoStore';
 import type { IServices } from './services';
+import { writeWithJournal } from './writeWithJournal';
 
 /** Gives a filled day the draft's writing and photos. Its ball and `writtenAt` stay. */
 export const saveEdit = async (services: IServices, draft: IDraft): Promise<void> => {
   const edit = getFinishedDraft(draft);
   const { instant } = services.device.clock.getMoment();
-  const before = await writeWithJournal(services, async (sql) => {
+  const earlierFiles = await writeWithJournal(services, async (sql) => {
     const entry = await getEntry(sql, edit.date);
     if (!entry) throw new DiaryError(WORDING.editor.entryGone);
     if (!isSameWriting(entry, edit)) {
@@ -28,7 +29,7 @@ export const saveEdit = async (services: IServices, draft: IDraft): Promise<void
       await saveEntryPhotos(sql, entry.id, edit.photos);
     }
     await deleteDraftRow(sql, edit.date);
-    return entry;
+    return [...getFileUris(entry.photos), ...(await deleteWipedText(sql, edit.date))];
   });
-  await deleteUnusedPhotoFiles(services, getFileUris(before.photos));
+  await deleteUnusedPhotoFiles(services, earlierFiles);
 };

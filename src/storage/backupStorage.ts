@@ -34,10 +34,6 @@ export const saveLastExport = async (
   );
 };
 
-export const saveEntryExported = async (sql: TSql, entryId: string): Promise<void> => {
-  await sql.runAsync('DELETE FROM unexportedEntries WHERE entryId = ?', entryId);
-};
-
 /** Settings live outside the database, so an import's transaction can only leave a note of them. */
 export const saveImportedSettings = async (
   sql: TSql,
@@ -76,11 +72,9 @@ export const getBackupState = async (sql: TSql): Promise<IBackupState> => {
   return { lastExport, unexportedDays: changes?.days ?? 0 };
 };
 
-/** The time of the last export, if that holds the entry as it is now. */
-export const getExportHolding = async (sql: TSql, entryId: string): Promise<string | null> => {
-  const row = await sql.getFirstAsync<ILastExport>(
-    'SELECT * FROM lastExport WHERE ? NOT IN (SELECT entryId FROM unexportedEntries)',
-    entryId
+export const getUnexportedDates = async (sql: TSql): Promise<string[]> => {
+  const rows = await sql.getAllAsync<{ date: string }>(
+    'SELECT date FROM unexportedEntries JOIN entries ON id = entryId'
   );
-  return row?.exportedAt ?? null;
+  return rows.map(({ date }) => date);
 };

@@ -1,11 +1,15 @@
 import { ALL_DATES } from '@/lib/constants/dates';
 import type { IDiaryRecords } from '@/lib/types/diary/IDiaryRecords';
+import type { IDayInWeek } from '@/lib/types/diary/IWrittenDay';
+import { flattenEntries } from '@/utils/archive/diaryRecords';
+import { getWeekId } from '@/utils/dateUtils';
 
 import type { TSql } from './database';
-import { getDraftsBetween, saveDrafts } from './draftsStorage';
-import { getEntriesBetween, saveNewEntries } from './entriesStorage';
+import { getDraft, getDraftsBetween, saveDrafts } from './draftsStorage';
+import { getEntriesBetween, getEntry, getWeekBalls, saveNewEntries } from './entriesStorage';
 import { saveNewPhotos } from './photosStorage';
 import { getPurchasesBetween, savePurchases } from './purchasesStorage';
+import { getRemovedBetween, saveRemoved } from './removedStorage';
 import { getDrawResultsBetween, saveDrawResults } from './resultsStorage';
 import { getDeliveriesBetween, type IDelivery, saveDeliveries } from './weeksStorage';
 
@@ -13,7 +17,7 @@ export interface IStoredDiary extends IDiaryRecords {
   deliveries: IDelivery[];
 }
 
-const TABLES = ['photos', 'entries', 'drafts', 'weeks', 'drawResults', 'purchases'];
+const TABLES = ['photos', 'entries', 'drafts', 'removed', 'weeks', 'drawResults', 'purchases'];
 
 // Save
 
@@ -23,6 +27,7 @@ export const saveWholeDiary = async (sql: TSql, diary: IStoredDiary): Promise<vo
   await saveNewEntries(sql, diary.entries);
   await saveNewPhotos(sql, diary.photos);
   await saveDrafts(sql, diary.drafts);
+  await saveRemoved(sql, diary.removed);
   await saveDeliveries(sql, diary.deliveries);
   await saveDrawResults(sql, diary.drawResults);
   await savePurchases(sql, diary.purchases);
@@ -30,14 +35,20 @@ export const saveWholeDiary = async (sql: TSql, diary: IStoredDiary): Promise<vo
 
 // Read
 
-export const getWholeDiary = async (sql: TSql): Promise<IStoredDiary> => {
-  const entries = await getEntriesBetween(sql, ...ALL_DATES);
-  return {
-    entries: entries.map(({ photos: _photos, ...entry }) => entry),
-    photos: entries.flatMap(({ id, photos }) => photos.map((photo) => ({ ...photo, entryId: id }))),
-    drafts: await getDraftsBetween(sql, ...ALL_DATES),
-    deliveries: await getDeliveriesBetween(sql, ...ALL_DATES),
-    drawResults: await getDrawResultsBetween(sql, ...ALL_DATES),
-    purchases: await getPurchasesBetween(sql, ...ALL_DATES)
-  };
+export const getWholeDiary = async (sql: TSql): Promise<IStoredDiary> => ({
+  ...flattenEntries(await getEntriesBetween(sql, ...ALL_DATES)),
+  drafts: await getDraftsBetween(sql, ...ALL_DATES),
+  removed: await getRemovedBetween(sql, ...ALL_DATES),
+  deliveries: await getDeliveriesBetween(sql, ...ALL_DATES),
+  drawResults: await getDrawResultsBetween(sql, ...ALL_DATES),
+  purchases: await getPurchasesBetween(sql, ...ALL_DATES)
+});
+
+export const getDayInWeek = async (sql: TSql, date: string): Promise<IDayInWeek> => {
+  const [entry, draft, balls] = await Promise.all([
+    getEntry(sql, date),
+    getDraft(sql, date),
+    getWeekBalls(sql, getWeekId(date))
+  ]);
+  return { entry, draft, balls };
 };

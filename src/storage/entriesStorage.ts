@@ -5,7 +5,7 @@ import type { TReadMode } from '@/lib/types/diary/TReadMode';
 
 import type { TSql } from './database';
 import { insertRows } from './insertRows';
-import { getPhotosBetween } from './photosStorage';
+import { getPhotosBetween, saveEntryPhotos } from './photosStorage';
 
 const COLUMNS = [
   'id',
@@ -29,6 +29,11 @@ export const SUMMARY_SQL = `date, ball, ${FIRST_WORDS_SQL} AS firstWords, ${COVE
 
 export const saveNewEntries = (sql: TSql, entries: IEntry[]): Promise<void> =>
   insertRows(sql, 'entries', COLUMNS, entries);
+
+export const saveNewEntry = async (sql: TSql, entry: IEntryWithPhotos): Promise<void> => {
+  await saveNewEntries(sql, [entry]);
+  await saveEntryPhotos(sql, entry.id, entry.photos);
+};
 
 export const saveEntryBody = async (
   sql: TSql,

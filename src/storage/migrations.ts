@@ -99,7 +99,7 @@ export const MIGRATIONS: string[] = [
   `,
   `
   CREATE TABLE removed (
-    id TEXT PRIMARY KEY NOT NULL,
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
     date TEXT NOT NULL,
     reason TEXT NOT NULL,
     removedAt TEXT NOT NULL,

@@ -2,7 +2,7 @@ import type { IEntryPhoto, IPhoto } from '@/lib/types/diary/IPhoto';
 import { sortByTime } from '@/utils/photoUtils';
 
 import type { TSql } from './database';
-import { getJournal } from './draftJournal';
+import { getJournalChanges } from './draftJournal';
 import { insertRows } from './insertRows';
 
 type TPhotoRow = Omit<IEntryPhoto, 'isCover' | 'cropRect' | 'sourceName'> & {
@@ -54,15 +54,21 @@ export const getPhotosBetween = async (
   return byEntry;
 };
 
-/** Those of the files that no entry and no draft refers to. */
+/** Those of the files that no entry, no draft and nothing in Recently removed refers to. */
 export const getUnusedFileUris = async (sql: TSql, fileUris: string[]): Promise<string[]> => {
   const rows = await sql.getAllAsync<{ value: string }>(
     `SELECT value FROM json_each(?)
      WHERE value NOT IN (SELECT fileUri FROM photos)
-       AND value NOT IN (SELECT photo.value ->> 'fileUri' FROM drafts, json_each(drafts.photos) AS photo)`,
+       AND value NOT IN (
+         SELECT photo.value ->> 'fileUri'
+         FROM (SELECT photos FROM drafts UNION ALL SELECT photos FROM removed), json_each(photos) AS photo
+       )`,
     JSON.stringify(fileUris)
   );
-  const journalled = Object.values(getJournal()).flatMap((draft) => draft?.photos ?? []);
+  const journalled = getJournalChanges().flatMap(({ draft, wiped }) => [
+    ...(draft?.photos ?? []),
+    ...(wiped?.photos ?? [])
+  ]);
   return rows
     .map((row) => row.value)
     .filter((unused) => !journalled.some(({ fileUri }) => fileUri === unused));

@@ -8,8 +8,6 @@ import type { IDraft } from '@/lib/types/diary/IDraft';
 import { arrangePhotos } from './draftPhotoUtils';
 import { countCharacters, getStorableText, isBlank } from './textUtils';
 
-export { getSourceKey, getSourceKeyOf } from './draftPhotoUtils';
-
 const words = WORDING.editor;
 
 const formatCount = (count: number): string => count.toLocaleString('en-US');
@@ -40,15 +38,20 @@ export const getLengthProblem = (text: string, limit: number): string | null => 
 export const getPhotoCountProblem = (count: number): string | null =>
   count > MAX_PHOTOS ? words.tooManyPhotos(MAX_PHOTOS, count - MAX_PHOTOS) : null;
 
-const getDraftProblem = ({ body, photos }: IDraft): string | null => {
-  if (isBlank(body)) return photos.length === 0 ? words.needsBoth : words.needsText;
-  if (photos.length === 0) return words.needsPhoto;
+export const getLimitProblem = ({ body, photos }: IDraft): string | null => {
   if (getLengthProblem(body, MAX_BODY_LENGTH)) {
     return words.bodyTooLong(formatCount(MAX_BODY_LENGTH));
   }
   const wordy = photos.findIndex(({ caption }) => getLengthProblem(caption, MAX_CAPTION_LENGTH));
   if (wordy >= 0) return words.captionTooLong(wordy + 1, formatCount(MAX_CAPTION_LENGTH));
   return getPhotoCountProblem(photos.length);
+};
+
+/** Why a draft cannot be an entry, or null if it can. */
+export const getDraftProblem = (draft: IDraft): string | null => {
+  const hasPhotos = draft.photos.length > 0;
+  if (isBlank(draft.body)) return hasPhotos ? words.needsText : words.needsBoth;
+  return hasPhotos ? getLimitProblem(draft) : words.needsPhoto;
 };
 
 /** The draft as an entry holds it. Throws what is missing or past a limit. */

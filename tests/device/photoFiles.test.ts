@@ -4,7 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
-import { deleteEntry, forgetDay } from '@/operations/deleteEntry';
+import { deleteEntry } from '@/operations/deleteEntry';
+import { eraseRemoved } from '@/operations/eraseRemoved';
 import { sweepPhotoFiles } from '@/operations/photoStore';
 import { saveDrafts } from '@/storage/draftsStorage';
 
@@ -55,12 +56,12 @@ test('the sweep spares the files of entries, of drafts and of this run', async (
   );
 });
 
-test('deleting a day deletes its files and no others', async () => {
+test('erasing a day deletes its files and no others', async () => {
   const services = await openTestServices();
   await seedEntry(services, '2027-01-04', { photos: [{}, {}] });
   const kept = await seedEntry(services, '2027-01-05');
 
-  await forgetDay(await deleteEntry(services, '2027-01-04'));
+  await eraseRemoved(services, [await deleteEntry(services, '2027-01-04')]);
 
   expect(await services.device.photoFiles.list()).toEqual([kept.photos[0].fileUri]);
 });

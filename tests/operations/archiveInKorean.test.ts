@@ -47,7 +47,7 @@ test('whichever value of an archive is wrong, the cause has no English in it', a
   };
   spoilEach(records);
   expect(causes).toContain(
-    '손상된 기록이 있어요. 2026년 12월 27일 일기: 공 항목이 없거나 잘못됐어요.'
+    '일기장 일부가 손상됐어요. 2026년 12월 27일 일기의 공 번호를 읽을 수 없어요.'
   );
   expect([...causes].filter((cause) => /[a-z]/i.test(cause))).toEqual([]);
 });

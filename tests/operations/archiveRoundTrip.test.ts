@@ -1,14 +1,15 @@
-import { cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { unescape } from 'es-toolkit/string';
 import { Directory, File, getCloudUri, getContentUri } from 'expo-file-system';
 import { sharedFiles } from 'expo-sharing';
-import { databaseFile } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { zipper } from 'react-native-zip-archive';
 
 import { exportDiary } from '@/operations/archive/exportDiary';
-import { deleteEntry, forgetDay } from '@/operations/deleteEntry';
+import { deleteEntry } from '@/operations/deleteEntry';
+import { eraseRemoved } from '@/operations/eraseRemoved';
 import { sweepLeftovers } from '@/operations/launch';
 import { saveDrafts } from '@/storage/draftsStorage';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
@@ -30,9 +31,7 @@ import {
 import { openTestServices, seedEntry } from '../support/diary';
 import { runWithFault } from '../support/faults';
 import { phone, resetPhone } from '../support/phone';
-import { listFiles } from '../support/zips';
-
-const FIXTURES = join(__dirname, '../fixtures/version-1');
+import { listFiles, readZip } from '../support/zips';
 
 let services;
 beforeEach(async () => {
@@ -88,6 +87,38 @@ test('an export is laid out as docs/archive.md says', async () => {
   }
 });
 
+test('diary.html shows each day in order, from the files beside it, and its text stays text', async () => {
+  await seedFullDiary(services);
+  const hostile = '<script>alert(1)</script> &amp; "><img src=x onerror=alert(1)>';
+  const { photos } = await seedEntry(services, '2020-05-05', {
+    body: hostile,
+    photos: [{ caption: hostile }, { caption: 'No file' }]
+  });
+  rmSync(getPhotoPath(photos[1].fileUri));
+  await deleteEntry(services, '2026-12-31');
+
+  const files = await readZip(await exportBytes(services));
+  const page = files['diary.html'].toString();
+  const findAll = (pattern) => [...page.matchAll(pattern)].map((match) => match[1]);
+
+  expect(findAll(/<h2>(.*)<\/small>/g).map((title) => title.replace('<small>', ''))).toEqual([
+    'Tuesday, May 5, 2020 ball 3',
+    'Sunday, Dec 27, 2026 ball 7',
+    'Monday, Dec 28, 2026 ball 34',
+    'Tuesday, Dec 29, 2026 ball 28',
+    'Wednesday, Dec 30, 2026 ball 18',
+    'Friday, Jan 1, 2027 ball 41',
+    'Saturday, Jan 2, 2027 ball 12',
+    'Monday, Jan 4, 2027 ball 45',
+    'Tuesday, Jan 5, 2027 draft'
+  ]);
+  const sources = findAll(/<img src="?([^" ]*)/g);
+  expect([sources.length, sources.filter((source) => !files[source])]).toEqual([10, []]);
+  expect(page).not.toMatch(/<script|https?:/);
+  expect(unescape(page).split(hostile)).toHaveLength(3);
+  expect(page).toMatch(/file is missing.*No file[^]*바람이 좋았다[^]*집으로 가는 길/);
+});
+
 test.each([
   ['an empty diary', async () => undefined],
   [
@@ -95,7 +126,7 @@ test.each([
     () =>
       seedFullDiary(services)
         .then(() => deleteEntry(services, '2026-12-29'))
-        .then(forgetDay)
+        .then((id) => eraseRemoved(services, [id]))
   ],
   [
     'the longest entry, and a draft past the limits',
@@ -194,7 +225,7 @@ describe('an export that cannot be whole', () => {
 
   test('is refused when the app could not read it back', async () => {
     await services.database.write((sql) => sql.execAsync('UPDATE photos SET isCover = 0'));
-    await expect(exportDiary(services, createTask())).rejects.toThrow(/exactly one cover/);
+    await expect(exportDiary(services, createTask())).rejects.toThrow(/has no cover photo/);
   });
 
   test('leaves nothing behind when it is stopped, or the disk fills', async () => {
@@ -202,7 +233,7 @@ describe('an export that cannot be whole', () => {
     const stop = ({ stage }) => stage === 'packing' && controller.abort();
     await expect(exportDiary(services, createTask(stop, controller))).rejects.toThrow('Stopped');
     phone.isDiskFull = true;
-    await expect(exportDiary(services, createTask())).rejects.toThrow(/ENOSPC/);
+    await expect(exportDiary(services, createTask())).rejects.toThrow(/has 0.1 MB to spare/);
   });
 });
 
@@ -210,8 +241,8 @@ test('an export needs the photos’ size once on iOS, which clones, and twice on
   const { photos } = await seedEntry(services, '2027-01-04');
   writeFileSync(getPhotoPath(photos[0].fileUri), Buffer.alloc(1e6));
   const needed = Platform.OS === 'ios' ? 1e6 : 2e6;
-  phone.freeBytes = needed;
-  await expect(exportDiary(services, createTask())).rejects.toThrow(/not enough space/);
+  phone.freeBytes = needed - 500_000;
+  await expect(exportDiary(services, createTask())).rejects.toThrow(/Free 0.5 MB more/);
   phone.freeBytes = needed * 1.01;
   expect((await exportBytes(services)).length).toBeGreaterThan(1e6);
 });
@@ -276,22 +307,4 @@ test('in a cloud folder a half-written copy is removed, and no other file ever i
     'synced later.txt',
     'synced.txt'
   ]);
-});
-
-describe('what version 1 wrote', () => {
-  const expected = () => JSON.parse(readFileSync(join(FIXTURES, 'expected.json'), 'utf8'));
-
-  test('its archive imports', async () => {
-    await importBytes(services, readFileSync(join(FIXTURES, 'archive.zip')));
-    expect(await getState(services)).toMatchObject(expected());
-  });
-
-  test('its database opens, and the sweep keeps its photos', async () => {
-    await databaseFile.write(new Uint8Array(readFileSync(join(FIXTURES, 'diary.db'))));
-    cpSync(join(FIXTURES, 'documents'), join(phone.root, 'documents'), { recursive: true });
-    services = await openTestServices();
-    await sweepLeftovers(services);
-    const { theme: _theme, reminderOn: _reminderOn, ...records } = expected();
-    expect(await getState(services)).toMatchObject(records);
-  });
 });

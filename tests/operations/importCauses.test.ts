@@ -169,7 +169,7 @@ test.each([
   [
     'a broken record',
     change(({ entries }) => (entries[2].ball = 46)),
-    /The entry of Dec 29, 2026: no valid ball/
+    /The entry of Dec 29, 2026 has a ball that cannot be read. Choose the file/
   ],
   ['a missing photo', change((_, files) => delete files[DRAFT_PHOTO]), /missing .* Jan 5, 2027/],
   [

@@ -25,53 +25,67 @@ const addPhotos = ({ photos }, count) => {
   }
 };
 
+const setAside = (records, fields) => {
+  const [[entry], [photo]] = [records.entries, records.photos];
+  const removal = { reason: 'unplaced', removedAt: records.exportedAt, editOf: null };
+  records.removed = [{ ...entry, ...removal, entry, photos: [photo], ...fields }];
+};
+
 test.each([
   [
     ({ entries }) => entries.push({ ...entries[0], id: 'x' }),
-    'The entry of Dec 27, 2026: it appears twice'
+    'The entry of Dec 27, 2026 is there twice'
   ],
-  [({ entries }) => (entries[1].id = entries[0].id), 'The entry of Dec 28, 2026: it appears twice'],
-  [({ entries }) => (entries[1].ball = 7), 'The week of Dec 27, 2026: ball 7 appears twice'],
-  [({ entries }) => (entries[1].ballIndex = 2), 'names the wrong week or weekday'],
-  [({ entries }) => (entries[1].weekId = '2026-12-20'), 'names the wrong week or weekday'],
-  [({ entries }) => (entries[0].date = '2027-02-30'), 'The entries, number 1: no valid date'],
+  [({ entries }) => (entries[1].id = entries[0].id), 'The entry of Dec 28, 2026 is there twice'],
+  [({ entries }) => (entries[1].ball = 7), 'The week of Dec 27, 2026 has ball 7 twice'],
+  [({ entries }) => (entries[1].ballIndex = 2), 'is filed under the wrong week or weekday'],
+  [({ entries }) => (entries[1].weekId = '2026-12-20'), 'is filed under the wrong week or weekday'],
+  [({ entries }) => (entries[0].date = '2027-02-30'), 'An entry has a date that cannot be read'],
+  [({ entries }) => (entries[0].id = '../x'), 'The entry of Dec 27, 2026 cannot be read'],
   [
-    ({ entries }) => (entries[0].id = '../x'),
-    'The entry of Dec 27, 2026: something is missing or not valid'
+    ({ entries }) => (entries[0].writtenAt = '2026-12-27T12:00:00'),
+    'has a time that cannot be read'
   ],
-  [({ entries }) => (entries[0].writtenAt = '2026-12-27T12:00:00'), 'no valid time'],
-  [({ entries }) => (entries[0].body = ' \n'), 'its writing is blank'],
+  [({ entries }) => (entries[0].body = ' \n'), 'has no writing'],
   [({ entries }) => (entries[0].body = 'x'.repeat(50_001)), 'over 50,000 characters'],
   [({ entries }) => entries.pop(), 'belongs to no entry'],
   [({ photos }) => (photos[0].caption = 'x'.repeat(2001)), 'over 2,000 characters'],
-  [({ photos }) => (photos[0].lat = 91), 'The photo of Dec 27, 2026 at 10:00: no valid place'],
+  [
+    ({ photos }) => (photos[0].lat = 91),
+    'The photo of Dec 27, 2026 at 10:00 has a place that cannot be read'
+  ],
   [
     ({ photos }) => (photos[0].fileUri = 'photos/../diary.db'),
-    'The photo of Dec 27, 2026 at 10:00: something'
+    'The photo of Dec 27, 2026 at 10:00 cannot be read'
   ],
-  [({ photos }) => (photos[0].fileUri = photos[1].fileUri), 'names another photo’s file'],
-  [({ photos }) => photos.push(photos[7]), /The photo of .*: it appears twice/],
-  [({ photos }) => photos.shift(), 'Dec 27, 2026: it needs exactly one cover'],
-  [({ photos }) => (photos[7].isCover = true), 'Jan 4, 2027: it needs exactly one cover'],
+  [({ photos }) => (photos[0].fileUri = photos[1].fileUri), 'points to another photo’s file'],
+  [({ photos }) => photos.push(photos[7]), /The photo of .* is there twice/],
+  [({ photos }) => photos.shift(), 'Dec 27, 2026 has no cover photo, or more than one'],
+  [({ photos }) => (photos[7].isCover = true), 'Jan 4, 2027 has no cover photo, or more than one'],
   [(records) => addPhotos(records, 100), 'has over 100 photos'],
   [({ weeks }) => (weeks[0].id = '2026-11-02'), 'does not begin on a Sunday'],
-  [({ weeks }) => weeks.push(weeks[0]), 'The week of Nov 1, 2026: it appears twice'],
-  [({ weeks }) => (weeks[1].mainNumbers[0] = 1), 'Dec 27, 2026: its line is not'],
-  [({ weeks }) => (weeks[1].bonus = 1), 'Dec 27, 2026: its line is not'],
-  [({ weeks }) => weeks.shift(), 'Nov 1, 2026: the week is unknown'],
-  [({ drawResults }) => (drawResults[0].winningBonus = 3), 'a number is repeated'],
+  [({ weeks }) => weeks.push(weeks[0]), 'The week of Nov 1, 2026 is there twice'],
+  [({ weeks }) => (weeks[1].mainNumbers[0] = 1), 'Dec 27, 2026 has a line that does not match'],
+  [({ weeks }) => (weeks[1].bonus = 1), 'Dec 27, 2026 has a line that does not match'],
+  [({ weeks }) => weeks.shift(), 'Nov 1, 2026 belongs to no week'],
+  [({ drawResults }) => (drawResults[0].winningBonus = 3), 'has the same number twice'],
   [
     ({ drawResults }) => drawResults.push(drawResults[0]),
-    'The result for the week of Dec 27, 2026: it appears twice'
+    'The result for the week of Dec 27, 2026 is there twice'
   ],
-  [({ purchases }) => (purchases[0].tickets = 101), 'no valid amount'],
+  [({ purchases }) => (purchases[0].tickets = 101), 'has an amount that cannot be read'],
   [
     ({ purchases }) => purchases.push(purchases[0]),
-    'The purchase for the week of Nov 1, 2026: it appears twice'
+    'The purchase for the week of Nov 1, 2026 is there twice'
   ],
-  [({ drafts }) => drafts.push(drafts[0]), 'The draft of Jan 4, 2027: it appears twice'],
-  [({ drafts }) => drafts[0].photos.push(drafts[0].photos[0]), 'a photo appears twice'],
-  [({ settings }) => (settings.theme = 'pink'), 'The settings: something'],
+  [({ drafts }) => drafts.push(drafts[0]), 'The draft of Jan 4, 2027 is there twice'],
+  [({ drafts }) => drafts[0].photos.push(drafts[0].photos[0]), 'has the same photo twice'],
+  [(records) => setAside(records, { photos: [] }), 'set aside from Dec 27, 2026 cannot be read'],
+  [
+    (records) => setAside(records, { reason: 'deleted' }),
+    'set aside from Dec 27, 2026 cannot be read'
+  ],
+  [({ settings }) => (settings.theme = 'pink'), 'A setting cannot be read'],
   [(records) => (records.schemaVersion = 0), 'The export’s version']
 ])('broken records are refused with their cause (%#)', (edit, cause) => {
   const records = JSON.parse(json);
@@ -100,7 +114,7 @@ test.each([
   const spy = (_, index) => new Proxy({}, { get: () => void seen.add(index) });
   const records = JSON.parse(json);
   put(records, Array.from({ length: 1000 }, spy));
-  expect(() => checkArchive(records)).toThrow('A record is damaged');
+  expect(() => checkArchive(records)).toThrow('Part of the diary is damaged');
   expect([...seen]).toEqual([0]);
 });
 

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { CROP_SHAPES } from '@/lib/constants/cropping';
-import { getArrival } from '@/utils/arrivalUtils';
 import {
   getCropLayout,
   getCropRect,
@@ -10,7 +9,6 @@ import {
   UNCROPPED,
   zoomCrop
 } from '@/utils/cropUtils';
-import { addDays } from '@/utils/dateUtils';
 import { arrangePhotos } from '@/utils/draftPhotoUtils';
 import { getLengthProblem } from '@/utils/draftUtils';
 import { readCapture } from '@/utils/exifUtils';

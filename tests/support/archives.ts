@@ -2,9 +2,11 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { omit } from 'es-toolkit/object';
 import { chooseDocument } from 'expo-document-picker';
 import { sharedFiles } from 'expo-sharing';
 
+import { ALL_DATES } from '@/lib/constants/dates';
 import { commitImport } from '@/operations/archive/commitImport';
 import { exportDiary } from '@/operations/archive/exportDiary';
 import { stageImport } from '@/operations/archive/stageImport';
@@ -12,6 +14,7 @@ import { checkResult } from '@/operations/checkResult';
 import { logPurchase } from '@/operations/logPurchase';
 import { getWholeDiary } from '@/storage/diaryStorage';
 import { saveDrafts } from '@/storage/draftsStorage';
+import { getRemovedBetween } from '@/storage/removedStorage';
 import { getSetting, saveSetting } from '@/storage/settingsStorage';
 import { saveEnvelopeOpened } from '@/storage/weeksStorage';
 
@@ -46,11 +49,18 @@ export const stageBytes = async (services, bytes, task = createTask()) => {
   return stageImport(services, await services.device.archiveFiles.pick(), task);
 };
 
-export const importBytes = async (services, bytes, choice = 'replace') =>
-  commitImport(services, await stageBytes(services, bytes), choice);
+/** Resolves with what the question said that Keep would do. */
+export const importBytes = async (services, bytes, choice = 'replace') => {
+  const staged = await stageBytes(services, bytes);
+  await commitImport(services, staged, choice);
+  return staged.present?.keeping;
+};
+
+export const listRemoved = ({ database }) =>
+  database.read((sql) => getRemovedBetween(sql, ...ALL_DATES));
 
 export const openArchive = async (bytes) => {
-  const { 'diary.json': json, ...files } = await readZip(bytes);
+  const { 'diary.json': json, 'diary.html': _page, ...files } = await readZip(bytes);
   return { records: JSON.parse(json.toString()), files };
 };
 
@@ -60,6 +70,8 @@ export const packArchive = ({ records, files }, options = {}) =>
 /** All that the diarist has, with each photo's hash (null if it has no file) in place of its name. */
 export const getState = async (services) => {
   const diary = await services.database.read(getWholeDiary);
+  const removed =
+    diary.removed.length > 0 ? diary.removed.map((item) => omit(item, ['id'])) : undefined;
   const toHash = (key, value) =>
     key === 'fileUri'
       ? existsSync(getPhotoPath(value))
@@ -67,7 +79,7 @@ export const getState = async (services) => {
         : null
       : value;
   return {
-    ...JSON.parse(JSON.stringify(diary, toHash)),
+    ...JSON.parse(JSON.stringify({ ...diary, removed }, toHash)),
     theme: getSetting('theme'),
     reminderOn: getSetting('reminderOn')
   };

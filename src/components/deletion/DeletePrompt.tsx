@@ -1,13 +1,15 @@
+import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
+import { undoOffersAtom } from '@/atoms/undoOffersAtom';
 import TextButton from '@/components/buttons/TextButton';
 import AppText from '@/components/text/AppText';
 import ErrorNote from '@/components/text/ErrorNote';
 import Prompt from '@/components/views/Prompt';
-import useDeletedDays from '@/hooks/deletion/useDeletedDays';
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useDiaryQuery from '@/hooks/useDiaryQuery';
 import { WORDING } from '@/lib/constants/wording';
+import { deleteEntry } from '@/operations/deleteEntry';
 import { useToday } from '@/providers/ClockProvider';
 import { getEntry } from '@/storage/entriesStorage';
 import { getErrorMessage } from '@/utils/errorUtils';
@@ -26,15 +28,20 @@ const DeletePrompt = ({ date: asked, onClose }: IDeletePromptProps): ReactElemen
   // The reader moves to a neighbour as the day goes, and must not take the question along.
   const [date] = useState(asked);
   const entry = useDiaryQuery(['deletion', date], (sql) => getEntry(sql, date));
-  const { remove } = useDeletedDays();
-  const { mutate, error, isPending } = useDiaryMutation(() => remove(date).then(onClose));
+  const setOffers = useSetAtom(undoOffersAtom);
+  const { mutate, error, isPending } = useDiaryMutation(async (services) => {
+    const id = await deleteEntry(services, date);
+    if (id !== null) setOffers((offers) => [...offers, { id, date }]);
+    onClose();
+  });
   return (
     <Prompt title={words.title(formatDayFrom(date, today))}>
       {entry && <AppText>{words.loses(entry.photos.length, entry.ball)}</AppText>}
       <AppText>
         {getDayAccess(date, today) === 'closed' ? words.cannotRefill : words.canRefill}
       </AppText>
-      <AppText color="soft">{`${words.undoNote} ${words.editInstead}`}</AppText>
+      <AppText>{words.stays}</AppText>
+      <AppText color="soft">{words.editInstead}</AppText>
       <ErrorNote message={error && getErrorMessage(error)} />
       <TextButton
         kind="danger"

@@ -16,20 +16,12 @@ const words = WORDING.deletion;
 interface IStripProps {
   text: string;
   isFailure?: boolean;
-  closeLabel: string;
   disabled?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
 
-const Strip = ({
-  text,
-  isFailure,
-  closeLabel,
-  disabled,
-  onClose,
-  children
-}: IStripProps): ReactElement => {
+const Strip = ({ text, isFailure, disabled, onClose, children }: IStripProps): ReactElement => {
   // iOS has no live regions.
   useEffect(() => {
     if (Platform.OS !== 'ios') return;
@@ -49,7 +41,7 @@ const Strip = ({
       </AppText>
       {children}
       <Tappable
-        aria-label={closeLabel}
+        aria-label={WORDING.common.close}
         testID="delete-dismiss"
         className="h-11 w-11 items-center justify-center"
         disabled={disabled}
@@ -73,20 +65,13 @@ const UndoBar = (): ReactElement => {
       className="absolute gap-2 px-4"
       style={{ bottom: bottom + BAR_HEIGHT + 2 * GUTTER, left, right }}
     >
-      {offer.notice && (
-        <Strip
-          {...offer.notice}
-          closeLabel={WORDING.common.close}
-          onClose={offer.handleDismissNotice}
-        />
-      )}
+      {offer.notice && <Strip {...offer.notice} onClose={offer.handleDismissNotice} />}
       {offer.days.map((day) => {
-        const name = formatDayFrom(day.entry.date, today);
+        const name = formatDayFrom(day.date, today);
         return (
           <Strip
-            key={day.entry.id}
+            key={day.id}
             text={words.deleted(name)}
-            closeLabel={words.dismissLabel(name)}
             disabled={offer.isRestoring}
             onClose={() => offer.handleDismiss(day)}
           >

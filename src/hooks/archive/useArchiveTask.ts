@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { logFailure } from '@/device/log';
 import type { IProgress, ITask } from '@/operations/archive/task';
-import { getErrorMessage } from '@/utils/errorUtils';
+import { getErrorMessage, isDamage } from '@/utils/errorUtils';
 
 export type TTaskState<TOutcome> =
   | { step: 'working'; progress: IProgress }
@@ -23,7 +23,11 @@ const getPercent = ({ fraction = -1 }: IProgress): number => Math.floor(fraction
 /** Follows long work from its progress to its outcome or the cause of its failure. */
 const useArchiveTask = <TOutcome>(action: string): IArchiveTask<TOutcome> => {
   const [state, setState] = useState<TTaskState<TOutcome> | null>(null);
+  const [damage, setDamage] = useState<unknown>(null);
   const underWay = useRef<AbortController | null>(null);
+
+  // The screen's error boundary offers the ways out.
+  if (damage) throw damage;
 
   const run: IArchiveTask<TOutcome>['run'] = async (work) => {
     if (underWay.current) return;
@@ -41,6 +45,7 @@ const useArchiveTask = <TOutcome>(action: string): IArchiveTask<TOutcome> => {
       (error): typeof state => {
         if (signal.aborted) return null;
         logFailure(action, error);
+        if (isDamage(error)) setDamage(error);
         return { step: 'failed', cause: getErrorMessage(error) };
       }
     );

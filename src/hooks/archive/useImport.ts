@@ -1,18 +1,18 @@
+import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 
+import { undoOffersAtom } from '@/atoms/undoOffersAtom';
 import type * as TCommit from '@/operations/archive/commitImport';
 import type * as TStage from '@/operations/archive/stageImport';
 import { useServices } from '@/providers/ServicesProvider';
-import type { IKeptDay } from '@/utils/archive/keepDays';
 
-import useDeletedDays from '../deletion/useDeletedDays';
 import useDiaryMutation from '../useDiaryMutation';
 import useArchiveTask, { type TTaskState } from './useArchiveTask';
 
 interface IImportOutcome {
   staged: TStage.IStagedImport;
   /** Null until the question has been answered. */
-  kept: IKeptDay[] | null;
+  choice: TCommit.TImportChoice | null;
 }
 
 interface IAnswer {
@@ -33,22 +33,21 @@ export interface IImportFlow {
 const loadStaging = (): Promise<typeof TStage> => import('@/operations/archive/stageImport');
 const loadCommit = (): Promise<typeof TCommit> => import('@/operations/archive/commitImport');
 
-/** `onImported` is called as the sheet that says so is closed. */
-const useImport = (onImported?: () => void): IImportFlow => {
+const useImport = (): IImportFlow => {
   const services = useServices();
-  const { forget } = useDeletedDays();
+  const setUndoOffers = useSetAtom(undoOffersAtom);
   const { state, run, dismiss } = useArchiveTask<IImportOutcome>('Importing');
   const [isGivenUp, setIsGivenUp] = useState(false);
 
   const outcome = state?.step === 'finished' ? state.outcome : null;
-  const waiting = outcome && !outcome.kept ? outcome.staged : null;
+  const waiting = outcome && !outcome.choice ? outcome.staged : null;
 
   const { mutateAsync: commit } = useDiaryMutation(
     async (_services, { staged, choice }: IAnswer): Promise<IImportOutcome> => {
-      const kept = await (await loadCommit()).commitImport(services, staged, choice);
-      // A day that was deleted from the old diary has no place in this one.
-      await forget();
-      return { staged, kept };
+      await (await loadCommit()).commitImport(services, staged, choice);
+      // Recently removed has been written anew.
+      setUndoOffers([]);
+      return { staged, choice };
     }
   );
 
@@ -60,7 +59,7 @@ const useImport = (onImported?: () => void): IImportFlow => {
         setIsGivenUp(true);
         return null;
       }
-      return { staged: await (await loadStaging()).stageImport(services, zip, task), kept: null };
+      return { staged: await (await loadStaging()).stageImport(services, zip, task), choice: null };
     });
 
   const handleConfirm = (choice: TCommit.TImportChoice): void =>
@@ -74,7 +73,6 @@ const useImport = (onImported?: () => void): IImportFlow => {
   const handleClose = (): void => {
     if (state?.step === 'working' && state.progress.stage === 'replacing') return;
     setIsGivenUp(state?.step === 'working' || waiting !== null);
-    if (outcome?.kept) onImported?.();
     if (!waiting) return dismiss();
     // As a task, so that it cannot run beside a confirmation and take the photos from under it.
     void run(async (task) => {

@@ -1,25 +1,23 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 
-import { deletedDaysAtom } from '@/atoms/deletedDaysAtom';
+import { type TUndoOffer, undoOffersAtom, withdrawOfferAtom } from '@/atoms/undoOffersAtom';
 import { WORDING } from '@/lib/constants/wording';
-import type { IDeletedDay } from '@/operations/deleteEntry';
 import { useToday } from '@/providers/ClockProvider';
 import { getErrorMessage } from '@/utils/errorUtils';
 import { formatDayFrom } from '@/utils/formatUtils';
 
 import { startCountdown } from '../startCountdown';
 import useDiaryMutation from '../useDiaryMutation';
-import useDeletedDays from './useDeletedDays';
 
 interface IUndoOffer {
-  days: IDeletedDay[];
+  days: TUndoOffer[];
   /** How the last Undo went. */
   notice: { text: string; isFailure: boolean } | null;
   isRestoring: boolean;
-  handleUndo: (day: IDeletedDay) => void;
-  handleDismiss: (day: IDeletedDay) => void;
+  handleUndo: (day: TUndoOffer) => void;
+  handleDismiss: (day: TUndoOffer) => void;
   handleDismissNotice: () => void;
   /** The offer waits while the keyboard's focus is in it. */
   handleFocusChange: (isFocused: boolean) => void;
@@ -29,25 +27,34 @@ interface IUndoOffer {
 const OFFER_MS = 12_000;
 const ALL_WELL_MS = 3000;
 
+const words = WORDING.deletion;
+
 const useUndoOffer = (): IUndoOffer => {
   const navigation = use(NavigationContainerRefContext);
   const today = useToday();
-  const days = useAtomValue(deletedDaysAtom);
-  const { restore, forget } = useDeletedDays();
-  const undo = useDiaryMutation((_services, day: IDeletedDay) => restore(day));
-  const [focusedAmong, setFocusedAmong] = useState<IDeletedDay[] | null>(null);
+  const [days, setDays] = useAtom(undoOffersAtom);
+  const withdraw = useSetAtom(withdrawOfferAtom);
+  const undo = useDiaryMutation(async (services, { id }: TUndoOffer) => {
+    // Loaded on first use, because this bar is there from launch.
+    const as = await (await import('@/operations/bringBack')).bringBack(services, id);
+    withdraw(id);
+    return as;
+  });
+  const [focusedAmong, setFocusedAmong] = useState<TUndoOffer[] | null>(null);
 
-  const { data: keptAs, variables: undone, error, isPending, reset } = undo;
+  const { data: as, variables: undone, error, isPending, reset } = undo;
   const outcome =
-    keptAs && undone && WORDING.deletion.restored[keptAs](formatDayFrom(undone.entry.date, today));
+    as &&
+    undone &&
+    words.restored[as === 'entry' ? as : 'otherwise'](formatDayFrom(undone.date, today));
   const text = error ? getErrorMessage(error) : outcome;
   // A button that goes while it has the focus tells nobody.
   const isWaiting = isPending || focusedAmong === days || (days.length === 0 && !text);
-  const duration = days.length === 0 && keptAs === 'entry' ? ALL_WELL_MS : OFFER_MS;
+  const duration = days.length === 0 && as === 'entry' ? ALL_WELL_MS : OFFER_MS;
 
   const end = useEffectEvent(() => {
     reset();
-    void forget(days);
+    setDays([]);
   });
   // Each change starts the time again, so no offer runs out behind the next question.
   useEffect(
@@ -55,11 +62,10 @@ const useUndoOffer = (): IUndoOffer => {
     [days, isWaiting, duration]
   );
 
-  const handleUndo = (day: IDeletedDay): void => {
-    const { date } = day.entry;
+  const handleUndo = (day: TUndoOffer): void => {
     const route = navigation?.getCurrentRoute();
-    // An editor that is rewriting the day knows nothing of it. What it holds becomes an edit.
-    if (route?.name === 'Editor' && (route.params as { date: string }).date === date) {
+    // An editor that is rewriting the day knows nothing of it. Its draft is added to the entry.
+    if (route?.name === 'Editor' && (route.params as { date: string }).date === day.date) {
       navigation?.goBack();
     }
     undo.mutate(day);
@@ -72,7 +78,7 @@ const useUndoOffer = (): IUndoOffer => {
     handleUndo,
     handleDismiss: (day) => {
       reset();
-      void forget([day]);
+      withdraw(day.id);
     },
     handleDismissNotice: reset,
     handleFocusChange: (isFocused) => setFocusedAmong(isFocused ? days : null)

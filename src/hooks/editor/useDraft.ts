@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import type { IDraft } from '@/lib/types/diary/IDraft';
+import type { IRemoved } from '@/lib/types/diary/IRemoved';
 import { createAutosave } from '@/operations/autosave';
 import { createFileHold } from '@/operations/photoStore';
 import { useServices } from '@/providers/ServicesProvider';
@@ -24,13 +25,12 @@ interface IDraftOutline extends Omit<IDraft, 'body'> {
 
 export interface IDraftState {
   outline: IDraftOutline;
-  /** The body as the editor opened. */
-  firstBody: string;
   saveError: unknown;
   /** Why `conclude` failed. It is about the draft as it was, so the next change clears it. */
   refusal: unknown;
   getDraft: () => IDraft;
-  change: (update: (draft: IDraft) => IDraft) => void;
+  /** `wiped` is the text that this change removes, if that is to be set aside. */
+  change: (update: (draft: IDraft) => IDraft, wiped?: IRemoved) => void;
   /** Hands the draft to `work`. If that succeeds, autosave ends. */
   conclude: <TResult>(work: (draft: IDraft) => Promise<TResult>) => Promise<TResult>;
 }
@@ -79,14 +79,14 @@ const useDraft = (day: IOpenedDay): IDraftState => {
     }, [autosave, leave])
   );
 
-  const change: IDraftState['change'] = (update) => {
+  const change: IDraftState['change'] = (update, wiped) => {
     if (isConcluded.current) return;
     const next = update(latest.current);
     // A keyboard repeats its text as it closes, which must not make an edit of a finished entry.
     if (isSameWriting(next, latest.current)) return;
     latest.current = next;
     fileHold.add(next.photos);
-    autosave.change(isSameWriting(next, base) ? null : getStorableDraft(next));
+    autosave.change(isSameWriting(next, base) ? null : getStorableDraft(next), wiped);
     const nextOutline = getOutline(next, base);
     setOutline((shown) => (isEqual(shown, nextOutline) ? shown : nextOutline));
     setRefusal(null);
@@ -109,7 +109,7 @@ const useDraft = (day: IOpenedDay): IDraftState => {
 
   const getDraft = (): IDraft => latest.current;
 
-  return { outline, firstBody: first.body, saveError, refusal, getDraft, change, conclude };
+  return { outline, saveError, refusal, getDraft, change, conclude };
 };
 
 export default useDraft;

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 import useDiaryMutation from '@/hooks/useDiaryMutation';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
-import { discardDraft } from '@/operations/autosave';
 import { completeEntry } from '@/operations/completeEntry';
+import { discardDraft } from '@/operations/discardDraft';
 import { moveWriting } from '@/operations/moveWriting';
 import { saveEdit } from '@/operations/saveEdit';
 import { useMoment, useToday } from '@/providers/ClockProvider';
@@ -15,18 +15,16 @@ import { getLockReason, isAboutToLock } from '@/utils/lockUtils';
 
 import useDraft, { type IDraftState } from './useDraft';
 import useDraftPhotos, { type IDraftPhotos } from './useDraftPhotos';
+import useDraftUndo, { type IDraftUndo } from './useDraftUndo';
 import type { IOpenedDay } from './useOpenedDay';
 
 export type TEditorQuestion = 'discardDraft' | 'discardEdit' | 'leaveUnsaved';
 
 type TEnding = { kind: 'complete' | 'save' | 'discard' } | { kind: 'move'; to: string };
 
-export interface IEditor extends Pick<IDraftState, 'outline' | 'firstBody' | 'getDraft'> {
+export interface IEditor
+  extends Pick<IDraftState, 'outline' | 'getDraft'>, Pick<IDraftUndo, 'undo' | 'revision'> {
   photos: IDraftPhotos;
-  /** The way back from the last removal, of a photo or of much text. */
-  undo: { label: string; handleUndo: () => void } | null;
-  /** Rises when text is put back from outside the fields, which must then start from `getDraft`. */
-  revision: number;
   status: keyof typeof WORDING.editor.status;
   /** The ball of the entry that is being edited. */
   keptBall: number | undefined;
@@ -51,8 +49,9 @@ const useEditor = (day: IOpenedDay): IEditor => {
   const router = useRouter();
   const moment = useMoment();
   const today = useToday();
-  const { outline, firstBody, saveError, refusal, getDraft, change, conclude } = useDraft(day);
-  const photos = useDraftPhotos(change);
+  const { outline, saveError, refusal, getDraft, change, conclude } = useDraft(day);
+  const draftUndo = useDraftUndo(day, { getDraft, change });
+  const photos = useDraftPhotos(change, draftUndo);
 
   // Complete fills the day, and must not turn this into the editor of a filled day.
   const [keptBall] = useState(day.entry?.ball);
@@ -107,14 +106,10 @@ const useEditor = (day: IOpenedDay): IEditor => {
 
   return {
     outline,
-    firstBody,
     getDraft,
     photos,
-    undo:
-      photos.canUndo && !lockReason
-        ? { label: WORDING.editor.removed, handleUndo: photos.handleUndo }
-        : null,
-    revision: 0,
+    undo: lockReason ? null : draftUndo.undo,
+    revision: draftUndo.revision,
     status: getStatus(),
     keptBall,
     issuedBall,
@@ -124,7 +119,7 @@ const useEditor = (day: IOpenedDay): IEditor => {
     canDiscard: hasChanges,
     problem: problem === lockReason ? null : problem,
     question: heldExit ? 'leaveUnsaved' : isAskingToDiscard ? discardQuestion : null,
-    handleBody: (body) => change((current) => ({ ...current, body })),
+    handleBody: (body) => draftUndo.changeText((current) => ({ ...current, body })),
     handleFinish: () => end({ kind: isEdit ? 'save' : 'complete' }),
     handleMove: (to) => end({ kind: 'move', to }),
     handleAskToDiscard: () => {

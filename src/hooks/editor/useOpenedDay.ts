@@ -1,18 +1,15 @@
 import { useId } from 'react';
 
 import useDiaryQuery from '@/hooks/useDiaryQuery';
-import type { IDraft } from '@/lib/types/diary/IDraft';
-import type { IEntryWithPhotos } from '@/lib/types/diary/IEntry';
-import { getDraft } from '@/storage/draftsStorage';
-import { getEntry, getWeekBalls } from '@/storage/entriesStorage';
-import { getWeekId } from '@/utils/dateUtils';
+import type { IRemoved } from '@/lib/types/diary/IRemoved';
+import type { IDayInWeek } from '@/lib/types/diary/IWrittenDay';
+import { getDayInWeek } from '@/storage/diaryStorage';
+import { getWipedText } from '@/storage/removedStorage';
 
-export interface IOpenedDay {
+export interface IOpenedDay extends IDayInWeek {
   date: string;
-  entry: IEntryWithPhotos | null;
-  draft: IDraft | null;
-  /** Its week's seven places. */
-  balls: (number | null)[];
+  /** Text that was wiped from this writing before the editor opened. */
+  wiped: IRemoved | null;
 }
 
 /** What is stored for a day. Autosave refreshes no query, so each editor makes a read of its own. */
@@ -20,12 +17,8 @@ const useOpenedDay = (date: string): IOpenedDay | undefined =>
   useDiaryQuery(
     ['editor', date, useId()],
     async (sql) => {
-      const [entry, draft, balls] = await Promise.all([
-        getEntry(sql, date),
-        getDraft(sql, date),
-        getWeekBalls(sql, getWeekId(date))
-      ]);
-      return { date, entry, draft, balls };
+      const [day, wiped] = await Promise.all([getDayInWeek(sql, date), getWipedText(sql, date)]);
+      return { ...day, date, wiped };
     },
     { gcTime: 0 }
   );

@@ -1,8 +1,9 @@
 export const ARCHIVE_FORMAT = 'lucky-diary-lottery';
 export const SCHEMA_VERSION = 1;
 export const RECORDS_FILE = 'diary.json';
-/** Where an archive keeps the photos of entries, and those that only a draft has. */
-export const ARCHIVE_FOLDERS = { photos: 'photos', drafts: 'drafts' } as const;
+export const PAGE_FILE = 'diary.html';
+/** Where an archive keeps the photos of entries, and those that only other writing has. */
+export const ARCHIVE_FOLDERS = { photos: 'photos', drafts: 'drafts', removed: 'removed' } as const;
 export const ZIP_MIME_TYPE = 'application/zip';
 
 export const MEGABYTE = 2 ** 20;

@@ -1,5 +1,5 @@
-import type { IZipInProgress } from '@/device/archiveFiles/IArchiveFiles';
-import { ARCHIVE_FORMAT, RECORDS_FILE, SCHEMA_VERSION } from '@/lib/constants/archive';
+import type { IZipInProgress, TBytes } from '@/device/archiveFiles/IArchiveFiles';
+import { ARCHIVE_FORMAT, PAGE_FILE, RECORDS_FILE, SCHEMA_VERSION } from '@/lib/constants/archive';
 import { WORDING } from '@/lib/constants/wording';
 import { DiaryError } from '@/lib/DiaryError';
 import type { IDiarySummary } from '@/lib/types/diary/IDiaryRecords';
@@ -8,6 +8,7 @@ import type { IZipItem } from '@/lib/types/IZipItem';
 import { getWholeDiary, type IStoredDiary } from '@/storage/diaryStorage';
 import { getSetting } from '@/storage/settingsStorage';
 import type { TArchive } from '@/utils/archive/archiveSchema';
+import { createDiaryPage } from '@/utils/archive/diaryPage';
 import {
   getArchivePaths,
   getBallsByWeek,
@@ -16,10 +17,12 @@ import {
   type IDatedPhoto,
   renameFiles
 } from '@/utils/archive/diaryRecords';
+import { formatBytes } from '@/utils/archive/formatArchive';
 import { checkArchive } from '@/utils/archive/parseArchive';
 import { checkSpace, getTotalBytes, getZipLayout } from '@/utils/archive/zipLayout';
 import { getLocalTime, getUtcStamp } from '@/utils/dateUtils';
-import { SpaceError } from '@/utils/errorUtils';
+import { isOutOfSpace, SpaceError } from '@/utils/errorUtils';
+import { isLasting } from '@/utils/removal/removedUtils';
 import { createWeek } from '@/utils/weekUtils';
 
 import { tidyUp, withRoom } from '../housekeeping';
@@ -63,15 +66,15 @@ const createRecords = (diary: IStoredDiary, moment: IMoment): TArchive =>
     files: {}
   });
 
-const encode = (records: TArchive): Uint8Array<ArrayBuffer> =>
-  new TextEncoder().encode(JSON.stringify(records));
+const encode = (text: string): TBytes => new TextEncoder().encode(text);
+
+const encodeRecords = ({ removed, ...records }: TArchive): TBytes =>
+  encode(JSON.stringify(removed.length > 0 ? { ...records, removed } : records));
 
 /** A zip library can report success for a file that a full disk cut short. */
-const checkWritten = (written: IZipItem[], expected: Record<string, { bytes: number }>): void => {
+const isWhole = (written: IZipItem[], expected: Record<string, { bytes: number }>): boolean => {
   const sizes = new Map(written.map(({ name, bytes }) => [name, bytes]));
-  if (Object.entries(expected).some(([name, { bytes }]) => sizes.get(name) !== bytes)) {
-    throw new SpaceError(WORDING.archive.incomplete);
-  }
+  return Object.entries(expected).every(([name, { bytes }]) => sizes.get(name) === bytes);
 };
 
 const writeZip = async (
@@ -82,7 +85,8 @@ const writeZip = async (
   await tidyUp(archiveFiles.sweep);
   const moment = clock.getMoment();
   // Photo files are never rewritten, so one reading of the records is a whole snapshot.
-  const diary = await database.read(getWholeDiary);
+  const stored = await database.read(getWholeDiary);
+  const diary = { ...stored, removed: stored.removed.filter(isLasting) };
   const paths = getArchivePaths(diary);
   const records = createRecords(renameFiles(diary, paths), moment);
 
@@ -91,9 +95,12 @@ const writeZip = async (
     const bytes = sizes[index];
     return bytes ? { fileUri, name, bytes } : [];
   });
-  const bytes =
-    getTotalBytes(photos) + photos.length * BYTES_BESIDE_A_PHOTO + encode(records).length;
-  checkSpace(bytes * archiveFiles.copiesWhileZipping, await archiveFiles.getFreeBytes());
+  const page = encode(createDiaryPage(records, new Set(photos.map(({ name }) => name))));
+  const textBytes = encodeRecords(records).length + page.length;
+  const bytes = getTotalBytes(photos) + photos.length * BYTES_BESIDE_A_PHOTO + textBytes;
+  const needed = bytes * archiveFiles.copiesWhileZipping;
+  checkSpace(needed, await archiveFiles.getFreeBytes());
+  const cutShort = new SpaceError(WORDING.archive.incomplete(formatBytes(needed)));
 
   const fileName = `lucky-diary-${getLocalTime(moment).toFormat('yyyy-MM-dd-HHmmss')}.zip`;
   const zip = await archiveFiles.create(fileName);
@@ -104,15 +111,17 @@ const writeZip = async (
       })
     );
     task.onProgress({ stage: 'packing' });
-    const json = encode(records);
+    const json = encodeRecords(records);
     await zip.addBytes(RECORDS_FILE, json);
+    await zip.addBytes(PAGE_FILE, page);
     const written = await zip
       .finish((fraction) => task.onProgress({ stage: 'packing', fraction }))
       // iOS does not say why it could not write.
       .catch((error): never => {
-        throw error instanceof DiaryError ? error : new SpaceError(WORDING.archive.incomplete);
+        throw error instanceof DiaryError ? error : cutShort;
       });
-    checkWritten(written, { ...records.files, [RECORDS_FILE]: { bytes: json.length } });
+    const texts = { [RECORDS_FILE]: { bytes: json.length }, [PAGE_FILE]: { bytes: page.length } };
+    if (!isWhole(written, { ...records.files, ...texts })) throw cutShort;
     // An import would refuse a zip that is past a limit.
     getZipLayout(written);
     throwIfStopped(task);
@@ -129,7 +138,7 @@ const writeZip = async (
     };
   } catch (error) {
     await tidyUp(zip.close);
-    throw error;
+    throw isOutOfSpace(error) ? cutShort : error;
   }
 };
 

@@ -1,15 +1,18 @@
 import type { IPickedZip } from '@/device/archiveFiles/IArchiveFiles';
-import { createId } from '@/device/crypto';
 import type { IDiarySummary } from '@/lib/types/diary/IDiaryRecords';
 import { getWholeDiary } from '@/storage/diaryStorage';
+import type { TFileSizes } from '@/utils/archive/alignDiaries';
 import type { TArchive } from '@/utils/archive/archiveSchema';
 import {
+  changePhotos,
   getPhotosByFile,
   getSummary,
   type IDatedPhoto,
   renameFiles
 } from '@/utils/archive/diaryRecords';
-import { type IKeptDay, keepDays } from '@/utils/archive/keepDays';
+import { type IKeepOutcome, keepDays } from '@/utils/archive/keepDays';
+import { getUtcStamp } from '@/utils/dateUtils';
+import { getPlace } from '@/utils/photoUtils';
 
 import { tidyUp } from '../housekeeping';
 import { deleteUnusedPhotoFiles, reserveFileUri } from '../photoStore';
@@ -24,25 +27,27 @@ export interface IStagedImport {
   summary: IDiarySummary;
   missingPhotos: IDatedPhoto[];
   /** Null if this device holds no record at all. */
-  present: IDiarySummary | null;
-  /** The days here that the archive lacks. */
-  lacked: IKeptDay[];
-  /** The `fileUri`s, of either diary, that have no file. */
-  lost: Set<string>;
+  present: { summary: IDiarySummary; keeping: IKeepOutcome } | null;
+  /** Of the files of both diaries. */
+  sizes: TFileSizes;
+  /** The time that Keep gives to what it sets aside. */
+  removedAt: string;
 }
 
 const compareWithDevice = async (
   { database, device }: IServices,
   archive: TArchive
-): Promise<Pick<IStagedImport, 'present' | 'lacked' | 'lost'>> => {
+): Promise<Pick<IStagedImport, 'present' | 'sizes' | 'removedAt'>> => {
+  const removedAt = getUtcStamp(device.clock.getMoment().instant);
   const diary = await database.read(getWholeDiary);
   if (Object.values(diary).every((records) => records.length === 0)) {
-    return { present: null, lacked: [], lost: new Set() };
+    return { present: null, sizes: new Map(), removedAt };
   }
-  const lost = new Set([archive, diary].flatMap((each) => [...getPhotosByFile(each).keys()]));
-  for (const fileUri of await device.photoFiles.list()) lost.delete(fileUri);
-  const { kept } = keepDays(archive, diary, { createId, lost });
-  return { present: getSummary(diary.entries), lacked: kept, lost };
+  const fileUris = [archive, diary].flatMap((each) => [...getPhotosByFile(each).keys()]);
+  const bytes = await device.archiveFiles.getPhotoSizes(fileUris);
+  const sizes = new Map(fileUris.map((fileUri, index) => [fileUri, bytes[index]]));
+  const { outcome } = keepDays(archive, diary, { sizes, removedAt });
+  return { present: { summary: getSummary(diary.entries), keeping: outcome }, sizes, removedAt };
 };
 
 /** Checks all of an archive and stages its photos under fresh names. The diary is not touched. */
@@ -70,7 +75,9 @@ export const stageImport = async (
       await zip.storePhotos(checked);
     });
 
-    const archive = renameFiles(records, names);
+    const archive = changePhotos(renameFiles(records, names), ({ lat, lng }) =>
+      getPlace(lat ?? undefined, lng ?? undefined)
+    );
     const comparison = await compareWithDevice(services, archive);
     throwIfStopped(task);
     return {

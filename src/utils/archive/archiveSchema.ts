@@ -4,16 +4,18 @@ import { z } from 'zod';
 import { ARCHIVE_FOLDERS, ARCHIVE_FORMAT, SCHEMA_VERSION } from '@/lib/constants/archive';
 import { MAX_BODY_LENGTH, MAX_CAPTION_LENGTH } from '@/lib/constants/limits';
 import { MAIN_COUNT, SATURDAY } from '@/lib/constants/lottery';
+import { LASTING_REASONS } from '@/lib/constants/removal';
 import { WORDING } from '@/lib/constants/wording';
 import { photoSchema } from '@/lib/photoSchema';
 
 import { isWeekId } from '../dateUtils';
+import { getLimitProblem } from '../draftUtils';
 import { amountSchema, ballSchema, ticketsSchema } from '../recordSchemas';
 import { countCharacters, getStorableText } from '../textUtils';
 
 type TRawIssue = z.core.$ZodRawIssue;
 
-const { faults } = WORDING.failure;
+const { faults } = WORDING.damage;
 
 const ID = '[A-Za-z0-9_-]{1,64}';
 const FOLDER = Object.values(ARCHIVE_FOLDERS).join('|');
@@ -32,12 +34,14 @@ const datetime = z
   )
   .pipe(z.iso.datetime({ offset: true }));
 const text = z.string().overwrite(getStorableText);
+// Not `isBlank`: earlier releases completed a body of invisible characters.
+const hasText = (body: string): boolean => body.trim() !== '';
 const getLimitedText = (limit: number): z.ZodString =>
   text.refine((value) => countCharacters(value) <= limit, faults.tooLong(limit));
 
 /** A list that stops at its first bad item. zod's own would describe a million of them. */
 const list = <TItem>(item: z.ZodType<TItem>): z.ZodType<TItem[]> =>
-  z.custom<unknown[]>(Array.isArray, faults.invalid).transform((items, context) => {
+  z.custom<unknown[]>(Array.isArray, faults.unreadable).transform((items, context) => {
     const parsed: TItem[] = [];
     for (const [index, each] of items.entries()) {
       const result = item.safeParse(each);
@@ -57,8 +61,7 @@ const entry = z.object({
   id,
   date,
   weekId: date,
-  // Not `isBlank`: earlier releases completed a body of invisible characters.
-  body: getLimitedText(MAX_BODY_LENGTH).refine((body) => body.trim() !== '', faults.blank),
+  body: getLimitedText(MAX_BODY_LENGTH).refine(hasText, faults.blank),
   writtenAt: datetime,
   ball: ballSchema,
   ballIndex: z.int().min(0).max(SATURDAY),
@@ -74,6 +77,22 @@ const draftPhoto = photoSchema.extend({
   takenAt: datetime,
   caption: text
 });
+
+const draft = z.object({ date, body: text, photos: list(draftPhoto) });
+
+const removed = draft
+  .extend({
+    reason: z.enum(LASTING_REASONS),
+    removedAt: datetime,
+    entry: entry.omit({ date: true, weekId: true, ballIndex: true, body: true }).nullable(),
+    editOf: text.nullable()
+  })
+  // What can come back as an entry must be fit for one.
+  .refine(
+    (item) =>
+      !item.entry || (hasText(item.body) && item.photos.length > 0 && !getLimitProblem(item)),
+    faults.unreadable
+  );
 
 const week = z.object({
   id: weekId,
@@ -124,14 +143,15 @@ export const archiveSchema = headerSchema.extend({
   weeks: list(week),
   drawResults: list(drawResult),
   purchases: list(purchase),
-  drafts: list(z.object({ date, body: text, photos: list(draftPhoto) })).default([]),
+  drafts: list(draft).default([]),
+  removed: list(removed).default([]),
   settings: z.object({
     theme: z.enum(['retail', 'night', 'grid']),
     reminderOn: z.boolean(),
     disclaimerAccepted: z.boolean()
   }),
   files: z
-    .custom<object>(isPlainObject, faults.invalid)
+    .custom<object>(isPlainObject, faults.unreadable)
     .transform((files): unknown => Object.entries(files))
     .pipe(list(z.tuple([z.string(), fileFacts])))
     .transform((rows) => Object.fromEntries(rows))

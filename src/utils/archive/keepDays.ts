@@ -1,120 +1,150 @@
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact, groupBy, uniq } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
+import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 import type { IDiaryRecords } from '@/lib/types/diary/IDiaryRecords';
-import type { IDraft } from '@/lib/types/diary/IDraft';
+import type { IDrawResult } from '@/lib/types/diary/IDrawResult';
 import type { IEntryWithPhotos } from '@/lib/types/diary/IEntry';
-import type { IPhoto } from '@/lib/types/diary/IPhoto';
+import type { IRemoved } from '@/lib/types/diary/IRemoved';
+import type { IWrittenDay } from '@/lib/types/diary/IWrittenDay';
 
-import {
-  getKeptAs,
-  holdsWriting,
-  type IJoinTools,
-  joinWritings,
-  type TKeptAs
-} from '../writingUtils';
-import { getBallsByWeek, groupPhotosByEntry } from './diaryRecords';
+import { isSameWriting } from '../draftUtils';
+import { getDrawScore } from '../drawUtils';
+import { createRemoved, isLasting } from '../removal/removedUtils';
+import { getSixNumbers } from '../weekUtils';
+import { alignDiaries, type TFileSizes } from './alignDiaries';
+import { flattenEntries, getBallsByWeek, nestEntries } from './diaryRecords';
 
-/** A day on this device that an archive lacks, and how an import can keep it. */
-export interface IKeptDay {
-  date: string;
-  /** `draft` if it was no more than that. */
-  as: TKeptAs | 'draft';
+type TBalls = (number | null)[];
+
+/** What Keep does, as dates in order. A week goes by its Sunday. */
+export interface IKeepOutcome {
+  added: string[];
+  /** Entries of which the archive has a newer edit. */
+  updated: string[];
+  setAside: string[];
+  /** Weeks that gain a result or a purchase. */
+  logged: string[];
+  /** Weeks that have a line in the archive, and will not have that line here. */
+  lostLines: string[];
+  mendedCount: number;
 }
 
-interface IDay {
-  entry?: IEntryWithPhotos;
-  draft?: IDraft;
+interface IKept {
+  records: IDiaryRecords;
+  outcome: IKeepOutcome;
+  /** The dates whose entry the archive holds just as it will be here. */
+  archivedDates: Set<string>;
 }
 
-const getDays = (records: IDiaryRecords): Map<string, IDay> => {
-  const photos = groupPhotosByEntry(records);
-  const days = new Map<string, IDay>();
-  for (const entry of records.entries) {
-    days.set(entry.date, { entry: { ...entry, photos: photos.get(entry.id) ?? [] } });
-  }
+const getDays = (records: IDiaryRecords): Map<string, IWrittenDay> => {
+  const days = new Map<string, IWrittenDay>();
+  for (const entry of nestEntries(records)) days.set(entry.date, { entry });
   for (const draft of records.drafts) days.set(draft.date, { ...days.get(draft.date), draft });
   return days;
 };
 
-const getPhotos = ({ entry, draft }: IDay): IPhoto[] =>
-  compact([entry, draft]).flatMap(({ photos }) => photos);
+const isNewerEdit = ({ entry: theirs }: IWrittenDay, { entry: own }: IWrittenDay): boolean =>
+  !!theirs &&
+  theirs.id === own?.id &&
+  theirs.ball === own.ball &&
+  Date.parse(theirs.updatedAt) > Date.parse(own.updatedAt) &&
+  !isSameWriting(theirs, own);
 
-/** Other programs may number their records alike, so an id can be another day's in the archive. */
-const createIdGuard = (
-  archived: Map<string, IDay>,
-  createId: () => string
-): ((date: string, day: IDay) => IDay) => {
-  const owners = new Map<string, string>();
-  for (const [date, day] of archived) {
-    if (day.entry) owners.set(`entry ${day.entry.id}`, date);
-    for (const { id } of getPhotos(day)) owners.set(`photo ${id}`, date);
-  }
-  return (date, { entry, draft }) => {
-    const guard = <TRecord extends { id: string }>(kind: string, record: TRecord): TRecord =>
-      (owners.get(`${kind} ${record.id}`) ?? date) === date
-        ? record
-        : { ...record, id: createId() };
-    const guardPhotos = <TWriting extends IDraft>(writing: TWriting): TWriting => ({
-      ...writing,
-      photos: writing.photos.map((photo) => guard('photo', photo))
-    });
-    return {
-      entry: entry && guardPhotos(guard('entry', entry)),
-      draft: draft && guardPhotos(draft)
-    };
-  };
+/** Gives an entry its place in the week, unless its ball is taken or it would alter a rank. */
+const takePlace = (
+  weeks: Map<string, TBalls>,
+  { weekId, ballIndex, ball }: IEntryWithPhotos,
+  results: IDrawResult[]
+): boolean => {
+  const balls = [...(weeks.get(weekId) ?? Array(DAYS_IN_WEEK).fill(null))];
+  if (balls.includes(ball)) return false;
+  balls[ballIndex] = ball;
+  const result = !balls.includes(null) && results.find((each) => each.weekId === weekId);
+  const score = result && getDrawScore(getSixNumbers(balls), result.winning, result.winningBonus);
+  if (result && score && score.rank !== result.rank) return false;
+  weeks.set(weekId, balls);
+  return true;
+};
+
+/** Those of `items` that say something which is not `held` already, nor said by an earlier one. */
+const dropRepeats = (items: IRemoved[], held: IRemoved[]): IRemoved[] => {
+  const byDate: Partial<Record<string, IRemoved[]>> = groupBy(held, ({ date }) => date);
+  return items.filter((item) => {
+    const others = (byDate[item.date] ??= []);
+    const isRepeat = others.some(
+      (other) =>
+        isSameWriting(item, other) && (!item.entry || item.entry.ball === other.entry?.ball)
+    );
+    if (!isRepeat) others.push(item);
+    return !isRepeat;
+  });
+};
+
+const getLacking = <TRecord extends { weekId: string }>(
+  theirs: TRecord[],
+  own: TRecord[]
+): TRecord[] => {
+  const weekIds = new Set(own.map(({ weekId }) => weekId));
+  return theirs.filter(({ weekId }) => !weekIds.has(weekId));
 };
 
 /**
- * An archive's records, with all of this device's writing that it lacks. Its own entries stay as
- * they are. A result or a purchase is the device's wherever it has one.
+ * This device's records, with what an archive has and it lacks. Only a newer edit of an entry takes
+ * the place of anything. Whatever finds no place is set aside.
  */
 export const keepDays = (
-  archive: IDiaryRecords,
-  present: IDiaryRecords,
-  tools: IJoinTools
-): { records: IDiaryRecords; kept: IKeptDay[] } => {
-  const days = getDays(archive);
-  const ballsByWeek = getBallsByWeek(archive.entries);
-  const guardIds = createIdGuard(days, tools.createId);
-  const holds = (whole: IDraft | undefined, part: IDraft): boolean =>
-    holdsWriting(whole, part, tools.lost);
-  const kept: IKeptDay[] = [];
+  archived: IDiaryRecords,
+  stored: IDiaryRecords,
+  { sizes, removedAt }: { sizes: TFileSizes; removedAt: string }
+): IKept => {
+  const { archive, present, mendedCount } = alignDiaries(archived, stored, sizes);
+  const days = getDays(present);
+  const weeks = getBallsByWeek(present.entries);
+  const added: string[] = [];
+  const updated: string[] = [];
+  const archivedDates = new Set<string>();
+  const loose: IRemoved[] = [];
+  const held = present.removed.filter(isLasting);
 
-  for (const [date, own] of getDays(present)) {
-    const theirs = days.get(date) ?? {};
-    const { entry, draft } = guardIds(date, own);
-    const isEntryThere =
-      !entry || (entry.body === theirs.entry?.body && holds(theirs.entry, entry));
-    const isDraftThere = !draft || holds(theirs.entry, draft) || holds(theirs.draft, draft);
-    if (isEntryThere && isDraftThere) continue;
-
-    const as = isEntryThere ? 'draft' : getKeptAs(entry, ballsByWeek.get(entry.weekId) ?? []);
-    // The draft from which a kept entry was made must not come back as an edit of it.
-    const isOutgrown = as === 'entry' && theirs.draft && holds(entry, theirs.draft);
-    const loose = compact([
-      !isEntryThere && as !== 'entry' && entry,
-      !isDraftThere && draft,
-      !isOutgrown && theirs.draft
-    ]);
-    days.set(date, {
-      entry: as === 'entry' ? entry : theirs.entry,
-      draft: loose.length > 0 ? joinWritings(date, loose, tools) : undefined
-    });
-    kept.push({ date, as });
+  for (const [date, theirs] of getDays(archive)) {
+    const own = days.get(date);
+    const isTaken = own
+      ? isNewerEdit(theirs, own)
+      : !theirs.entry || takePlace(weeks, theirs.entry, present.drawResults);
+    if (isTaken) (own ? updated : added).push(date);
+    const [stays, leaves] = isTaken ? [theirs, own] : [own, theirs];
+    const removal = { reason: isTaken ? 'replaced' : 'unplaced', removedAt } as const;
+    days.set(date, stays ?? {});
+    loose.push(...createRemoved(leaves ?? {}, removal));
+    if (stays?.entry && theirs.entry && isSameWriting(stays.entry, theirs.entry))
+      archivedDates.add(date);
   }
+  for (const day of days.values())
+    held.push(...createRemoved(day, { reason: 'unplaced', removedAt }));
 
-  const entries = compact([...days.values()].map(({ entry }) => entry));
+  const setAside = dropRepeats([...loose, ...archive.removed], held);
+  const drawResults = getLacking(archive.drawResults, present.drawResults);
+  const purchases = getLacking(archive.purchases, present.purchases);
+  const lostLines = [...getBallsByWeek(archive.entries)].flatMap(([weekId, balls]) =>
+    balls.includes(null) || isEqual(balls, weeks.get(weekId)) ? [] : weekId
+  );
   return {
-    kept: kept.sort((a, b) => (a.date < b.date ? -1 : 1)),
     records: {
-      entries: entries.map(({ photos: _photos, ...entry }) => entry),
-      photos: entries.flatMap(({ id, photos }) =>
-        photos.map((photo) => ({ ...photo, entryId: id }))
-      ),
+      ...flattenEntries(compact([...days.values()].map(({ entry }) => entry))),
       drafts: compact([...days.values()].map(({ draft }) => draft)),
-      drawResults: uniqBy([...present.drawResults, ...archive.drawResults], ({ weekId }) => weekId),
-      purchases: uniqBy([...present.purchases, ...archive.purchases], ({ weekId }) => weekId)
-    }
+      removed: [...present.removed, ...setAside],
+      drawResults: [...present.drawResults, ...drawResults],
+      purchases: [...present.purchases, ...purchases]
+    },
+    outcome: {
+      added: added.sort(),
+      updated: updated.sort(),
+      setAside: uniq(setAside.map(({ date }) => date)).sort(),
+      logged: uniq([...drawResults, ...purchases].map(({ weekId }) => weekId)).sort(),
+      lostLines: lostLines.sort(),
+      mendedCount
+    },
+    archivedDates
   };
 };

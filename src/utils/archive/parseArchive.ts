@@ -19,17 +19,19 @@ const parseJson = (bytes: Uint8Array): unknown => {
   }
 };
 
-/** Returns records that keep every rule, or throws the cause. */
-export const checkArchive = (records: unknown): TArchive => {
+/** Returns records that keep every rule, or throws the cause. Damage is followed by `advice`. */
+export const checkArchive = (records: unknown, ...advice: string[]): TArchive => {
   const header = headerSchema.safeParse(records);
   if (!header.success) throw new DiaryError(causes.otherApp);
   if (Number(header.data.schemaVersion) > SCHEMA_VERSION) throw new DiaryError(causes.newerVersion);
 
   const { data, error } = archiveSchema.safeParse(records);
-  if (error) throw new DiaryError(describeIssue(records, error.issues[0] as z.core.$ZodIssue));
-  const fault = findRecordFault(data);
-  if (fault) throw new DiaryError(fault);
+  const fault = error
+    ? describeIssue(records, error.issues[0] as z.core.$ZodIssue)
+    : findRecordFault(data);
+  if (error || fault) throw new DiaryError([fault, ...advice].join(' '));
   return data;
 };
 
-export const parseArchive = (bytes: Uint8Array): TArchive => checkArchive(parseJson(bytes));
+export const parseArchive = (bytes: Uint8Array): TArchive =>
+  checkArchive(parseJson(bytes), WORDING.damage.advice);

@@ -8,7 +8,7 @@ import type { TArchive } from './archiveSchema';
 import { getArchivePath, getBallsByWeek } from './diaryRecords';
 import { describeFault, type TRecordKind } from './recordFaults';
 
-const { faults } = WORDING.failure;
+const { faults } = WORDING.damage;
 
 type TRule = (archive: TArchive) => string | undefined;
 
@@ -28,7 +28,10 @@ const findKeyFault: TRule = (archive) => {
     const repeat = findRepeat<TArchive[TKind][number]>(archive[kind], (record) => record[key]);
     return repeat && describeFault(kind, repeat, faults.repeated);
   };
-  const draft = archive.drafts.find(({ photos }) => findRepeat(photos, ({ id }) => id));
+  const findRepeatedPhoto = (kind: 'drafts' | 'removed'): string | undefined => {
+    const writing = archive[kind].find(({ photos }) => findRepeat(photos, ({ id }) => id));
+    return writing && describeFault(kind, writing, faults.repeatedPhoto);
+  };
   return (
     findRepeated('entries', 'id') ??
     findRepeated('entries', 'date') ??
@@ -37,7 +40,8 @@ const findKeyFault: TRule = (archive) => {
     findRepeated('drawResults', 'weekId') ??
     findRepeated('purchases', 'weekId') ??
     findRepeated('drafts', 'date') ??
-    (draft && describeFault('drafts', draft, faults.repeatedPhoto))
+    findRepeatedPhoto('drafts') ??
+    findRepeatedPhoto('removed')
   );
 };
 

@@ -69,6 +69,6 @@ export const getZipLayout = (items: IZipItem[]): IZipLayout => {
 /** Free space is null where the device will not say. */
 export const checkSpace = (needed: number, free: number | null): void => {
   if (free !== null && needed > free) {
-    throw new SpaceError(causes.noSpace(formatBytes(needed), formatBytes(free)));
+    throw new SpaceError(causes.noSpace(formatBytes(needed), formatBytes(needed - free)));
   }
 };

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
 import TextButton from '@/components/buttons/TextButton';
@@ -9,9 +8,9 @@ import RowGroup from '@/components/views/RowGroup';
 import type { IImportFlow } from '@/hooks/archive/useImport';
 import { WORDING } from '@/lib/constants/wording';
 import type { IStagedImport } from '@/operations/archive/stageImport';
-import { formatDates, formatSummary } from '@/utils/archive/formatArchive';
-import type { IKeptDay } from '@/utils/archive/keepDays';
+import { formatSummary } from '@/utils/archive/formatArchive';
 
+import KeepOutcome from './KeepOutcome';
 import MissingPhotos from './MissingPhotos';
 import TaskOverlay from './TaskOverlay';
 
@@ -22,40 +21,29 @@ interface IQuestionProps {
   flow: IImportFlow;
 }
 
-const KeptDays = ({ days }: { days: IKeptDay[] }): ReactElement => (
-  <RowGroup>
-    {Object.entries(groupBy(days, ({ as }) => as)).map(([as, alike]) => (
-      <Row
-        key={as}
-        label={formatDates(alike.map(({ date }) => date))}
-        note={archive.keptAs[as as IKeptDay['as']]}
-        testID={`import-kept-${as}`}
-      />
-    ))}
-  </RowGroup>
-);
-
 const Question = ({ staged, flow }: IQuestionProps): ReactElement => {
-  const { summary, present, lacked, missingPhotos } = staged;
-  const plainTitle = present ? archive.confirmTitle : archive.restoreTitle;
+  const { summary, present, missingPhotos } = staged;
   return (
-    <Prompt title={lacked.length > 0 ? archive.keepTitle(lacked.length) : plainTitle}>
-      {lacked.length > 0 && <KeptDays days={lacked} />}
+    <Prompt title={present ? archive.confirmTitle : archive.restoreTitle}>
       <RowGroup>
         <Row label={archive.inArchive} note={formatSummary(summary)} testID="import-archive" />
         <Row
           label={archive.onDevice}
-          note={formatSummary(present ?? { entryCount: 0, latestDate: null })}
+          note={formatSummary(present?.summary ?? { entryCount: 0, latestDate: null })}
           testID="import-present"
         />
       </RowGroup>
       <MissingPhotos photos={missingPhotos} />
-      {lacked.length > 0 && (
-        <TextButton
-          label={archive.keep(lacked.length)}
-          testID="import-keep"
-          onPress={() => flow.handleConfirm('keep')}
-        />
+      {present && (
+        <>
+          <AppText variant="subtitle">{archive.keepNote}</AppText>
+          <KeepOutcome outcome={present.keeping} />
+          <TextButton
+            label={archive.keep}
+            testID="import-keep"
+            onPress={() => flow.handleConfirm('keep')}
+          />
+        </>
       )}
       <AppText variant="subtitle">{present ? archive.confirmNote : archive.restoreNote}</AppText>
       <TextButton
@@ -82,20 +70,17 @@ const ImportSheet = ({ flow }: { flow: IImportFlow }): ReactElement | null => {
         label={archive.importLabel}
         failure={archive.importFailed}
         state={state}
-        isSettled={state.step === 'finished' && state.outcome.kept !== null}
+        isSettled={state.step === 'finished' && state.outcome.choice !== null}
         onClose={flow.handleClose}
       >
-        {({ staged, kept }) =>
-          kept ? (
+        {({ staged, choice }) =>
+          choice ? (
             <Prompt title={archive.importedTitle}>
               <RowGroup>
                 <Row label={archive.inArchive} note={formatSummary(staged.summary)} />
               </RowGroup>
-              {kept.length > 0 && (
-                <>
-                  <AppText>{archive.kept(kept.length)}</AppText>
-                  <KeptDays days={kept} />
-                </>
+              {choice === 'keep' && staged.present && (
+                <KeepOutcome outcome={staged.present.keeping} />
               )}
               <TextButton label={archive.done} testID="import-done" onPress={flow.handleClose} />
             </Prompt>

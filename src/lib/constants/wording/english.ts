@@ -2,6 +2,7 @@ import { archive } from './en/archive';
 import { calendar } from './en/calendar';
 import { common } from './en/common';
 import { continuous } from './en/continuous';
+import { damage } from './en/damage';
 import { dayMap } from './en/dayMap';
 import { deletion } from './en/deletion';
 import { editor } from './en/editor';
@@ -13,6 +14,7 @@ import { photos } from './en/photos';
 import { purchase } from './en/purchase';
 import { reader } from './en/reader';
 import { reminder } from './en/reminder';
+import { removed } from './en/removed';
 import { result } from './en/result';
 import { settings } from './en/settings';
 import { share } from './en/share';
@@ -25,6 +27,7 @@ export const ENGLISH = {
   calendar,
   common,
   continuous,
+  damage,
   dayMap,
   deletion,
   editor,
@@ -36,6 +39,7 @@ export const ENGLISH = {
   purchase,
   reader,
   reminder,
+  removed,
   result,
   settings,
   share,

@@ -3,6 +3,7 @@ import { archive } from './ko/archive';
 import { calendar } from './ko/calendar';
 import { common } from './ko/common';
 import { continuous } from './ko/continuous';
+import { damage } from './ko/damage';
 import { dayMap } from './ko/dayMap';
 import { deletion } from './ko/deletion';
 import { editor } from './ko/editor';
@@ -14,6 +15,7 @@ import { photos } from './ko/photos';
 import { purchase } from './ko/purchase';
 import { reader } from './ko/reader';
 import { reminder } from './ko/reminder';
+import { removed } from './ko/removed';
 import { result } from './ko/result';
 import { settings } from './ko/settings';
 import { share } from './ko/share';
@@ -26,6 +28,7 @@ export const KOREAN: typeof ENGLISH = {
   calendar,
   common,
   continuous,
+  damage,
   dayMap,
   deletion,
   editor,
@@ -37,6 +40,7 @@ export const KOREAN: typeof ENGLISH = {
   purchase,
   reader,
   reminder,
+  removed,
   result,
   settings,
   share,

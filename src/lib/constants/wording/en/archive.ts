@@ -54,28 +54,32 @@ export const archive = {
     folder: 'Saved to the folder that you chose. Keep a copy off this device too.',
     download: 'The download has started. Check that it finishes.'
   },
+  pageDraft: 'draft',
   exportFailed: 'Export failed',
-  incomplete: 'The file could not be written in full. Free some space and try again.',
+  incomplete: (needed: string): string =>
+    `The file could not be written in full. Free space until the device has ${needed} to spare, and try again.`,
 
   restoreTitle: 'Restore this diary?',
   restoreNote: 'Its theme and reminder setting come with it.',
   restore: 'Restore',
-  confirmTitle: 'Replace this diary?',
+  confirmTitle: 'This device has a diary already',
   inArchive: 'In the export',
   onDevice: 'On this device',
-  confirmNote:
-    'Replacing puts the export in place of every entry, photo, draft, result and setting here. It cannot be undone.',
-  confirm: 'Replace everything',
-  keepTitle: (days: number): string =>
-    `Keep ${days === 1 ? 'the day' : `the ${count(days, 'day', 'days')}`} that the export lacks?`,
-  keep: (days: number): string => `Import and keep ${days === 1 ? 'this day' : 'these days'}`,
-  keptAs: {
-    entry: 'Kept whole, ball included',
-    ballTaken: 'Kept as a draft: the export has the same ball in that week',
-    otherWriting: 'Kept as a draft: the export has other writing on that day',
-    draft: 'Unfinished writing, kept as a draft'
+  keepNote: 'If you keep it, with its settings:',
+  keep: 'Keep this diary and add to it',
+  keeping: {
+    added: 'Added',
+    updated: 'Updated to the export’s newer edit',
+    setAside: 'Set aside in Recently removed',
+    logged: 'Result or purchase added, for the week of',
+    lostLines: 'The export’s line cannot be kept, for the week of'
   },
-  kept: (days: number): string => `${count(days, 'day was', 'days were')} kept from this device.`,
+  mended: (photos: number): string =>
+    `${count(photos, 'missing photo', 'missing photos')} put back`,
+  nothingToAdd: 'The export has nothing that this device lacks.',
+  confirmNote:
+    'Replacing puts the export in place of every entry, photo, draft, result and setting here, and empties Recently removed. It cannot be undone.',
+  confirm: 'Replace everything',
   importedTitle: 'Diary imported',
   importFailed: 'Import failed, nothing changed',
   importCancelled: 'Import cancelled, nothing changed.',
@@ -99,14 +103,12 @@ export const archive = {
     recordsTooLarge: (limit: string): string => `Its records are past the limit of ${limit}.`,
     photoTooLarge: (photo: string, limit: string): string =>
       `A photo is past the limit of ${limit}: ${photo}.`,
-    noSpace: (needed: string, free: string): string =>
-      `There is not enough space: this needs ${needed}, and ${free} is free.`,
+    noSpace: (needed: string, lacking: string): string =>
+      `There is not enough space: this needs ${needed}. Free ${lacking} more and try again.`,
     missingPhoto: (photo: string): string =>
       `A photo is missing from the zip: ${photo}. ${ZIP_AGAIN} another export.`,
     damagedPhoto: (photo: string): string =>
       `A photo is damaged: ${photo}. Copy or download the file again.`,
-    unreadableRecords: `Its records cannot be read: they are cut short, or were saved again in another form. ${ZIP_AGAIN} another export.`,
-    brokenRecord: (record: string, fault: string): string =>
-      `A record is damaged. ${record}: ${fault}.`
+    unreadableRecords: `Its records cannot be read: they are cut short, or were saved again in another form. ${ZIP_AGAIN} another export.`
   }
 };
