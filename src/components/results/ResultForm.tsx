@@ -22,6 +22,8 @@ interface IResultFormProps {
   onDone: () => void;
 }
 
+const THIRD = 'w-[31.5%]';
+
 const words = WORDING.result;
 
 const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement => {
@@ -36,10 +38,30 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
     else onDone();
   };
 
+  const buttons = (
+    <>
+      {stored && (
+        <TextButton
+          testID="result-cancel"
+          kind="secondary"
+          label={WORDING.common.cancel}
+          onPress={handleCancel}
+        />
+      )}
+      <TextButton
+        testID="result-save"
+        className="flex-1"
+        label={words.save}
+        disabled={form.isSaving}
+        onPress={form.handleSave}
+      />
+    </>
+  );
+
   return (
     <View className="flex-1">
-      <FormBody isUnsaved={form.isDirty}>
-        <AppText variant="subtitle">{words.intro}</AppText>
+      <FormBody isUnsaved={form.isDirty} buttons={buttons}>
+        <ErrorNote message={form.saveError} />
         <RowGroup>
           <NumberRow
             {...shared}
@@ -52,10 +74,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
         </RowGroup>
         <RowGroup>
           <View className="gap-2 px-4 py-3">
-            <View>
-              <AppText maxScale={1.6}>{words.winningNumbers}</AppText>
-              {!stored && <AppText variant="note">{words.typingHint}</AppText>}
-            </View>
+            <AppText maxScale={1.6}>{words.winningNumbers}</AppText>
             <View className="flex-row flex-wrap justify-between gap-y-2">
               {Array.from({ length: MAIN_COUNT }, (_, index) => (
                 <NumberBox
@@ -64,7 +83,7 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
                   name={`numbers.${index}`}
                   testID={`result-number-${index}`}
                   label={words.winningNumber(index + 1)}
-                  className="w-[31.5%]"
+                  className={THIRD}
                   takesFocus={form.carriedTo === index}
                   onType={(text) => form.handleTypeNumber(index, text)}
                   onReturn={() => form.handleFocusNumber(index + 1)}
@@ -79,27 +98,15 @@ const ResultForm = ({ weekId, stored, onDone }: IResultFormProps): ReactElement 
             name={`numbers.${MAIN_COUNT}`}
             testID="result-bonus"
             label={words.bonusNumber}
+            className={THIRD}
             takesFocus={form.carriedTo === MAIN_COUNT}
             onType={(text) => form.handleTypeNumber(MAIN_COUNT, text)}
             onReturn={form.handleSave}
           />
         </RowGroup>
-        <ErrorNote message={form.saveError} />
-        <View className="gap-2">
-          <TextButton
-            testID="result-save"
-            label={words.save}
-            disabled={form.isSaving}
-            onPress={form.handleSave}
-          />
-          {stored && (
-            <TextButton
-              testID="result-cancel"
-              kind="secondary"
-              label={WORDING.common.cancel}
-              onPress={handleCancel}
-            />
-          )}
+        <View className="gap-1">
+          <AppText variant="subtitle">{words.intro}</AppText>
+          <AppText variant="subtitle">{words.typingHint}</AppText>
         </View>
       </FormBody>
       <TopFade />

@@ -44,7 +44,9 @@ const useResultForm = (
 ): IResultForm => {
   const { control, getValues, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(createResultFormSchema(weekId)),
-    defaultValues: getResultTexts(weekId, stored)
+    defaultValues: getResultTexts(weekId, stored),
+    // On a small phone the keyboard would hide what is wrong.
+    shouldFocusError: false
   });
   const { errors, isDirty, isSubmitted } = useFormState({ control });
   const focus = useBoxFocus();
@@ -57,7 +59,10 @@ const useResultForm = (
   const handleFocusNumber = (index: number): void => focus.moveTo(`numbers.${index}`);
 
   const takeDeal = (deal: TDeal): void => {
-    if ('refusal' in deal) return setRefusal(deal.refusal);
+    if ('refusal' in deal) {
+      Keyboard.dismiss();
+      return setRefusal(deal.refusal);
+    }
     setRefusal(undefined);
     deal.texts.forEach((text, step) =>
       setValue(`numbers.${deal.from + step}`, text, { shouldDirty: true })
@@ -75,10 +80,8 @@ const useResultForm = (
 
   const handleSave = (): void => {
     setRefusal(undefined);
-    void handleSubmit((line) => {
-      Keyboard.dismiss();
-      mutate(line, { onSuccess: onSaved });
-    })();
+    Keyboard.dismiss();
+    void handleSubmit((line) => mutate(line, { onSuccess: onSaved }))();
   };
 
   const faults = Array.from({ length: MAIN_COUNT }, (_, index) => errors.numbers?.[index]?.message);
