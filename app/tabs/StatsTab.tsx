@@ -67,8 +67,9 @@ const StatsTab = (): ReactElement => {
               />
             </RowGroup>
             <MatchChart {...stats.chart} />
-            <TopNumbers tallies={stats.tallies} />
-            <WinningWeeks weeks={stats.winningWeeks} />
+            {/* These make their own reads, so the first screenful does not wait for them. */}
+            <TopNumbers />
+            <WinningWeeks count={stats.totals.winningWeeks} />
           </>
         )}
       </ScrollBody>

@@ -9,7 +9,7 @@ type TWinningRow = Omit<IWinningWeek, 'purchase'> & Record<'bought' | 'won', num
 export const getStatTotals = (sql: TSql): Promise<IStatTotals | null> =>
   sql.getFirstAsync<IStatTotals>(
     `SELECT * FROM
-       (SELECT count(*) AS checkedWeeks, min(rank) AS highestRank,
+       (SELECT count(*) AS checkedWeeks, count(rank) AS winningWeeks, min(rank) AS highestRank,
           max(json_array_length(matchedMain)) AS bestMatchCount FROM drawResults),
        (SELECT count(*) AS loggedWeeks, ifnull(sum(spent), 0) AS spent, ifnull(sum(won), 0) AS won
         FROM purchases)`
@@ -24,10 +24,11 @@ export const getBallTallies = (sql: TSql, limit: number): Promise<IBallTally[]> 
   );
 
 /** The latest first. */
-export const getWinningWeeks = async (sql: TSql): Promise<IWinningWeek[]> => {
+export const getWinningWeeks = async (sql: TSql, limit: number): Promise<IWinningWeek[]> => {
   const rows = await sql.getAllAsync<TWinningRow>(
     `SELECT weekId, rank, bought, won FROM drawResults LEFT JOIN purchases USING (weekId)
-     WHERE rank IS NOT NULL ORDER BY weekId DESC`
+     WHERE rank IS NOT NULL ORDER BY weekId DESC LIMIT ?`,
+    limit
   );
   return rows.map(({ bought, won, ...week }) => ({
     ...week,

@@ -1,11 +1,14 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { keepPreviousData } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 
 import Glyph from '@/components/icons/Glyph';
 import Row from '@/components/views/Row';
 import TitledGroup from '@/components/views/TitledGroup';
+import useDiaryQuery from '@/hooks/useDiaryQuery';
 import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
 import type { IWinningWeek } from '@/lib/types/diary/IStats';
+import { getWinningWeeks } from '@/storage/statsStorage';
 import { formatDraw } from '@/utils/drawUtils';
 import { formatWinnings } from '@/utils/outcomeUtils';
 
@@ -13,19 +16,21 @@ const SHOWN_AT_FIRST = 3;
 
 const { stats, result } = WORDING;
 
-const WinningWeeks = ({ weeks }: { weeks: IWinningWeek[] }): ReactElement | null => {
+const WinningWeeks = ({ count }: { count: number }): ReactElement | null => {
   const router = useRouter();
   const [isWhole, setIsWhole] = useState(false);
-  // It lies below the fold, so the first frame does not wait for it.
-  const isDue = useDeferredValue(true, false);
-  if (!isDue) return null;
-
-  const shown = isWhole ? weeks : weeks.slice(0, SHOWN_AT_FIRST);
+  const limit = isWhole ? count : SHOWN_AT_FIRST;
+  const weeks = useDiaryQuery<IWinningWeek[]>(
+    ['wins', limit],
+    (sql) => getWinningWeeks(sql, limit),
+    { placeholderData: keepPreviousData }
+  );
+  if (!weeks) return null;
 
   return (
     <TitledGroup title={stats.winningWeeks}>
       {weeks.length === 0 && <Row color="soft" label={stats.noWins} />}
-      {shown.map(({ weekId, rank, purchase }) => (
+      {weeks.map(({ weekId, rank, purchase }) => (
         <Row
           key={weekId}
           testID={`stats-win-${weekId}`}
@@ -37,11 +42,11 @@ const WinningWeeks = ({ weeks }: { weeks: IWinningWeek[] }): ReactElement | null
           <Glyph name="next" color="soft" />
         </Row>
       ))}
-      {shown.length < weeks.length && (
+      {weeks.length < count && (
         <Row
           testID="stats-all-wins"
           color="accent"
-          label={stats.showAll(weeks.length)}
+          label={stats.showAll(count)}
           onPress={() => setIsWhole(true)}
         />
       )}

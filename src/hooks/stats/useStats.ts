@@ -2,14 +2,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import useDiaryQuery from '@/hooks/useDiaryQuery';
-import { MAIN_COUNT } from '@/lib/constants/lottery';
-import type { IBallTally, IStatTotals, IWeekMatches, IWinningWeek } from '@/lib/types/diary/IStats';
-import {
-  getBallTallies,
-  getStatTotals,
-  getWeekMatches,
-  getWinningWeeks
-} from '@/storage/statsStorage';
+import type { IStatTotals, IWeekMatches } from '@/lib/types/diary/IStats';
+import { getStatTotals, getWeekMatches } from '@/storage/statsStorage';
 
 export const CHART_WEEKS = 12;
 
@@ -22,36 +16,31 @@ export interface IChartPage {
 
 interface IStats {
   totals: IStatTotals;
-  tallies: IBallTally[];
-  winningWeeks: IWinningWeek[];
   chart: IChartPage;
 }
 
-/** Undefined while it loads. */
+/** The first screenful of Stats, in one read. Undefined while it loads. */
 const useStats = (): IStats | undefined => {
-  const [wantedPage, setWantedPage] = useState(0);
-  const summary = useDiaryQuery(['stats'], (sql) =>
-    Promise.all([getStatTotals(sql), getBallTallies(sql, MAIN_COUNT), getWinningWeeks(sql)])
-  );
-
-  // An import can leave fewer pages than the one that was open.
-  const lastPage = Math.max(0, Math.ceil((summary?.[0]?.checkedWeeks ?? 0) / CHART_WEEKS) - 1);
-  const page = Math.min(wantedPage, lastPage);
-  const weeks = useDiaryQuery<IWeekMatches[]>(
-    ['chart', page],
-    (sql) => getWeekMatches(sql, CHART_WEEKS, page * CHART_WEEKS),
+  const [page, setPage] = useState(0);
+  const stats = useDiaryQuery<[IStatTotals | null, IWeekMatches[]]>(
+    ['stats', page],
+    (sql) =>
+      Promise.all([getStatTotals(sql), getWeekMatches(sql, CHART_WEEKS, page * CHART_WEEKS)]),
     { placeholderData: keepPreviousData }
   );
+  if (!stats?.[0]) return undefined;
 
-  if (!summary?.[0] || !weeks) return undefined;
+  const [totals, weeks] = stats;
+  const lastPage = Math.max(0, Math.ceil(totals.checkedWeeks / CHART_WEEKS) - 1);
+  // An import can leave fewer pages than the one that was open.
+  if (page > lastPage) setPage(lastPage);
+
   return {
-    totals: summary[0],
-    tallies: summary[1],
-    winningWeeks: summary[2],
+    totals,
     chart: {
       weeks,
-      handleEarlier: page < lastPage ? () => setWantedPage(page + 1) : undefined,
-      handleLater: page > 0 ? () => setWantedPage(page - 1) : undefined
+      handleEarlier: page < lastPage ? () => setPage(page + 1) : undefined,
+      handleLater: page > 0 ? () => setPage(page - 1) : undefined
     }
   };
 };

@@ -2,6 +2,7 @@ import type { IPurchase } from './IPurchase';
 
 export interface IStatTotals {
   checkedWeeks: number;
+  winningWeeks: number;
   loggedWeeks: number;
   bestMatchCount: number | null;
   highestRank: number | null;
