@@ -17,6 +17,10 @@ export const getDrawNumber = (weekId: string): number =>
 export const formatDraw = (weekId: string): string =>
   `${WORDING.common.draw(getDrawNumber(weekId))} · ${formatFullDate(getSaturday(weekId))}`;
 
+/** Draw 1258 · 3, 7, 18, 28, 34, 41 */
+export const formatNumbersOfDraw = (weekId: string, numbers: number[]): string =>
+  `${WORDING.common.draw(getDrawNumber(weekId))} · ${numbers.join(', ')}`;
+
 export const getSalesCloseInstant = (weekId: string): number =>
   Date.parse(getSaturday(weekId) + SALES_CLOSE_TIME);
 

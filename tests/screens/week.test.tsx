@@ -135,7 +135,9 @@ test('six numbers outlive a missed Saturday, in This Week, the calendar and Resu
     expect(screen.getByTestId('numbers-saturday')).toHaveTextContent(/Saturday has no entry/);
   };
 
-  expect(await screen.findByTestId('week-last-numbers')).toHaveTextContent(/Draw 1258 · No rank/);
+  expect(await screen.findByTestId('week-last-numbers')).toHaveTextContent(
+    /Draw 1258 · 3, 7.*No rank/
+  );
   await press('week-last-numbers');
   await expectNumbers();
   await press('numbers-purchase');

@@ -10,7 +10,7 @@ import useWeek from '@/hooks/useWeek';
 import { WORDING } from '@/lib/constants/wording';
 import { useToday } from '@/providers/ClockProvider';
 import { formatMatches } from '@/utils/comparisonUtils';
-import { getDrawNumber } from '@/utils/drawUtils';
+import { formatNumbersOfDraw } from '@/utils/drawUtils';
 import { formatPurchase, getLineStatus } from '@/utils/outcomeUtils';
 import { getSixNumbers } from '@/utils/weekUtils';
 
@@ -37,7 +37,7 @@ const WeekLinks = ({ weekId }: { weekId: string }): ReactElement | null => {
           screen: 'Numbers',
           icon: 'ticket',
           label: WORDING.envelope.numbers.title,
-          note: `${sixNumbers.join(', ')} · ${WORDING.common.draw(getDrawNumber(weekId))}`
+          note: formatNumbersOfDraw(weekId, sixNumbers)
         } as const)
       : ({
           screen: 'Envelope',

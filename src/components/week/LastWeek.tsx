@@ -8,7 +8,7 @@ import { WORDING } from '@/lib/constants/wording';
 import type { IRecentWeeks, IWeekFacts } from '@/lib/types/diary/IRecentWeeks';
 import { useToday } from '@/providers/ClockProvider';
 import { getWeekdayIndex } from '@/utils/dateUtils';
-import { getDrawNumber } from '@/utils/drawUtils';
+import { formatNumbersOfDraw } from '@/utils/drawUtils';
 import { formatWeekday } from '@/utils/formatUtils';
 import { formatOutcome } from '@/utils/outcomeUtils';
 import { isStatusOfLastWeek } from '@/utils/week/homeStatus';
@@ -16,11 +16,10 @@ import { getSixNumbers } from '@/utils/weekUtils';
 
 const words = WORDING.week.lastWeek;
 
-const formatState = ({ id, balls, isOpened, result, purchase }: IWeekFacts): string => {
-  const draw = WORDING.common.draw(getDrawNumber(id));
-  if (result) return `${draw} · ${formatOutcome(result.rank, purchase?.won ?? 0)}`;
-  if (balls.includes(null)) return `${draw} · ${WORDING.week.noRank}`;
-  return `${draw} · ${isOpened ? WORDING.calendar.notChecked : words.sealed}`;
+const formatState = ({ balls, isOpened, result, purchase }: IWeekFacts): string => {
+  if (result) return formatOutcome(result.rank, purchase?.won ?? 0);
+  if (balls.includes(null)) return WORDING.week.noRank;
+  return isOpened ? WORDING.calendar.notChecked : words.sealed;
 };
 
 /** What last week has left: its envelope or else its six numbers, and drafts whose days locked. */
@@ -46,7 +45,7 @@ const LastWeek = ({ weeks }: { weeks: IRecentWeeks }): ReactElement | null => {
         testID: 'week-last-numbers',
         icon: 'ticket' as const,
         label: words.numbers,
-        note: `${sixNumbers.join(', ')}\n${formatState(lastWeek)}`,
+        note: `${formatNumbersOfDraw(weekId, sixNumbers)}\n${formatState(lastWeek)}`,
         onPress: () => router.navigate('Numbers', { weekId })
       },
     ...draftDates.map((date) => ({

@@ -4,7 +4,7 @@ export const envelope: typeof english = {
   title: '봉투',
   open: '봉투 열기',
   tapToOpen: '봉투를 누르면 열려요',
-  notYet: '7일을 모두 쓰면 토요일 21:00부터 봉투를 받을 수 있어요.',
+  notYet: '7일을 모두 쓰면 토요일 밤 9시부터 봉투를 받을 수 있어요.',
   noLine: '일기를 쓰지 않은 날이 있어서 이 주는 봉투가 없어요.',
   checkResult: '당첨 확인',
   seeResult: '결과 보기',
@@ -27,7 +27,7 @@ export const envelope: typeof english = {
       open: '토요일 일기까지 써야 봉투가 오고, 당첨 확인도 할 수 있어요.',
       incomplete:
         '토요일 일기가 없어서 앱에서는 등수를 확인할 수 없어요. 이 번호로 복권을 샀다면 공식 당첨 번호와 직접 맞춰 보세요.',
-      complete: '7일을 모두 썼어요. 봉투는 토요일 21:00에 와요.',
+      complete: '7일을 모두 썼어요. 봉투는 토요일 밤 9시에 와요.',
       delivered: '7일을 모두 썼고, 봉투도 도착했어요.'
     }
   }

@@ -33,7 +33,7 @@ export const week: typeof english = {
     nextCountdown: (time) => `다음 봉투까지 ${time}`,
     writeToday: '오늘 일기를 쓰고 공을 받아 보세요',
     owed: (days) => `${days} 일기는 금요일까지 쓸 수 있어요`,
-    invitation: '이번 주의 지난 날들도 금요일까지 채울 수 있어요',
+    invitation: '이번 주 지난 날짜의 일기도 금요일까지 쓸 수 있어요',
     allWritten: '7일을 모두 썼어요',
     noLine: {
       label: '이번 주는 번호를 다 모으지 못했어요',
@@ -60,7 +60,7 @@ export const week: typeof english = {
     draft: (weekday) => `쓰다 만 지난주 ${weekday} 일기`,
     draftNote: '쓸 수 있는 기간은 지났지만 내용은 남아 있어요'
   },
-  noRank: '토요일 일기가 없어 등수는 안 나와요',
+  noRank: '토요일 일기가 없어 등수 확인이 안 돼요',
   drafts: (count) => `임시 저장 ${count}개`,
   draft: '임시 저장',
   unsavedEdit: '수정 중',
