@@ -97,3 +97,17 @@ test('results keep their scroll behind the continuous reader, and a month turns 
   await page.getByTestId('find-month-2026-04').tap();
   await expect(page.getByTestId('reader-photo-2026-04-05-0')).toBeInViewport();
 });
+
+test('hundreds of results can be scrolled to their end at one go', async ({ app, page }) => {
+  const days = Array.from({ length: 200 }, (_, index) => ({
+    date: addDays('2026-01-01', index),
+    body: 'Rain.',
+    photos: [{ width: 16, height: 16 }]
+  }));
+  await app.launch({ at: '2027-01-06T12:00', diary: { days }, path: '/find' });
+  await page.getByTestId('find-field').fill('rain');
+  await expect(page.getByTestId('find-status')).toHaveText('200 days');
+  await page.getByTestId('find-result-2026-07-19').hover();
+  await page.mouse.wheel(0, 50_000);
+  await expect(page.getByTestId('find-result-2026-01-01')).toBeInViewport();
+});

@@ -1,6 +1,9 @@
+import { difference } from 'es-toolkit/array';
+
 import type { ISearchIndex } from '@/lib/types/find/ISearchIndex';
 import type { IDatabase, TSql } from '@/storage/database';
-import { getChangeCount, getWritings, getWritingVersions } from '@/storage/findStorage';
+import { getChangeCount, getEditTimes, getWritings } from '@/storage/findStorage';
+import { getWrittenDates } from '@/storage/readerStorage';
 import { createIndexedDay } from '@/utils/find/searchDays';
 
 // Small, so that a draft's save waits in the queue for milliseconds and a key for a frame or two.
@@ -12,10 +15,12 @@ const followDiary = async (sql: TSql, index: ISearchIndex | undefined): Promise<
   const changeCount = await getChangeCount(sql);
   if (index?.changeCount === changeCount) return index;
 
-  const versions = await getWritingVersions(sql);
-  const days = index?.days.filter(({ date, version }) => versions.get(date) === version) ?? [];
-  for (const { date } of days) versions.delete(date);
-  return { days, unreadDates: [...versions.keys()], changeCount };
+  const dates = await getWrittenDates(sql);
+  // This reads every entry's row, which a new index is spared.
+  const times = index ? await getEditTimes(sql) : {};
+  const days = index?.days.filter(({ date, updatedAt }) => times[date] === updatedAt) ?? [];
+  const readDates = days.map(({ date }) => date);
+  return { days, unreadDates: difference(dates, readDates).reverse(), changeCount };
 };
 
 /** The index as the diary now stands, with one more batch of days. It is whole when none is unread. */

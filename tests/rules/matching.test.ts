@@ -5,8 +5,9 @@ import { getMarkedParts } from '@/utils/find/matchRanges';
 
 const SEEDED = { seed: 15, numRuns: 300 };
 
+// A space parts a query's terms, and a plus joins a phrase.
 const show = (text, query) =>
-  getMarkedParts(text, query)
+  getMarkedParts(text, query.replaceAll(' ', '\n').replaceAll('+', ' '))
     .map((part) => (part.isMarked ? `[${part.text}]` : part.text))
     .join('');
 
@@ -24,7 +25,13 @@ test.each([
   ['I don’t know', "don't", 'I [don’t] know'],
   ['👍🏽 ❤️ 👨‍👩‍👧 🇰🇷', '👍 ❤ 👩', '[👍🏽] [❤️] [👨‍👩‍👧] 🇰🇷'],
   ['100% a_b (x) .*', '% _ ( .*', '100[%] a[_]b [(]x) [.*]'],
-  ['banana', 'ana nan', 'b[anana]'],
+  ['banana', 'ban nan', '[banan]a'],
+  ['한강 공원에서, 한강공원', '한강공원', '[한강 공원]에서, [한강공원]'],
+  ['그날, 그날저녁', '그날+저녁', '그날, [그날저녁]'],
+  ['먹고 기다린 고기, 고 기', '고기', '먹고 기다린 [고기], [고 기]'],
+  ['the art of the  heart', 'heart the+heart', 'the art of [the  heart]'],
+  ['4,500 원, 4500원, 4,50', '4500원 4,500', '[4,500 원], [4500원], 4,50'],
+  ['3,7,18', '37', '3,7,18'],
   ['anything', ' \u0301 ', 'anything']
 ])('%s, searched for %s', (text, query, marked) => expect(show(text, query)).toBe(marked));
 
@@ -59,7 +66,7 @@ test('a word cut from a text is marked where it was cut, in whole characters', (
     fc.property(characters, fc.nat(), (list, pick) => {
       const at = pick % list.length;
       const query = list.slice(at, at + 2).join('');
-      const parts = getMarkedParts(list.join(''), query);
+      const parts = getMarkedParts(list.join(''), getQueryWords(query).join('\n'));
       const flags = parts.flatMap(({ text, isMarked }) => Array(text.length).fill(isMarked));
       const flagsOf = (index) => {
         const start = list.slice(0, index).join('').length;
@@ -70,7 +77,9 @@ test('a word cut from a text is marked where it was cut, in whole characters', (
       expect(flagsOf(at)).toEqual([list[at].trim() !== '']);
       expect(list.filter((_, index) => flagsOf(index).length > 1)).toEqual([]);
       for (const { text } of parts.filter((part) => part.isMarked))
-        expect(getQueryWords(query).some((word) => foldText(text).includes(word))).toBe(true);
+        expect(
+          getQueryWords(query).some((word) => foldText(text).replaceAll(' ', '').includes(word))
+        ).toBe(true);
     }),
     SEEDED
   ));

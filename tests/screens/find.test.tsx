@@ -1,12 +1,11 @@
 import '../support/inKorean';
 
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { StyleSheet, View } from 'react-native';
+
+import { getSetting } from '@/storage/settingsStorage';
 
 import { seedEntry } from '../support/diary';
 import { press, renderApp } from '../support/renderApp';
-
-const HIDDEN_TOO = { includeHiddenElements: true };
 
 const type = (text) =>
   act(async () => fireEvent.changeText(screen.getByTestId('find-field'), text));
@@ -43,28 +42,37 @@ test('Find offers earlier years, searches while Korean is composed, and turns th
   expect(screen.queryByTestId('find-field')).toBeNull();
 });
 
-test('a touch on a result lays its word on the stage, although no two measurements agree', async () => {
-  const filler = '걷고 또 걸었다.\n\n'.repeat(30);
+test('a date, a dropped particle and a second match are each shown for what they are', async () => {
   await renderApp({
     path: 'find',
-    seed: (services) => seedEntry(services, '2027-01-03', { body: `${filler}백운대\n\n${filler}` })
+    at: '2029-02-28T12:00',
+    seed: async (services) => {
+      await seedEntry(services, '2027-07-03', { body: '2월이 그립다' });
+      await seedEntry(services, '2028-02-29', {
+        body: '할머니가 오셨다.',
+        photos: [{}, { id: 'porch', caption: '마루의 할머니' }]
+      });
+    }
   });
-  await screen.findByTestId('find-field');
-  await type('백운대');
-  const result = await screen.findByTestId('find-result-2027-01-03');
-  let count = 0;
-  const measures = jest.spyOn(View.prototype, 'getBoundingClientRect');
-  measures.mockImplementation(function () {
-    const isRow = StyleSheet.flatten(this.props.style)?.position === 'absolute';
-    return { top: 0, left: 0, width: 0, height: isRow ? 100.5 - (count++ % 2) / 1e4 : 450 };
-  });
+  const getRow = () => screen.findByTestId('find-result-2028-02-29');
+  expect(await screen.findByTestId('find-anniversary-2028-02-29')).toHaveTextContent(
+    /1년 전 2월 29일/
+  );
 
-  fireEvent(result, 'pressIn');
-  const stage = within(await screen.findByTestId('reader-stage', HIDDEN_TOO));
-  expect(stage.getByTestId('marked-word', HIDDEN_TOO)).toHaveTextContent('백운대');
-  expect(stage.getAllByText('걷고 또 걸었다.', HIDDEN_TOO).length).toBe(5);
-  measures.mockRestore();
+  await type('Feb 29');
+  expect(await getRow()).toHaveTextContent(/할머니가 오셨다/);
+  await type('2월');
+  await screen.findByText('일기를 쓴 달 1개 · 일기 1편');
+  expect(screen.getAllByTestId(/^find-(month|result)-/).map(({ props }) => props.testID)).toEqual([
+    'find-month-2028-02',
+    'find-result-2027-07-03'
+  ]);
 
-  fireEvent.press(result);
-  await waitFor(() => expect(screen.getByTestId('reader-header')).toHaveTextContent(/1월 3일/));
+  await type('할머니는');
+  await screen.findByText('조사를 빼고 찾은 일기 1편');
+  expect(screen.getByTestId('find-next-2028-02-29')).toHaveTextContent('찾은 곳 1/2 · 다음');
+  await press('find-next-2028-02-29');
+  expect(await getRow()).toHaveTextContent(/사진 설명: 마루의 할머니/);
+  await press('find-result-2028-02-29');
+  await waitFor(() => expect(getSetting('readingPosition')).toMatchObject({ photoId: 'porch' }));
 });

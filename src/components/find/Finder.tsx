@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import AppText from '@/components/text/AppText';
 import useMemories from '@/hooks/find/useMemories';
@@ -18,11 +17,13 @@ interface IFinderProps {
 
 const words = WORDING.find;
 
-const formatStatus = ({ days, isExact, isWhole, hasMore }: ISearch): string => {
-  if (!isWhole && !hasMore) return words.searching;
-  if (days.length === 0) return words.nothingFound;
-  const count = hasMore ? words.foundOver(days.length) : words.found(days.length);
-  return isExact ? count : words.similar(count);
+const formatStatus = ({ days, months, reading, isWhole }: ISearch): string => {
+  if (!isWhole) return words.searching;
+  const counts = [
+    months.length > 0 && words.foundMonths(months.length),
+    days.length > 0 && words.found[reading](days.length)
+  ];
+  return counts.filter(Boolean).join(' · ') || words.nothingFound;
 };
 
 /** The content of the Find sheet: a field, over what it finds or the diary's months. */
@@ -30,8 +31,7 @@ const Finder = ({ onTurnCalendar }: IFinderProps): ReactElement => {
   const [typed, setTyped] = useState('');
   // First, so that the months are read before the index is begun.
   const memories = useMemories();
-  const search = useSearch(typed);
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const search = useSearch(typed, memories?.months);
 
   const status = search ? formatStatus(search) : '';
 
@@ -49,10 +49,8 @@ const Finder = ({ onTurnCalendar }: IFinderProps): ReactElement => {
           </AppText>
         )}
       </View>
-      {search && <Results search={search} bottomInset={keyboardHeight} />}
-      {!search && memories && (
-        <Memories {...memories} bottomInset={keyboardHeight} onTurnCalendar={onTurnCalendar} />
-      )}
+      {search && <Results search={search} onTurnCalendar={onTurnCalendar} />}
+      {!search && memories && <Memories {...memories} onTurnCalendar={onTurnCalendar} />}
     </>
   );
 };

@@ -5,7 +5,7 @@ import { getMarkedParts } from '@/utils/find/matchRanges';
 
 interface IMarkedTextProps {
   text: string;
-  /** The words to mark, as they would be typed in Find. */
+  /** The words or phrases to mark, a line break apart. */
   marks: string;
 }
 

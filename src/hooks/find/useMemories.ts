@@ -1,5 +1,3 @@
-import { groupBy } from 'es-toolkit/array';
-
 import useDiaryQuery from '@/hooks/useDiaryQuery';
 import type { IEntrySummary } from '@/lib/types/diary/IEntrySummary';
 import type { IWrittenMonth } from '@/lib/types/find/IWrittenMonth';
@@ -8,28 +6,19 @@ import { getAnniversaries, getWrittenMonths } from '@/storage/findStorage';
 
 export interface IMemories {
   /** This day in earlier years. */
-  anniversaries: (IEntrySummary & { yearsAgo: number })[];
-  /** Each year's written months, the newest year first. */
-  years: IWrittenMonth[][];
+  anniversaries: IEntrySummary[];
+  months: IWrittenMonth[];
 }
-
-const getYear = ({ date }: { date: string }): number => Number(date.slice(0, 4));
 
 /** What Find offers before anything is typed. Undefined while it loads. */
 const useMemories = (): IMemories | undefined => {
   const today = useToday();
   return useDiaryQuery(['memories', today], async (sql) => {
-    const [entries, months] = await Promise.all([
+    const [anniversaries, months] = await Promise.all([
       getAnniversaries(sql, today),
       getWrittenMonths(sql)
     ]);
-    return {
-      anniversaries: entries.map((entry) => ({
-        ...entry,
-        yearsAgo: getYear({ date: today }) - getYear(entry)
-      })),
-      years: Object.values(groupBy(months, getYear)).reverse()
-    };
+    return { anniversaries, months };
   });
 };
 

@@ -1,42 +1,36 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
-import { type IFoundDays, searchDays } from '@/utils/find/searchDays';
+import type { IWrittenMonth } from '@/lib/types/find/IWrittenMonth';
+import { type IFound, searchDays } from '@/utils/find/searchDays';
+import { isWithin } from '@/utils/find/typedDate';
 
 import useSearchIndex from './useSearchIndex';
 
-export interface ISearch extends IFoundDays {
+export interface ISearch extends IFound {
   query: string;
+  /** The written months of the month or year that the query names. */
+  months: IWrittenMonth[];
   /** False while older days are still being read, so that more may be found. */
   isWhole: boolean;
-  /** The search stopped at these days, and goes on when the end of them is reached. */
-  hasMore: boolean;
-  handleReachEnd: () => void;
 }
 
-/** So that a common word costs no more in ten years than in a few months. */
-const FIRST_RESULTS = 100;
-
 /** What a query finds, or null while there is none. It gives way to the next key. */
-const useSearch = (typed: string): ISearch | null => {
-  const index = useSearchIndex();
+const useSearch = (typed: string, months: IWrittenMonth[] | undefined): ISearch | null => {
   const query = useDeferredValue(typed);
-  const [scrolledQuery, setScrolledQuery] = useState('');
-  const limit = scrolledQuery === query ? Infinity : FIRST_RESULTS;
+  // Each batch of days would start the drawing of a key's results over again.
+  const index = useSearchIndex(query !== typed);
 
   return useMemo(() => {
-    // One more is sought, to know whether there are more.
-    const found = searchDays(index?.days ?? [], query, limit + 1);
+    const found = searchDays(index?.days ?? [], query);
     if (!found) return null;
-    const hasMore = found.days.length > limit;
+    const { period } = found;
     return {
       ...found,
-      days: found.days.slice(0, limit),
       query,
-      isWhole: index?.unreadDates.length === 0,
-      hasMore,
-      handleReachEnd: () => hasMore && setScrolledQuery(query)
+      months: months?.filter(({ date }) => period && isWithin(date, period)) ?? [],
+      isWhole: months !== undefined && index?.unreadDates.length === 0
     };
-  }, [index, query, limit]);
+  }, [index, months, query]);
 };
 
 export default useSearch;

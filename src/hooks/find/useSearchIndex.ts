@@ -7,12 +7,12 @@ import { advanceSearchIndex } from '@/operations/advanceSearchIndex';
 import { useServices } from '@/providers/ServicesProvider';
 
 /**
- * The index, which grows while Find is in front. As a diary query it is brought up to date by every
- * write while Find is open, and dropped whole by a write while it is closed.
+ * The index, which grows while Find is in front and not paused. As a diary query it is brought up to
+ * date by every write while Find is open, and dropped whole by a write while it is closed.
  */
-const useSearchIndex = (): ISearchIndex | undefined => {
+const useSearchIndex = (isPaused: boolean): ISearchIndex | undefined => {
   const { database } = useServices();
-  const isInFront = useIsFocused();
+  const mayGrow = useIsFocused() && !isPaused;
   const { data: index, refetch } = useQuery<ISearchIndex>({
     queryKey: ['diary', 'searchIndex'],
     queryFn: ({ client, queryKey }) => advanceSearchIndex(database, client.getQueryData(queryKey)),
@@ -21,8 +21,8 @@ const useSearchIndex = (): ISearchIndex | undefined => {
   });
 
   useEffect(() => {
-    if (isInFront && index?.unreadDates.length) void refetch({ cancelRefetch: false });
-  }, [isInFront, index, refetch]);
+    if (mayGrow && index?.unreadDates.length) void refetch({ cancelRefetch: false });
+  }, [mayGrow, index, refetch]);
 
   return index;
 };

@@ -1,16 +1,12 @@
 import type { IDayWriting } from '@/lib/types/find/ISearchIndex';
 import { getOneLine } from '@/utils/textUtils';
 
-import { getFirstMatch, type ITextRange } from './matchRanges';
+import { getMatchRanges, type ITextRange } from './matchRanges';
 
-/** A match in its context, from a photo's caption or from a place in the body. */
-export interface IExcerpt {
-  text: string;
-  place: { photoId: string } | { offset: number };
-}
-
-interface IHit extends ITextRange {
-  passage: { text: string; photoId?: string };
+/** Where a term stands in a day: in a photo's caption, or else in the body. */
+export interface IMatch extends ITextRange {
+  term: string;
+  passage: { text: string; photoId?: string; fileUri?: string };
 }
 
 // In characters. The lead is short enough for the match to stay in sight on a narrow phone.
@@ -32,33 +28,34 @@ const getLead = (text: string, start: number): string => {
     .replace(HALF_AN_EMOJI, '')}`;
 };
 
-const createExcerpt = ({ passage: { text, photoId }, start, end }: IHit): IExcerpt => {
+/** A match in its context, on one line. */
+export const getExcerpt = ({ passage: { text }, start, end }: IMatch): string => {
   const rest = text.slice(start, end + TAIL).replace(HALF_AN_EMOJI, '');
-  return {
-    text: getOneLine(getLead(text, start) + rest) + (end + TAIL < text.length ? '…' : ''),
-    place: photoId === undefined ? { offset: start } : { photoId }
-  };
+  return getOneLine(getLead(text, start) + rest) + (end + TAIL < text.length ? '…' : '');
 };
 
-/** Shows where a day has each of some folded words: in its body if there, else in a caption. */
-export const getExcerpts = ({ body, captions }: IDayWriting, words: string[]): IExcerpt[] => {
-  const passages = [{ text: body }, ...captions];
-  const findHit = (word: string): IHit[] => {
-    for (const passage of passages) {
-      const range = getFirstMatch(passage.text, word);
-      if (range) return [{ ...range, passage }];
-    }
-    return [];
-  };
-  const hits = words
-    .slice(0, MOST_EXCERPTS)
-    .flatMap(findHit)
-    .sort((a, b) => passages.indexOf(a.passage) - passages.indexOf(b.passage) || a.start - b.start);
+/** Every match in a day, the body's first. A day that was found by its date has its first words. */
+export const getMatches = ({ body, captions }: IDayWriting, marks: string): IMatch[] =>
+  marks === ''
+    ? [{ term: '', passage: { text: body.trimStart() }, start: 0, end: 0 }]
+    : [{ text: body }, ...captions].flatMap((passage) =>
+        marks
+          .split('\n')
+          .flatMap((term) =>
+            getMatchRanges(passage.text, term).map((range) => ({ ...range, term, passage }))
+          )
+          .sort((a, b) => a.start - b.start)
+      );
 
-  const shown: IHit[] = [];
-  for (const hit of hits) {
-    const last = shown.at(-1);
-    if (last?.passage !== hit.passage || hit.start > last.end + IN_SIGHT) shown.push(hit);
+/** What a row shows: one match, and under it the next of each other word that is out of its sight. */
+export const getShownMatches = (matches: IMatch[], index: number): IMatch[] => {
+  const shown: IMatch[] = [];
+  const seen = new Set<string>();
+  for (const match of [...matches.slice(index), ...matches.slice(0, index)]) {
+    const isInSight = ({ passage, start, end }: IMatch): boolean =>
+      passage === match.passage && start <= match.start && match.start <= end + IN_SIGHT;
+    if (!seen.has(match.term) && !shown.some(isInSight)) shown.push(match);
+    seen.add(match.term);
   }
-  return shown.map(createExcerpt);
+  return shown.slice(0, MOST_EXCERPTS);
 };

@@ -38,6 +38,6 @@ export const foldText = (text: string): string =>
     .replace(RUN_TO_FOLD, (run) => Array.from(run, (one) => foldCharacter(one)).join(''))
     .toLowerCase();
 
-/** A query's words, folded, in the order typed. They are only ever text, never a pattern. */
+/** A query's words, folded, in the order typed. */
 export const getQueryWords = (query: string): string[] =>
   foldText(query).split(/\s+/).filter(Boolean);

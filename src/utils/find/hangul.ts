@@ -1,8 +1,8 @@
 // Unicode orders the syllables by initial consonant, then by vowel, then by final consonant.
-export const FIRST_SYLLABLE = 0xac00;
-export const LAST_SYLLABLE = 0xd7a3;
-export const PER_VOWEL = 28;
-export const PER_INITIAL = 588;
+const FIRST_SYLLABLE = 0xac00;
+const LAST_SYLLABLE = 0xd7a3;
+const PER_VOWEL = 28;
+const PER_INITIAL = 588;
 
 const INITIALS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
 // As they are typed on the standard keyboard, a key at a time.
@@ -17,14 +17,13 @@ const FINALS =
 /** A consonant that has no vowel yet, or the dots from which a ten-key keyboard builds one. */
 const BEGUN_SYLLABLE = /[ㄱ-ㅎ]?[\u318D\u11A2]{0,2}$/;
 
-/**
- * What a word may become: `stem`, then a syllable within `next` if there is one. After a stem those
- * share their initial, and without one their vowel too.
- */
+/** What a word may become: `stem`, then a syllable within `next` if there is one. */
 export interface IWordReading {
   stem: string;
   next?: { first: number; last: number };
 }
+
+const isSyllable = (code: number): boolean => code >= FIRST_SYLLABLE && code <= LAST_SYLLABLE;
 
 const createReading = (stem: string, first: number, count: number): IWordReading => ({
   stem,
@@ -35,12 +34,18 @@ const createReading = (stem: string, first: number, count: number): IWordReading
 const getLonger = (keys: string[], index: number): number[] =>
   keys.flatMap((one, at) => (at > index && one.startsWith(keys[index] ?? '') ? at - index : []));
 
+/** Undefined for anything but a Hangul syllable. */
+export const hasFinal = (character: string): boolean | undefined => {
+  const code = character.charCodeAt(0);
+  return isSyllable(code) ? (code - FIRST_SYLLABLE) % PER_VOWEL > 0 : undefined;
+};
+
 export const dropBegunSyllable = (query: string): string => query.replace(BEGUN_SYLLABLE, '');
 
 /** What a word may yet become, if its last syllable is still being composed. */
 export const getUnfinishedReadings = (word: string): IWordReading[] => {
   const code = word.charCodeAt(word.length - 1);
-  if (code < FIRST_SYLLABLE || code > LAST_SYLLABLE) return [];
+  if (!isSyllable(code)) return [];
   const pastInitial = (code - FIRST_SYLLABLE) % PER_INITIAL;
   // Ten-key keyboards pass through other vowels and finals, so only the initial is sure.
   if (word.length > 1) return [createReading(word.slice(0, -1), code - pastInitial, PER_INITIAL)];

@@ -1,4 +1,7 @@
-import { ACCENTS, foldText, getQueryWords, PLAIN } from './foldText';
+import { getOneLine } from '@/utils/textUtils';
+
+import { ACCENTS, foldText, PLAIN } from './foldText';
+import { getTermPattern } from './terms';
 
 /** In UTF-16 units, as `slice` takes them. */
 export interface ITextRange {
@@ -37,13 +40,6 @@ const getUnevenClusters = (text: string): ICluster[] => {
   });
 };
 
-const getFoldedRanges = (folded: string, word: string): ITextRange[] => {
-  const ranges: ITextRange[] = [];
-  for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + 1))
-    ranges.push({ start: at, end: at + word.length });
-  return ranges;
-};
-
 /** The whole character of the original text from which a folded one came. */
 const getSource = (clusters: ICluster[], offset: number): ITextRange => {
   const cluster = clusters.findLast(({ folded }) => folded.start <= offset);
@@ -52,29 +48,21 @@ const getSource = (clusters: ICluster[], offset: number): ITextRange => {
   return { start, end: start + 1 };
 };
 
-/** Where a folded word first stands in a text. */
-export const getFirstMatch = (text: string, word: string): ITextRange | null => {
-  const at = foldText(text).indexOf(word);
-  if (at < 0) return null;
-  const clusters = getUnevenClusters(text);
-  return {
-    start: getSource(clusters, at).start,
-    end: getSource(clusters, at + word.length - 1).end
-  };
-};
-
-/** Where any of a query's words stands in a text: in order, merged, and never inside a character. */
-export const getMatchRanges = (text: string, query: string): ITextRange[] => {
-  const words = getQueryWords(query);
-  const folded = words.length > 0 ? foldText(text) : '';
-  const found = words.flatMap((word) => getFoldedRanges(folded, word));
+/**
+ * Where any of some words or phrases, given a line break apart, stands in a text: in order, merged,
+ * and never inside a character.
+ */
+export const getMatchRanges = (text: string, marks: string): ITextRange[] => {
+  const terms = foldText(marks).split('\n').map(getOneLine).filter(Boolean);
+  const folded = terms.length > 0 ? foldText(text) : '';
+  const found = terms.flatMap((term) => [...folded.matchAll(getTermPattern(term))]);
   if (found.length === 0) return [];
 
   const clusters = getUnevenClusters(text);
   const ranges: ITextRange[] = [];
-  for (const match of found.sort((a, b) => a.start - b.start)) {
-    const { start } = getSource(clusters, match.start);
-    const { end } = getSource(clusters, match.end - 1);
+  for (const { 0: match, index } of found.sort((a, b) => a.index - b.index)) {
+    const { start } = getSource(clusters, index);
+    const { end } = getSource(clusters, index + match.length - 1);
     const last = ranges.at(-1);
     if (last && start <= last.end) last.end = Math.max(last.end, end);
     else ranges.push({ start, end });
@@ -82,9 +70,9 @@ export const getMatchRanges = (text: string, query: string): ITextRange[] => {
   return ranges;
 };
 
-/** A text in pieces that join up to it again, with those that a query's words match marked. */
-export const getMarkedParts = (text: string, query: string): IMarkedPart[] => {
-  const cuts = [0, ...getMatchRanges(text, query).flatMap(({ start, end }) => [start, end])];
+/** A text in pieces that join up to it again, with those that match marked. */
+export const getMarkedParts = (text: string, marks: string): IMarkedPart[] => {
+  const cuts = [0, ...getMatchRanges(text, marks).flatMap(({ start, end }) => [start, end])];
   return cuts
     .map((cut, index) => ({ text: text.slice(cut, cuts[index + 1]), isMarked: index % 2 === 1 }))
     .filter((part) => part.text !== '');

@@ -4,86 +4,121 @@ import type { IDayWriting, IIndexedDay } from '@/lib/types/find/ISearchIndex';
 
 import { foldText, getQueryWords } from './foldText';
 import { dropBegunSyllable, getUnfinishedReadings, type IWordReading } from './hangul';
-import { createSignature, getNeededBits, hasBits } from './signature';
+import { dropParticle } from './particles';
+import { getLetters, getTermPattern } from './terms';
+import { isWithin, type ITypedDate, parseTypedDate } from './typedDate';
 
-export interface IFoundDays {
-  /** Newest first. */
-  days: IIndexedDay[];
-  /** False where no day has the query as typed, and these have what its end may become. */
-  isExact: boolean;
-  /** The query's words as they stand in one of the days, folded. */
-  getWords: (day: IIndexedDay) => string[];
+export interface IFoundDay {
+  day: IIndexedDay;
+  /** The phrase as this day has it, else its words a line break apart. Empty if found by date. */
+  marks: string;
 }
 
-/** Gives the word as a day has it, if it does. */
+export interface IFound {
+  /** The days of a typed date, then those with the phrase, then the rest. Each lot newest first. */
+  days: IFoundDay[];
+  /** How the query had to be read before any day had it. */
+  reading: 'asTyped' | 'withoutParticle' | 'unfinished';
+  /** The month or year that it names. */
+  period?: ITypedDate;
+}
+
+/** Enough to tell any day from the rest. A whole pasted entry would outgrow a pattern. */
+const LONGEST_QUERY = 200;
+
+/** Gives the term as a day has it, if it does. */
 type TMatcher = (day: IIndexedDay) => string | undefined;
 
 export const createIndexedDay = (writing: IDayWriting): IIndexedDay => {
   const folded = foldText([writing.body, ...writing.captions.map(({ text }) => text)].join('\n'));
-  return { ...writing, folded, signature: createSignature(folded) };
+  return { ...writing, folded, letters: getLetters(folded) };
 };
 
-const findReading = (folded: string, { stem, next }: IWordReading): string | undefined => {
-  if (!next) return folded.includes(stem) ? stem : undefined;
-  // Hermes runs `indexOf` natively, and a pattern many times slower.
-  for (
-    let at = folded.indexOf(stem);
-    at >= 0 && at < folded.length;
-    at = folded.indexOf(stem, at + 1)
-  ) {
-    const code = folded.charCodeAt(at + stem.length);
-    if (code >= next.first && code <= next.last) return stem + String.fromCharCode(code);
-  }
-  return undefined;
+// Hermes runs `includes` and `indexOf` natively, and a pattern many times slower, so that goes last.
+const hasTerm = ({ folded }: IIndexedDay, term: string): boolean =>
+  folded.includes(term) || folded.search(getTermPattern(term)) >= 0;
+
+const matchReading = ({ stem, next }: IWordReading): TMatcher => {
+  const wanted = getLetters(stem);
+  if (!next)
+    return (day) => (day.letters.includes(wanted) && hasTerm(day, stem) ? stem : undefined);
+  return (day) => {
+    const { letters } = day;
+    let at = letters.indexOf(wanted);
+    for (; at >= 0 && at < letters.length; at = letters.indexOf(wanted, at + 1)) {
+      const code = letters.charCodeAt(at + wanted.length);
+      if (!(code >= next.first && code <= next.last)) continue;
+      const term = stem + String.fromCharCode(code);
+      if (hasTerm(day, term)) return term;
+    }
+    return undefined;
+  };
 };
 
-const createMatcher = (reading: IWordReading): TMatcher => {
-  const needed = getNeededBits(reading);
-  return (day) => (hasBits(day.signature, needed) ? findReading(day.folded, reading) : undefined);
-};
+const matchWhole = (stem: string): TMatcher => matchReading({ stem });
 
-const matchWords = (words: string[]): TMatcher[] =>
-  uniq(words).map((stem) => createMatcher({ stem }));
+const matchUnfinished = (term: string): TMatcher =>
+  getUnfinishedReadings(term)
+    .map(matchReading)
+    .reduce(
+      (first, second) => (day) => first(day) ?? second(day),
+      () => undefined
+    );
 
-const matchAny = (readings: IWordReading[]): TMatcher =>
-  readings.map(createMatcher).reduce((first, second) => (day) => first(day) ?? second(day));
-
-const selectDays = (days: IIndexedDay[], matchers: TMatcher[], limit: number): IIndexedDay[] => {
-  // The last word is the one being typed, and so the likeliest to rule a day out.
-  const matchAll = matchers.reduce((earlier, later) => (day) => later(day) && earlier(day));
-  const found: IIndexedDay[] = [];
-  days.some((day) => matchAll(day) && found.push(day) >= limit);
-  return found;
-};
-
-/**
- * The newest `limit` days in which every word of a query occurs, also inside longer words. Null until something
- * has been typed that could be found. Where no day has them and the query ends in Hangul, its last
- * syllable is taken to be unfinished, so that results stay while it is composed.
- */
-export const searchDays = (
+const selectDays = (
   days: IIndexedDay[],
-  query: string,
-  limit: number = Infinity
-): IFoundDays | null => {
-  const select = (matchers: TMatcher[], isExact: boolean): IFoundDays => ({
-    days: selectDays(days, matchers, limit),
-    isExact,
-    getWords: (day) => matchers.flatMap((match) => match(day) ?? [])
-  });
+  words: string[],
+  matchEnd: (term: string) => TMatcher = matchWhole
+): IFoundDay[] => {
+  const matchPhrase = matchEnd(words.join(' '));
+  const matchLast = matchEnd(words.at(-1) ?? '');
+  const earlier = words.slice(0, -1);
+  const matchEarlier = earlier.map(matchWhole);
+  const [together, apart]: [IFoundDay[], IFoundDay[]] = [[], []];
+  for (const day of days) {
+    const phrase = matchPhrase(day);
+    const last = !phrase && earlier.length > 0 && matchLast(day);
+    if (phrase) together.push({ day, marks: phrase });
+    else if (last && matchEarlier.every((match) => match(day)))
+      apart.push({ day, marks: uniq([...earlier, last]).join('\n') });
+  }
+  return [...together, ...apart];
+};
 
+/** Particles come off one at a time, as from 한강에서는, until some day has what is left. */
+const selectWithoutParticles = (days: IIndexedDay[], words: string[]): IFoundDay[] => {
+  const stems = words.map(dropParticle);
+  if (stems.every((stem, index) => stem === words[index])) return [];
+  const found = selectDays(days, stems);
+  return found.length > 0 ? found : selectWithoutParticles(days, stems);
+};
+
+const putDateFirst = (days: IIndexedDay[], found: IFoundDay[], date: ITypedDate): IFoundDay[] => [
+  ...days.filter((day) => isWithin(day.date, date)).map((day) => ({ day, marks: '' })),
+  ...found.filter(({ day }) => !isWithin(day.date, date))
+];
+
+/** What a query finds among days that come newest first. Null until it holds something to seek. */
+export const searchDays = (days: IIndexedDay[], typed: string): IFound | null => {
+  const query = typed.slice(0, LONGEST_QUERY);
   const words = getQueryWords(query);
   if (words.length === 0) return null;
-  const exact = select(matchWords(words), true);
-  if (exact.days.length > 0 || query.trimEnd() !== query) return exact;
+  const found: IFound = { days: selectDays(days, words), reading: 'asTyped' };
 
+  const date = parseTypedDate(query);
+  if (date?.day !== undefined) return { ...found, days: putDateFirst(days, found.days, date) };
+  if (date) return { ...found, period: date };
+  if (found.days.length > 0) return found;
+
+  // A syllable that has only begun changes nothing, so that results stay while it is composed.
   const settled = dropBegunSyllable(query);
   if (settled !== query) {
-    const settledWords = getQueryWords(settled);
-    return settledWords.length > 0 ? select(matchWords(settledWords), false) : null;
+    const before = searchDays(days, settled);
+    return before && { ...before, reading: 'unfinished' };
   }
 
-  const readings = getUnfinishedReadings(words.at(-1) ?? '');
-  if (readings.length === 0) return exact;
-  return select([...matchWords(words.slice(0, -1)), matchAny(readings)], false);
+  const withoutParticles = selectWithoutParticles(days, words);
+  if (withoutParticles.length > 0) return { days: withoutParticles, reading: 'withoutParticle' };
+  if (query.trimEnd() !== query) return found;
+  return { days: selectDays(days, words, matchUnfinished), reading: 'unfinished' };
 };

@@ -5,10 +5,10 @@ import { Keyboard, TextInput, View } from 'react-native';
 import GlyphButton from '@/components/buttons/GlyphButton';
 import Glyph from '@/components/icons/Glyph';
 import { GROWING_FIELD } from '@/device/views/views';
+import useFieldLook from '@/hooks/useFieldLook';
 import useTextStyle from '@/hooks/useTextStyle';
 import { TOUCH_TARGET } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
-import { useTheme } from '@/providers/ThemeContext';
 
 interface IFindBarProps {
   hasText: boolean;
@@ -31,7 +31,7 @@ const ONE_LINE = {
 /** Close, and the field. That is uncontrolled, since a value would break Korean composition on iOS. */
 const FindBar = ({ hasText, onChange, onSubmit }: IFindBarProps): ReactElement => {
   const sheet = useBottomSheet();
-  const { colors, isDark } = useTheme();
+  const fieldLook = useFieldLook();
   const look = useTextStyle('body', 'ink', 1.5);
   const field = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -65,12 +65,9 @@ const FindBar = ({ hasText, onChange, onSubmit }: IFindBarProps): ReactElement =
           role="searchbox"
           aria-label={words.field}
           placeholder={words.hint}
-          placeholderTextColor={colors.soft}
-          cursorColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...fieldLook}
           enterKeyHint="search"
           autoCapitalize="none"
-          autoComplete="off"
           autoCorrect={false}
           importantForAutofill="no"
           maxFontSizeMultiplier={look.maxFontSizeMultiplier}

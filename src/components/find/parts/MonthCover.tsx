@@ -7,17 +7,21 @@ import AppText from '@/components/text/AppText';
 import useReaderLink from '@/hooks/reader/useReaderLink';
 import { WORDING } from '@/lib/constants/wording';
 import type { IWrittenMonth } from '@/lib/types/find/IWrittenMonth';
-import { formatMonthYear, formatShortMonth } from '@/utils/formatUtils';
+import { formatMonthYear } from '@/utils/formatUtils';
 
 interface IMonthCoverProps {
   month: IWrittenMonth;
+  label: string;
   onTurnCalendar?: (date: string) => void;
 }
 
 /** Opens the month's first written day, or turns the calendar there. */
-const MonthCover = ({ month, onTurnCalendar }: IMonthCoverProps): ReactElement => {
+const MonthCover = ({ month, label, onTurnCalendar }: IMonthCoverProps): ReactElement => {
   const { date, dayCount, coverFileUri } = month;
-  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink({ date, marks: '' });
+  const { thumbnailRef, handlePressIn, handlePress } = useReaderLink(
+    { date, marks: '' },
+    coverFileUri
+  );
 
   const handleOpen = (): void => {
     Keyboard.dismiss();
@@ -35,7 +39,7 @@ const MonthCover = ({ month, onTurnCalendar }: IMonthCoverProps): ReactElement =
     >
       <Thumbnail ref={thumbnailRef} fileUri={coverFileUri} className="aspect-square rounded-lg" />
       <AppText variant="label" color="ink" className="text-center">
-        {formatShortMonth(date)}
+        {label}
       </AppText>
     </Tappable>
   );

@@ -1,19 +1,19 @@
 /** What a day says, and what its row in Find shows. */
 export interface IDayWriting {
   date: string;
-  /** Changes whenever the day is written, edited or imported. */
-  version: number;
+  updatedAt: string;
   ball: number;
   coverFileUri: string | null;
   body: string;
   /** In the order of their photos. */
-  captions: { photoId: string; text: string }[];
+  captions: { photoId: string; fileUri: string; text: string }[];
 }
 
 export interface IIndexedDay extends IDayWriting {
   /** The body and the captions, folded, a line break apart. */
   folded: string;
-  signature: Uint8Array;
+  /** The same without its spaces and commas. */
+  letters: string;
 }
 
 /** It lives in memory only, and is filled a batch at a time, newest days first. */

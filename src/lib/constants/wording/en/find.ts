@@ -2,16 +2,23 @@ const countDays = (count: number): string => (count === 1 ? '1 day' : `${count} 
 
 export const find = {
   title: 'Find',
-  field: 'Search your writing and captions',
-  hint: 'Search your diary',
+  field: 'Search your writing, captions and dates',
+  hint: 'Search for words or a date',
   clear: 'Clear the search',
   searching: 'Searching…',
-  found: countDays,
-  foundOver: (count: number): string => `Over ${count} days`,
-  similar: (found: string): string => `${found} with a similar word`,
+  found: {
+    asTyped: countDays,
+    withoutParticle: (count: number): string => `${countDays(count)}, found without the particle`,
+    unfinished: (count: number): string => `${countDays(count)} with a similar word`
+  },
+  foundMonths: (count: number): string => (count === 1 ? '1 month' : `${count} months`),
   nothingFound: 'No day found',
   tryOtherWords: 'Try fewer words, or part of a word.',
   inCaption: 'Caption:',
+  matchOf: (position: number, count: number): string => `Match ${position} of ${count}`,
+  nextMatch: 'Next',
+  yearsAgoOn: (years: number, day: string): string =>
+    `${years === 1 ? 'A year' : `${years} years`} ago, ${day}`,
   yearsAgo: (years: number): string =>
     years === 1 ? 'A year ago today' : `${years} years ago today`,
   daysWritten: (count: number): string => `${countDays(count)} written`,
