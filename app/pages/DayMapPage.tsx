@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import TextButton from '@/components/buttons/TextButton';
 import PlacesView from '@/components/dayMap/PlacesView';
 import BarHeader from '@/components/headers/BarHeader';
 import EmptyLine from '@/components/views/EmptyLine';
@@ -14,12 +15,29 @@ const words = WORDING.dayMap;
 
 const DayMapPage = ({ route, navigation }: StackScreenProps<TRoutes, 'DayMap'>): ReactElement => {
   const { date, photoId } = route.params;
-  const { photos, shown, handleShow } = useDayMap(date, photoId);
+  const { photos, shown, opened, handleShow, handleOpen } = useDayMap(date, photoId);
   return (
     <Screen>
-      <BarHeader title={words.title} subtitle={formatFullDate(date)} onLeave={navigation.goBack} />
+      <BarHeader title={words.title} subtitle={formatFullDate(date)} onLeave={navigation.goBack}>
+        {opened && (
+          <TextButton
+            testID="map-whole-day"
+            kind="plain"
+            label={words.wholeDay}
+            onPress={() => handleOpen(null)}
+          />
+        )}
+      </BarHeader>
       {photos && !shown && <EmptyLine message={words.empty} />}
-      {photos && shown && <PlacesView photos={photos} shown={shown} onShow={handleShow} />}
+      {photos && shown && (
+        <PlacesView
+          photos={photos}
+          inView={opened ?? photos}
+          shown={shown}
+          onShow={handleShow}
+          onOpen={handleOpen}
+        />
+      )}
     </Screen>
   );
 };

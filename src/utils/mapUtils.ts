@@ -1,10 +1,11 @@
 import { minBy } from 'es-toolkit/array';
 
+import { TOUCH_TARGET } from '@/lib/constants/layout';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 
 import type { ISize } from './photoUtils';
 
-export interface IPlace {
+interface IPlace {
   lat: number;
   lng: number;
 }
@@ -15,7 +16,7 @@ export interface IPlacedPhoto extends Omit<IPhoto, keyof IPlace>, IPlace {
 }
 
 /** In degrees, as a map view takes it. */
-interface IRegion {
+export interface IRegion {
   latitude: number;
   longitude: number;
   latitudeDelta: number;
@@ -23,7 +24,7 @@ interface IRegion {
 }
 
 /** Photos that share a pin, which stands where one of them was taken. */
-interface IPin {
+export interface IPin {
   anchor: IPlacedPhoto;
   /** In time order. */
   photos: IPlacedPhoto[];
@@ -37,6 +38,9 @@ interface IPlot {
 const METRES_PER_DEGREE = 111_195;
 /** About 200 m, so that a single spot does not zoom in without end. */
 const LEAST_SPAN = 0.002;
+/** The foot of the map is kept for its scale, and on iOS for Apple's notice. */
+export const MAP_FOOT = 24;
+const MARGIN = TOUCH_TARGET / 2 + 4;
 
 /** Into −180 up to 180. */
 const wrapLongitude = (degrees: number): number => ((((degrees + 180) % 360) + 360) % 360) - 180;
@@ -48,6 +52,11 @@ export const getPlacedPhotos = (photos: IPhoto[]): IPlacedPhoto[] =>
   photos.flatMap(({ lat, lng, ...photo }, index) =>
     lat === null || lng === null ? [] : [{ ...photo, lat, lng, position: index + 1 }]
   );
+
+/** The photo itself, if it has a place. */
+export const getNearestInTime = (photos: IPlacedPhoto[], photo: IPhoto): IPlacedPhoto | undefined =>
+  photos.find(({ id }) => id === photo.id) ??
+  minBy(photos, ({ takenAt }) => Math.abs(Date.parse(takenAt) - Date.parse(photo.takenAt)));
 
 /** The smallest region around some places. It goes round the globe the short way. */
 export const getRegion = (places: IPlace[]): IRegion => {
@@ -73,12 +82,13 @@ export const widenRegion = (region: IRegion, factor: number): IRegion => ({
   longitudeDelta: Math.min(region.longitudeDelta * factor, 360)
 });
 
-/** Fits a region into a box, north up, with one scale both ways at its middle latitude. */
-export const createPlot = (region: IRegion, box: ISize, margin: number): IPlot => {
+/** Fits a region into a map, north up, with one scale both ways at its middle latitude. */
+export const createPlot = (region: IRegion, size: ISize): IPlot => {
+  const box = { width: size.width, height: size.height - MAP_FOOT };
   const squeeze = getSqueeze(region.latitude);
   const pointsPerDegree = Math.min(
-    (box.width - 2 * margin) / (region.longitudeDelta * squeeze),
-    (box.height - 2 * margin) / region.latitudeDelta
+    (box.width - 2 * MARGIN) / (region.longitudeDelta * squeeze),
+    (box.height - 2 * MARGIN) / region.latitudeDelta
   );
   return {
     metresPerPoint: METRES_PER_DEGREE / pointsPerDegree,
@@ -100,10 +110,12 @@ const getDistance = (a: IPlace, b: IPlace): number =>
   Math.hypot(a.lat - b.lat, wrapLongitude(a.lng - b.lng) * getSqueeze(a.lat));
 
 /** A photo whose own pin would cover another joins the nearest, even one from later in the day. */
-export const getPins = (
-  photos: IPlacedPhoto[],
-  areClose: (a: IPlace, b: IPlace) => boolean
-): IPin[] => {
+export const getPins = (photos: IPlacedPhoto[], size: ISize): IPin[] => {
+  const { getPoint } = createPlot(getRegion(photos), size);
+  const areClose = (a: IPlace, b: IPlace): boolean => {
+    const [here, there] = [getPoint(a), getPoint(b)];
+    return Math.max(Math.abs(here.x - there.x), Math.abs(here.y - there.y)) < TOUCH_TARGET;
+  };
   const pins: IPin[] = [];
   for (const photo of photos) {
     if (!pins.some(({ anchor }) => areClose(anchor, photo)))

@@ -36,6 +36,38 @@ test('a pin or a row shows its photo, and photos at one spot take turns', async 
   expect(getShownId()).toBe('island');
 });
 
+test('a shared pin opens out, until all pins or a photo from elsewhere are asked for', async () => {
+  await openMap([
+    { id: 'palace', lat: 37.5796, lng: 126.977 },
+    { id: 'river', lat: 37.5284, lng: 126.9341 },
+    { id: 'peak', lat: 33.4581, lng: 126.9425 },
+    { id: 'beach', lat: 33.394, lng: 126.8 }
+  ]);
+  const getPins = () => screen.getAllByTestId('map-pin').map((pin) => pin.props.accessibilityLabel);
+  const tap = async (label) => fireEvent.press(await screen.findByLabelText(label));
+  const wholeDay = ['Pin of photos 1, 2', 'Pin of photos 3, 4'];
+
+  await tap(wholeDay[1]);
+  expect([getShownId(), getPins()]).toEqual(['peak', ['Pin of photo 3', 'Pin of photo 4']]);
+  if (Platform.OS === 'ios')
+    expect(screen.getByTestId('map-view').props.region.latitude).toBeCloseTo(33.43);
+  await tap('Pin of photo 4');
+  expect([getShownId(), getPins().length]).toEqual(['beach', 2]);
+  await tap(/^Photo 2, /);
+  expect(getPins()).toEqual(wholeDay);
+
+  await tap(wholeDay[0]);
+  expect([getShownId(), getPins()]).toEqual(['river', ['Pin of photo 1', 'Pin of photo 2']]);
+  fireEvent.press(screen.getByTestId('map-whole-day'));
+  expect(getPins()).toEqual(wholeDay);
+  expect(screen.queryByTestId('map-whole-day')).toBeNull();
+});
+
+test('a photo without a place gives way to the nearest in time', async () => {
+  await openMap([...PHOTOS, { id: 'last' }], '?photoId=last');
+  expect(await screen.findByTestId('map-photo-second')).toBeOnTheScreen();
+});
+
 test('a day without locations says so', async () => {
   await openMap([{}]);
   expect(await screen.findByText('No locations for this day')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 if (Platform.OS === 'android') throw new Error('API key not found');
 
 const MapView = (props) => {
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = props.initialRegion;
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = props.region;
   const isValid =
     Math.abs(latitude) <= 90 &&
     Math.abs(longitude) <= 180 &&

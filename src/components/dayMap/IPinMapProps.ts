@@ -1,9 +1,10 @@
-import type { IPlacedPhoto } from '@/utils/mapUtils';
+import type { IPin, IPlacedPhoto, IRegion } from '@/utils/mapUtils';
 import type { ISize } from '@/utils/photoUtils';
 
 export interface IPinMapProps {
-  photos: IPlacedPhoto[];
+  region: IRegion;
+  pins: IPin[];
   shown: IPlacedPhoto;
   size: ISize;
-  onShow: (photo: IPlacedPhoto) => void;
+  onPressPin: (pin: IPin) => void;
 }

@@ -5,40 +5,21 @@ import Tappable from '@/components/buttons/Tappable';
 import AppText from '@/components/text/AppText';
 import { TOUCH_TARGET } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
-import {
-  createPlot,
-  getNextOnPin,
-  getPins,
-  getRegion,
-  getRoundDistance,
-  type IPlace
-} from '@/utils/mapUtils';
+import { createPlot, getRoundDistance, MAP_FOOT } from '@/utils/mapUtils';
 
 import type { IPinMapProps } from './IPinMapProps';
 import PinHead from './parts/PinHead';
 
-const SCALE_HEIGHT = 24;
-const MARGIN = TOUCH_TARGET / 2 + 4;
-
 const words = WORDING.dayMap;
 
 /** Pins on a plain plot with a scale bar. Android's own map would need a key. */
-const PinMap = ({ photos, shown, size, onShow }: IPinMapProps): ReactElement => {
-  const { getPoint, metresPerPoint } = createPlot(
-    getRegion(photos),
-    { width: size.width, height: size.height - SCALE_HEIGHT },
-    MARGIN
-  );
+const PinMap = ({ region, pins, shown, size, onPressPin }: IPinMapProps): ReactElement => {
+  const { getPoint, metresPerPoint } = createPlot(region, size);
   const distance = getRoundDistance((metresPerPoint * size.width) / 3);
-
-  const areClose = (a: IPlace, b: IPlace): boolean => {
-    const [here, there] = [getPoint(a), getPoint(b)];
-    return Math.max(Math.abs(here.x - there.x), Math.abs(here.y - there.y)) < TOUCH_TARGET;
-  };
 
   return (
     <View testID="map-plot" style={size}>
-      {getPins(photos, areClose).map((pin) => {
+      {pins.map((pin) => {
         const { x, y } = getPoint(pin.anchor);
         return (
           <Tappable
@@ -48,7 +29,7 @@ const PinMap = ({ photos, shown, size, onShow }: IPinMapProps): ReactElement => 
             aria-label={words.pin(pin.photos.map(({ position }) => position))}
             className="absolute h-11 w-11 items-center justify-center"
             style={{ left: x - TOUCH_TARGET / 2, top: y - TOUCH_TARGET / 2 }}
-            onPress={() => onShow(getNextOnPin(pin, shown))}
+            onPress={() => onPressPin(pin)}
           >
             <PinHead photos={pin.photos} shown={shown} />
           </Tappable>
@@ -56,7 +37,7 @@ const PinMap = ({ photos, shown, size, onShow }: IPinMapProps): ReactElement => 
       })}
       <View
         className="absolute inset-x-3 bottom-0 flex-row items-center gap-2"
-        style={{ height: SCALE_HEIGHT }}
+        style={{ height: MAP_FOOT }}
       >
         <View
           testID="map-scale"

@@ -5,12 +5,20 @@ import RowGroup from '@/components/views/RowGroup';
 import useColumnWidth from '@/hooks/useColumnWidth';
 import { GUTTER } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
-import type { IPlacedPhoto } from '@/utils/mapUtils';
+import { getNextOnPin, getPins, getRegion, type IPin, type IPlacedPhoto } from '@/utils/mapUtils';
 
-import type { IPinMapProps } from './IPinMapProps';
 import PinMap from './PinMap';
 import PlaceRow from './PlaceRow';
 import ShownPhoto from './ShownPhoto';
+
+interface IPlacesViewProps {
+  photos: IPlacedPhoto[];
+  /** Those that the map shows. */
+  inView: IPlacedPhoto[];
+  shown: IPlacedPhoto;
+  onShow: (photo: IPlacedPhoto) => void;
+  onOpen: (photos: IPlacedPhoto[]) => void;
+}
 
 // Shares of the window's height. Both stay in view while the list scrolls in what is left.
 const MAP_SHARE = 0.3;
@@ -18,13 +26,19 @@ const PHOTO_SHARE = 0.26;
 const BORDER = 1;
 
 /** The map and the shown photo, over a list that brings a tapped pin's row into view. */
-const PlacesView = ({ photos, shown, onShow }: Omit<IPinMapProps, 'size'>): ReactElement => {
+const PlacesView = ({ photos, inView, shown, onShow, onOpen }: IPlacesViewProps): ReactElement => {
   const width = useColumnWidth() - 2 * (GUTTER + BORDER);
   const { height } = useWindowDimensions();
   const list = useRef<ScrollView>(null);
   const rowTops = useRef(new Map<string, number>());
 
-  const handlePin = (photo: IPlacedPhoto): void => {
+  const size = { width, height: height * MAP_SHARE };
+
+  // A shared pin opens out. Photos that no scale would part take turns.
+  const handlePressPin = (pin: IPin): void => {
+    const canOpen = getPins(pin.photos, size).length > 1;
+    if (canOpen) onOpen(pin.photos);
+    const photo = canOpen && pin.photos.includes(shown) ? shown : getNextOnPin(pin, shown);
     onShow(photo);
     list.current?.scrollTo({ y: rowTops.current.get(photo.id), animated: false });
   };
@@ -39,10 +53,11 @@ const PlacesView = ({ photos, shown, onShow }: Omit<IPinMapProps, 'size'>): Reac
       <View className="px-4 pb-3">
         <RowGroup>
           <PinMap
-            photos={photos}
+            region={getRegion(inView)}
+            pins={getPins(inView, size)}
             shown={shown}
-            size={{ width, height: height * MAP_SHARE }}
-            onShow={handlePin}
+            size={size}
+            onPressPin={handlePressPin}
           />
           <ShownPhoto photo={shown} height={height * PHOTO_SHARE} />
         </RowGroup>

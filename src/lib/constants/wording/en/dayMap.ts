@@ -7,6 +7,7 @@ export const dayMap = {
     positions.length === 1
       ? `Pin of photo ${positions[0]}`
       : `Pin of photos ${positions.join(', ')}`,
+  wholeDay: 'All pins',
   north: 'N ↑',
   distance: (metres: number): string => (metres < 1000 ? `${metres} m` : `${metres / 1000} km`)
 };
