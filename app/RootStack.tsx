@@ -22,6 +22,7 @@ import {
   PhotoModal,
   PurchaseModal,
   ReaderPage,
+  RemovedPage,
   ResultPage,
   ShareDayPage,
   ShareWeekPage
@@ -114,6 +115,7 @@ const RootStack = (): ReactElement => {
       <Stack.Screen name="Envelope" component={EnvelopePage} getId={getWeekScreenId} />
       <Stack.Screen name="Result" component={ResultPage} getId={getWeekScreenId} />
       <Stack.Screen name="ShareWeek" component={ShareWeekPage} getId={getWeekScreenId} />
+      <Stack.Screen name="Removed" component={RemovedPage} />
       <Stack.Group screenOptions={SHEET}>
         <Stack.Screen name="Find" component={FindModal} />
         <Stack.Screen name="Numbers" component={NumbersModal} getId={getWeekScreenId} />

@@ -11,6 +11,7 @@ export const OpeningStage = createLateScreen(
 export const ReaderPage = createLateScreen(() => import('./pages/ReaderPage'));
 export const DayMapPage = createLateScreen(() => import('./pages/DayMapPage'));
 export const EnvelopePage = createLateScreen(() => import('./pages/EnvelopePage'));
+export const RemovedPage = createLateScreen(() => import('./pages/RemovedPage'));
 export const ResultPage = createLateScreen(() => import('./pages/ResultPage'));
 export const ShareDayPage = createLateScreen(() => import('./pages/ShareDayPage'));
 export const ShareWeekPage = createLateScreen(() => import('./pages/ShareWeekPage'));

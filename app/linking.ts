@@ -47,6 +47,7 @@ export const LINKING: LinkingOptions<TRoutes> = {
       Photo: { path: 'read/:date/:photoId', parse: { at: Number } },
       DayMap: 'map/:date',
       Envelope: 'envelope/:weekId',
+      Removed: 'removed',
       Find: 'find',
       Numbers: 'numbers/:weekId',
       Result: 'result/:weekId',

@@ -8,6 +8,7 @@ import { scrubJournal } from '@/storage/draftJournal';
 import { isOutOfSpace, mayBeOutOfSpace, SpaceError } from '@/utils/errorUtils';
 
 import { storeJournal } from './autosave';
+import { eraseExpired } from './eraseRemoved';
 import { deleteLooseCopies, tidyUp, withRoom } from './housekeeping';
 import { sweepPhotoFiles } from './photoStore';
 import { type IServices, openServices } from './services';
@@ -52,10 +53,11 @@ export const closeDiary = async (device: TDevice): Promise<void> => {
   await services?.database.close();
 };
 
-/** Deletes what earlier runs left, such as the photos of a day whose Undo a kill cut short. */
+/** Deletes what earlier runs left, and what has had its time in Recently removed. */
 export const sweepLeftovers = async (services: IServices): Promise<void> => {
   await deleteLooseCopies(services);
   await tidyUp(() => storeJournal(services).then(scrubJournal));
+  await tidyUp(() => eraseExpired(services));
   await tidyUp(() => sweepPhotoFiles(services));
   await tidyUp(services.device.photoFiles.sweep);
   await tidyUp(spareRoom.setAside);

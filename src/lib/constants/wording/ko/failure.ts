@@ -23,57 +23,5 @@ export const failure: typeof english = {
     questionNote:
       '일기장 파일과 사진은 이 기기에 그대로 남고, 설정에서 언제든 저장할 수 있어요. 앱은 빈 일기장으로 열리고, 첫 화면에서 백업을 복원할 수 있어요.',
     setAside: '보관하고 계속하기'
-  },
-
-  records: {
-    entries: (day) => `${day} 일기`,
-    photos: (time) => `${time} 사진`,
-    drafts: (day) => `${day} 임시 저장`,
-    weeks: (day) => `${day}부터 한 주`,
-    drawResults: (day) => `${day}부터 한 주의 결과`,
-    purchases: (day) => `${day}부터 한 주의 구매 기록`
-  },
-  parts: {
-    entries: '일기',
-    photos: '사진',
-    drafts: '임시 저장',
-    weeks: '주간 기록',
-    drawResults: '결과',
-    purchases: '구매 기록',
-    settings: '설정',
-    files: '사진 파일 목록',
-    exportedAt: '내보낸 날짜',
-    schemaVersion: '파일 버전'
-  },
-  nth: (part, place) => `${place}번째 ${part}`,
-
-  fields: {
-    date: '날짜',
-    time: '시각',
-    writing: '글',
-    ball: '공',
-    photo: '사진',
-    caption: '사진 설명',
-    place: '위치',
-    numbers: '번호',
-    amount: '수량이나 금액'
-  },
-  faults: {
-    invalid: '빠졌거나 잘못된 내용이 있어요',
-    invalidField: (field) => `${field} 항목이 없거나 잘못됐어요`,
-    notSunday: '한 주가 일요일에 시작하지 않아요',
-    tooLong: (limit) => `${limit.toLocaleString('en-US')}자를 넘어요`,
-    blank: '글이 비어 있어요',
-    repeatedNumber: '같은 번호가 두 번 있어요',
-    repeated: '두 번 들어 있어요',
-    repeatedPhoto: '같은 사진이 두 번 있어요',
-    repeatedBall: (ball) => `${ball}번 공이 두 번 있어요`,
-    wrongWeek: '주나 요일이 날짜와 맞지 않아요',
-    covers: '표지 사진은 꼭 한 장이어야 해요',
-    tooManyPhotos: (limit) => `사진이 ${limit}장을 넘어요`,
-    orphanPhoto: '연결된 일기가 없어요',
-    wrongFile: '다른 사진의 파일을 가리켜요',
-    orphanOfWeek: '그 주의 기록이 없어요',
-    wrongLine: '번호가 그 주의 공과 달라요'
   }
 };
