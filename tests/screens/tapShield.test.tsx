@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'jotai';
+import { Keyboard, TextInput } from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
 import TapShield from '@/components/buttons/TapShield';
+import useFieldShield from '@/hooks/useFieldShield';
 import useFinalControl from '@/hooks/useFinalControl';
 
 const onPress = jest.fn();
@@ -17,12 +19,15 @@ const FinalControl = () => {
   return <Tappable testID="final" onPress={onPress} />;
 };
 
+const Field = () => <TextInput testID="field" onPress={useFieldShield()} />;
+
 const Controls = ({ hasFinal = false, hasSheet = false }) => (
   <Provider>
     <Tappable testID="opener" />
     <Tappable testID="arrived" onPress={onPress} />
     <Tappable testID="arrow" isRepeatable onPress={onPress} />
     <Tappable testID="choice" role="checkbox" onPress={onPress} />
+    <Field />
     {hasFinal && <FinalControl />}
     {hasSheet && <TapShield />}
     <TapShield />
@@ -84,6 +89,22 @@ test.each([
     wait(100);
     tap('final', 110, 590);
     expect(onPress).toHaveBeenCalledTimes(1);
+  }
+);
+
+test.each([
+  [false, 0],
+  [true, 1]
+])(
+  'a tap on a field is shielded only if it raises the keyboard (up already: %s)',
+  (isUp, presses) => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isUp);
+    screen.rerender(<Controls hasFinal />);
+    tap('field', 100, 450);
+    wait(475);
+    tap('final', 100, 450);
+
+    expect(onPress).toHaveBeenCalledTimes(presses);
   }
 );
 
