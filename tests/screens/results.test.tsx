@@ -318,7 +318,7 @@ test('Stats sums up 520 weeks, and charts them a page at a time', async () => {
   expect(await screen.findByTestId('stats-best')).toHaveTextContent('4');
   expect(screen.getByTestId('stats-rank')).toHaveTextContent('4th prize');
   expect(screen.getByTestId('stats-net')).toHaveTextContent('Not logged');
-  expect(getLabels(screen.getAllByTestId('stats-number'))).toEqual([
+  expect(getLabels(await screen.findAllByTestId('stats-number'))).toEqual([
     '28 matched 520 times',
     '7 matched 7 times',
     '34 matched 6 times',
@@ -333,7 +333,7 @@ test('Stats sums up 520 weeks, and charts them a page at a time', async () => {
   await press('stats-earlier');
   expect(await screen.findByLabelText('Oct 17, 2026: 1 match')).toBeOnTheScreen();
   await press('stats-all-wins');
-  expect(screen.getAllByText(/\d\sNot logged$/)).toHaveLength(7);
+  await waitFor(() => expect(screen.getAllByText(/\d\sNot logged$/)).toHaveLength(7));
 });
 
 test('the address of an undelivered result or a future purchase says why not', async () => {

@@ -84,14 +84,14 @@ export const editor: typeof english = {
   arrival: {
     ballOf: (day) => `${day} 공`,
     count: (count) => `공 ${count}개`,
-    noLine: '한 줄은 못 채웠지만 공은 남아요.\n일요일부터 새로 모아요.',
+    noLine: '이번 주 봉투는 없지만 공은 남아요.\n일요일부터 새로 모아요.',
     sixth: '여섯 번째 공',
     sixNumbers: '번호 6개가 다 모였어요.\n토요일 일기까지 쓰면 봉투가 와요.',
     seeNumbers: '이번 주 내 번호 보기',
     seventh: '일곱 번째 공',
-    envelopeToday: '한 줄을 다 채웠어요.\n봉투는 오늘 21:00에 와요.',
-    envelopeComing: '한 줄을 다 채웠어요.\n봉투는 토요일 21:00에 와요.',
-    envelopeHere: '한 줄을 다 채웠어요.\n봉투가 도착했어요.',
+    envelopeToday: '일주일을 다 채웠어요.\n봉투는 오늘 밤 9시에 와요.',
+    envelopeComing: '일주일을 다 채웠어요.\n봉투는 토요일 밤 9시에 와요.',
+    envelopeHere: '일주일을 다 채웠어요.\n봉투가 도착했어요.',
     openEnvelope: '봉투 열기',
     tapToContinue: '화면을 누르면 넘어가요'
   }

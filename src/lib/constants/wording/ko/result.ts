@@ -24,10 +24,10 @@ export const result: typeof english = {
 
   whyNot: {
     open: '일기 7일 치를 다 쓰고 봉투가 오면 당첨 여부를 확인할 수 있어요.',
-    complete: '토요일 21:00에 봉투가 오면 당첨 여부를 확인할 수 있어요.',
+    complete: '토요일 밤 9시에 봉투가 오면 당첨 여부를 확인할 수 있어요.',
     incomplete: '일기를 못 쓴 날이 있는 주라서 당첨 여부를 확인할 수 없어요.'
   },
-  withdrawn: '일기를 삭제해서 번호 한 줄에 빈자리가 생겼어요. 결과는 확인했을 때 그대로예요.',
+  withdrawn: '삭제한 일기가 있어서 공이 빠진 주예요. 결과는 확인했을 때 그대로예요.',
 
   rank: (rank) => (rank === null ? '낙첨' : `${rank}등`),
   matches: (count) => `${count}개 일치`,
