@@ -31,11 +31,12 @@ const BottomSheet = ({ ref, backdropComponent: Backdrop, onClose, children, ...p
   if (enableDynamicSizing && topInset + maxDynamicContentSize >= Dimensions.get('window').height)
     throw new Error('A sheet that can grow to fill its frame is left behind as the phone turns');
   const [index, setIndex] = useState(0);
-  const sheet = { close: index < 0 ? ignore : onClose, snapToIndex: setIndex };
+  const animatedIndex = { get: () => index };
+  const sheet = { close: index < 0 ? ignore : onClose, snapToIndex: setIndex, animatedIndex };
   useImperativeHandle(ref, () => sheet);
   return (
     <SheetContext value={sheet}>
-      <Backdrop animatedIndex={{ get: () => index }} />
+      <Backdrop animatedIndex={animatedIndex} />
       {/* A test fires `stall` for a slide that ends out of sight without `onClose`. */}
       <View aria-hidden={index < 0} onStall={() => setIndex(-1)}>
         {children}
