@@ -11,11 +11,10 @@ import {
   slidesAtom,
   turnAtom
 } from '@/atoms/readerAtoms';
-import { SWIPE_HEADER_HEIGHT } from '@/lib/constants/reader';
 import { addDays, getSaturday, getWeekId } from '@/utils/dateUtils';
 import { getPanRanges, getSettlingPage, zoomAround } from '@/utils/motionUtils';
 import { carryOffset } from '@/utils/reader/carryUtils';
-import { getPageLayout, getSwipeLayout } from '@/utils/reader/photoLayout';
+import { getHeaderBottom, getPageLayout, getSwipeLayout } from '@/utils/reader/photoLayout';
 import { getStartMode, getStartPosition } from '@/utils/reader/startUtils';
 import { createPages, findPlace, getPageStart } from '@/utils/reader/windowUtils';
 import { carryZoom, getMaxScale, getZoomAt } from '@/utils/reader/zoomUtils';
@@ -211,7 +210,7 @@ describe('a swiped photo', () => {
       fc.property(photos, screens, (photo, screen) => {
         const { height, tuck } = getSwipeLayout(photo, screen);
         const top = (screen.height - height * tuck.scale) / 2 + tuck.y;
-        expect(top).toBeGreaterThan(screen.top + SWIPE_HEADER_HEIGHT - 0.01);
+        expect(top).toBeGreaterThan(getHeaderBottom(screen) - 0.01);
         expect(top + height * tuck.scale).toBeLessThan(screen.height - screen.bottom - 43);
         expect(height * tuck.scale).toBeGreaterThan(Math.min(height, screen.height * 0.6) - 0.01);
       })

@@ -3,7 +3,6 @@ import { THEMES } from './themes';
 
 /** The progress bar begins where the header's buttons end. */
 export const PROGRESS_TOP = (BAR_HEIGHT + TOUCH_TARGET) / 2;
-export const SWIPE_HEADER_HEIGHT = PROGRESS_TOP + TOUCH_TARGET;
 export const TEXT_MARGIN = 24;
 /** Around swipe mode's paper. */
 export const SHEET_MARGIN = 10;

@@ -1,5 +1,5 @@
 import { BAR_HEIGHT, TOUCH_TARGET } from '@/lib/constants/layout';
-import { SHEET_MARGIN, SWIPE_HEADER_HEIGHT, TEXT_MARGIN } from '@/lib/constants/reader';
+import { PROGRESS_TOP, SHEET_MARGIN } from '@/lib/constants/reader';
 import { TYPE_SCALE } from '@/lib/constants/typeScale';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 import type { IPosition } from '@/lib/types/reader/IPosition';
@@ -8,8 +8,8 @@ import { clampTo, type IZoom } from '@/utils/motionUtils';
 import { getFittedSize, type ISize } from '@/utils/photoUtils';
 import { isBlank } from '@/utils/textUtils';
 
-import { getLeadHeight, getPhotoSize, type IRowSpace } from './continuous/rowSizes';
-import { getTextWidth, LEAD_LINES } from './paragraphUtils';
+import { getLeadHeight, getPhotoSize, guessText, type IRowSpace } from './continuous/rowSizes';
+import { LEAD_LINES } from './paragraphUtils';
 
 /** The reader's size, and what the system's bars and the notch take of it. */
 export interface IScreen extends ISize {
@@ -43,11 +43,11 @@ export const isLongPicture = ({ width, height }: ISize): boolean =>
 export const getFoldedLines = (screen: ISize): number => (screen.height < 700 ? 2 : 3);
 
 /** The most that writing takes from its photo on an upright screen. Longer writing scrolls. */
-export const getWritingRoom = (screen: ISize): number => screen.height / 2 - 130;
+export const getWritingRoom = (screen: ISize): number => screen.height / 2 - 136;
 
 /** Where swipe mode's header ends. Its progress bar has a row of its own, unless it is sideways. */
 export const getHeaderBottom = (screen: IScreen): number =>
-  screen.top + (isSideways(screen) ? BAR_HEIGHT : SWIPE_HEADER_HEIGHT);
+  screen.top + (isSideways(screen) ? BAR_HEIGHT : PROGRESS_TOP + TOUCH_TARGET);
 
 // At the usual text size. Larger text rises over the photo, and so can never squeeze it away.
 const guessTextHeight = (
@@ -55,23 +55,17 @@ const guessTextHeight = (
   role: 'prose' | 'caption',
   screen: ISize,
   mostLines: number = Infinity
-): number => {
-  const { size, leading } = TYPE_SCALE[role];
-  const inALine = (screen.width - 2 * (SHEET_MARGIN + TEXT_MARGIN)) / (size / 2);
-  const lines = text.split('\n').map((line) => Math.ceil((getTextWidth(line) || 1) / inALine));
-  return (
-    leading *
-    Math.min(
-      mostLines,
-      lines.reduce((sum, count) => sum + count)
-    )
+): number =>
+  Math.min(
+    guessText(text, role, { ...screen, textScale: 1 }),
+    mostLines * TYPE_SCALE[role].leading
   );
-};
 
 const guessWordsHeight = ({ day, number, hasWriting }: IPhotoPage, screen: ISize): number => {
   if (number > 0) return 0;
-  if (!hasWriting) return SLIP_PADDING + guessTextHeight(day.body, 'caption', screen, LEAD_LINES);
-  const writing = guessTextHeight(day.body.trim(), 'prose', screen) + WRITING_END;
+  const slip = { ...screen, width: screen.width - 2 * SHEET_MARGIN };
+  if (!hasWriting) return SLIP_PADDING + guessTextHeight(day.body, 'caption', slip, LEAD_LINES);
+  const writing = guessTextHeight(day.body.trim(), 'prose', slip) + WRITING_END;
   return SLIP_PADDING + Math.min(writing, getWritingRoom(screen)) + TOUCH_TARGET;
 };
 
