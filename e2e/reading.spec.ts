@@ -222,6 +222,7 @@ test('a long screenshot enlarges from its top, and a double tap on Close leaves 
   await fingers.tap(CENTER);
   const zoom = page.getByTestId('reader-zoom');
 
+  await zoom.getByText('Show whole').tap();
   await zoom.getByText('Enlarge').tap();
   await expect(zoom.getByText('Show whole')).toBeAttached();
   expect(await getRestingBox(getPhoto(zoom, SUNDAY, 0))).toMatchObject({

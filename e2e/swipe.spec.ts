@@ -1,6 +1,7 @@
 import {
   CENTER,
   createDays,
+  createProse,
   deleteDayInView,
   DIARY,
   expectChrome,
@@ -60,7 +61,7 @@ test('the page follows the finger, turns on a flick or an edge tap, and reads on
   await expectHeader(page, 'Dec 6', 'Writing');
 
   for (let turn = 0; turn < 7; turn++) await flickOn(fingers);
-  await expectHeader(page, 'Jan 4', 'Writing', '41');
+  await expectHeader(page, 'Jan 4', 'Photo 1 of 1', '41');
   await expect(page.getByText('The diary ends here')).toBeInViewport();
 });
 
@@ -69,7 +70,7 @@ test('thirty rapid swipes turn thirty pages, and a page can be caught in flight'
   page,
   fingers
 }) => {
-  const days = createDays(20);
+  const days = createDays(20, { body: createProse(3) });
   await open(app, page, { days }, days[0].date);
 
   for (let turn = 0; turn < 30; turn++) await flickOn(fingers);

@@ -42,8 +42,11 @@ export const isLongPicture = ({ width, height }: ISize): boolean =>
 
 export const getFoldedLines = (screen: ISize): number => (screen.height < 700 ? 2 : 3);
 
-/** The most that writing takes from its photo on an upright screen. Longer writing scrolls. */
-export const getWritingRoom = (screen: ISize): number => screen.height / 2 - 136;
+/** The most that writing takes from its photo, upright. It ends mid-line, to show that it scrolls. */
+export const getWritingRoom = (screen: ISize): number => {
+  const { leading } = TYPE_SCALE.prose;
+  return (Math.floor(screen.height / 2 / leading) - 4.5) * leading;
+};
 
 /** Where swipe mode's header ends. Its progress bar has a row of its own, unless it is sideways. */
 export const getHeaderBottom = (screen: IScreen): number =>
@@ -96,10 +99,10 @@ export const getSwipeLayout = (
   return { ...full, tuck: { scale: height / full.height, x: 0, y: center - screen.height / 2 } };
 };
 
-/** A day's first photo also makes room for its words. Sideways, whole writing takes the right half. */
+/** A day's first photo also makes room for its words. Sideways they take the right half. */
 export const getPageLayout = (page: IPhotoPage, screen: IScreen): IPhotoLayout => {
   const layout = getSwipeLayout(page.photo, screen, guessWordsHeight(page, screen));
-  if (!page.hasWriting || !isSideways(screen)) return layout;
+  if (page.number > 0 || !isSideways(screen)) return layout;
   const top = getHeaderBottom(screen);
   const half = { width: screen.width / 2 - screen.side, height: screen.height - top };
   const scale = getFittedSize(layout, half).width / layout.width;

@@ -20,13 +20,14 @@ interface ICloseSlideProps {
   index: number;
 }
 
+const CARD = { isCard: true, paperHeight: Infinity };
 const CENTERED = { flex: 1, alignItems: 'center', justifyContent: 'center' } as const;
 
 /** The week's close, as a card that turns and is pulled down like a photo. */
 const CloseSlide = ({ page, pager, index }: ICloseSlideProps): ReactElement => {
   const { paper } = useReaderThemes();
   const { top, width } = useReaderScreen();
-  const handleLayout = usePageFrame(pager, index, true);
+  const handleLayout = usePageFrame(pager, index, CARD);
 
   const edge = width * EDGE_SHARE - Math.max(0, width - MAX_COLUMN_WIDTH) / 2;
   const { growth, pull } = pager.transition;

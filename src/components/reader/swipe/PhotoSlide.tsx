@@ -16,7 +16,14 @@ import { SWIPE_VEIL } from '@/lib/constants/reader';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { describePhoto } from '@/utils/reader/pageNames';
-import { getFoldedLines, getHeaderBottom, getPageLayout, getSwipeLayout, isLongPicture, isSideways } from '@/utils/reader/photoLayout';
+import {
+  getFoldedLines,
+  getHeaderBottom,
+  getPageLayout,
+  getSwipeLayout,
+  isLongPicture,
+  isSideways
+} from '@/utils/reader/photoLayout';
 import { isBlank } from '@/utils/textUtils';
 
 import Caption from './Caption';
@@ -34,7 +41,13 @@ interface IPhotoSlideProps {
 const words = WORDING.reader;
 
 /** A photo, whole, with its details directly under it. What has no room there rises over it. */
-const PhotoSlide = ({ page, pager, index, isEnlarged, children }: IPhotoSlideProps): ReactElement => {
+const PhotoSlide = ({
+  page,
+  pager,
+  index,
+  isEnlarged,
+  children
+}: IPhotoSlideProps): ReactElement => {
   const screen = useReaderScreen();
   const handleLayout = usePageFrame(pager, index);
 
@@ -46,7 +59,7 @@ const PhotoSlide = ({ page, pager, index, isEnlarged, children }: IPhotoSlidePro
   const zoomDetail = isOversize ? 'closeUp' : 'all';
   const layout = children ? getPageLayout(page, screen) : getSwipeLayout(photo, screen);
   const photoBottom = (screen.height + layout.height * layout.tuck.scale) / 2 + layout.tuck.y;
-  const isBeside = !!children && page.hasWriting && isSideways(screen);
+  const isBeside = !!children && isSideways(screen);
 
   useEffect(() => scheduleOnUI(placePhoto, pager, index, layout), [pager, index, layout]);
 
@@ -77,31 +90,26 @@ const PhotoSlide = ({ page, pager, index, isEnlarged, children }: IPhotoSlidePro
           onLayout={handleLayout}
         >
           <View className="shrink px-4">
-          {!isBlank(photo.caption) && (
-            <Caption text={photo.caption} lines={getFoldedLines(screen)} />
-          )}
-          <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-            <PhotoFacts date={page.day.date} photo={photo} />
-            {isLongPicture(photo) && (
-              <Tappable
-                testID="reader-enlarge"
-                className="min-h-11 min-w-11 justify-center"
-                // From the top left corner, where a long picture begins.
-                onPress={() => scheduleOnUI(toggleZoom, pager, 0, 0)}
-              >
-                <AppText variant="strong" maxScale={1.5}>
-                  {isEnlarged ? words.showWhole : words.enlarge}
-                </AppText>
-              </Tappable>
+            {!isBlank(photo.caption) && (
+              <Caption text={photo.caption} lines={getFoldedLines(screen)} />
             )}
-          </View>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+              <PhotoFacts date={page.day.date} photo={photo} />
+              {isLongPicture(photo) && (
+                <Tappable
+                  testID="reader-enlarge"
+                  className="min-h-11 min-w-11 justify-center"
+                  // From the top left corner, where a long picture begins.
+                  onPress={() => scheduleOnUI(toggleZoom, pager, 0, 0)}
+                >
+                  <AppText variant="strong" maxScale={1.5}>
+                    {isEnlarged ? words.showWhole : words.enlarge}
+                  </AppText>
+                </Tappable>
+              )}
+            </View>
           </View>
           {children}
-          {page.isDiaryStart && (
-            <AppText variant="note" maxScale={1.3} className="px-4">
-              {words.start}
-            </AppText>
-          )}
         </View>
       </ChromeLayer>
     </>

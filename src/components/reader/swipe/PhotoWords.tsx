@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { column } from '@/components/reader/writing/column';
@@ -8,7 +8,7 @@ import Passage from '@/components/reader/writing/Passage';
 import WritingEnd from '@/components/reader/writing/WritingEnd';
 import ThemeScope from '@/components/views/ThemeScope';
 import { turnTo } from '@/hooks/reader/pager/pageMotion';
-import type { IPagerState } from '@/hooks/reader/pager/pagerState';
+import { type IPagerState, setPageFrame } from '@/hooks/reader/pager/pagerState';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import { SHEET_MARGIN } from '@/lib/constants/reader';
@@ -34,8 +34,16 @@ const PhotoWords = ({ page, pager, index }: IPhotoWordsProps): ReactElement => {
 
   const { date, body, photos } = page.day;
 
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scheduleOnUI(setPageFrame, pager, index, { paperHeight: layout.height });
+
   return (
-    <ThemeScope theme={paper} className="shrink rounded-xl bg-surface" style={SLIP}>
+    <ThemeScope
+      theme={paper}
+      className="shrink rounded-xl bg-surface"
+      style={SLIP}
+      onLayout={page.hasWriting ? handleLayout : undefined}
+    >
       {page.hasWriting ? (
         <>
           <ScrollView

@@ -11,7 +11,13 @@ import { showChrome } from '@/hooks/reader/chrome';
 import { getSettlingPage } from '@/utils/motionUtils';
 
 import { dragPages, getPageShift, turnBy, turnTo } from './pageMotion';
-import { getPhotoInView, type IPagerState, isCardInView, type ITouch, NO_TOUCH } from './pagerState';
+import {
+  getFrameInView,
+  getPhotoInView,
+  type IPagerState,
+  type ITouch,
+  NO_TOUCH
+} from './pagerState';
 import { followTap, isOnControls } from './taps';
 import { claimZoom, followPinch, isZoomed, panPhoto, settleZoom, throwPhoto } from './zoomMotion';
 
@@ -48,7 +54,12 @@ const trackFingers = (last: ITouch, [one, other]: TouchData[]): ITouch => {
   };
 };
 
-const chooseAction = (pager: IPagerState, touch: ITouch, isMouse: boolean, canPush: boolean): ITouch['action'] => {
+const chooseAction = (
+  pager: IPagerState,
+  touch: ITouch,
+  isMouse: boolean,
+  canPush: boolean
+): ITouch['action'] => {
   'worklet';
   const [across, down] = [touch.x - touch.startX, touch.y - touch.startY];
   if (Math.hypot(across, down) < SLOP) return 'undecided';
@@ -57,7 +68,7 @@ const chooseAction = (pager: IPagerState, touch: ITouch, isMouse: boolean, canPu
   // A mouse dragged over writing selects it.
   if (Math.abs(across) > Math.abs(down)) return isMouse && !isPhoto ? 'ignored' : 'page';
   if (canPush && !isPhoto) return 'push';
-  const canPull = isPhoto ? !isOnControls(pager, touch) : isCardInView(pager);
+  const canPull = isPhoto ? !isOnControls(pager, touch, 0) : getFrameInView(pager).isCard;
   return canPull && down > 0 ? 'pull' : 'ignored';
 };
 

@@ -8,9 +8,11 @@ import { type IPhotoLayout, type IScreen, UNZOOMED } from '@/utils/reader/photoL
 /** What a gesture must know of a mounted page. */
 export interface IPageFrame {
   photo?: IPhotoLayout;
-  /** The heights between which the page's own controls lie. */
-  controls?: TRange;
-  /** The week's close, which is pulled down like a photo, and turned by a tap on its edge. */
+  /** Where the page's own controls lie, such as its caption. They keep their taps and scrolls. */
+  controls?: { x: number; y: number; height: number };
+  /** How much of the foot of that is paper, whose edges still turn the page. */
+  paperHeight?: number;
+  /** The week's close, which is pulled down like a photo. */
   isCard?: boolean;
 }
 
@@ -73,7 +75,11 @@ export const NO_TOUCH: ITouch = {
   speedY: 0
 };
 
-export const createPagerState = (chrome: IChrome, transition: ITransition, zoom: IZoom = UNZOOMED): IPagerState => ({
+export const createPagerState = (
+  chrome: IChrome,
+  transition: ITransition,
+  zoom: IZoom = UNZOOMED
+): IPagerState => ({
   chrome,
   transition,
   screen: makeMutable({ width: 1, height: 1, top: 0, bottom: 0, side: 0 }),
@@ -101,12 +107,12 @@ export const setPageFrame = (pager: IPagerState, index: number, part: IPageFrame
   pager.frames.set(frames);
 };
 
-export const getPhotoInView = (pager: IPagerState): IPhotoLayout | null => {
+export const getFrameInView = (pager: IPagerState): IPageFrame => {
   'worklet';
-  return pager.frames.get()[pager.target.get()]?.photo ?? null;
+  return pager.frames.get()[pager.target.get()] ?? {};
 };
 
-export const isCardInView = (pager: IPagerState): boolean => {
+export const getPhotoInView = (pager: IPagerState): IPhotoLayout | null => {
   'worklet';
-  return pager.frames.get()[pager.target.get()]?.isCard ?? false;
+  return getFrameInView(pager).photo ?? null;
 };

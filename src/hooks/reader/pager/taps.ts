@@ -2,18 +2,24 @@ import { showChrome } from '@/hooks/reader/chrome';
 import { EDGE_SHARE } from '@/lib/constants/reader';
 
 import { turnBy } from './pageMotion';
-import { type IPagerState, isCardInView, type ITouch } from './pagerState';
+import { getFrameInView, type IPagerState, type ITouch } from './pagerState';
 import { isZoomed, toggleZoom } from './zoomMotion';
 
 const DOUBLE_TAP_MS = 280;
 const DOUBLE_TAP_REACH = 48;
 
-/** Whether a touch began on the page's own controls, such as its caption. */
-export const isOnControls = (pager: IPagerState, { startY }: ITouch): boolean => {
+/** Whether a touch began on the page's own controls, not counting `spared` points at their foot. */
+export const isOnControls = (
+  pager: IPagerState,
+  { startX, startY }: ITouch,
+  spared: number
+): boolean => {
   'worklet';
-  const { photo, controls } = pager.frames.get()[pager.target.get()] ?? {};
-  const isShown = !photo || pager.chrome.isShown.get();
-  return isShown && !!controls && startY > controls[0] && startY < controls[1];
+  const { photo, controls } = getFrameInView(pager);
+  if (!controls || (photo && !pager.chrome.isShown.get())) return false;
+  return (
+    startX > controls.x && startY > controls.y && startY < controls.y + controls.height - spared
+  );
 };
 
 /** An edge turns the page at once. The middle waits to see whether a second tap follows. */
@@ -22,7 +28,8 @@ export const followTap = (pager: IPagerState, touch: ITouch): void => {
   const { startX: x, startY: y, startTime: time } = touch;
   const share = x / pager.screen.get().width;
   const isAtEdge = share < EDGE_SHARE || share > 1 - EDGE_SHARE;
-  if (isOnControls(pager, touch) && !(isAtEdge && isCardInView(pager))) return;
+  const { paperHeight = 0 } = getFrameInView(pager);
+  if (isOnControls(pager, touch, isAtEdge ? paperHeight : 0)) return;
 
   const last = pager.lastTap.get();
   pager.lastTap.set(null);
