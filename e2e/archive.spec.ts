@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
 
 import { importArchive, passWelcome } from '../scripts/driveApp';
 import { readZip, withMethod, writeZip } from '../tests/support/zips';
@@ -20,7 +21,7 @@ const exportArchive = async (page, path) => {
 };
 
 const readArchive = async (path) => {
-  const { 'diary.json': json, ...files } = await readZip(readFileSync(path));
+  const { 'diary.json': json, 'diary.html': _page, ...files } = await readZip(readFileSync(path));
   return { records: { ...JSON.parse(json.toString()), exportedAt: undefined }, files };
 };
 
@@ -93,6 +94,32 @@ test('acceptance check 11: export, delete the app’s data and import restores e
   await expect.poll(() => listTemporaryZips(page)).toEqual([]);
 });
 
+test('an unpacked export reads in a browser without the app', async ({
+  app,
+  page,
+  browser
+}, testInfo) => {
+  const body = '<b>한강</b> &amp; </p>\n둘째 줄';
+  await app.launch({
+    at: NOW,
+    diary: { days: [{ date: '2027-01-05', ball: 7, body }] },
+    path: '/settings'
+  });
+  const zip = testInfo.outputPath('export.zip');
+  await exportArchive(page, zip);
+  mkdirSync(testInfo.outputPath('unpacked', 'photos'), { recursive: true });
+  for (const [name, content] of Object.entries(await readZip(readFileSync(zip)))) {
+    writeFileSync(testInfo.outputPath('unpacked', name), content);
+  }
+
+  const reader = await browser.newPage({ javaScriptEnabled: false });
+  await reader.goto(pathToFileURL(testInfo.outputPath('unpacked', 'diary.html')).href);
+  await expect(reader.getByRole('heading', { name: 'Tuesday, Jan 5, 2027 ball 7' })).toBeVisible();
+  expect(await reader.locator('p').innerText()).toBe(body);
+  await expect(reader.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await reader.close();
+});
+
 test('bad files change nothing and say why, and a zip as people keep it imports', async ({
   app,
   page
@@ -112,7 +139,7 @@ test('bad files change nothing and say why, and a zip as people keep it imports'
   for (const [file, cause] of [
     [await withMethod(bytes, 9), 'compressed in a way that the app cannot read'],
     [await writeZip({ 'backup.zip': bytes }), 'holds another zip'],
-    [await writeZip({ 'diary.json': JSON.stringify(million) }), 'The entries, number 1'],
+    [await writeZip({ 'diary.json': JSON.stringify(million) }), 'An entry cannot be read'],
     [crowded, 'past the limit of 200,000 files'],
     [Buffer.from('Dear diary'), 'not a zip'],
     [bytes.subarray(0, 4000), 'cut short'],

@@ -56,7 +56,7 @@ test('a double tap deletes nothing and undoes nothing, and Undo brings back a lo
   ).toBeVisible();
 });
 
-test('with storage full a day is deleted, Undo outlives the reader, and then the day is gone', async ({
+test('with storage full a day is deleted, brought back and erased', async ({
   app,
   page,
   server
@@ -74,20 +74,27 @@ test('with storage full a day is deleted, Undo outlives the reader, and then the
     )
     .toBeGreaterThan(0);
   const session = await page.context().newCDPSession(page);
-  const { usage } = await session.send('Storage.getUsageAndQuota', { origin: server.url });
-  await session.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: usage });
+  const fillStorage = async () => {
+    const { usage } = await session.send('Storage.getUsageAndQuota', { origin: server.url });
+    await session.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: usage });
+  };
+  await fillStorage();
 
   await slot.click();
   await deleteDay(page);
   await expect(slot).toHaveAccessibleName(/backfillable$/);
+  await fillStorage();
   await page.getByTestId('delete-undo').click();
   await expect(slot).toHaveAccessibleName(/ball 7$/);
 
   await slot.click();
   await deleteDay(page);
-  await expect(page.getByTestId('delete-undo')).toBeVisible();
-  expect(await countPhotos(page)).toBe(2);
-  await page.clock.fastForward(15_000);
-  await expect(page.getByTestId('delete-undo')).toHaveCount(0);
+  await page.getByTestId('delete-dismiss').click();
+  await page.goto('/removed');
+  await page.getByTestId('removed-row').click();
+  await expect(page.getByTestId('removed-photo').locator('img')).toHaveCount(2);
+  await page.getByTestId('removed-erase').click();
+  await page.getByTestId('removed-erase-confirm').click();
+  await expect(page.getByText('Nothing has been removed lately.')).toBeVisible();
   await expect.poll(() => countPhotos(page)).toBe(0);
 });

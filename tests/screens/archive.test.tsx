@@ -7,6 +7,7 @@ import { Directory, getContentUri } from 'expo-file-system';
 import { shareAsync, sharedFiles } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { logPurchase } from '@/operations/logPurchase';
 import { addDays } from '@/utils/dateUtils';
 
 import {
@@ -79,6 +80,28 @@ test('acceptance check 11: export, delete the app’s data and import restores e
   await waitFor(() => expect(reminderScheduler.pending).not.toEqual([]));
   await press('tab-ThisWeek');
   expect(await screen.findByTestId('slot-2027-01-04')).toHaveAccessibleName(/ball 45$/);
+});
+
+test('Keep is offered beside a single purchase, says what it adds, and leaves the settings', async () => {
+  const purchase = { weekId: '2027-01-03', bought: true, tickets: 1, spent: 1000, won: 0 };
+  const { services } = await renderApp({
+    path: 'settings',
+    seed: (fresh) => logPurchase(fresh, purchase)
+  });
+  chooseDocument(ARCHIVE);
+  await press('settings-import');
+  expect(await screen.findByTestId('import-added')).toHaveTextContent(
+    'AddedDec 27, 2026 – Jan 2, 2027; Jan 4, 2027 – Jan 5, 2027'
+  );
+  await press('import-keep');
+  await press('import-done');
+  expect(screen.getByTestId('theme-retail')).toBeChecked();
+  expect((await getState(services)).purchases).toContainEqual(purchase);
+
+  chooseDocument(ARCHIVE);
+  await press('settings-import');
+  expect(await screen.findByTestId('import-nothing')).toBeOnTheScreen();
+  expect(screen.getByTestId('import-keep')).toBeOnTheScreen();
 });
 
 test('backing out, a bad file and a failed switch all leave the diary as it was', async () => {

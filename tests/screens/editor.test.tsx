@@ -9,6 +9,7 @@ import { ALL_DATES } from '@/lib/constants/dates';
 import { getDraft, saveDrafts } from '@/storage/draftsStorage';
 import { getEntriesBetween } from '@/storage/entriesStorage';
 
+import { listRemoved } from '../support/archives';
 import { createPhoto, seedEntry, seedWeek } from '../support/diary';
 import { heldReferences } from '../support/nativeImage';
 import { phone } from '../support/phone';
@@ -195,8 +196,12 @@ test('from Friday into Saturday there is no ball, and the text stays until disca
 
   await press('editor-discard');
   await press('editor-agree');
-  await waitFor(async () => expect(await app.device.photoFiles.list()).toEqual([]));
+  await waitUntilGone('editor-body');
   expect(await getStoredDraft(app, friday)).toBeNull();
+  expect(await listRemoved(app.services)).toMatchObject([
+    { reason: 'discarded', body: 'Too late' }
+  ]);
+  expect(await app.device.photoFiles.list()).toHaveLength(1);
 });
 
 test('the address of a locked day says why, and offers nothing to write in', async () => {
@@ -293,6 +298,33 @@ test('an edit is a draft until it is saved or discarded, and the ball stays', as
   await waitFor(async () =>
     expect(await app.device.photoFiles.list()).toEqual([original.photos[1].fileUri])
   );
+});
+
+test('text that one key wiped comes back by Undo, and after a kill from Recently removed', async () => {
+  const [body, caption] = ['가나다라 '.repeat(160), 'A caption that is worth keeping'];
+  const app = await renderApp({
+    path: `write/${MONDAY}`,
+    seed: (services) => seedEntry(services, MONDAY, { body, photos: [{ caption }] })
+  });
+  await type('editor-body', 'ㅎ');
+  await type('editor-caption', '');
+  expect(await screen.findByTestId('editor-undo')).toHaveTextContent(/Text removed/);
+  await press('editor-undo');
+  await press('editor-undo');
+  expect([await getText('editor-body'), await getText('editor-caption')]).toEqual([body, caption]);
+  expect(screen.queryByTestId('editor-undo')).toBeNull();
+  await waitFor(async () => expect(await listRemoved(app.services)).toEqual([]));
+
+  // The database gets nothing more, as when the process dies.
+  phone.isDiskFull = true;
+  await type('editor-body', 'x');
+  await app.restart();
+  phone.isDiskFull = false;
+  await press('tab-Settings');
+  await press('settings-removed');
+  await press('removed-row');
+  await press('removed-restore');
+  expect(await getText('editor-body')).toBe(`x\n\n${body}`);
 });
 
 test('a photo that was removed from an edit keeps its file behind another screen', async () => {
