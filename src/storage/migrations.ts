@@ -98,6 +98,10 @@ export const MIGRATIONS: string[] = [
   END;
   `,
   `
+  DROP TRIGGER versionNewWriting;
+  DROP TRIGGER versionEditedWriting;
+  DROP TABLE writingVersions;
+
   CREATE TABLE removed (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     date TEXT NOT NULL,
