@@ -59,7 +59,7 @@ test('an awkward first week in Korean, led by the status alone, ends in a fifth 
     });
     await browseFor(page, [await pick('08'), await pick('05')]);
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
-      /08\.jpg: 2027년 1월 8일 사진이에요.*자정/s
+      /08\.jpg: 2027년 1월 8일 사진이에요.*자정까지만 쓸 수 있어요/s
     );
     await keepSelection(page, 1);
     await complete('05');
