@@ -2,7 +2,10 @@ import { expect, test } from './support/test';
 
 const HARBOUR = { lat: -16.8, lng: 179.9 };
 const diary = {
-  days: [{ date: '2026-12-15', ball: 33, photos: [HARBOUR, { lat: -16.7, lng: -179.8 }, HARBOUR] }]
+  days: [
+    { date: '2026-11-20' },
+    { date: '2026-12-15', ball: 33, photos: [HARBOUR, { lat: -16.7, lng: -179.8 }, HARBOUR] }
+  ]
 };
 
 test('the calendar turns by swipe, by drag and by button, and opens a day', async ({
@@ -42,6 +45,32 @@ test('the calendar turns by swipe, by drag and by button, and opens a day', asyn
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await day('2027-01-04').tap();
   await expect(page).toHaveURL('/write/2027-01-04');
+});
+
+test('an arrow counts straight after a flick, and the calendar follows the reader', async ({
+  app,
+  page,
+  fingers
+}) => {
+  await app.launch({ at: '2027-01-06T12:00', diary, path: '/calendar' });
+  const period = page.getByTestId('calendar-period');
+  const { x, y } = await page.getByTestId('calendar-previous').boundingBox();
+  await fingers.flick([60, 300], [260, 300]);
+  await fingers.tap([x + 22, y + 22]);
+  await expect(period).toHaveText('November 2026');
+  const day = page.getByTestId('calendar-day-2026-11-20');
+  await expect(day).toBeInViewport({ ratio: 1 });
+
+  await day.tap();
+  await page.getByTestId('reader-menu').waitFor();
+  await expect(async () => {
+    await page.keyboard.press('ArrowRight');
+    await expect(page.getByTestId('reader-date')).toContainText('Dec 15', { timeout: 1000 });
+  }).toPass();
+  await page.goBack();
+  await expect(page.getByTestId('calendar-day-2026-12-15')).toBeInViewport({ ratio: 1 });
+  await page.getByTestId('calendar-view-week').tap();
+  await expect(period).toHaveText('Dec 13 – Dec 19, 2026');
 });
 
 test('pins across the date line fit the plot, and each photo can be reached', async ({

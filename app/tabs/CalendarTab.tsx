@@ -18,7 +18,7 @@ import type { TTabRoutes } from '@/lib/types/TRoutes';
 const CalendarTab = ({ route }: BottomTabScreenProps<TTabRoutes, 'Calendar'>): ReactElement => {
   const router = useRouter();
   const calendar = useCalendar(route.params);
-  const { place, period, handleTurnTo } = calendar;
+  const { place, period, handleStep } = calendar;
   return (
     <Screen isTab>
       <TitleHeader title={WORDING.common.tabs.Calendar}>
@@ -27,12 +27,12 @@ const CalendarTab = ({ route }: BottomTabScreenProps<TTabRoutes, 'Calendar'>): R
       <PeriodBar
         view={place.view}
         period={period}
-        onStep={(pages) => handleTurnTo(place.page + pages)}
+        onStep={handleStep}
         onToday={calendar.handleToday}
         onFind={() => router.navigate('Find', { from: 'calendar' })}
       />
       <ScrollBody>
-        <DaySheet place={place} onTurnTo={handleTurnTo} onPressDay={calendar.handlePressDay} />
+        <DaySheet place={place} onStep={handleStep} onPressDay={calendar.handlePressDay} />
         {place.view === 'week' ? (
           <WeekLinks weekId={period.from} />
         ) : (

@@ -1,4 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { photoFiles } from '@/device/photoFiles/photoFiles';
 import { saveDrafts } from '@/storage/draftsStorage';
@@ -57,6 +59,20 @@ test('buttons turn months and weeks, keep the place between views, and lead back
   expect(getPeriod()).toBe('Jan 3 – Jan 9, 2027');
   await press('calendar-next');
   expect(screen.getByText('This week has not started')).toBeOnTheScreen();
+});
+
+test('a swipe and an arrow add up, even before either is drawn', async () => {
+  await renderApp({ path: 'calendar' });
+  const arrow = await screen.findByTestId('calendar-previous');
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('calendar-swipe'), [
+      { state: State.BEGAN, absoluteX: 60 },
+      { state: State.ACTIVE, absoluteX: 80 },
+      { state: State.END, absoluteX: 260, velocityX: 900 }
+    ]);
+    fireEvent.press(arrow);
+  });
+  await screen.findByText('November 2026');
 });
 
 test('it follows today past midnight, unless it was left elsewhere', async () => {

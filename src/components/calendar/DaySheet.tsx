@@ -14,14 +14,14 @@ import PagedDays from './parts/PagedDays';
 interface IDaySheetProps {
   place: ICalendarPlace;
   onPressDay: TPressDay;
-  onTurnTo: (page: number) => void;
+  onStep: (pages: number) => void;
 }
 
 /** The border and padding at both sides together. */
 const FRAME = 6;
 
 /** The weekdays' names over the pages of days. */
-const DaySheet = ({ place, onTurnTo, onPressDay }: IDaySheetProps): ReactElement => {
+const DaySheet = ({ place, onStep, onPressDay }: IDaySheetProps): ReactElement => {
   // On a narrow phone the margins give way before the days shrink below a thumb.
   const width = Math.max(useColumnWidth() - 2 * GUTTER - FRAME, DAYS_IN_WEEK * TOUCH_TARGET);
 
@@ -41,7 +41,7 @@ const DaySheet = ({ place, onTurnTo, onPressDay }: IDaySheetProps): ReactElement
         key={`${place.view} ${place.origin}`}
         {...place}
         width={width}
-        onTurnTo={onTurnTo}
+        onStep={onStep}
         onPressDay={onPressDay}
       />
     </View>

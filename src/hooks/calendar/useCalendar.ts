@@ -1,5 +1,8 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'jotai';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { reachedDateAtom } from '@/atoms/reachedDateAtom';
 import useDayOpener from '@/hooks/week/useDayOpener';
 import type { IDaySlot } from '@/lib/types/diary/IDaySlot';
 import { useToday } from '@/providers/ClockProvider';
@@ -23,18 +26,20 @@ interface ICalendar {
   /** Why the day that was last tapped did not open. */
   whyLocked: string | undefined;
   handlePressDay: TPressDay;
-  handleTurnTo: (page: number) => void;
+  handleStep: (pages: number) => void;
   handleChooseView: (view: TCalendarView) => void;
   handleOpenWeek: (weekId: string) => void;
   handleToday: () => void;
 }
 
-/** Each new `request` turns the calendar to its date. */
+/** Each new `request` turns the calendar to its date, and a reader that it opened to the day reached. */
 const useCalendar = (request: { date: string } | undefined): ICalendar => {
   const today = useToday();
+  const navigation = useNavigation();
+  const store = useStore();
   const openDay = useDayOpener();
   // A ref, so that the calendar is not drawn again while the reader opens.
-  const opened = useRef<{ date: string; on: string } | null>(null);
+  const opened = useRef<{ date: string; on: string; isInReader?: boolean } | null>(null);
   const [place, setPlace] = useState<ICalendarPlace>({ view: 'month', origin: today, page: 0 });
   const [heeded, setHeeded] = useState<{ today: string; request?: object }>({ today });
   const [refusal, setRefusal] = useState<{ why: string; place: ICalendarPlace } | null>(null);
@@ -52,10 +57,20 @@ const useCalendar = (request: { date: string } | undefined): ICalendar => {
     else if (heeded.today !== today && isInPeriod(heeded.today, period)) showDate(today);
   }
 
+  const followReader = useEffectEvent((): void => {
+    if (!opened.current?.isInReader) return;
+    const date = store.get(reachedDateAtom) ?? opened.current.date;
+    opened.current = { date, on: today };
+    if (!isInPeriod(date, period)) showDate(date);
+  });
+
+  useEffect(() => navigation.addListener('focus', () => followReader()), [navigation]);
+
   const handlePressDay: TPressDay = (slot, openReader) => {
     const why = openReader ? null : openDay(slot, formatMonthDay(slot.date));
     setRefusal(why ? { why, place } : null);
-    if (!why) opened.current = { date: slot.date, on: today };
+    if (!why) opened.current = { date: slot.date, on: today, isInReader: !!openReader };
+    store.set(reachedDateAtom, null);
     openReader?.();
   };
 
@@ -81,7 +96,7 @@ const useCalendar = (request: { date: string } | undefined): ICalendar => {
     period,
     whyLocked: refusal?.place === place ? refusal.why : undefined,
     handlePressDay,
-    handleTurnTo: (page) => setPlace((current) => ({ ...current, page })),
+    handleStep: (pages) => setPlace((current) => ({ ...current, page: current.page + pages })),
     handleChooseView,
     handleOpenWeek,
     handleToday

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
 import useLatestCallback from 'use-latest-callback';
 
-import { COVERED_PROPS } from '@/device/views/views';
+import { claimTouches, COVERED_PROPS } from '@/device/views/views';
 import type { ICalendarPlace, TPressDay } from '@/hooks/calendar/useCalendar';
 import useNeighbourPages from '@/hooks/calendar/useNeighbourPages';
 import usePageSwipe from '@/hooks/calendar/usePageSwipe';
@@ -13,7 +14,7 @@ import DayGrid from './DayGrid';
 
 interface IPagedDaysProps extends ICalendarPlace {
   width: number;
-  onTurnTo: (page: number) => void;
+  onStep: (pages: number) => void;
   onPressDay: TPressDay;
 }
 
@@ -28,38 +29,43 @@ const PagedDays = ({
   origin,
   page,
   width,
-  onTurnTo,
+  onStep,
   onPressDay
 }: IPagedDaysProps): ReactElement => {
-  const swipe = usePageSwipe(REACH + page, width, (index) => onTurnTo(index - REACH));
+  const swipe = usePageSwipe(REACH + page, width, onStep);
   const isDrawn = useNeighbourPages(page, getPeriod(view, origin, page));
 
   const handlePressDay = useLatestCallback<TPressDay>((slot, openReader) => {
-    if (!swipe.isEndingDrag()) onPressDay(slot, openReader);
+    if (!swipe.isDragging()) onPressDay(slot, openReader);
   });
 
   return (
-    <Carousel
-      data={PAGES}
-      defaultIndex={REACH}
-      loop={false}
-      itemSize={width}
-      renderWindowSize={2}
-      scrollOffsetValue={swipe.offset}
-      style={{ width, height: HEIGHTS[view] }}
-      onConfigurePanGesture={swipe.handleConfigurePan}
-      renderItem={({ item }) => (
-        <View className="flex-1" {...(item === page ? undefined : COVERED_PROPS)}>
-          {isDrawn(item) && (
-            <DayGrid
-              {...getPeriod(view, origin, item)}
-              isInView={item === page}
-              onPressDay={handlePressDay}
-            />
+    <GestureDetector gesture={swipe.pan} touchAction="pan-y">
+      <View ref={(element) => claimTouches(element, swipe.isDragging)} collapsable={false}>
+        {/* It only lays the pages out. Its own swipe would lose the second of two quick flicks. */}
+        <Carousel
+          scrollEnabled={false}
+          data={PAGES}
+          defaultIndex={REACH}
+          loop={false}
+          itemSize={width}
+          renderWindowSize={2}
+          scrollOffsetValue={swipe.offset}
+          style={{ width, height: HEIGHTS[view] }}
+          renderItem={({ item }) => (
+            <View className="flex-1" {...(item === page ? undefined : COVERED_PROPS)}>
+              {isDrawn(item) && (
+                <DayGrid
+                  {...getPeriod(view, origin, item)}
+                  isInView={item === page}
+                  onPressDay={handlePressDay}
+                />
+              )}
+            </View>
           )}
-        </View>
-      )}
-    />
+        />
+      </View>
+    </GestureDetector>
   );
 };
 

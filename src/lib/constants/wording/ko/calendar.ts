@@ -9,19 +9,19 @@ export const calendar: typeof english = {
   today: '오늘',
   isToday: '오늘',
   weeks: '주간 기록',
-  line: (numbers, bonus) => `${numbers.join(', ')}, 보너스 공 ${bonus}`,
+  line: (numbers, bonus) => `${numbers.join(', ')}, 보너스 번호 ${bonus}`,
   written: (count) => `7일 중 ${count}일 작성`,
   unwritten: '일기가 없어요',
-  noLine: '한 줄 미완성',
-  envelopeDue: '봉투는 토요일 21:00에 도착해요',
+  noLine: '봉투 없음',
+  envelopeDue: '봉투는 토요일 밤 9시에 도착해요',
   envelope: '봉투',
   envelopeStates: {
-    open: '7일을 모두 쓰면 와요',
-    complete: '토요일 21:00에 도착해요',
-    incomplete: '빠진 날이 있어 봉투가 없어요',
+    open: '7일을 모두 쓰면 도착해요',
+    complete: '토요일 밤 9시에 도착해요',
+    incomplete: '못 쓴 날이 있어 봉투가 없어요',
     delivered: '도착했어요'
   },
   notChecked: '당첨 확인 전',
   nothingToCheck: '확인할 번호가 없어요',
-  notStarted: '아직 시작되지 않은 주예요'
+  notStarted: '아직 오지 않은 주예요'
 };
