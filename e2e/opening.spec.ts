@@ -15,33 +15,30 @@ const LAUNCH = {
 };
 
 /** Where an element was drawn and how opaque, at each change, from its coming until its going. */
-const follow = async (page, followed, work, backing = '[data-testid^=reader-photo] img') => {
-  const watcher = await page.evaluateHandle(
-    ([selector, backingSelector]) => {
-      const steps = [];
-      const getOpacity = (element) =>
-        element ? getComputedStyle(element).opacity * getOpacity(element.parentElement) : 1;
-      const gone = new Promise((resolve) => {
-        const observer = new MutationObserver(() => {
-          const element = document.querySelector(selector);
-          if (!element) return steps.length > 0 && (observer.disconnect(), resolve(steps));
-          const { x, y, width, height } = element.getBoundingClientRect();
-          const behind = document.querySelector(backingSelector);
-          steps.push({
-            x,
-            y,
-            width,
-            height,
-            opacity: getOpacity(element),
-            isBacked: !!behind && getOpacity(behind) === 1
-          });
+const follow = async (page, followed, work) => {
+  const watcher = await page.evaluateHandle((selector) => {
+    const steps = [];
+    const getOpacity = (element) =>
+      element ? getComputedStyle(element).opacity * getOpacity(element.parentElement) : 1;
+    const gone = new Promise((resolve) => {
+      const observer = new MutationObserver(() => {
+        const element = document.querySelector(selector);
+        if (!element) return steps.length > 0 && (observer.disconnect(), resolve(steps));
+        const { x, y, width, height } = element.getBoundingClientRect();
+        const behind = document.querySelector('[data-testid^=reader-photo] img');
+        steps.push({
+          x,
+          y,
+          width,
+          height,
+          opacity: getOpacity(element),
+          isBacked: !!behind && getOpacity(behind) === 1
         });
-        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
       });
-      return { gone };
-    },
-    [followed, backing]
-  );
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    });
+    return { gone };
+  }, followed);
   await work();
   return watcher.evaluate(({ gone }) => gone);
 };
@@ -55,7 +52,9 @@ const getDistance = (one, other) =>
 const expectGrowth = async (page, link, photo) => {
   const thumbnail = await getRestingBox(link.locator('img'));
   const all = await follow(page, STAGE, () => link.tap());
-  const steps = all.slice(all.findIndex(({ opacity }) => opacity === 1));
+  const steps = all
+    .slice(all.findIndex(({ opacity }) => opacity === 1))
+    .filter(({ width }) => width > 0);
   const landed = await expectLanded(photo);
 
   expect(getDistance(steps[0], thumbnail)).toBeLessThan(25);

@@ -95,6 +95,11 @@ const PhotoSlide = ({
             )}
             <View className="flex-row flex-wrap items-center justify-between gap-x-4">
               <PhotoFacts date={page.day.date} photo={photo} />
+              {page.isDiaryStart && (
+                <AppText variant="note" maxScale={1.3}>
+                  {words.start}
+                </AppText>
+              )}
               {isLongPicture(photo) && (
                 <Tappable
                   testID="reader-enlarge"
