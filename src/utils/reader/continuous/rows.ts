@@ -30,15 +30,14 @@ const createPhotoRows = (page: IPhotoPage): TRow[] => {
 
 const createWritingRows = (page: IWritingPage | IPhotoPage): TRow[] => {
   const { date, body } = page.day;
-  const paragraphs = cutParagraphs(body);
   return [
-    ...paragraphs.map((paragraph): TRow => ({
+    ...cutParagraphs(body).map((paragraph): TRow => ({
       ...paragraph,
       kind: 'paragraph',
       key: `paragraph ${date} ${paragraph.start}`,
       page
     })),
-    { kind: 'ending', key: `ending ${date}`, page, start: paragraphs.at(-1)?.start ?? 0 }
+    { kind: 'ending', key: `ending ${date}`, page, start: body.length }
   ];
 };
 
@@ -59,28 +58,34 @@ export const getRows = (page: TPage): TRow[] => {
   return rows;
 };
 
-const isReached = (row: TRow, { offset = -1, captionOffset = -1 }: IPosition): boolean => {
+const isReached = (
+  row: TRow,
+  { offset = -1, captionOffset = -1, fraction }: IPosition
+): boolean => {
   if (row.kind === 'caption') return row.start <= captionOffset;
-  if (row.kind === 'paragraph')
-    return row.start <= (row.page.kind === 'writing' ? Math.max(0, offset) : offset);
+  if (row.kind === 'paragraph') return row.start <= offset;
+  // Only a scroll leads past the last line.
+  if (row.kind === 'ending') return row.start <= offset && fraction !== undefined;
   return row.kind === 'photo' || row.kind === 'close';
 };
 
 /** The row of a position's page that holds it, and how far in. A day's start includes its lead. */
 export const getPin = (rows: TRow[], page: TPage | undefined, position: IPosition): IPin => {
   const { offset = 0, fraction } = position;
-  const index = rows.findLastIndex((row) => row.page.key === page?.key && isReached(row, position));
-  if (fraction !== undefined) return { index: Math.max(0, index), fraction };
+  const isOfPage = (row: TRow): boolean => row.page.key === page?.key;
+  const reached = rows.findLastIndex((row) => isOfPage(row) && isReached(row, position));
+  const index = reached < 0 ? Math.max(0, rows.findIndex(isOfPage)) : reached;
+  if (fraction !== undefined) return { index, fraction };
   const row = rows[index];
   const within = row?.kind === 'paragraph' ? (offset - row.start - CONTEXT) / row.text.length : 0;
   const first = rows[index - 1]?.kind === 'lead' ? index - 1 : index;
-  return { index: Math.max(0, first), fraction: clamp(within, 0, 1) };
+  return { index: first, fraction: clamp(within, 0, 1) };
 };
 
 export const getPosition = ({ row, fraction }: IReading): IPosition => {
   const { date } = row.page.day;
-  if (row.kind === 'ending') return { date, offset: row.start, fraction: 1 };
-  if (row.kind === 'paragraph') return { date, offset: row.start, fraction };
+  if (row.kind === 'paragraph' || row.kind === 'ending')
+    return { date, offset: row.start, fraction };
   const position = { ...getPageStart(row.page), fraction };
   return row.kind === 'caption' ? { ...position, captionOffset: row.start } : position;
 };

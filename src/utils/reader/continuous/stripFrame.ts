@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array';
+
 import type { IReading, ISection, IStrip, IStripFrame } from './IStrip';
 import { isWritingRow } from './rows';
 import {
@@ -86,7 +88,14 @@ export const getFrame = (strip: IStrip): IStripFrame => {
 
 /** Whether near the view a strip differs from the one that was drawn. What lies further off can wait. */
 export const isOutdated = (drawn: IStrip, strip: IStrip): boolean => {
-  if (!drawn.isReady || drawn.origin !== strip.origin || drawn.shift !== strip.shift) return true;
+  if (
+    drawn.isReady !== strip.isReady ||
+    drawn.origin !== strip.origin ||
+    drawn.shift !== strip.shift
+  )
+    return true;
+  // At first, rows are hidden, and drawn only to be measured.
+  if (!strip.isReady) return difference(getRowsInView(strip), getRowsInView(drawn)).length > 0;
   const [drawnEnd, end] = [getContentHeight(drawn), getContentHeight(strip)];
   const horizon = strip.viewTop - strip.origin + (1 + NEEDED.ahead) * strip.viewHeight;
   if (drawnEnd !== end && Math.min(drawnEnd, end) < horizon) return true;
