@@ -158,6 +158,7 @@ test('a scroll begun on the stage scrolls the reader, before and after it is dra
   await app.launch({ at: LAUNCH.at, diary: { days } });
   const photo = getPhoto(page, MONDAY, 0);
   const { x, y } = await getRestingBox(page.getByTestId(`slot-${MONDAY}`));
+  await page.waitForLoadState('networkidle');
 
   await fingers.tap([x + 60, y + 20]);
   await fingers.down([300, 700]);
@@ -165,7 +166,8 @@ test('a scroll begun on the stage scrolls the reader, before and after it is dra
   const early = await getRestingBox(photo);
   await expect(page.getByTestId('reader-stage')).toBeAttached();
   await fingers.move([[300, 450]], 96);
-  await fingers.rest();
+  // The test's clock stamps each touch as it arrives, so the finger rests in real time.
+  await page.waitForTimeout(200);
   await fingers.up();
 
   await expect(page.getByTestId('reader-stage')).not.toBeAttached();
