@@ -5,7 +5,7 @@ import { MAIN_COUNT } from '@/lib/constants/lottery';
 import { getHalfWidthText } from './numberUtils';
 
 /** What a text message, a results page or a sentence of news says of a draw. */
-export interface IAnnouncement {
+interface IAnnouncement {
   /** The six, and then the bonus if it is named. Their range is not checked. */
   numbers: string[];
   drawNo: number | null;

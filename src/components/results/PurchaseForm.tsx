@@ -18,6 +18,7 @@ import { formatWon, parseWon } from '@/utils/numberUtils';
 import { hasOtherWinnings } from '@/utils/outcomeUtils';
 
 import EraseQuestion from './parts/EraseQuestion';
+import FirstFocus from './parts/FirstFocus';
 import PrizeSuggestion from './parts/PrizeSuggestion';
 
 interface IPurchaseFormProps {
@@ -65,7 +66,6 @@ const PurchaseForm = ({ weekId, stored, rank }: IPurchaseFormProps): ReactElemen
           <NumberRow
             {...shared}
             name="tickets"
-            takesFocus={form.isNewPurchase}
             testID="purchase-tickets"
             label={words.tickets}
             onType={(text) => form.handleType('tickets', text)}
@@ -99,6 +99,7 @@ const PurchaseForm = ({ weekId, stored, rank }: IPurchaseFormProps): ReactElemen
           <PrizeSuggestion rank={rank} onAccept={(won) => form.handleType('won', `${won}`)} />
         )}
       </FormBody>
+      {form.isNewPurchase && <FirstFocus onRisen={() => form.focus.startAt('tickets')} />}
       {form.isAskingToErase && stored && (
         <EraseQuestion logged={stored} onKeep={form.handleKeep} onErase={form.handleErase} />
       )}
