@@ -92,9 +92,11 @@ test('with storage full a day is deleted, brought back and erased', async ({
   await page.getByTestId('delete-dismiss').click();
   await page.goto('/removed');
   await page.getByTestId('removed-row').click();
-  await expect(page.getByTestId('removed-photo').locator('img')).toHaveCount(2);
+  await expect(page.getByTestId('removed-photo').locator('img').first()).toBeInViewport({
+    ratio: 1
+  });
   await page.getByTestId('removed-erase').click();
   await page.getByTestId('removed-erase-confirm').click();
-  await expect(page.getByText('Nothing has been removed lately.')).toBeVisible();
+  await expect(page.getByText('Recently removed is empty.')).toBeVisible();
   await expect.poll(() => countPhotos(page)).toBe(0);
 });

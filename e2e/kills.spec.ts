@@ -1,6 +1,8 @@
-import { passWelcome } from '../scripts/driveApp';
+import { importArchive, passWelcome } from '../scripts/driveApp';
+import { writeArchive } from '../scripts/sampleDiary/writeArchive';
 import { addPhotos } from '../scripts/writeDay';
 import { test } from './support/killable';
+import { getStoredPhotos } from './support/storedPhotos';
 import { expect } from './support/test';
 
 const DAY = '2027-01-06';
@@ -62,4 +64,79 @@ test('after a kill, a journal that lags neither shortens a draft nor brings one 
   await expect(page.getByTestId('editor-body')).toHaveValue(TEXT);
   await expect(page.getByText('Editing. The ball stays')).toBeVisible();
   await expect(page.getByTestId('editor-photo').locator('img').last()).toBeVisible();
+});
+
+test('a kill as writing is set aside, brought back or erased leaves the old state or the new', async ({
+  killable
+}, testInfo) => {
+  test.slow();
+  const [own, other] = ['own.zip', 'other.zip'].map((name) => testInfo.outputPath(name));
+  await writeArchive(own, { days: [{ date: DAY, ball: 7, body: TEXT }] });
+  await writeArchive(other, { days: [{ date: DAY, ball: 9, body: 'Other writing' }] });
+  let page = await killable.start('/settings', AT);
+  await passWelcome(page);
+  await importArchive(page, own);
+  await killable.quit();
+  page = await killable.start('/', AT);
+
+  const tap = async (...testIDs) => {
+    for (const testID of testIDs) await page.getByTestId(testID).first().tap();
+  };
+  /** The day's ball, or that it has none, and then the reason of each row in Recently removed. */
+  const getState = async () => {
+    const slot = await page.getByTestId(`slot-${DAY}`).getAttribute('aria-label');
+    await tap('tab-Settings', 'settings-removed');
+    const rows = page.getByTestId('removed-row');
+    await rows.or(page.getByText('Recently removed is empty')).first().waitFor();
+    const reasons = (await rows.allInnerTexts())
+      .join()
+      .match(/Deleted|Discarded|Removed|Set aside/g);
+    return [slot.match(/ball \d+$|empty$/)[0], ...(reasons ?? []).sort()].join();
+  };
+  let before = 'ball 7';
+  /** Kills the browser during the write, and then later each time until the write has held. */
+  const killDuring = async (path, write, after) => {
+    for (let delay = 40; before !== after; delay *= 20) {
+      await page.goto(path);
+      await write();
+      await page.waitForTimeout(delay);
+      await killable.kill();
+      page = await killable.start('/', AT);
+      const state = await getState();
+      expect([before, after]).toContain(state);
+      before = state;
+    }
+  };
+
+  await killDuring(
+    `/read/${DAY}`,
+    () => tap('reader-menu', 'reader-delete', 'delete-confirm'),
+    'empty,Deleted'
+  );
+  await killDuring('/removed', () => tap('removed-row', 'removed-restore'), 'ball 7');
+  const wipe = async () => {
+    await expect(page.getByTestId('editor-body')).toHaveValue(TEXT);
+    await page.getByTestId('editor-body').fill('x');
+  };
+  await killDuring(EDITOR, wipe, 'ball 7,Removed');
+  await killDuring(
+    EDITOR,
+    () => tap('editor-discard', 'editor-agree'),
+    'ball 7,Discarded,Discarded'
+  );
+  const keep = async () => {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('settings-import')]);
+    await chooser.setFiles(other);
+    await tap('import-keep');
+  };
+  await killDuring('/settings', keep, 'ball 7,Discarded,Discarded,Set aside');
+  const erase = async () => {
+    await page.getByTestId('removed-row').filter({ hasText: 'Set aside' }).tap();
+    await tap('removed-erase', 'removed-erase-confirm');
+  };
+  await killDuring('/removed', erase, 'ball 7,Discarded,Discarded');
+
+  await expect.poll(async () => (await getStoredPhotos(page)).size).toBe(1);
+  await page.goto(EDITOR);
+  await expect(page.getByTestId('editor-body')).toHaveValue(TEXT);
 });

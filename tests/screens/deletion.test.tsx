@@ -102,7 +102,7 @@ test('with the bar closed, a day can be read in Recently removed, brought back, 
   expect(listPhotoFiles()).toHaveLength(1);
   await press('removed-erase-confirm');
   await waitUntilGone('removed-erase');
-  expect(await screen.findByText('Nothing has been removed lately.')).toBeOnTheScreen();
+  expect(await screen.findByText('Recently removed is empty.')).toBeOnTheScreen();
   expect(listPhotoFiles()).toEqual([]);
 });
 
@@ -112,6 +112,6 @@ test('the list lets go of what has had its time while the app was running', asyn
   await app.setTime('2027-02-06T09:00');
   await press('tab-Settings');
   await press('settings-removed');
-  await screen.findByText('Nothing has been removed lately.');
+  await screen.findByText('Recently removed is empty.');
   await waitFor(() => expect(listPhotoFiles()).toEqual([]));
 });

@@ -7,7 +7,7 @@ const words = WORDING.removed;
 /** Deleted · 30 days left */
 export const formatRemoval = (removal: TRemoval, instant: number): string => {
   const reason = words.reasons[removal.reason];
-  return isLasting(removal)
-    ? reason
-    : `${reason} · ${words.daysLeft(getDaysLeft(removal, instant))}`;
+  if (isLasting(removal)) return reason;
+  const isWiped = removal.reason === 'wiped';
+  return `${reason} · ${isWiped ? words.untilFinished : words.daysLeft(getDaysLeft(removal, instant))}`;
 };

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,13 +10,17 @@ import { WORDING } from '@/lib/constants/wording';
 import type { IPhoto } from '@/lib/types/diary/IPhoto';
 import { formatStoredTime } from '@/utils/formatUtils';
 
+const TALLEST = 3 / 4;
+const WIDEST = 2;
+
 const RemovedPhoto = ({ photo }: { photo: IPhoto }): ReactElement => {
   const uri = usePhotoUri(photo.fileUri, 'full');
   return (
     <View testID="removed-photo" className="gap-1 pt-4">
       <View
         aria-hidden={!!uri}
-        className="h-60 overflow-hidden rounded-xl border border-line bg-surface"
+        className="overflow-hidden rounded-xl border border-line bg-surface"
+        style={{ aspectRatio: clamp(photo.width / photo.height, TALLEST, WIDEST) }}
       >
         {uri === null && <EmptyLine message={WORDING.common.missingPhoto} />}
         {!!uri && <PictureLayer uri={uri} fit="contain" />}

@@ -71,8 +71,8 @@ export const archive = {
     added: 'Added',
     updated: 'Updated to the export’s newer edit',
     setAside: 'Set aside in Recently removed',
-    logged: 'Result or purchase added, for the week of',
-    lostLines: 'The export’s line cannot be kept, for the week of'
+    logged: 'Weeks that gain a result or a purchase',
+    lostLines: 'Weeks that lose the export’s line'
   },
   mended: (photos: number): string =>
     `${count(photos, 'missing photo', 'missing photos')} put back`,

@@ -2,19 +2,20 @@ import { DAYS_KEPT } from '../../removal';
 
 export const removed = {
   title: 'Recently removed',
-  note: 'Read, bring back or erase what has left your diary',
-  rule: `What you remove stays here for ${DAYS_KEPT} days. What an import sets aside stays until you erase it.`,
-  empty: 'Nothing has been removed lately.',
+  note: 'Read, bring back or erase',
+  rule: `What you remove stays here for up to ${DAYS_KEPT} days. What an import sets aside stays until you erase it.`,
+  empty: 'Recently removed is empty.',
   gone: 'This is no longer in Recently removed.',
   textRemoved: 'Text removed',
 
   reasons: {
     deleted: 'Deleted',
     discarded: 'Discarded',
-    wiped: 'Removed while writing',
+    wiped: 'Removed text',
     unplaced: 'Set aside by an import',
     replaced: 'Replaced by a newer edit'
   },
+  untilFinished: 'until you finish the day',
   daysLeft: (days: number): string => `${days} ${days === 1 ? 'day' : 'days'} left`,
 
   returns: {

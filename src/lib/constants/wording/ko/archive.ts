@@ -7,7 +7,7 @@ export const archive: typeof english = {
   onlyBackup:
     '일기는 이 기기에만 있어요. 자동으로 백업되지 않으니, 내보내서 다른 곳에 보관해 주세요. 휴대폰을 바꾸기 전에는 꼭 내보내 두세요.',
   exportLabel: '내보내기',
-  exportNote: '모든 일기와 사진을 압축 파일 하나에 담아요',
+  exportNote: '일기와 사진을 파일 하나에 담아요',
   importLabel: '가져오기',
   importNote: '백업 파일로 일기장을 복원해요',
   restoreLabel: '백업 파일로 복원하기',

@@ -3,19 +3,20 @@ import type { removed as english } from '../en/removed';
 
 export const removed: typeof english = {
   title: '최근 삭제한 항목',
-  note: '지운 글을 다시 읽거나 되살릴 수 있어요',
-  rule: `직접 지운 글은 ${DAYS_KEPT}일 동안, 가져오기를 하다 따로 둔 글은 영구 삭제할 때까지 보관해요.`,
+  note: '지운 글을 되살릴 수 있어요',
+  rule: `직접 지운 글은 최대 ${DAYS_KEPT}일 동안, 백업 파일을 가져오면서 따로 둔 글은 영구 삭제할 때까지 보관해요.`,
   empty: '최근 삭제한 항목이 없어요.',
   gone: '이미 되살렸거나 영구 삭제된 항목이에요.',
   textRemoved: '글을 지웠어요',
 
   reasons: {
     deleted: '삭제한 일기',
-    discarded: '쓰다 버린 글',
+    discarded: '삭제한 임시 저장 글',
     wiped: '쓰다 지운 글',
-    unplaced: '가져오다 따로 둔 글',
+    unplaced: '가져오면서 따로 둔 글',
     replaced: '가져오기 전의 글'
   },
+  untilFinished: '작성을 마칠 때까지 보관',
   daysLeft: (days) => `${days}일 남음`,
 
   returns: {
