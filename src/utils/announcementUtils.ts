@@ -14,7 +14,7 @@ interface IAnnouncement {
 const MONTH =
   '(?:(?:jan|febr?)(?:uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|(?:sept?|oct|nov|dec)(?:ember|ober)?)\\b';
 const UNIT = '[명개곳원억%]|게임|(?:winner|people|ticket|game|match|number|[mb]illion|[ap]m\\b)';
-const PARTICLE = '번|[이가은는을를와과로으입였예다]|보너스';
+const PARTICLE = '번|[이가은는을를와과로으에입였예다]|까지|보너스';
 
 /** Digits that are no balls. Each is struck out in turn, so a date goes before its parts do. */
 const OTHER_FIGURES = [
