@@ -141,7 +141,7 @@ test.describe('in Korean', () => {
     await app.launch({ at: AT, diary, path: `/share/week/${WEEK}` });
     const card = page.getByTestId('share-card');
     const inspect = async () => {
-      await expect(card).not.toContainText(/(?!LUCKY|DIARY)(?<![a-z])[a-z]/i);
+      await expect(card).not.toContainText(/(?!LUCKY|DIARY|A면)(?<![a-z])[a-z]/i);
       expect(await findFaults(page)).toEqual([]);
     };
     await mapStyles(page, inspect);

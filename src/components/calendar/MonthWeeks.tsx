@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import TitledGroup from '@/components/views/TitledGroup';
 import useWeekStandings from '@/hooks/calendar/useWeekStandings';
@@ -14,7 +14,9 @@ interface IMonthWeeksProps {
 }
 
 /** Those of a month's weeks that have started. */
-const MonthWeeks = ({ period, onOpenWeek }: IMonthWeeksProps): ReactElement | null => {
+const MonthWeeks = ({ period: latest, onOpenWeek }: IMonthWeeksProps): ReactElement | null => {
+  // The days above turn first. These rows are most of a turn's work, and lie mostly out of sight.
+  const period = useDeferredValue(latest);
   const today = useToday();
   const standings = useWeekStandings(period);
   const weekIds = getPeriodWeekIds(period).filter((weekId) => weekId <= today);

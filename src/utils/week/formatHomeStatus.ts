@@ -107,8 +107,8 @@ export const formatHomeStatus = (
       };
     case 'noLine':
     case 'firstLine': {
-      const { label, note } = words[status.kind];
-      return { label, note: locksAt === null ? note : deadline };
+      const { label, why, next } = words[status.kind];
+      return { label, note: `${why} ${locksAt === null ? next : deadline}` };
     }
     case 'envelope':
       return status.weekId === thisWeek.id

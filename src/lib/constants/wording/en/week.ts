@@ -40,11 +40,13 @@ export const week = {
     allWritten: 'All seven days are written',
     noLine: {
       label: 'No line this week',
-      note: 'An earlier day is missing. A new line begins tomorrow.'
+      why: 'An earlier day is missing.',
+      next: 'A new line begins tomorrow.'
     },
     firstLine: {
       label: 'Your first line can begin tomorrow',
-      note: 'No line this week: a line runs from Sunday.'
+      why: 'No line this week.',
+      next: 'A line runs from Sunday.'
     },
     arrived: 'Your envelope has arrived',
     lastArrived: 'Last week’s envelope has arrived',

@@ -37,11 +37,13 @@ export const week: typeof english = {
     allWritten: '7일을 모두 썼어요',
     noLine: {
       label: '이번 주는 번호를 다 모으지 못했어요',
-      note: '쓰지 않은 날이 있어요. 내일부터 새로 모아요.'
+      why: '쓰지 않은 날이 있어요.',
+      next: '내일부터 새로 모아요.'
     },
     firstLine: {
       label: '번호는 내일부터 모아요',
-      note: '일요일부터 토요일까지 하루에 하나씩 모아요.'
+      why: '한 주는 일요일에 시작해요.',
+      next: '하루에 하나씩 모으면 돼요.'
     },
     arrived: '봉투가 도착했어요',
     lastArrived: '지난주 봉투가 도착했어요',
