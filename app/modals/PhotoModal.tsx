@@ -22,7 +22,8 @@ const PhotoModal = ({
 
   const pages = loaded ? createPages(loaded, today) : [];
   const page = pages[findPlace(pages, { date, photoId })];
-  if (page?.kind === 'photo' && page.photo.id === photoId) return <PhotoViewer page={page} at={at} />;
+  if (page?.kind === 'photo' && page.photo.id === photoId)
+    return <PhotoViewer page={page} at={at} />;
   return loaded ? <UnwrittenDay date={date} message={WORDING.reader.noSuchPhoto} /> : null;
 };
 

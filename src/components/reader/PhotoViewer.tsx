@@ -7,18 +7,18 @@ import ThemeScope from '@/components/views/ThemeScope';
 import { createPagerState } from '@/hooks/reader/pager/pagerState';
 import useDismissal from '@/hooks/reader/pager/useDismissal';
 import useEnlarged from '@/hooks/reader/pager/useEnlarged';
+import { createTransition } from '@/hooks/reader/transition';
 import useChrome from '@/hooks/reader/useChrome';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
-import { createTransition } from '@/hooks/reader/transition';
-import { getSwipeLayout, isLongPicture } from '@/utils/reader/photoLayout';
-import { getZoomAt } from '@/utils/reader/zoomUtils';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT } from '@/lib/constants/layout';
 import { SWIPE_VEIL } from '@/lib/constants/reader';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { formatDay } from '@/utils/formatUtils';
 import { getPageName } from '@/utils/reader/pageNames';
+import { getSwipeLayout, isLongPicture } from '@/utils/reader/photoLayout';
+import { getZoomAt } from '@/utils/reader/zoomUtils';
 
 import Backdrop from './parts/Backdrop';
 import ChromeLayer from './parts/ChromeLayer';
@@ -44,7 +44,11 @@ const PhotoViewer = ({ page, at = NaN }: { page: IPhotoPage; at?: number }): Rea
   const [pager] = useState(() => {
     const layout = getSwipeLayout(page.photo, screen);
     const isEnlarged = isLongPicture(layout) && Number.isFinite(at);
-    return createPagerState(chrome, createTransition(), isEnlarged ? getZoomAt(layout, screen, at) : undefined);
+    return createPagerState(
+      chrome,
+      createTransition(),
+      isEnlarged ? getZoomAt(layout, screen, at) : undefined
+    );
   });
   const enlarged = useEnlarged(pager);
   useDismissal(pager, router.goBack);

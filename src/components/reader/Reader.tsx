@@ -51,8 +51,10 @@ const Reader = ({ start, opening }: IReaderProps): ReactElement => {
   const { growth, pull, origin } = transition;
   const handedOver = jumps === 0 ? opening : undefined;
 
-  // While the picture grows, the stage shows all that there is to see.
-  const motion = useAnimatedStyle(() => ({ opacity: growth.get() < 1 && pull.get() === 0 ? 0 : 1 }));
+  // Unseen until the stage's picture has finished growing, or it would show around it.
+  const motion = useAnimatedStyle(() => ({
+    opacity: growth.get() < 1 && pull.get() === 0 ? 0 : 1
+  }));
 
   const handleLeave = (): void => {
     if (router.isFocused()) router.goBack();
@@ -75,13 +77,16 @@ const Reader = ({ start, opening }: IReaderProps): ReactElement => {
             <SwipeMode
               key={jumps}
               chrome={chrome}
-              transition={transition} opening={handedOver}
+              transition={transition}
+              opening={handedOver}
               onDismiss={handleDismiss}
             />
           )}
-          {isLoaded && mode === 'scroll' && <ContinuousMode key={jumps} chrome={chrome} pushed={handedOver?.pushed} />}
+          {isLoaded && mode === 'scroll' && (
+            <ContinuousMode key={jumps} chrome={chrome} pushed={handedOver?.pushed} />
+          )}
           {mode === 'scroll' && <DayHandle chrome={chrome} />}
-<WayBack chrome={chrome} />
+          <WayBack chrome={chrome} />
         </ThemeScope>
       </Animated.View>
     </ReaderContext>

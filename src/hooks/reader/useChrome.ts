@@ -5,7 +5,7 @@ import { watchScreenReader } from '@/device/views/views';
 
 import { createChrome, type IChrome, showChrome } from './chrome';
 
-/** A screen's chrome, new or taken over from the opening. */
+/** A screen's chrome, new or taken over from the stage. It stays shown for a screen reader. */
 const useChrome = (given?: IChrome): IChrome => {
   const [chrome] = useState(() => given ?? createChrome());
 

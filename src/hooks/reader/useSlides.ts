@@ -14,7 +14,7 @@ import type { IPagerState } from './pager/pagerState';
 
 type TSlides = Pick<ExtractAtomValue<typeof slidesAtom>, 'slides' | 'current'>;
 
-/** Ties a pager to the position: a turn moves it, and it says which pages there are. */
+/** Moves the reader's position at each turn of the pager, and returns the pages to draw around it. */
 const useSlides = ({ target, range }: IPagerState): TSlides => {
   const store = useReaderStore();
   const { slides, current, first, last } = useReaderValue(slidesAtom);

@@ -32,7 +32,11 @@ export const carryZoom = (
   'worklet';
   const scale = Math.max(1.1, (zoom.scale * after.enlargement) / before.enlargement);
   const growth = (after.width * scale) / (before.width * zoom.scale);
-  return keepInFrame({ scale, x: zoom.x * growth, y: zoom.y * growth }, after, getSafeFrame(screen));
+  return keepInFrame(
+    { scale, x: zoom.x * growth, y: zoom.y * growth },
+    after,
+    getSafeFrame(screen)
+  );
 };
 
 export const mixZooms = (from: IZoom, to: IZoom, share: number): IZoom => {

@@ -18,7 +18,7 @@ const words = WORDING.reader;
 
 const PADDING = 5;
 
-/** How the reader looks. Each choice takes effect at once, behind the menu. */
+/** Text size, the dark page and one mode for every day. Each choice takes effect at once, behind the menu. */
 const ComfortRows = (): ReactElement => {
   const width = useColumnWidth() - (PADDING + TOUCH_TARGET) * 2;
   const mode = useReaderValue(modeAtom);

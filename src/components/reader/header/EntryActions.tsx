@@ -5,27 +5,41 @@ import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
 import useCopy from '@/hooks/useCopy';
+import useRouter from '@/hooks/useRouter';
 import { WORDING } from '@/lib/constants/wording';
-import type { IEntry } from '@/lib/types/diary/IEntry';
+import type { TPage } from '@/lib/types/reader/TPage';
+import type { TRoutes } from '@/lib/types/TRoutes';
 import { useToday } from '@/providers/ClockProvider';
 import { formatDayFrom } from '@/utils/formatUtils';
 
 interface IEntryActionsProps {
-  entry: IEntry;
-  onOpen: (screen: 'Editor' | 'DayMap' | 'ShareDay') => void;
+  page: TPage;
+  onClose: () => void;
   onDelete: () => void;
 }
 
 /** What can be done with an entry, under its date. One row, so that the page shows above the menu. */
-const EntryActions = ({ entry, onOpen, onDelete }: IEntryActionsProps): ReactElement => {
+const EntryActions = ({ page, onClose, onDelete }: IEntryActionsProps): ReactElement => {
+  const router = useRouter();
   const today = useToday();
   const { outcome, handleCopy } = useCopy();
 
+  const { date, body } = page.day;
+  const photoId = page.kind === 'photo' ? page.photo.id : undefined;
+
+  const open = (
+    screen: 'Editor' | 'DayMap' | 'ShareDay',
+    params: TRoutes['DayMap'] = { date }
+  ): void => {
+    onClose();
+    router.navigate(screen, params);
+  };
+
   const actions = [
-    ['edit', () => onOpen('Editor')],
-    ['map', () => onOpen('DayMap')],
-    ['share', () => onOpen('ShareDay')],
-    ['copy', () => handleCopy(entry.body)],
+    ['edit', () => open('Editor')],
+    ['map', () => open('DayMap', { date, photoId })],
+    ['share', () => open('ShareDay')],
+    ['copy', () => handleCopy(body)],
     ['delete', onDelete]
   ] as const;
 
@@ -33,7 +47,7 @@ const EntryActions = ({ entry, onOpen, onDelete }: IEntryActionsProps): ReactEle
     <View className="mt-1 border-t border-line pb-1">
       <View className="flex-row flex-wrap justify-between gap-x-4 px-4 pt-3">
         <AppText role="heading" variant="subtitle">
-          {formatDayFrom(entry.date, today)}
+          {formatDayFrom(date, today)}
         </AppText>
         {outcome && (
           <AppText variant="subtitle" color={outcome.isCopied ? 'accent' : 'danger'}>

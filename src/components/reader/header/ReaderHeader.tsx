@@ -38,7 +38,7 @@ const ReaderHeader = ({ chrome }: { chrome: IChrome }): ReactElement => {
   const { colors } = useTheme();
   const handleMode = useModeChoice();
   const mode = useReaderValue(modeAtom);
-  // Held from the tap, so that a scroll that is still coasting cannot change what Delete acts on.
+  // Fixed when the menu opens, so that a scroll that is still coasting cannot change what Delete acts on.
   const [menuPage, setMenuPage] = useState<TPage>();
 
   const isSwipe = mode === 'swipe';

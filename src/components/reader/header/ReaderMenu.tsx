@@ -19,18 +19,15 @@ interface IReaderMenuProps {
 
 const words = WORDING.reader;
 
-/** Comfort and Find, then what can be done with the entry. A week's close is none. */
+/** The reader's settings and Find, then what can be done with the day. A week's close has no such row. */
 const ReaderMenu = ({ page, onClose }: IReaderMenuProps): ReactElement => {
   const router = useRouter();
   const { paper } = useReaderThemes();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const { date } = page.day;
-  const photoId = page.kind === 'photo' ? page.photo.id : undefined;
-
-  const leave = (go: () => void): void => {
+  const handleFind = (): void => {
     onClose();
-    go();
+    router.push('Find');
   };
 
   return (
@@ -41,28 +38,13 @@ const ReaderMenu = ({ page, onClose }: IReaderMenuProps): ReactElement => {
         onClose={onClose}
       >
         {isDeleting ? (
-          <DeletePrompt date={date} onClose={onClose} />
+          <DeletePrompt date={page.day.date} onClose={onClose} />
         ) : (
           <>
             <ComfortRows />
-            <Row
-              icon="search"
-              testID="reader-find"
-              label={words.find}
-              onPress={() => leave(() => router.push('Find'))}
-            />
+            <Row icon="search" testID="reader-find" label={words.find} onPress={handleFind} />
             {page.kind !== 'close' && (
-              <EntryActions
-                entry={page.day}
-                onOpen={(screen) =>
-                  leave(() =>
-                    screen === 'DayMap'
-                      ? router.navigate(screen, { date, photoId })
-                      : router.navigate(screen, { date })
-                  )
-                }
-                onDelete={() => setIsDeleting(true)}
-              />
+              <EntryActions page={page} onClose={onClose} onDelete={() => setIsDeleting(true)} />
             )}
           </>
         )}

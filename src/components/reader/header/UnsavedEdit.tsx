@@ -12,10 +12,10 @@ import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useDiaryQuery from '@/hooks/useDiaryQuery';
 import useRouter from '@/hooks/useRouter';
 import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
-import { getHeaderBottom } from '@/utils/reader/photoLayout';
 import { WORDING } from '@/lib/constants/wording';
 import { useReaderValue } from '@/providers/ReaderContext';
 import { getDraftDates } from '@/storage/draftsStorage';
+import { getHeaderBottom } from '@/utils/reader/photoLayout';
 
 const entryDateAtom = atom((get) => (get(pageAtom)?.kind === 'close' ? '' : get(dateAtom)));
 

@@ -70,7 +70,12 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
           <Animated.View style={[StyleSheet.absoluteFill, scrolling]}>
             <Slide isInView pager={pager} index={0}>
               {!!day?.fileUri && (
-                <OpeningPicture opening={opening} cover={day.fileUri} start={start} page={pages[place]} />
+                <OpeningPicture
+                  opening={opening}
+                  cover={day.fileUri}
+                  start={start}
+                  page={pages[place]}
+                />
               )}
             </Slide>
           </Animated.View>

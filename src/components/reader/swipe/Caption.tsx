@@ -1,5 +1,10 @@
 import { type ReactElement, use, useRef, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions
+} from 'react-native';
 
 import Tappable from '@/components/buttons/Tappable';
 import Passage from '@/components/reader/writing/Passage';
@@ -64,7 +69,14 @@ const Caption = ({ text, lines }: ICaptionProps): ReactElement => {
 
   if (!isOpen) return caption;
   return (
-    <ScrollView ref={scroller} className="touch-pan-y" style={{ maxHeight }} scrollEventThrottle={16} onScroll={handleScroll} onContentSizeChange={handleResize}>
+    <ScrollView
+      ref={scroller}
+      className="touch-pan-y"
+      style={{ maxHeight }}
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+      onContentSizeChange={handleResize}
+    >
       {match && !isMatchPlaced && (
         // The words before the match, set unseen, tell how far down it lies.
         <Passage

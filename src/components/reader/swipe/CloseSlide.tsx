@@ -4,7 +4,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import WeekClose from '@/components/reader/weekClose/WeekClose';
 import ThemeScope from '@/components/views/ThemeScope';
-import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
@@ -12,19 +11,14 @@ import { BAR_HEIGHT, MAX_COLUMN_WIDTH } from '@/lib/constants/layout';
 import { EDGE_SHARE } from '@/lib/constants/reader';
 import type { IClosePage } from '@/lib/types/reader/TPage';
 
+import type { ISlideProps } from './ISlideProps';
 import Onward from './Onward';
-
-interface ICloseSlideProps {
-  page: IClosePage;
-  pager: IPagerState;
-  index: number;
-}
 
 const CARD = { isCard: true, paperHeight: Infinity };
 const CENTERED = { flex: 1, alignItems: 'center', justifyContent: 'center' } as const;
 
 /** The week's close, as a card that turns and is pulled down like a photo. */
-const CloseSlide = ({ page, pager, index }: ICloseSlideProps): ReactElement => {
+const CloseSlide = ({ page, pager, index }: ISlideProps<IClosePage>): ReactElement => {
   const { paper } = useReaderThemes();
   const { top, width } = useReaderScreen();
   const handleLayout = usePageFrame(pager, index, CARD);

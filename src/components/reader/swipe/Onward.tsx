@@ -5,23 +5,18 @@ import Tappable from '@/components/buttons/Tappable';
 import Glyph from '@/components/icons/Glyph';
 import AppText from '@/components/text/AppText';
 import { turnTo } from '@/hooks/reader/pager/pageMotion';
-import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import { WORDING } from '@/lib/constants/wording';
 import type { TPage } from '@/lib/types/reader/TPage';
 import { formatDay } from '@/utils/formatUtils';
 
-interface IOnwardProps {
-  page: TPage;
-  pager: IPagerState;
-  index: number;
-}
+import type { ISlideProps } from './ISlideProps';
 
 /** At the foot of a day's last page: the day that comes next, or that none does. */
 const Onward = ({
   page: { nextDate, isDiaryEnd },
   pager,
   index
-}: IOnwardProps): ReactElement | null => {
+}: ISlideProps<TPage>): ReactElement | null => {
   if (isDiaryEnd) {
     return (
       <AppText variant="subtitle" maxScale={1.5} className="px-4 py-3 text-right">

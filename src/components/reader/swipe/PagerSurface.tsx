@@ -21,7 +21,12 @@ const SURFACE = { flex: 1, overflow: 'hidden' } as const;
 const NOT_MOVING = ['none', 'undecided', 'ignored'];
 
 /** Where fingers move a pager. It fills the screen. */
-const PagerSurface = ({ pager, pushed, testID = 'pager', children }: IPagerSurfaceProps): ReactElement => {
+const PagerSurface = ({
+  pager,
+  pushed,
+  testID = 'pager',
+  children
+}: IPagerSurfaceProps): ReactElement => {
   const screen = useReaderScreen();
   const [gesture] = useState(() => createPagerGesture(pager, pushed).withTestId(testID));
 

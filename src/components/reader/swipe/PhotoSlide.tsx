@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -7,7 +7,6 @@ import ChromeLayer from '@/components/reader/parts/ChromeLayer';
 import PhotoFacts from '@/components/reader/parts/PhotoFacts';
 import Picture from '@/components/reader/parts/Picture';
 import AppText from '@/components/text/AppText';
-import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
 import { placePhoto, toggleZoom } from '@/hooks/reader/pager/zoomMotion';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
@@ -27,15 +26,14 @@ import {
 import { isBlank } from '@/utils/textUtils';
 
 import Caption from './Caption';
+import type { ISlideProps } from './ISlideProps';
 import MovingPhoto from './MovingPhoto';
+import PhotoWords from './PhotoWords';
 
-interface IPhotoSlideProps {
-  page: IPhotoPage;
-  pager: IPagerState;
-  index: number;
+interface IPhotoSlideProps extends ISlideProps<IPhotoPage> {
   isEnlarged: boolean;
-  /** The day's words, under its first photo. */
-  children?: ReactNode;
+  /** A day's first photo has the day's words under it, but not in the zoom view. */
+  hasWords?: boolean;
 }
 
 const words = WORDING.reader;
@@ -46,7 +44,7 @@ const PhotoSlide = ({
   pager,
   index,
   isEnlarged,
-  children
+  hasWords
 }: IPhotoSlideProps): ReactElement => {
   const screen = useReaderScreen();
   const handleLayout = usePageFrame(pager, index);
@@ -57,9 +55,9 @@ const PhotoSlide = ({
     photo.width * photo.height > PHOTO_SIZE.maxPixels ||
     Math.max(photo.width, photo.height) > PHOTO_SIZE.maxEdge;
   const zoomDetail = isOversize ? 'closeUp' : 'all';
-  const layout = children ? getPageLayout(page, screen) : getSwipeLayout(photo, screen);
+  const layout = hasWords ? getPageLayout(page, screen) : getSwipeLayout(photo, screen);
   const photoBottom = (screen.height + layout.height * layout.tuck.scale) / 2 + layout.tuck.y;
-  const isBeside = !!children && isSideways(screen);
+  const isBeside = hasWords && isSideways(screen);
 
   useEffect(() => scheduleOnUI(placePhoto, pager, index, layout), [pager, index, layout]);
 
@@ -114,7 +112,7 @@ const PhotoSlide = ({
               )}
             </View>
           </View>
-          {children}
+          {hasWords && <PhotoWords page={page} pager={pager} index={index} />}
         </View>
       </ChromeLayer>
     </>

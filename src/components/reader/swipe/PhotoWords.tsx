@@ -8,27 +8,22 @@ import Passage from '@/components/reader/writing/Passage';
 import WritingEnd from '@/components/reader/writing/WritingEnd';
 import ThemeScope from '@/components/views/ThemeScope';
 import { turnTo } from '@/hooks/reader/pager/pageMotion';
-import { type IPagerState, setPageFrame } from '@/hooks/reader/pager/pagerState';
+import { setPageFrame } from '@/hooks/reader/pager/pagerState';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import { SHEET_MARGIN } from '@/lib/constants/reader';
 import type { IPhotoPage } from '@/lib/types/reader/TPage';
 import { getWritingRoom, isSideways } from '@/utils/reader/photoLayout';
 
+import type { ISlideProps } from './ISlideProps';
 import { IS_SELECTABLE } from './isSelectable';
 import Onward from './Onward';
-
-interface IPhotoWordsProps {
-  page: IPhotoPage;
-  pager: IPagerState;
-  index: number;
-}
 
 const SLIP = { marginHorizontal: SHEET_MARGIN, marginBottom: 6 };
 const LEAD = [column, { paddingVertical: 8 }];
 
 /** A slip of paper under a day's first photo: its first lines, or all of a few sentences. */
-const PhotoWords = ({ page, pager, index }: IPhotoWordsProps): ReactElement => {
+const PhotoWords = ({ page, pager, index }: ISlideProps<IPhotoPage>): ReactElement => {
   const screen = useReaderScreen();
   const { paper } = useReaderThemes();
 

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { IS_SELECTABLE } from './isSelectable';
-
-import type { TRow } from '@/utils/reader/continuous/TRow';
 
 import { column } from '@/components/reader/writing/column';
 import Passage from '@/components/reader/writing/Passage';
 import WritingEnd from '@/components/reader/writing/WritingEnd';
+import type { TRow } from '@/utils/reader/continuous/TRow';
+
+import { IS_SELECTABLE } from './isSelectable';
 
 interface ISheetRowProps {
   row: TRow;

@@ -7,7 +7,7 @@ import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import { clampTo } from '@/utils/motionUtils';
 
-interface ISlideProps {
+interface IFrameProps {
   pager: IPagerState;
   index: number;
   isInView: boolean;
@@ -18,7 +18,7 @@ const GAP = 16;
 const CLIPPED = { overflow: 'hidden' } as const;
 
 /** One screen of the pager. Each moves by itself, because Android gives no touches to a child outside its parent. */
-const Slide = ({ pager: { offset }, index, isInView, children }: ISlideProps): ReactElement => {
+const Slide = ({ pager: { offset }, index, isInView, children }: IFrameProps): ReactElement => {
   const stride = useReaderWidth() + GAP;
   // A page that is out of sight holds still, and so costs nothing while the others move.
   const distance = useDerivedValue(() => clampTo(index - offset.get(), [-1, 1]));

@@ -1,23 +1,26 @@
 import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { type IChrome, showChrome } from '@/hooks/reader/chrome';
-import { turnBy } from '@/hooks/reader/pager/pageMotion';
 import { isEndInViewAtom } from '@/atoms/readerAtoms';
-import useReaderWidth from '@/hooks/reader/useReaderWidth';
-import { useReaderStore } from '@/providers/ReaderContext';
-import { isShortWriting } from '@/utils/reader/paragraphUtils';
+import { type IChrome, showChrome } from '@/hooks/reader/chrome';
 import type { IOpening } from '@/hooks/reader/opening/opening';
-import type { ITransition } from '@/hooks/reader/transition';
+import { turnBy } from '@/hooks/reader/pager/pageMotion';
 import { createPagerState } from '@/hooks/reader/pager/pagerState';
 import useDismissal from '@/hooks/reader/pager/useDismissal';
 import useEnlarged from '@/hooks/reader/pager/useEnlarged';
+import type { ITransition } from '@/hooks/reader/transition';
 import useKeys from '@/hooks/reader/useKeys';
+import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import useSlides from '@/hooks/reader/useSlides';
+import { useReaderStore } from '@/providers/ReaderContext';
+import { isShortWriting } from '@/utils/reader/paragraphUtils';
 
+import CloseSlide from './CloseSlide';
 import PagerSurface from './PagerSurface';
+import PhotoSlide from './PhotoSlide';
 import ProgressBar from './ProgressBar';
-import SwipePage from './SwipePage';
+import Slide from './Slide';
+import WritingSlide from './WritingSlide';
 
 interface ISwipeModeProps {
   chrome: IChrome;
@@ -39,16 +42,19 @@ const SwipeMode = ({ chrome, transition, opening, onDismiss }: ISwipeModeProps):
 
   const drawn = slides.filter(({ index }) => hasNeighbours || index === current);
   const pageInView = slides.find(({ index }) => index === current)?.page;
+  const hasWriting = pageInView?.kind === 'photo' && pageInView.hasWriting;
+
+  // Writing under a photo hides with the chrome, and must not be missed after a turn or a rotation.
+  useEffect(() => {
+    if (hasWriting) scheduleOnUI(showChrome, chrome, true);
+  }, [chrome, hasWriting, current, width]);
 
   useEffect(() => {
-    const hasWriting = pageInView?.kind === 'photo' && pageInView.hasWriting;
-    // Writing under a photo hides with the chrome, and must not be turned past unseen.
-    if (hasWriting) scheduleOnUI(showChrome, chrome, true);
     if (hasWriting || (pageInView?.kind === 'writing' && isShortWriting(pageInView.day.body)))
       store.set(isEndInViewAtom, true);
-  }, [store, chrome, pageInView, width]);
+  }, [store, hasWriting, pageInView]);
 
-  // Whatever comes next must not inherit a header hidden by a zoom.
+  // A zoom may have hidden the header, which the next mode or day needs.
   useEffect(() => () => scheduleOnUI(showChrome, chrome, true), [chrome]);
 
   const handleStep = (step: number): void => scheduleOnUI(turnBy, pager, step);
@@ -60,21 +66,31 @@ const SwipeMode = ({ chrome, transition, opening, onDismiss }: ISwipeModeProps):
     PageDown: () => handleStep(1)
   });
 
+  const renderSlide = ({ page, index }: (typeof slides)[number]): ReactElement => {
+    const place = { pager, index };
+    const isInView = index === current;
+    const pushed = index === 0 ? opening?.pushed : undefined;
+    return (
+      <Slide key={page.key} {...place} isInView={isInView}>
+        {page.kind === 'photo' && (
+          <PhotoSlide
+            {...place}
+            page={page}
+            hasWords={page.number === 0}
+            isEnlarged={index === enlarged}
+          />
+        )}
+        {page.kind === 'writing' && (
+          <WritingSlide {...place} page={page} isInView={isInView} pushed={pushed} />
+        )}
+        {page.kind === 'close' && <CloseSlide {...place} page={page} />}
+      </Slide>
+    );
+  };
+
   return (
     <>
-      <PagerSurface pager={pager}>
-        {drawn.map(({ page, index }) => (
-          <SwipePage
-            key={page.key}
-            page={page}
-            pager={pager}
-            index={index}
-            isInView={index === current}
-            isEnlarged={index === enlarged}
-            pushed={index === 0 ? opening?.pushed : undefined}
-          />
-        ))}
-      </PagerSurface>
+      <PagerSurface pager={pager}>{drawn.map(renderSlide)}</PagerSurface>
       {pageInView && <ProgressBar page={pageInView} chrome={chrome} onStep={handleStep} />}
     </>
   );

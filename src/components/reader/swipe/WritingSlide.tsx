@@ -6,7 +6,6 @@ import { getBookmarkAtom, moveAtom, pageAtom } from '@/atoms/readerAtoms';
 import Strip from '@/components/reader/continuous/strip/Strip';
 import ThemeScope from '@/components/views/ThemeScope';
 import useRowGuess from '@/hooks/reader/continuous/useRowGuess';
-import type { IPagerState } from '@/hooks/reader/pager/pagerState';
 import usePageFrame from '@/hooks/reader/pager/usePageFrame';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
@@ -18,14 +17,12 @@ import { getPin, getPosition, getRows } from '@/utils/reader/continuous/rows';
 import { isShortWriting } from '@/utils/reader/paragraphUtils';
 import { getHeaderBottom, isSideways } from '@/utils/reader/photoLayout';
 
+import type { ISlideProps } from './ISlideProps';
 import Onward from './Onward';
 import SheetRow from './SheetRow';
 import ShortWriting from './ShortWriting';
 
-interface IWritingSlideProps {
-  page: IWritingPage;
-  pager: IPagerState;
-  index: number;
+interface IWritingSlideProps extends ISlideProps<IWritingPage> {
   isInView: boolean;
   pushed?: SharedValue<number>;
 }

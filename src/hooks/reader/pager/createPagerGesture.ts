@@ -82,7 +82,7 @@ const followMove = (pager: IPagerState, from: ITouch, to: ITouch): void => {
   }
   if (to.action === 'panDown') panPhoto(pager, to.x - from.x, to.y - from.y);
   if (to.action === 'pan') {
-    // What the photo cannot take moves the page, and the page comes back before the photo moves.
+    // Past the photo's edge the drag moves the page. Dragged back, the page returns first.
     const beyond = panPhoto(pager, getPageShift(pager) + to.x - from.x, to.y - from.y);
     pager.offset.set(pager.target.get() - beyond / pager.screen.get().width);
   }
@@ -138,7 +138,7 @@ export const createPagerGesture = (pager: IPagerState, pushed?: SharedValue<numb
         const start = { startX: now.x, startY: now.y, startTime: now.time, speedX: 0, speedY: 0 };
         return pager.touch.set({ ...now, ...start, action: 'undecided' });
       }
-      // A second finger takes back whatever the first began.
+      // A second finger cancels the drag or the pull that the first began.
       const isPinch = getPhotoInView(pager) !== null;
       turnBy(pager, 0);
       if (last.action === 'pull') cancelPull(pager);
@@ -165,7 +165,7 @@ export const createPagerGesture = (pager: IPagerState, pushed?: SharedValue<numb
     .onTouchesUp(({ numberOfTouches }) => {
       'worklet';
       const touch = pager.touch.get();
-      // The fingers that are left start afresh from where they are.
+      // Their middle jumps as one finger lifts, so the next move is not followed.
       if (numberOfTouches > 0) return pager.touch.set({ ...touch, fingers: 0 });
       pager.touch.set(NO_TOUCH);
       followRelease(pager, touch, pushed);

@@ -61,7 +61,11 @@ export const settleZoom = (
   if (!photo || wanted < BARELY_ZOOMED) return resetZoom(pager);
   const scale = Math.min(wanted, getMaxScale(photo));
   const [fromX, fromY] = [pointX - screen.width / 2, pointY - screen.height / 2];
-  const { x, y } = keepInFrame(zoomAround(getZoom(pager), scale, fromX, fromY), photo, getSafeFrame(screen));
+  const { x, y } = keepInFrame(
+    zoomAround(getZoom(pager), scale, fromX, fromY),
+    photo,
+    getSafeFrame(screen)
+  );
   pager.goal.set(scale);
   pager.scale.set(withTiming(scale, EASE));
   pager.x.set(withTiming(x, EASE));
