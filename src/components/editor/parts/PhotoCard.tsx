@@ -116,7 +116,7 @@ const PhotoCard = ({
         hint={words.captionHint}
         getText={() => photo.caption}
         limit={MAX_CAPTION_LENGTH}
-        frame={isTyping ? { flexGrow: 1 } : { minHeight: TWO_LINES * fontScale }}
+        frame={isTyping ? { flexGrow: 3 } : { minHeight: TWO_LINES * fontScale }}
         padding={CAPTION_PADDING}
         readOnly={isLocked}
         onFocus={onCaptionFocus}

@@ -11,6 +11,7 @@ import {
 import ErrorNote from '@/components/text/ErrorNote';
 import { GROWING_FIELD } from '@/device/views/views';
 import useFieldLook from '@/hooks/useFieldLook';
+import useFieldShield from '@/hooks/useFieldShield';
 import useTextStyle from '@/hooks/useTextStyle';
 import type { TTypeRole } from '@/lib/constants/typeScale';
 import { getLengthProblem } from '@/utils/draftUtils';
@@ -47,6 +48,7 @@ const OwnTextInput = ({
       multiline
       defaultValue={firstText}
       lineBreakStrategyIOS="hangul-word"
+      onPress={useFieldShield()}
       {...useFieldLook()}
       {...rest}
     />
