@@ -92,14 +92,16 @@ export const settle = async () => {
   let [shown, rounds] = [undefined, 0];
   for (let quiet = 0; quiet < 3;) {
     mount();
-    liftFocusedField();
     const events = Object.values(takeEvents()).flat();
     if (events.length > 0 && ++rounds > MOST_ROUNDS) throw new Error('The layout never settles');
     quiet = events.length > 0 || shown !== layOut() ? 0 : quiet + 1;
     shown = layOut();
+    const { field } = keyboard;
     await act(async () => {
       events.forEach((send) => send());
       await new Promise((resolve) => setTimeout(resolve, 5));
     });
+    // The keyboard sets off a frame after the focus.
+    if (field && field === keyboard.field) liftFocusedField();
   }
 };

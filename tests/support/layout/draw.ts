@@ -71,15 +71,21 @@ const drawBox = (box) => {
     backgroundColor = 'none',
     borderColor = '#888',
     borderWidth = 0,
-    opacity = 1,
-    borderRadius = box.style.borderTopLeftRadius ?? 0
+    opacity = 1
   } = box.style;
   const { x, y, width, height, scale } = getFrame(box);
-  const shape = `x="${x}" y="${y}" width="${width}" height="${height}" rx="${Math.min(borderRadius * scale, width / 2, height / 2)}"`;
+  const [upper, lower] = ['Top', 'Bottom'].map((side) => {
+    const radius = box.style[`border${side}LeftRadius`] ?? box.style.borderRadius ?? 0;
+    return Math.min(radius * scale, width / 2, height / 2);
+  });
+  const arc = (radius, right, down) =>
+    `a${radius} ${radius} 0 0 1 ${right * radius} ${down * radius}`;
+  const shape = `d="M${x} ${y + upper}${arc(upper, 1, -1)}H${x + width - upper}${arc(upper, 1, 1)}
+    V${y + height - lower}${arc(lower, -1, 1)}H${x + lower}${arc(lower, -1, -1)}Z"`;
   const clip = (isClipping(box) || box.host.type === 'TextInput') && ++clips;
-  return `${clip ? `<clipPath id="c${clip}"><rect ${shape}/></clipPath>` : ''}
+  return `${clip ? `<clipPath id="c${clip}"><path ${shape}/></clipPath>` : ''}
     <g opacity="${opacity}" ${clip ? `clip-path="url(#c${clip})"` : ''}>
-    <rect ${shape} fill="${backgroundColor}" stroke="${borderColor}" stroke-width="${borderWidth}"/>
+    <path ${shape} fill="${backgroundColor}" stroke="${borderColor}" stroke-width="${borderWidth}"/>
     <g transform="translate(${x} ${y}) scale(${scale})">${drawContent(box).join('')}</g>
     ${getLayers(box).map(drawBox).join('')}</g>`;
 };

@@ -84,6 +84,7 @@ export const tap = async (target, index = 0) => {
 /** What keeps the line being typed out of sight, if anything. A field that scrolls follows its caret. */
 export const findCaretObstacle = () => {
   const box = layOut().byHost.get(keyboard.field);
+  if (!box) return undefined;
   const { host, inner } = box;
   const { height, look } = setFieldText(host, getField(host).text, inner.width);
   const isFollowed = host.props.scrollEnabled !== false;
@@ -108,6 +109,6 @@ export const typeOn = async (text) => {
     host.props.onChangeText(field.text);
   });
   await settle();
-  const obstacle = keyboard.field && findCaretObstacle();
+  const obstacle = findCaretObstacle();
   if (obstacle) throw new Error(`The caret in ${getName({ host })} ${obstacle}`);
 };

@@ -83,8 +83,7 @@ Keyboard.dismiss = () => moveFocus(null);
 
 // A native animation tells JavaScript where it ended, which the mock leaves out.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
-  (_id, _tag, { toValue }, onEnd) =>
-    setTimeout(() => act(() => onEnd({ finished: true, value: toValue })))
+  (_id, _tag, { toValue }, onEnd) => setTimeout(() => onEnd({ finished: true, value: toValue }))
 );
 
 injectData(JSON.parse(globalThis.layoutTools.compileClasses(Platform.OS)));

@@ -82,24 +82,19 @@ const calculate = (boxes) => {
   config.free();
 };
 
-const getInputs = (host) => {
-  if (host.text !== undefined) return [host.text];
-  const { props, type, children, isHidden } = host;
-  const animated = JSON.stringify(getAnimatedStyle(host));
-  return [
-    props,
-    isHidden,
-    animated,
-    type === 'TextInput' && getField(host).text,
-    ...children.flatMap(getInputs)
-  ];
+/** All that a layout depends on. This runs at every step, so it builds one list. */
+const addInputs = (inputs, host) => {
+  inputs.push(host.text ?? host.props, host.isHidden);
+  if (host.type === 'TextInput') inputs.push(getField(host).text);
+  if (host.props?.jestAnimatedStyle) inputs.push(JSON.stringify(getAnimatedStyle(host)));
+  return host.children?.reduce(addInputs, inputs) ?? inputs;
 };
 
 let last = { inputs: [] };
 
 /** Lays out what React has committed. While nothing has changed, the result is the same object. */
 export const layOut = () => {
-  const inputs = [Dimensions.get('window'), ...getRootHosts().flatMap(getInputs)];
+  const inputs = getRootHosts().reduce(addInputs, [Dimensions.get('window')]);
   const isSame =
     inputs.length === last.inputs.length && inputs.every((one, at) => one === last.inputs[at]);
   if (isSame) return last;
