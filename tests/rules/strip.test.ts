@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 
 import { getPhotoSize } from '@/utils/reader/continuous/rowSizes';
-import { getFrame, getReading, isOutdated } from '@/utils/reader/continuous/stripFrame';
+import { getFrame, isOutdated } from '@/utils/reader/continuous/stripFrame';
 import {
   changeContent,
   measureRow,
   measureView,
   openStrip
 } from '@/utils/reader/continuous/stripLayout';
+import { getReading } from '@/utils/reader/continuous/stripReading';
 import { followScroll } from '@/utils/reader/continuous/stripScroll';
 import { cutParagraphs } from '@/utils/reader/paragraphUtils';
 

@@ -14,7 +14,7 @@ import type {
   IStripContent,
   IStripFrame
 } from '@/utils/reader/continuous/IStrip';
-import { getFrame, getReading, isOutdated } from '@/utils/reader/continuous/stripFrame';
+import { getFrame, isOutdated } from '@/utils/reader/continuous/stripFrame';
 import {
   changeContent,
   isRushing,
@@ -22,6 +22,7 @@ import {
   measureView,
   openStrip
 } from '@/utils/reader/continuous/stripLayout';
+import { getProgress, getReading } from '@/utils/reader/continuous/stripReading';
 import { followScroll } from '@/utils/reader/continuous/stripScroll';
 
 export interface IStripOptions {
@@ -79,12 +80,14 @@ const useStrip = ({ content, getStart, isActive, onRead }: IStripOptions): IStri
       update(change);
       const { strip } = latest.current;
       if (strip.pin === told.pin) return;
-      const [was, now] = [getReading(told), getReading(strip)];
-      const [from, to] = [was?.row.page, now?.row.page];
-      // Nobody can read the header in a rush, but it must name the right day.
-      const isNews = from?.day !== to?.day || was?.isOnwards !== now?.isOnwards;
-      if (isRushing(strip) && !isNews && latest.current.drawn === drawnBefore) return;
-      if (from !== to) draw();
+      const progress = getProgress(told, strip);
+      // Nobody can read the header in a rush, but it must hide or show, and name the right day.
+      const isDue =
+        progress === 'day' ||
+        strip.isOnwards !== told.isOnwards ||
+        latest.current.drawn !== drawnBefore;
+      if (isRushing(strip) && !isDue) return;
+      if (progress !== 'line') draw();
       tell();
     };
     // Once it is open, rows are drawn ahead of the view, which must not hold up the next frame.

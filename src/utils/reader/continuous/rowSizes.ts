@@ -22,7 +22,7 @@ const LEAST_PANNED = 1.5;
 /** Its height over its width, from which a picture is read down like a page. */
 const TALL_FROM = 2;
 
-const GUESSED = { title: 60, facts: 52, ending: 64, close: 190 };
+const GUESSED = { title: 60, facts: 52, ending: 64, close: 210 };
 /** A Latin letter's width, as a share of the text's size. */
 const LETTER_WIDTH = 0.5;
 /** Writing that starts within this share of the screen's height has its first lines in view. */

@@ -1,16 +1,8 @@
 import { difference } from 'es-toolkit/array';
 
-import type { IReading, ISection, IStrip, IStripFrame } from './IStrip';
+import type { ISection, IStrip, IStripFrame } from './IStrip';
 import { isWritingRow } from './rows';
-import {
-  findRow,
-  getEnd,
-  getHeight,
-  getRowsInView,
-  getTop,
-  isRushing,
-  pinRow
-} from './stripLayout';
+import { findRow, getEnd, getRowsInView, getTop, isRushing } from './stripLayout';
 import type { TRow } from './TRow';
 
 interface IReach {
@@ -21,12 +13,10 @@ interface IReach {
 type TRange = [first: number, last: number];
 
 // In screens beyond the view. More is drawn than is needed, so that a drawing lasts for a while.
-const DRAWN: IReach = { behind: 2, ahead: 3.5 };
-const NEEDED: IReach = { behind: 1, ahead: 2 };
+const DRAWN: IReach = { behind: 2, ahead: 4 };
+const NEEDED: IReach = { behind: 1, ahead: 2.75 };
 const SHARP: IReach = { behind: 0.25, ahead: 0.75 };
 const IN_VIEW: IReach = { behind: 0, ahead: 0 };
-/** A row with less than this left under the line, and less than half of it, has been read. */
-const LEAST_REMAINDER = 160;
 
 const getRange = (strip: IStrip, viewTop: number, { behind, ahead }: IReach): TRange => {
   const [above, below] = strip.direction > 0 ? [behind, ahead] : [ahead, behind];
@@ -109,28 +99,5 @@ export const isOutdated = (drawn: IStrip, strip: IStrip): boolean => {
     lacks(getRange(strip, strip.viewTop, NEEDED), getDrawnRange(drawn)) ||
     (!isRushing(strip) &&
       lacks(getRange(strip, strip.viewTop, IN_VIEW), getRange(drawn, drawn.focus, SHARP)))
-  );
-};
-
-export const getReading = (strip: IStrip): IReading | undefined => {
-  const { rows, pin, viewTop, direction } = strip;
-  const height = getHeight(strip, pin.index);
-  const remainder = (1 - pin.fraction) * height;
-  const isRead = remainder < Math.min(height / 2, LEAST_REMAINDER) && pin.index < rows.length - 1;
-  const next = pin.index + (isRead ? 1 : 0);
-  // A day's date and lead count as the top of its first photo.
-  const index = rows.findIndex(({ kind }, at) => at >= next && kind !== 'title' && kind !== 'lead');
-  const isAtStart = strip.hasStart && viewTop < getTop(strip, 0);
-  const row = rows[index];
-  return (
-    row && {
-      row,
-      fraction: (index === pin.index ? pin : pinRow(strip, index).pin).fraction,
-      isEndInView: getRowsInView(strip).some(
-        ({ kind, page }) => kind === 'ending' && page === row.page
-      ),
-      direction,
-      isOnwards: strip.isOnwards && !isAtStart
-    }
   );
 };
