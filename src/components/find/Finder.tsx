@@ -29,9 +29,10 @@ const formatStatus = ({ days, months, reading, isWhole }: ISearch): string => {
 /** The content of the Find sheet: a field, over what it finds or the diary's months. */
 const Finder = ({ onTurnCalendar }: IFinderProps): ReactElement => {
   const [typed, setTyped] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
   // First, so that the months are read before the index is begun.
   const memories = useMemories();
-  const search = useSearch(typed, memories?.months);
+  const search = useSearch(typed, isFocused, memories?.months);
 
   const status = search ? formatStatus(search) : '';
 
@@ -39,6 +40,8 @@ const Finder = ({ onTurnCalendar }: IFinderProps): ReactElement => {
     <>
       <FindBar
         hasText={typed !== ''}
+        isFocused={isFocused}
+        onFocusChange={setIsFocused}
         onChange={setTyped}
         onSubmit={() => AccessibilityInfo.announceForAccessibility(status)}
       />

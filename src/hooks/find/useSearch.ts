@@ -15,10 +15,14 @@ export interface ISearch extends IFound {
 }
 
 /** What a query finds, or null while there is none. It gives way to the next key. */
-const useSearch = (typed: string, months: IWrittenMonth[] | undefined): ISearch | null => {
+const useSearch = (
+  typed: string,
+  isFocused: boolean,
+  months: IWrittenMonth[] | undefined
+): ISearch | null => {
   const query = useDeferredValue(typed);
-  // Each batch of days would start the drawing of a key's results over again.
-  const index = useSearchIndex(query !== typed);
+  // Older days are read once the field is in use, and between keys, whose results come first.
+  const index = useSearchIndex((isFocused || typed !== '') && query === typed);
 
   return useMemo(() => {
     const found = searchDays(index?.days ?? [], query);

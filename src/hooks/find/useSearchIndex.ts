@@ -7,12 +7,12 @@ import { advanceSearchIndex } from '@/operations/advanceSearchIndex';
 import { useServices } from '@/providers/ServicesProvider';
 
 /**
- * The index, which grows while Find is in front and not paused. As a diary query it is brought up to
+ * The index, which grows while Find is in front and may read. As a diary query it is brought up to
  * date by every write while Find is open, and dropped whole by a write while it is closed.
  */
-const useSearchIndex = (isPaused: boolean): ISearchIndex | undefined => {
+const useSearchIndex = (mayRead: boolean): ISearchIndex | undefined => {
   const { database } = useServices();
-  const mayGrow = useIsFocused() && !isPaused;
+  const mayGrow = useIsFocused() && mayRead;
   const { data: index, refetch } = useQuery<ISearchIndex>({
     queryKey: ['diary', 'searchIndex'],
     queryFn: ({ client, queryKey }) => advanceSearchIndex(database, client.getQueryData(queryKey)),

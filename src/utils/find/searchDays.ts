@@ -3,9 +3,10 @@ import { uniq } from 'es-toolkit/array';
 import type { IDayWriting, IIndexedDay } from '@/lib/types/find/ISearchIndex';
 
 import { foldText, getQueryWords } from './foldText';
-import { dropBegunSyllable, getUnfinishedReadings, type IWordReading } from './hangul';
+import { dropBegunSyllable } from './hangul';
+import { matchUnfinished, matchWhole, type TMatcher } from './matchers';
 import { dropParticle } from './particles';
-import { getLetters, getTermPattern } from './terms';
+import { getLetters } from './terms';
 import { isWithin, type ITypedDate, parseTypedDate } from './typedDate';
 
 export interface IFoundDay {
@@ -26,44 +27,10 @@ export interface IFound {
 /** Enough to tell any day from the rest. A whole pasted entry would outgrow a pattern. */
 const LONGEST_QUERY = 200;
 
-/** Gives the term as a day has it, if it does. */
-type TMatcher = (day: IIndexedDay) => string | undefined;
-
 export const createIndexedDay = (writing: IDayWriting): IIndexedDay => {
   const folded = foldText([writing.body, ...writing.captions.map(({ text }) => text)].join('\n'));
   return { ...writing, folded, letters: getLetters(folded) };
 };
-
-// Hermes runs `includes` and `indexOf` natively, and a pattern many times slower, so that goes last.
-const hasTerm = ({ folded }: IIndexedDay, term: string): boolean =>
-  folded.includes(term) || folded.search(getTermPattern(term)) >= 0;
-
-const matchReading = ({ stem, next }: IWordReading): TMatcher => {
-  const wanted = getLetters(stem);
-  if (!next)
-    return (day) => (day.letters.includes(wanted) && hasTerm(day, stem) ? stem : undefined);
-  return (day) => {
-    const { letters } = day;
-    let at = letters.indexOf(wanted);
-    for (; at >= 0 && at < letters.length; at = letters.indexOf(wanted, at + 1)) {
-      const code = letters.charCodeAt(at + wanted.length);
-      if (!(code >= next.first && code <= next.last)) continue;
-      const term = stem + String.fromCharCode(code);
-      if (hasTerm(day, term)) return term;
-    }
-    return undefined;
-  };
-};
-
-const matchWhole = (stem: string): TMatcher => matchReading({ stem });
-
-const matchUnfinished = (term: string): TMatcher =>
-  getUnfinishedReadings(term)
-    .map(matchReading)
-    .reduce(
-      (first, second) => (day) => first(day) ?? second(day),
-      () => undefined
-    );
 
 const selectDays = (
   days: IIndexedDay[],

@@ -1,5 +1,5 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import GlyphButton from '@/components/buttons/GlyphButton';
@@ -12,6 +12,8 @@ import { WORDING } from '@/lib/constants/wording';
 
 interface IFindBarProps {
   hasText: boolean;
+  isFocused: boolean;
+  onFocusChange: (isFocused: boolean) => void;
   onChange: (text: string) => void;
   onSubmit: () => void;
 }
@@ -29,12 +31,17 @@ const ONE_LINE = {
 } as const;
 
 /** Close, and the field. That is uncontrolled, since a value would break Korean composition on iOS. */
-const FindBar = ({ hasText, onChange, onSubmit }: IFindBarProps): ReactElement => {
+const FindBar = ({
+  hasText,
+  isFocused,
+  onFocusChange,
+  onChange,
+  onSubmit
+}: IFindBarProps): ReactElement => {
   const sheet = useBottomSheet();
   const fieldLook = useFieldLook();
   const look = useTextStyle('body', 'ink', 1.5);
   const field = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
 
   const handleClose = (): void => {
     Keyboard.dismiss();
@@ -74,8 +81,8 @@ const FindBar = ({ hasText, onChange, onSubmit }: IFindBarProps): ReactElement =
           style={[look.style, GROWING_FIELD, ONE_LINE]}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
         />
         {hasText && (
           <GlyphButton

@@ -16,12 +16,15 @@ interface IMonthGridProps {
 
 const COLUMNS = [0, 1, 2, 3, 4, 5];
 
+// In bare figures, which fit under a cover at any text size.
+const getYear = (date: string): string => date.slice(0, 4);
+
 const MonthGrid = ({ months, onTurnCalendar }: IMonthGridProps): ReactElement | null => {
   const [first] = months;
   if (!first) return null;
-  const isOneYear = months.at(-1)?.date.startsWith(first.date.slice(0, 4));
+  const isOneYear = months.at(-1)?.date.startsWith(getYear(first.date));
   const formatTitle = isOneYear ? formatYear : formatMonth;
-  const formatLabel = isOneYear ? formatShortMonth : formatYear;
+  const formatLabel = isOneYear ? formatShortMonth : getYear;
   return (
     <View className="gap-2 border-t border-line px-4 py-3">
       <AppText role="heading" aria-level={2} variant="strong">
