@@ -16,7 +16,7 @@ interface ITextButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof LOOKS;
-  /** Its tap cannot be undone. */
+  /** Its tap cannot be undone, as no dangerous button's can. */
   isFinal?: boolean;
   isRepeatable?: boolean;
   disabled?: boolean;
@@ -27,11 +27,11 @@ interface ITextButtonProps {
 const TextButton = ({
   label,
   kind = 'primary',
-  isFinal = kind === 'danger',
+  isFinal = false,
   className = '',
   ...rest
 }: ITextButtonProps): ReactElement => {
-  useFinalControl(isFinal);
+  useFinalControl(isFinal || kind === 'danger');
   return (
     <Tappable
       className={`min-h-[50px] items-center justify-center rounded-xl border px-3 py-2 ${LOOKS[kind].frame} ${className}`}
