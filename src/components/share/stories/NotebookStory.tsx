@@ -17,13 +17,13 @@ const { white, red, navy } = CARD_COLORS;
 const RULING = 38;
 /** The size that fills one rule. Writing that has the room goes across two. */
 const HAND = 32;
-const RULES = Array.from({ length: 23 }, (_, rule) => `M0 ${100 + rule * RULING}H540`).join('');
+const RULES = Array.from({ length: 23 }, (_, rule) => `M0 ${90 + rule * RULING}H540`).join('');
 
 /** A ruled page in handwriting, with the cover taped in. */
 const NotebookStory = ({ date, ball, text, photos }: IStory): ReactElement => {
   // Whole rules, so that the writing under the photo sits on the lines.
   const rules = Math.round(getFrameHeight(photos[0], 370, [190, 342]) / RULING);
-  const writingTop = 256 + rules * RULING;
+  const writingTop = 246 + rules * RULING;
   return (
     <Box fill="#FDFBF3">
       <Svg width={540} height={960}>
@@ -33,7 +33,7 @@ const NotebookStory = ({ date, ball, text, photos }: IStory): ReactElement => {
           <Circle key={y} cx={34} cy={y} r={12} fill="#D8D2C2" />
         ))}
       </Svg>
-      <Label x={88} y={128} w={350} font="NanumPenScript" size={46} color={red}>
+      <Label x={88} y={126} w={350} font="NanumPenScript" size={46} color={red}>
         {formatDay(date)}
       </Label>
       <Box x={100} y={208} w={390} h={rules * RULING + 20} turn={2} fill={white} isLifted>
@@ -45,7 +45,7 @@ const NotebookStory = ({ date, ball, text, photos }: IStory): ReactElement => {
         x={88}
         y={writingTop}
         w={424}
-        h={826 - writingTop}
+        h={816 - writingTop}
         font="NanumPenScript"
         sizes={[HAND, 2 * HAND]}
         ruling={RULING}
