@@ -253,6 +253,29 @@ test('the line outlasts text size, rotation, and an edit made from a reader abov
   await expectPlace();
 });
 
+test('after three jumps through Find the way back is as short as after one', async ({
+  app,
+  page
+}) => {
+  const days = await openShortDays(app, 4);
+  const getDates = () => page.getByTestId('reader-date');
+
+  for (const { date } of days.slice(1)) {
+    await getDates().last().tap();
+    await page.getByTestId('find-field').last().fill('short');
+    await page.getByTestId(`find-result-${date}`).last().tap();
+    await expect(page).toHaveURL(new RegExp(`/read/${date}`));
+    await expect(page.getByTestId('reader-stage')).toHaveCount(0);
+    await expect(getDates()).toHaveCount(2);
+  }
+
+  await page.getByRole('button', { name: 'Back' }).last().tap();
+  await expect(page.getByTestId('find-field')).toHaveValue('short');
+  await page.getByTestId('find-close').tap();
+  await expect(page).toHaveURL(`/read/${days[0].date}`);
+  await expectHeader(page, 'Dec 3');
+});
+
 test('rotating upright at the diary’s end keeps the day, however late the browser tells of its scroll', async ({
   app,
   page
