@@ -5,7 +5,7 @@ import { MEGABYTE } from '@/lib/constants/archive';
 import { WORDING } from '@/lib/constants/wording';
 import { applyImportedSettings } from '@/storage/backupStorage';
 import { scrubJournal } from '@/storage/draftJournal';
-import { isOutOfSpace, mayBeOutOfSpace, SpaceError } from '@/utils/errorUtils';
+import { mayBeOutOfSpace, SpaceError } from '@/utils/errorUtils';
 
 import { storeJournal } from './autosave';
 import { eraseExpired } from './eraseRemoved';
@@ -18,19 +18,17 @@ const UPGRADE_EXTRA_BYTES = 6 * MEGABYTE;
 
 const openDiaries = new WeakMap<TDevice, Promise<IServices>>();
 
-const explainWantOfRoom = async (device: TDevice, error: unknown): Promise<never> => {
+const explainWantOfRoom = async (error: unknown): Promise<never> => {
   if (!mayBeOutOfSpace(error)) throw error;
   const files = await diaryFiles.getDatabaseFiles();
   const needed = files.reduce((total, { size }) => total + size, 0) + UPGRADE_EXTRA_BYTES;
-  const free = (await device.archiveFiles.getFreeBytes()) ?? 0;
-  if (!isOutOfSpace(error) && free >= needed) throw error;
   throw new SpaceError(WORDING.failure.needsRoom(Math.ceil(needed / MEGABYTE)));
 };
 
 /** Opens the diary, and finishes an import whose last step a kill cut off. */
 export const openDiary = async (device: TDevice): Promise<IServices> => {
   const services = await withRoom({ device }, () => openServices(device), spareRoom.release).catch(
-    (error) => explainWantOfRoom(device, error)
+    explainWantOfRoom
   );
   await tidyUp(() => services.database.read(applyImportedSettings));
   return services;

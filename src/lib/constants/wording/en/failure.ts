@@ -8,7 +8,7 @@ export const failure = {
   },
   unknown: 'That did not work. Try again, and restart the app if it happens again.',
   needsRoom: (megabytes: number): string =>
-    `This device is out of space. Free ${megabytes} MB, then try again. Do not delete this app or clear its data: the diary would go too.`,
+    `The device could not write to its storage, which is probably full. Free ${megabytes} MB, then try again. Do not delete this app or clear its data: the diary would go too.`,
 
   damage: {
     note: 'Save its files first: someone who knows SQLite may get the writing back from them. Then restore your last export, or start again.',
