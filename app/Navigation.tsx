@@ -3,7 +3,6 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { disclaimerAcceptedAtom } from '@/atoms/settingAtoms';
-import UndoBar from '@/components/deletion/UndoBar';
 import { runAfterPaint } from '@/device/views/views';
 import { WORDING } from '@/lib/constants/wording';
 import type { IServices } from '@/operations/services';
@@ -47,7 +46,6 @@ const Navigation = (): ReactElement => {
       }}
     >
       <RootStack />
-      <UndoBar />
       {isShown && <Background />}
     </NavigationContainer>
   );

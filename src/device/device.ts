@@ -12,17 +12,32 @@ import { reminderScheduler } from './reminderScheduler/reminderScheduler';
 
 /** Everything the phone does for the app. The bundler takes each part's `.web` twin for a browser. */
 export const device = {
-  appIcon,
-  archiveFiles,
-  cardImages,
   clock,
   diaryLock,
   fonts,
-  haptics,
-  photoCropper,
   photoFiles,
-  photoLibrary,
-  reminderScheduler
+  // This Week needs none of the rest. Behind a getter, a part and its libraries load on first use.
+  get appIcon(): typeof appIcon {
+    return appIcon;
+  },
+  get archiveFiles(): typeof archiveFiles {
+    return archiveFiles;
+  },
+  get cardImages(): typeof cardImages {
+    return cardImages;
+  },
+  get haptics(): typeof haptics {
+    return haptics;
+  },
+  get photoCropper(): typeof photoCropper {
+    return photoCropper;
+  },
+  get photoLibrary(): typeof photoLibrary {
+    return photoLibrary;
+  },
+  get reminderScheduler(): typeof reminderScheduler {
+    return reminderScheduler;
+  }
 };
 
 export type TDevice = typeof device;

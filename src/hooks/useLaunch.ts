@@ -1,5 +1,4 @@
 import { QueryClient } from '@tanstack/react-query';
-import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import type { TDevice } from '@/device/device';
@@ -21,9 +20,13 @@ interface IOpenDiary {
   queryClient: QueryClient;
 }
 
-interface ILaunch {
+interface IOutcome {
   diary?: IOpenDiary;
   error?: unknown;
+}
+
+export interface ILaunch extends IOutcome {
+  handleRetry: () => void;
 }
 
 // The data is local: it needs no network, and is stale only after one of the app's own writes.
@@ -37,14 +40,15 @@ const createQueryClient = (): QueryClient =>
 
 /** Reads the week while the fonts load, so that the first screen is drawn once, and whole. */
 const openAtThisWeek = async (device: TDevice): Promise<IOpenDiary> => {
-  const services = await openDiaryOnce(device);
+  const opening = openDiaryOnce(device);
   const queryClient = createQueryClient();
   const weekId = getWeekId(getLocalDate(device.clock.getMoment()));
+  const services = await opening;
   await queryClient.prefetchQuery(getDiaryQuery(services.database, ...getWeeksRead(weekId)));
   return { services, queryClient };
 };
 
-const launch = async (device: TDevice): Promise<ILaunch> => {
+const launch = async (device: TDevice): Promise<IOutcome> => {
   const [outcome] = await Promise.all([
     openAtThisWeek(device).then(
       (diary) => ({ diary }),
@@ -58,15 +62,14 @@ const launch = async (device: TDevice): Promise<ILaunch> => {
 };
 
 /** Opens the diary and loads the fonts, behind the splash screen. */
-const useLaunch = (device: TDevice): ILaunch & { handleRetry: () => void } => {
-  const [outcome, setOutcome] = useState<ILaunch | null>(null);
+const useLaunch = (device: TDevice): ILaunch => {
+  const [outcome, setOutcome] = useState<IOutcome | null>(null);
 
   useEffect(() => {
     if (!outcome) {
       void launch(device).then(setOutcome);
       return;
     }
-    void hideAsync();
     const { diary } = outcome;
     if (!diary) return;
     const timer = setTimeout(() => sweepLeftovers(diary.services), SWEEP_DELAY_MS);
