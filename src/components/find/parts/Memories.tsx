@@ -20,6 +20,8 @@ const Memories = ({ anniversaries, months, onTurnCalendar }: IMemoriesProps): Re
     <FindList
       testID="find-memories"
       data={[...anniversaries, ...years]}
+      // A year is at first taken to be as short as a day, so the usual reach would draw most of them.
+      drawDistance={40}
       getItemType={(row) => (Array.isArray(row) ? 'year' : 'day')}
       renderItem={({ item }) =>
         Array.isArray(item) ? (
