@@ -16,7 +16,7 @@ import {
 import { expect, test } from './support/test';
 
 const open = async (app, page, diary = DIARY, date = SUNDAY) => {
-  await app.launch({ diary, path: `/read/${date}` });
+  await app.launch({ at: '2027-01-06T12:00', diary, path: `/read/${date}` });
   await expect(page.getByTestId('picture-full').first()).toBeVisible();
   return expectLanded(getPhoto(page, date, 0));
 };
