@@ -232,7 +232,7 @@ describe('a swiped photo', () => {
     const bodies = fc.string({ unit: fc.constantFrom('가', 'a', '\n'), size: 'large' });
     fc.assert(
       fc.property(photos, screens, bodies, fc.boolean(), (photo, screen, body, hasWriting) => {
-        const page = { photo, day: { body }, number: 0, hasWriting };
+        const page = { photo, day: { body }, number: 0, hasWriting, isDiaryEnd: true };
         const { height, tuck } = getPageLayout(page, screen);
         expect(height * tuck.scale).toBeGreaterThan(Math.min(height, screen.height / 4) - 0.01);
 

@@ -64,12 +64,14 @@ const guessTextHeight = (
     mostLines * TYPE_SCALE[role].leading
   );
 
-const guessWordsHeight = ({ day, number, hasWriting }: IPhotoPage, screen: ISize): number => {
+const guessWordsHeight = (page: IPhotoPage, screen: ISize): number => {
+  const { day, number, hasWriting } = page;
   if (number > 0) return 0;
   const slip = { ...screen, width: screen.width - 2 * SHEET_MARGIN };
   if (!hasWriting) return SLIP_PADDING + guessTextHeight(day.body, 'caption', slip, LEAD_LINES);
   const writing = guessTextHeight(day.body.trim(), 'prose', slip) + WRITING_END;
-  return SLIP_PADDING + Math.min(writing, getWritingRoom(screen)) + TOUCH_TARGET;
+  const onward = page.nextDate || page.isDiaryEnd ? TOUCH_TARGET : 0;
+  return SLIP_PADDING + Math.min(writing, getWritingRoom(screen)) + onward;
 };
 
 /** A long screenshot fills the width, a panorama half the height, and a photo grows 2.5 times. */
