@@ -242,6 +242,13 @@ test.each([
   }
 );
 
+test('today’s short entry opens on the reading line, like any other day', async () => {
+  const last = addDays(FIRST, 2);
+  await renderApp({ at: `${last}T22:00`, seed: seedDays(3, () => 1), path: `read/${last}` });
+  const view = await ScrolledScreen.find('reader-scroller');
+  expect(view.inView.find(({ name }) => name === `reader-photo-${last}-0`).top).toEqual(near(LINE));
+});
+
 test('the place in a long caption outlasts a change of text size and of mode', async () => {
   const caption = Array.from(
     { length: 50 },

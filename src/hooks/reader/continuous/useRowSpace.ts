@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
+import useReaderSetting from '@/hooks/reader/useReaderSetting';
 import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import type { IRowSpace } from '@/utils/reader/continuous/rowSizes';
-
-import useReaderSetting from '@/hooks/reader/useReaderSetting';
 
 const useRowSpace = (): IRowSpace => {
   const { height, fontScale } = useWindowDimensions();

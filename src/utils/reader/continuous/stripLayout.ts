@@ -33,10 +33,11 @@ export const getRowsInView = (strip: IStrip): TRow[] =>
     findRow(strip, strip.viewTop + strip.viewHeight) + 1
   );
 
-/** Where the content ends: far enough down for the last page to reach the reading line. */
+/** Where the content ends: far enough down for the last page, past its date, to reach the reading line. */
 export const getEnd = (strip: IStrip): number => {
   const { rows, head, tail, viewHeight } = strip;
-  const lastPage = rows.findLastIndex(({ page }) => page !== rows.at(-1)?.page) + 1;
+  const lastPage =
+    rows.findLastIndex(({ kind, page }) => kind === 'title' || page !== rows.at(-1)?.page) + 1;
   return Math.max(getTop(strip, rows.length) + tail, getTop(strip, lastPage) - head + viewHeight);
 };
 

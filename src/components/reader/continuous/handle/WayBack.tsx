@@ -9,13 +9,13 @@ import ChromeLayer from '@/components/reader/parts/ChromeLayer';
 import AppText from '@/components/text/AppText';
 import type { IChrome } from '@/hooks/reader/chrome';
 import useWrittenDates from '@/hooks/reader/continuous/useWrittenDates';
-import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
 import useReaderScreen from '@/hooks/reader/useReaderScreen';
-import { getHeaderBottom } from '@/utils/reader/photoLayout';
+import { BAR_HEIGHT, GUTTER } from '@/lib/constants/layout';
 import { WORDING } from '@/lib/constants/wording';
 import type { IPosition } from '@/lib/types/reader/IPosition';
 import { useReaderStore, useReaderValue } from '@/providers/ReaderContext';
 import { formatFullDate } from '@/utils/formatUtils';
+import { getHeaderBottom } from '@/utils/reader/photoLayout';
 
 const words = WORDING.continuous;
 
