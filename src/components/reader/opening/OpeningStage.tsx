@@ -14,6 +14,7 @@ import PagerSurface from '@/components/reader/swipe/PagerSurface';
 import Slide from '@/components/reader/swipe/Slide';
 import ThemeScope from '@/components/views/ThemeScope';
 import { clearStageAtom, type IOpening } from '@/hooks/reader/opening/opening';
+import useReaderSetting from '@/hooks/reader/useReaderSetting';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
 import useStart from '@/hooks/reader/useStart';
 import { useToday } from '@/providers/ClockProvider';
@@ -30,7 +31,8 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
   const { growth } = transition;
   const start = useStart(day?.target);
   const today = useToday();
-  const theme = useReaderThemes()[start?.mode ?? 'swipe'];
+  const likelyMode = useReaderSetting('lastReadMode');
+  const theme = useReaderThemes()[start?.mode ?? likelyMode];
   const clearStage = useSetAtom(clearStageAtom);
 
   const opacity = useDerivedValue(() =>
@@ -65,7 +67,7 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
       style={[StyleSheet.absoluteFill, fading]}
     >
       <ThemeScope theme={theme} className="flex-1">
-        {!!day?.fileUri && start && <Backdrop transition={transition} />}
+        {!!day?.fileUri && <Backdrop transition={transition} />}
         <PagerSurface pager={pager} pushed={pushed} testID="stage">
           <Animated.View style={[StyleSheet.absoluteFill, scrolling]}>
             <Slide isInView pager={pager} index={0}>
