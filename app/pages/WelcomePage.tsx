@@ -13,6 +13,8 @@ import AbsentDiaryNote from '@/components/welcome/AbsentDiaryNote';
 import Disclaimer from '@/components/welcome/Disclaimer';
 import PointList from '@/components/welcome/PointList';
 import ReminderStep from '@/components/welcome/ReminderStep';
+import { dayMarker } from '@/device/dayMarker/dayMarker';
+import useHasSetAside from '@/hooks/damage/useHasSetAside';
 import useDayCount from '@/hooks/useDayCount';
 import { WORDING } from '@/lib/constants/wording';
 
@@ -23,6 +25,8 @@ const words = WORDING.welcome;
 const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
   const [isAccepted, setIsAccepted] = useAtom(disclaimerAcceptedAtom);
   const days = useDayCount();
+  const daysLeftBehind = dayMarker.get();
+  const hadDiary = useHasSetAside() || daysLeftBehind > 0;
   return (
     <Screen>
       {/* Each step starts at its top. */}
@@ -31,7 +35,8 @@ const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
           <ReminderStep onDone={onDone} />
         ) : (
           <>
-            {days === 0 && <AbsentDiaryNote />}
+            {hadDiary && days === 0 && <AbsentDiaryNote daysLeftBehind={daysLeftBehind} />}
+            {hadDiary && <RestoreButton kind="primary" days={days} />}
             <View className="grow justify-center gap-4">
               <View aria-hidden className="flex-row gap-2">
                 {ONE_OF_EACH_COLOR.map((number) => (
@@ -60,7 +65,7 @@ const WelcomePage = ({ onDone }: { onDone: () => void }): ReactElement => {
                 label={words.accept}
                 onPress={() => setIsAccepted(true)}
               />
-              <RestoreButton days={days ?? 0} />
+              {!hadDiary && <RestoreButton kind="plain" days={days} />}
             </View>
           </>
         )}

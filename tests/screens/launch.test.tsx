@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { press, renderApp } from '../support/renderApp';
 
@@ -29,7 +29,7 @@ test('This Week shows before anything else is loaded, a day’s screens follow, 
   await screen.findByTestId('week-status');
   expect(getEvaluated()).toEqual([]);
 
-  mockAfterPaint.forEach((work) => work());
+  await act(async () => mockAfterPaint.forEach((work) => work()));
   await press('tab-Calendar');
   await screen.findByTestId('calendar-previous');
 

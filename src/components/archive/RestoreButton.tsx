@@ -7,8 +7,14 @@ import { WORDING } from '@/lib/constants/wording';
 
 import { ImportView } from './parts/FlowViews';
 
+interface IRestoreButtonProps {
+  kind: 'primary' | 'plain';
+  /** How many are written. */
+  days?: number;
+}
+
 /** Import, as the first launch offers it while no day is written. */
-const RestoreButton = ({ days }: { days: number }): ReactElement => {
+const RestoreButton = ({ kind, days = 0 }: IRestoreButtonProps): ReactElement => {
   const flow = useImport();
   return (
     <>
@@ -18,7 +24,7 @@ const RestoreButton = ({ days }: { days: number }): ReactElement => {
         </AppText>
       ) : (
         <TextButton
-          kind="plain"
+          kind={kind}
           label={WORDING.archive.restoreLabel}
           testID="welcome-restore"
           onPress={flow.handleStart}

@@ -14,7 +14,7 @@ export const failure: typeof english = {
 
   damage: {
     note: '먼저 일기장 파일을 저장해 두세요. 데이터 복구를 맡기면 글을 되찾을 수도 있어요. 그다음 백업에서 복원하거나 새로 시작할 수 있어요.',
-    save: { current: '일기장 파일 저장하기', setAside: '손상된 일기장 파일 저장하기' },
+    save: { current: '일기장 파일 저장하기', setAside: '손상된 파일 저장하기' },
     saveFailed: '파일을 저장하지 못했어요',
     saved:
       '압축 파일이 잘 저장됐는지 확인해 주세요. 백업 파일이 아니어서 가져오기에는 쓸 수 없어요.',
