@@ -1,5 +1,5 @@
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -13,6 +13,7 @@ import Backdrop from '@/components/reader/parts/Backdrop';
 import PagerSurface from '@/components/reader/swipe/PagerSurface';
 import Slide from '@/components/reader/swipe/Slide';
 import ThemeScope from '@/components/views/ThemeScope';
+import { runAfterPaint } from '@/device/views/views';
 import { clearStageAtom, type IOpening } from '@/hooks/reader/opening/opening';
 import useReaderSetting from '@/hooks/reader/useReaderSetting';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
@@ -34,6 +35,7 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
   const likelyMode = useReaderSetting('lastReadMode');
   const theme = useReaderThemes()[start?.mode ?? likelyMode];
   const clearStage = useSetAtom(clearStageAtom);
+  const [displayed, setDisplayed] = useState<string>();
 
   const opacity = useDerivedValue(() =>
     isReaderDrawn.get() && growth.get() === 1 ? withTiming(0, FADE) : 1
@@ -50,8 +52,16 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
   const pages = start ? createPages(start.window, today) : [];
   const place = start ? findPlace(pages, start.position) : 0;
   const pagesAfter = Math.max(0, pages.length - 1 - place);
+  const page = pages[place];
+  // The cover stands in until the day has been read, and for a day that opens on no photo.
+  const fileUri = day?.fileUri && (page?.kind === 'photo' ? page.photo.fileUri : day.fileUri);
 
   useLayoutEffect(() => range.set([-place, pagesAfter]), [range, place, pagesAfter]);
+
+  // Any sooner, and drawing the reader would hold up the sharp picture.
+  useEffect(() => {
+    if (openReader && displayed === fileUri) runAfterPaint(openReader);
+  }, [openReader, displayed, fileUri]);
 
   useAnimatedReaction(
     () => isDone.get(),
@@ -67,16 +77,17 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
       style={[StyleSheet.absoluteFill, fading]}
     >
       <ThemeScope theme={theme} className="flex-1">
-        {!!day?.fileUri && <Backdrop transition={transition} />}
+        {!!fileUri && <Backdrop transition={transition} />}
         <PagerSurface pager={pager} pushed={pushed} testID="stage">
           <Animated.View style={[StyleSheet.absoluteFill, scrolling]}>
             <Slide isInView pager={pager} index={0}>
-              {!!day?.fileUri && (
+              {!!fileUri && (
                 <OpeningPicture
-                  opening={opening}
-                  cover={day.fileUri}
+                  pager={pager}
+                  fileUri={fileUri}
                   start={start}
-                  page={pages[place]}
+                  page={page}
+                  onDisplay={setDisplayed}
                 />
               )}
             </Slide>
