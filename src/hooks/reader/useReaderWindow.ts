@@ -1,26 +1,15 @@
-import { type FetchQueryOptions, useQuery } from '@tanstack/react-query';
-
+import useDiaryQuery from '@/hooks/useDiaryQuery';
 import type { IWindow } from '@/lib/types/reader/IWindow';
-import { useServices } from '@/providers/ServicesProvider';
-import type { IDatabase } from '@/storage/database';
 import { getWindow } from '@/storage/readerStorage';
 
 const MARGIN_DAYS = 6;
 
-/** The days around a week. The key has it read again after each write. */
-export const getWindowQuery = (
-  database: IDatabase,
-  weekId: string
-): FetchQueryOptions<IWindow> => ({
-  queryKey: ['diary', 'reader', weekId],
-  queryFn: () => database.read((sql) => getWindow(sql, weekId, MARGIN_DAYS)),
-  structuralSharing: false,
-  gcTime: 0
-});
-
-const useReaderWindow = (weekId: string = ''): IWindow | undefined => {
-  const query = getWindowQuery(useServices().database, weekId);
-  return useQuery({ ...query, enabled: weekId !== '', throwOnError: true }).data;
-};
+/** The days around a week. Undefined while they load. */
+const useReaderWindow = (weekId: string = ''): IWindow | undefined =>
+  useDiaryQuery(['reader', weekId], (sql) => getWindow(sql, weekId, MARGIN_DAYS), {
+    enabled: weekId !== '',
+    structuralSharing: false,
+    gcTime: 0
+  });
 
 export default useReaderWindow;
