@@ -264,15 +264,15 @@ test('the place in a long caption outlasts a change of text size and of mode', a
     const { name, top, bottom } = view.inView.find((item) => item.bottom > LINE);
     return caption.indexOf(name) + (name.length * (LINE - top)) / (bottom - top);
   };
-  await scroll(view, [view.drawn.find(({ name }) => name.startsWith('#0 ')).top + 400, -100]);
+  await scroll(view, [view.drawn.find(({ name }) => name.startsWith('#0 ')).top + 300]);
   const before = getCharacterAtLine();
 
   await act(async () => saveSetting('readerTextScale', 1.6));
   await view.settle();
   expect(Math.abs(getCharacterAtLine() - before)).toBeLessThan(20);
 
-  await tap('reader-mode-swipe');
-  await tap('reader-mode-scroll');
+  await press('reader-mode-swipe');
+  await press('reader-mode-scroll');
   view = await ScrolledScreen.find('reader-scroller');
   expect(Math.abs(getCharacterAtLine() - before)).toBeLessThan(20);
 });
