@@ -8,7 +8,7 @@ import { getUnusedFileUris } from '@/storage/photosStorage';
 
 import type { IServices } from './services';
 
-export interface IFileHold {
+interface IFileHold {
   add: (photos: IPhoto[]) => void;
   /** Ends the hold, and deletes those of its files that nothing refers to. */
   release: () => Promise<void>;

@@ -48,7 +48,7 @@ export const getLimitProblem = ({ body, photos }: IDraft): string | null => {
 };
 
 /** Why a draft cannot be an entry, or null if it can. */
-export const getDraftProblem = (draft: IDraft): string | null => {
+const getDraftProblem = (draft: IDraft): string | null => {
   const hasPhotos = draft.photos.length > 0;
   if (isBlank(draft.body)) return hasPhotos ? words.needsText : words.needsBoth;
   return hasPhotos ? getLimitProblem(draft) : words.needsPhoto;
