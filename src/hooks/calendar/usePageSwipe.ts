@@ -44,10 +44,20 @@ const usePageSwipe = (
     .withTestId('calendar-swipe')
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
     .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
-    .onBegin(({ absoluteX }) => pressedAt.set(absoluteX))
-    .onStart(() => isDragging.set(true))
-    .onChange(({ changeX }) => offset.set(offset.get() + changeX))
+    .onBegin(({ absoluteX }) => {
+      'worklet';
+      pressedAt.set(absoluteX);
+    })
+    .onStart(() => {
+      'worklet';
+      isDragging.set(true);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      offset.set(offset.get() + changeX);
+    })
     .onEnd(({ absoluteX, velocityX }, isFinished) => {
+      'worklet';
       // From the first touch: a busy browser recognises a swipe when most of it is over.
       const distance = absoluteX - pressedAt.get();
       // Speed only ever helps: from few samples a browser can get even its sign wrong.

@@ -3,7 +3,7 @@ const countDays = (count: number): string => (count === 1 ? '1 day' : `${count} 
 export const find = {
   title: 'Find',
   field: 'Search your writing, captions and dates',
-  hint: 'Search for words or a date',
+  hint: 'Words or a date',
   clear: 'Clear the search',
   searching: 'Searching…',
   found: {
