@@ -1,14 +1,15 @@
-import { difference } from 'es-toolkit/array';
+import { difference, intersection } from 'es-toolkit/array';
 
 import type { ISearchIndex } from '@/lib/types/find/ISearchIndex';
 import type { IDatabase, TSql } from '@/storage/database';
-import { getChangeCount, getEditTimes, getWritings } from '@/storage/findStorage';
+import { getChangeCount, getDatesWith, getEditTimes, getWritings } from '@/storage/findStorage';
 import { getWrittenDates } from '@/storage/readerStorage';
 import { createIndexedDay } from '@/utils/find/searchDays';
 
 // Small, so that a draft's save waits in the queue for milliseconds and a key for a frame or two.
 const BATCH_DAYS = 80;
 const BATCH_CHARACTERS = 80_000;
+const SCREENFUL = 10;
 
 /** Drops the days that were deleted or rewritten, and lists those that are still to be read. */
 const followDiary = async (sql: TSql, index: ISearchIndex | undefined): Promise<ISearchIndex> => {
@@ -23,22 +24,29 @@ const followDiary = async (sql: TSql, index: ISearchIndex | undefined): Promise<
   return { days, unreadDates: difference(dates, readDates).reverse(), changeCount };
 };
 
+/** The days to read next. SQLite finds an old day with the very text sought long before its turn. */
+const chooseDates = async (sql: TSql, index: ISearchIndex, sought: string): Promise<string[]> => {
+  const { unreadDates } = index;
+  const isNew = sought !== '' && sought !== index.sought && unreadDates.length > BATCH_DAYS;
+  const likely = isNew ? intersection(await getDatesWith(sql, sought, SCREENFUL), unreadDates) : [];
+  return likely.length > 0 ? likely : unreadDates.slice(0, BATCH_DAYS);
+};
+
 /** The index as the diary now stands, with one more batch of days. It is whole when none is unread. */
 export const advanceSearchIndex = async (
   database: IDatabase,
-  previous: ISearchIndex | undefined
+  previous: ISearchIndex | undefined,
+  sought: string = ''
 ): Promise<ISearchIndex> => {
   const { index, batch } = await database.read(async (sql) => {
     const current = await followDiary(sql, previous);
-    const dates = current.unreadDates.slice(0, BATCH_DAYS);
+    const dates = await chooseDates(sql, current, sought);
     return { index: current, batch: await getWritings(sql, dates, BATCH_CHARACTERS) };
   });
-  const [newest] = batch;
-  if (!newest) return index;
+  if (batch.length === 0) return index;
 
   const days = [...index.days, ...batch.map(createIndexedDay)];
-  // Only an edit or an undo puts a day among those that were read already.
-  if (newest.date > (index.days.at(-1)?.date ?? newest.date))
-    days.sort((a, b) => (a.date < b.date ? 1 : -1));
-  return { ...index, days, unreadDates: index.unreadDates.slice(batch.length) };
+  days.sort((a, b) => (a.date < b.date ? 1 : -1));
+  const readDates = batch.map(({ date }) => date);
+  return { ...index, days, unreadDates: difference(index.unreadDates, readDates), sought };
 };

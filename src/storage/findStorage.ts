@@ -23,6 +23,16 @@ export const getEditTimes = async (sql: TSql): Promise<Record<string, string>> =
   return JSON.parse(row?.times ?? '{}');
 };
 
+/** The newest days whose body has a text exactly. */
+export const getDatesWith = async (sql: TSql, text: string, limit: number): Promise<string[]> => {
+  const rows = await sql.getAllAsync<{ date: string }>(
+    'SELECT date FROM entries WHERE instr(body, ?) ORDER BY date DESC LIMIT ?',
+    text,
+    limit
+  );
+  return rows.map(({ date }) => date);
+};
+
 /** The newest of these days, until their writing has passed a number of characters. */
 export const getWritings = async (
   sql: TSql,

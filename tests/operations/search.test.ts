@@ -71,6 +71,20 @@ test('days are read newest first in short jobs, and an edit reads only its own d
   expect(getDates(searchDays(edited.days, '바다'))).toEqual([dates[2]]);
 });
 
+test('an old day with the very text that is sought is read before its turn', async () => {
+  const services = await openTestServices();
+  const { database } = services;
+  const dates = Array.from({ length: 170 }, (_, index) => addDays('2027-01-05', -index));
+  for (const date of dates)
+    await seedEntry(services, date, { body: date === dates[169] ? '하루방' : '하루', photos: [] });
+
+  const begun = await advanceSearchIndex(database, undefined);
+  const next = await advanceSearchIndex(database, begun, '하루방');
+  expect(getDates(searchDays(next.days, '하루방 '))).toEqual([dates[169]]);
+  expect(next.days).toHaveLength(begun.days.length + 1);
+  expect(getDates(searchDays((await readWhole(database, next)).days, '하루'))).toEqual(dates);
+});
+
 test.each([
   ['2029-02-28', ['2028-02-29', '2028-02-28', '2024-02-29']],
   ['2028-02-28', []],

@@ -22,7 +22,7 @@ const useSearch = (
 ): ISearch | null => {
   const query = useDeferredValue(typed);
   // Older days are read once the field is in use, and between keys, whose results come first.
-  const index = useSearchIndex((isFocused || typed !== '') && query === typed);
+  const index = useSearchIndex(typed.trim(), (isFocused || typed !== '') && query === typed);
 
   return useMemo(() => {
     const found = searchDays(index?.days ?? [], query);

@@ -10,12 +10,13 @@ import { useServices } from '@/providers/ServicesProvider';
  * The index, which grows while Find is in front and may read. As a diary query it is brought up to
  * date by every write while Find is open, and dropped whole by a write while it is closed.
  */
-const useSearchIndex = (mayRead: boolean): ISearchIndex | undefined => {
+const useSearchIndex = (sought: string, mayRead: boolean): ISearchIndex | undefined => {
   const { database } = useServices();
   const mayGrow = useIsFocused() && mayRead;
   const { data: index, refetch } = useQuery<ISearchIndex>({
     queryKey: ['diary', 'searchIndex'],
-    queryFn: ({ client, queryKey }) => advanceSearchIndex(database, client.getQueryData(queryKey)),
+    queryFn: ({ client, queryKey }) =>
+      advanceSearchIndex(database, client.getQueryData(queryKey), sought),
     structuralSharing: false,
     throwOnError: true
   });

@@ -21,6 +21,8 @@ export interface ISearchIndex {
   /** Newest first. */
   days: IIndexedDay[];
   unreadDates: string[];
+  /** What was being sought at the last batch. */
+  sought?: string;
   /** The connection's count of changed rows when the index was last held against the diary. */
   changeCount: number;
 }
