@@ -6,7 +6,7 @@ export const IPHONE = {
   keyboardHeight: 336
 };
 
-export const SMALL_ANDROID = {
+const SMALL_ANDROID = {
   window: { width: 320, height: 568, scale: 2.625, fontScale: 1.6 },
   insets: { top: 24, bottom: 16, left: 0, right: 0 },
   keyboardHeight: 250

@@ -60,7 +60,7 @@ const getInkWidth = (letters) =>
   );
 
 /** Breaks letters into lines. `broken` has the words that were too wide for any line. */
-export const breakLines = (letters, room) => {
+const breakLines = (letters, room) => {
   const lines = [[]];
   const broken = [];
   let [start, used, isWrapped] = [0, 0, false];
