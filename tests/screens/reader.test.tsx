@@ -33,10 +33,13 @@ const seed = async (services) => {
 
 const expectHeader = (pattern) =>
   waitFor(() => expect(screen.getByTestId('reader-header')).toHaveTextContent(pattern));
+/** The pager reports a turn in its next frame. */
+const waitForFrame = () => new Promise((resolve) => setTimeout(resolve, 40));
 const step = (testID, actionName) =>
-  act(async () =>
-    fireEvent(screen.getByTestId(testID), 'accessibilityAction', { nativeEvent: { actionName } })
-  );
+  act(async () => {
+    fireEvent(screen.getByTestId(testID), 'accessibilityAction', { nativeEvent: { actionName } });
+    await waitForFrame();
+  });
 
 const holdPhone = (width, height) =>
   act(async () => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));

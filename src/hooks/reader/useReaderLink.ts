@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { once } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import { useStore } from 'jotai';
 import { type Ref, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import useRouter from '@/hooks/useRouter';
 import type { TRoutes } from '@/lib/types/TRoutes';
+import { useServices } from '@/providers/ServicesProvider';
 import { pushReader } from '@/utils/reader/pushReader';
 
 import { createOpening, openingAtom } from './opening/opening';
@@ -29,6 +30,7 @@ const useReaderLink = (target: TRoutes['Reader'], cover: string | null = null): 
   const router = useRouter();
   const screen = useRoute().key;
   const store = useStore();
+  const { photoFiles } = useServices().device;
   const thumbnailRef = useRef<View>(null);
 
   const { date } = target;
@@ -41,6 +43,8 @@ const useReaderLink = (target: TRoutes['Reader'], cover: string | null = null): 
   }, [screen, date]);
 
   const handlePressIn = (): void => {
+    // Sought while the stage renders. Its picture asks again, and reports a failure.
+    if (day.fileUri) photoFiles.getUri(day.fileUri, 'full').catch(noop);
     const opening = store.get(openingAtom) ?? createOpening(0);
     if (!opening.openReader) store.set(openingAtom, { ...opening, day });
   };
