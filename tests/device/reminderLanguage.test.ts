@@ -18,7 +18,7 @@ test('notifications and their channel, left by an English launch, turn Korean', 
 
   expect(await syncReminders(services)).toBeNull();
 
-  expect(center.pending.get(friday).content.title).toBe('오늘 일기가 자정에 잠겨요');
+  expect(center.pending.get(friday).content.title).toBe('오늘 일기는 자정까지만 쓸 수 있어요');
   const said = [...center.pending.values()].map(({ content }) => content.title + content.body);
   expect(said).toHaveLength(56);
   expect(said.join()).not.toMatch(/[A-Za-z]/);
