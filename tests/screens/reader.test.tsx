@@ -85,8 +85,8 @@ test('the progress bar ticks as it passes each page, while shared values answer 
   await renderApp({ seed, path: `read/${SUNDAY}` });
   await screen.findByTestId('reader-progress');
 
-  await withLateSharedValues(() =>
-    act(async () =>
+  await act(async () => {
+    await withLateSharedValues(async () =>
       fireGestureHandler(getByGestureTestId('reader-progress'), [
         { state: State.BEGAN, x: 20 },
         { state: State.ACTIVE, x: 20 },
@@ -94,8 +94,9 @@ test('the progress bar ticks as it passes each page, while shared values answer 
         { state: State.ACTIVE, x: 460 },
         { state: State.END, x: 460 }
       ])
-    )
-  );
+    );
+    await waitForFrame();
+  });
 
   await expectHeader(/Writing/);
   expect(trigger.mock.calls).toEqual(Array(3).fill(['selection']));

@@ -75,7 +75,7 @@ const PhotoViewer = ({ page, at = NaN }: { page: IPhotoPage; at?: number }): Rea
         />
       </ChromeLayer>
       <PagerSurface pager={pager}>
-        <Slide isInView pager={pager} index={0}>
+        <Slide isInView pager={pager} index={0} width={screen.width}>
           <PhotoSlide isEnlarged={enlarged === 0} page={page} pager={pager} index={0} />
         </Slide>
       </PagerSurface>

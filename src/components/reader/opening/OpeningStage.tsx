@@ -17,6 +17,7 @@ import { runAfterPaint } from '@/device/views/views';
 import { clearStageAtom, type IOpening } from '@/hooks/reader/opening/opening';
 import useReaderSetting from '@/hooks/reader/useReaderSetting';
 import useReaderThemes from '@/hooks/reader/useReaderThemes';
+import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import useStart from '@/hooks/reader/useStart';
 import { useToday } from '@/providers/ClockProvider';
 import { createPages, findPlace } from '@/utils/reader/windowUtils';
@@ -31,6 +32,7 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
   const { touch, range, transition } = pager;
   const { growth } = transition;
   const start = useStart(day?.target);
+  const width = useReaderWidth();
   const today = useToday();
   const likelyMode = useReaderSetting('lastReadMode');
   const theme = useReaderThemes()[start?.mode ?? likelyMode];
@@ -80,7 +82,7 @@ const OpeningStage = ({ opening }: { opening: IOpening }): ReactElement => {
         {!!fileUri && <Backdrop transition={transition} />}
         <PagerSurface pager={pager} pushed={pushed} testID="stage">
           <Animated.View style={[StyleSheet.absoluteFill, scrolling]}>
-            <Slide isInView pager={pager} index={0}>
+            <Slide isInView pager={pager} index={0} width={width}>
               {!!fileUri && (
                 <OpeningPicture
                   pager={pager}

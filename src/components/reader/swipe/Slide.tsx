@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 
 import { COVERED_PROPS, SLIDING_STYLE } from '@/device/views/views';
 import type { IPagerState } from '@/hooks/reader/pager/pagerState';
-import useReaderWidth from '@/hooks/reader/useReaderWidth';
 import { clampTo } from '@/utils/motionUtils';
 
 interface IFrameProps {
   pager: IPagerState;
   index: number;
+  width: number;
   isInView: boolean;
   children: ReactNode;
 }
@@ -18,8 +18,14 @@ const GAP = 16;
 const CLIPPED = { overflow: 'hidden' } as const;
 
 /** One screen of the pager. Each moves by itself, because Android gives no touches to a child outside its parent. */
-const Slide = ({ pager: { offset }, index, isInView, children }: IFrameProps): ReactElement => {
-  const stride = useReaderWidth() + GAP;
+const Slide = ({
+  pager: { offset },
+  index,
+  width,
+  isInView,
+  children
+}: IFrameProps): ReactElement => {
+  const stride = width + GAP;
   // A page that is out of sight holds still, and so costs nothing while the others move.
   const distance = useDerivedValue(() => clampTo(index - offset.get(), [-1, 1]));
   const motion = useAnimatedStyle(() => ({ transform: [{ translateX: distance.get() * stride }] }));

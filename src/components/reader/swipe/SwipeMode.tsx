@@ -71,7 +71,7 @@ const SwipeMode = ({ chrome, transition, opening, onDismiss }: ISwipeModeProps):
     const isInView = index === current;
     const pushed = index === 0 ? opening?.pushed : undefined;
     return (
-      <Slide key={page.key} {...place} isInView={isInView}>
+      <Slide key={page.key} {...place} width={width} isInView={isInView}>
         {page.kind === 'photo' && (
           <PhotoSlide
             {...place}
