@@ -16,14 +16,29 @@ const SHORT_TEXT = 20;
 // What is typed over a whole text may begin or end as it did.
 const ALIKE_BY_CHANCE = 4;
 
+/** By halving, since this runs at each key and Hermes is slow to walk a long text letter by letter. */
+const findLongest = (most: number, isAlike: (length: number) => boolean): number => {
+  let [low, high] = [0, most];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (isAlike(middle)) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+};
+
 /** Whether one change removed over 200 characters of a text, or all of one of over 20. */
 const isWiped = (before: string, after: string): boolean => {
   if (before === after) return false;
   const shorter = Math.min(before.length, after.length);
-  let start = 0;
-  let end = 0;
-  while (start < shorter && before[start] === after[start]) start++;
-  while (start + end < shorter && before.at(-1 - end) === after.at(-1 - end)) end++;
+  const start = findLongest(
+    shorter,
+    (length) => before.slice(0, length) === after.slice(0, length)
+  );
+  const end = findLongest(
+    shorter - start,
+    (length) => before.slice(-length) === after.slice(-length)
+  );
   const removed = countCharacters(before.slice(start, before.length - end));
   return start + end <= ALIKE_BY_CHANCE
     ? countCharacters(before) > SHORT_TEXT
