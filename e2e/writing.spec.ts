@@ -151,7 +151,7 @@ test('bad picks are refused by name, and a drag and a pinch choose what is kept'
   await page.getByTestId('sheet-confirm').tap();
 
   await page.getByRole('radio', { name: '1:1' }).tap();
-  const picture = page.getByTestId('crop-stage').locator('img');
+  const picture = page.getByTestId('crop-area').locator('img');
   await expect.poll(async () => (await picture.boundingBox()).height).toBeCloseTo(358, 0);
   await fingers.pinch([195, 400], 100, 240);
   const zoomed = await picture.boundingBox();

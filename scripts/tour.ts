@@ -68,7 +68,7 @@ export const takeTour = async (
   await visit('edit', 'reader-edit', 'editor-photo');
   await visit('sheet', 'editor-add-photos', 'sheet-photo');
   await tap('sheet-photo');
-  await visit('crop', 'sheet-confirm', 'crop-stage');
+  await visit('crop', 'sheet-confirm', 'crop-area');
   await tap('crop-confirm');
   await page.getByTestId('crop-confirm').waitFor({ state: 'detached' });
   await tap('editor-complete');

@@ -30,7 +30,7 @@ export const saveDamagedFiles = async (
   task: ITask
 ): Promise<boolean> => {
   const { archiveFiles, clock, photoFiles } = device;
-  task.onProgress({ stage: 'reading' });
+  task.onProgress({ activity: 'reading' });
   const paths = await (which === 'current' ? photoFiles.list() : diaryFiles.listSetAside());
   const sizes = await archiveFiles.getPhotoSizes(paths);
   const files = paths.map((name, index) => ({ name, fileUri: name, bytes: sizes[index] ?? 0 }));
@@ -44,7 +44,7 @@ export const saveDamagedFiles = async (
     await forEachBatch(task, 'copying', files, (batch) =>
       zip.addPhotos(batch, async () => undefined)
     );
-    await zip.finish((fraction) => task.onProgress({ stage: 'packing', fraction }));
+    await zip.finish((fraction) => task.onProgress({ activity: 'packing', fraction }));
     throwIfStopped(task);
     const [surest = 'share'] = archiveFiles.destinations;
     return await zip.deliver(surest);

@@ -230,7 +230,7 @@ describe('an export that cannot be whole', () => {
 
   test('leaves nothing behind when it is stopped, or the disk fills', async () => {
     const controller = new AbortController();
-    const stop = ({ stage }) => stage === 'packing' && controller.abort();
+    const stop = ({ activity }) => activity === 'packing' && controller.abort();
     await expect(exportDiary(services, createTask(stop, controller))).rejects.toThrow('Stopped');
     phone.isDiskFull = true;
     await expect(exportDiary(services, createTask())).rejects.toThrow(/has 0.1 MB to spare/);

@@ -194,8 +194,8 @@ test('an archive that does not fit is refused before anything is unpacked', asyn
 });
 
 test('a disk that fills meanwhile is not blamed on the archive', async () => {
-  const fill = ({ stage }) =>
-    stage === 'unpacking' && Object.assign(phone, { isDiskFull: true, freeBytes: 0 });
+  const fill = ({ activity }) =>
+    activity === 'unpacking' && Object.assign(phone, { isDiskFull: true, freeBytes: 0 });
   await expectRefusal(() => stageBytes(services, ARCHIVE, createTask(fill)), /out of space/);
 });
 

@@ -126,7 +126,7 @@ test('the sweep spares an import that waits for its answer, and a no removes it'
 
 test.each(['opening', 'unpacking', 'checking'])('stopping while %s changes nothing', async (at) => {
   const controller = new AbortController();
-  const task = createTask(({ stage }) => stage === at && controller.abort(), controller);
+  const task = createTask(({ activity }) => activity === at && controller.abort(), controller);
   await expect(stageBytes(services, archive, task)).rejects.toThrow('Stopped');
   await expectUntouched();
   expect(listLeftovers()).toEqual([]);

@@ -33,7 +33,7 @@ const getTimes = async () =>
     cell.props.accessibilityLabel.slice(-5)
   );
 const layOutStage = async () =>
-  fireEvent(await screen.findByTestId('crop-stage'), 'layout', {
+  fireEvent(await screen.findByTestId('crop-area'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 600 } }
   });
 const pressBack = () => act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());

@@ -41,7 +41,7 @@ test('the check reaches the calendar, the reader and the cropper', async () => {
   await press('editor-add-photos');
   await pressNth('sheet-photo', 0);
   await press('sheet-confirm');
-  fireEvent(await screen.findByTestId('crop-stage'), 'layout', {
+  fireEvent(await screen.findByTestId('crop-area'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 600 } }
   });
   await expectWorkletsIn(/(hooks|components)\/.*Crop/);

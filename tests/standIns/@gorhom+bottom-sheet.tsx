@@ -29,7 +29,7 @@ const BottomSheet = ({ ref, backdropComponent: Backdrop, onClose, children, ...p
   const { enableDynamicSizing, topInset, maxDynamicContentSize = Infinity } = props;
   // The library's `setToPosition` takes 0 for no position.
   if (enableDynamicSizing && topInset + maxDynamicContentSize >= Dimensions.get('window').height)
-    throw new Error('A sheet that can grow to fill its frame is left behind as the phone turns');
+    throw new Error('A sheet that can grow to fill its frame is left behind as the phone rotates');
   const [index, setIndex] = useState(0);
   const animatedIndex = { get: () => index };
   const sheet = { close: index < 0 ? ignore : onClose, snapToIndex: setIndex, animatedIndex };

@@ -21,7 +21,7 @@ const SetAsideQuestion = ({ onCancel }: { onCancel: () => void }): ReactElement 
 
   const handleConfirm = (): void =>
     void run(async ({ onProgress }) => {
-      onProgress({ stage: 'replacing' });
+      onProgress({ activity: 'replacing' });
       await setDiaryAside(device);
       relaunch();
       return null;

@@ -90,7 +90,7 @@ const Sheet = ({
           accessibilityRole={null}
           accessibilityLabel={null}
           topInset={isFull ? top + GUTTER : top}
-          // Short of its frame's very top, where the library will not move it as a phone turns.
+          // Short of its frame's very top, where the library will not move it as a phone rotates.
           maxDynamicContentSize={height - top - GUTTER}
           snapPoints={isFull ? FULL_HEIGHT : undefined}
           enableDynamicSizing={!isFull}

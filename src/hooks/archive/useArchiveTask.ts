@@ -35,7 +35,8 @@ const useArchiveTask = <TOutcome>(action: string): IArchiveTask<TOutcome> => {
     const { signal } = underWay.current;
     let shown: IProgress | undefined;
     const onProgress = (progress: IProgress): void => {
-      const isSame = shown?.stage === progress.stage && getPercent(shown) === getPercent(progress);
+      const isSame =
+        shown?.activity === progress.activity && getPercent(shown) === getPercent(progress);
       if (isSame || signal.aborted) return;
       shown = progress;
       setState({ step: 'working', progress });
@@ -55,7 +56,7 @@ const useArchiveTask = <TOutcome>(action: string): IArchiveTask<TOutcome> => {
 
   const dismiss = (): void => {
     underWay.current?.abort();
-    setState(underWay.current && { step: 'working', progress: { stage: 'stopping' } });
+    setState(underWay.current && { step: 'working', progress: { activity: 'stopping' } });
   };
 
   return { state, run, dismiss };

@@ -31,7 +31,7 @@ export interface IExportFlow {
 
 // Loaded on first use, because This Week can start an export.
 const exportDiary = async (services: IServices, task: ITask): Promise<IExport> => {
-  task.onProgress({ stage: 'reading' });
+  task.onProgress({ activity: 'reading' });
   return (await import('@/operations/archive/exportDiary')).exportDiary(services, task);
 };
 

@@ -3,20 +3,20 @@ import { useState } from 'react';
 
 import { undoOffersAtom } from '@/atoms/undoOffersAtom';
 import type * as TCommit from '@/operations/archive/commitImport';
-import type * as TStage from '@/operations/archive/stageImport';
+import type * as TStaging from '@/operations/archive/stageImport';
 import { useServices } from '@/providers/ServicesProvider';
 
 import useDiaryMutation from '../useDiaryMutation';
 import useArchiveTask, { type TTaskState } from './useArchiveTask';
 
 interface IImportOutcome {
-  staged: TStage.IStagedImport;
+  staged: TStaging.IStagedImport;
   /** Null until the question has been answered. */
   choice: TCommit.TImportChoice | null;
 }
 
 interface IAnswer {
-  staged: TStage.IStagedImport;
+  staged: TStaging.IStagedImport;
   choice: TCommit.TImportChoice;
 }
 
@@ -30,7 +30,7 @@ export interface IImportFlow {
 }
 
 // Loaded on first use, because the first launch can start an import.
-const loadStaging = (): Promise<typeof TStage> => import('@/operations/archive/stageImport');
+const loadStaging = (): Promise<typeof TStaging> => import('@/operations/archive/stageImport');
 const loadCommit = (): Promise<typeof TCommit> => import('@/operations/archive/commitImport');
 
 const useImport = (): IImportFlow => {
@@ -66,17 +66,17 @@ const useImport = (): IImportFlow => {
     void run(async (task) => {
       if (!waiting) return null;
       setIsGivenUp(false);
-      task.onProgress({ stage: 'replacing' });
+      task.onProgress({ activity: 'replacing' });
       return commit({ staged: waiting, choice });
     });
 
   const handleClose = (): void => {
-    if (state?.step === 'working' && state.progress.stage === 'replacing') return;
+    if (state?.step === 'working' && state.progress.activity === 'replacing') return;
     setIsGivenUp(state?.step === 'working' || waiting !== null);
     if (!waiting) return dismiss();
     // As a task, so that it cannot run beside a confirmation and take the photos from under it.
     void run(async (task) => {
-      task.onProgress({ stage: 'stopping' });
+      task.onProgress({ activity: 'stopping' });
       await (await loadStaging()).discardImport(services, waiting);
       return null;
     });

@@ -81,7 +81,7 @@ const writeZip = async (
   { database, device: { archiveFiles, clock } }: IServices,
   task: ITask
 ): Promise<IExport> => {
-  task.onProgress({ stage: 'reading' });
+  task.onProgress({ activity: 'reading' });
   await tidyUp(archiveFiles.sweep);
   const moment = clock.getMoment();
   // Photo files are never rewritten, so one reading of the records is a whole snapshot.
@@ -110,12 +110,12 @@ const writeZip = async (
         records.files[name] = await getFileFacts(content);
       })
     );
-    task.onProgress({ stage: 'packing' });
+    task.onProgress({ activity: 'packing' });
     const json = encodeRecords(records);
     await zip.addBytes(RECORDS_FILE, json);
     await zip.addBytes(PAGE_FILE, page);
     const written = await zip
-      .finish((fraction) => task.onProgress({ stage: 'packing', fraction }))
+      .finish((fraction) => task.onProgress({ activity: 'packing', fraction }))
       // iOS does not say why it could not write.
       .catch((error): never => {
         throw error instanceof DiaryError ? error : cutShort;

@@ -103,7 +103,9 @@ export const unpackPhotos = async (
   const folders = new Set(listed.map((item) => getPath(item).replace(/\/[^/]*$/, '')));
   if (folders.size === 0) return;
   try {
-    await zip.unpack([...folders], (fraction) => task.onProgress({ stage: 'unpacking', fraction }));
+    await zip.unpack([...folders], (fraction) =>
+      task.onProgress({ activity: 'unpacking', fraction })
+    );
   } catch (error) {
     const cause = await findCause(services, error);
     if (cause) throw cause;

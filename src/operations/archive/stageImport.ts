@@ -58,7 +58,7 @@ export const stageImport = async (
 ): Promise<IStagedImport> => {
   const names = new Map<string, string>();
   try {
-    task.onProgress({ stage: 'opening' });
+    task.onProgress({ activity: 'opening' });
     await tidyUp(services.device.archiveFiles.sweep);
     const { records, listed } = await readRecords(services, zip);
     const photos = [...getPhotosByFile(records).values()];

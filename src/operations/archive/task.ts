@@ -9,7 +9,7 @@ const BATCH_FILES = 200;
 const BATCH_BYTES = 8 * MEGABYTE;
 
 export interface IProgress {
-  stage: keyof typeof WORDING.archive.stages;
+  activity: keyof typeof WORDING.archive.activities;
   /** From 0 to 1, where it is known. */
   fraction?: number;
 }
@@ -26,7 +26,7 @@ export const throwIfStopped = ({ signal }: ITask): void => {
 
 export const forEachBatch = async <TFile extends { bytes: number }>(
   task: ITask,
-  stage: IProgress['stage'],
+  activity: IProgress['activity'],
   files: TFile[],
   work: (batch: TFile[]) => Promise<void>
 ): Promise<void> => {
@@ -37,7 +37,7 @@ export const forEachBatch = async <TFile extends { bytes: number }>(
     bytes += file.bytes;
     if (end - start < BATCH_FILES && bytes < BATCH_BYTES && end < files.length) continue;
     throwIfStopped(task);
-    task.onProgress({ stage, fraction: start / files.length });
+    task.onProgress({ activity, fraction: start / files.length });
     await work(files.slice(start, end));
     start = end;
     bytes = 0;

@@ -12,7 +12,7 @@ import { getFrame, getLayers, isClipping } from './frames';
 import { getKeyboardTop, keyboard } from './keyboard';
 import { layOut } from './layOut';
 
-// Boxes, words, icons and photos. Vector art, gradients, shadows and turns are left out.
+// Boxes, words, icons and photos. Vector art, gradients, shadows and rotations are left out.
 
 const drawLetter = (letter, family, { x, middle, size, color }) => {
   const font = globalThis.layoutTools.openFont(family);

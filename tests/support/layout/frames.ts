@@ -13,7 +13,7 @@ export const getAxis = ({ host }) => (host.props.horizontal ? ['x', 'width'] : [
 
 export const getAncestors = (box) => (box.parent ? [box.parent, ...getAncestors(box.parent)] : []);
 
-/** Where a box is in the window, after scrolling, translating and scaling. Turns are left out. */
+/** Where a box is in the window, after scrolling, translating and scaling. Rotations are left out. */
 export const getFrame = ({ parent, layout, style }) => {
   const outer = parent ? getFrame(parent) : { x: 0, y: 0, scale: 1 };
   const place = { x: layout.x + layout.width / 2, y: layout.y + layout.height / 2 };

@@ -88,7 +88,7 @@ NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
 
 injectData(JSON.parse(globalThis.layoutTools.compileClasses(Platform.OS)));
 
-/** Changes the window while the app runs, as a turn or a new text size does. */
+/** Changes the window while the app runs, as a rotation or a new text size does. */
 export const changeWindow = (change) => {
   const window = { ...Dimensions.get('window'), ...change };
   act(() => Dimensions.set({ window, screen: window }));

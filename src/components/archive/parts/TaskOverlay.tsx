@@ -31,8 +31,8 @@ interface ITaskOverlayProps<TOutcome> {
 
 const TaskProgress = ({ progress, onCancel }: ITaskProgressProps): ReactElement => {
   const { colors } = useTheme();
-  const { stage, fraction } = progress;
-  const title = archive.stages[stage];
+  const { activity, fraction } = progress;
+  const title = archive.activities[activity];
   const percent = Math.floor((fraction ?? 0) * 100);
   return (
     <Prompt title={title}>
@@ -58,7 +58,7 @@ const TaskProgress = ({ progress, onCancel }: ITaskProgressProps): ReactElement 
         kind="secondary"
         label={common.cancel}
         testID="backup-stop"
-        disabled={stage === 'replacing' || stage === 'stopping'}
+        disabled={activity === 'replacing' || activity === 'stopping'}
         onPress={onCancel}
       />
     </Prompt>

@@ -56,7 +56,7 @@ const Cropper = ({ ref, warning, ...props }: ICropperViewProps): ReactElement =>
         onClose={props.onClose}
       />
       <View
-        testID="crop-stage"
+        testID="crop-area"
         className="flex-1 overflow-hidden bg-black"
         onLayout={({ nativeEvent: { layout } }) => setRoom(layout)}
       >

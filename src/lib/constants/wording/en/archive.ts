@@ -24,7 +24,7 @@ export const archive = {
   exportNow: 'Export now',
   later: 'Later',
 
-  stages: {
+  activities: {
     opening: 'Opening the export',
     unpacking: 'Unpacking',
     checking: 'Checking photos',

@@ -22,7 +22,7 @@ export const archive: typeof english = {
   exportNow: '지금 내보내기',
   later: '나중에',
 
-  stages: {
+  activities: {
     opening: '파일을 여는 중',
     unpacking: '압축을 푸는 중',
     checking: '사진을 확인하는 중',
