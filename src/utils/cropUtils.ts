@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 
-import { MAX_AREA_PIXELS,MAX_CROP_ZOOM } from '@/lib/constants/cropping';
+import { MAX_AREA_PIXELS, MAX_CROP_ZOOM } from '@/lib/constants/cropping';
 import type { ICropRect } from '@/lib/types/diary/IPhoto';
 
 import { clampTo, type IZoom, keepInFrame, zoomAround } from './motionUtils';
