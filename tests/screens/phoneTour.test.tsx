@@ -113,8 +113,18 @@ test('the envelope, the result and the purchase', async () => {
   await stopAt('unsaved', 'form-stay');
 });
 
+test('a prize that is corrected to none', async () => {
+  await renderApp({ path: `result/${LAST_WEEK}`, seed: seedWin });
+  await tap('result-correct');
+  await fillIn('result-number-0', ' 제1256회 1 2 4 5 6 8 + 9', 'result-save');
+  await stopAt('another draw', 'result-save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/1256/);
+  await fillIn('result-number-0', ' 제1257회 1 2 4 5 6 8 + 9', 'result-save');
+  await visit('winnings to review', 'result-save', 'result-review');
+});
+
 test('weeks that went wrong', async () => {
-  const { setTime } = await renderApp({
+  const { restart, setTime } = await renderApp({
     at: '2027-01-10T09:00',
     seed: async (services) => {
       await seedDays(services, THIS_WEEK, 6);
@@ -133,6 +143,10 @@ test('weeks that went wrong', async () => {
   await goBack();
   await setTime('2027-01-16T23:50');
   await stopAt('no line', 'week-noLine');
+  await tap('tab-Calendar');
+  await visit('week without a line', `calendar-week-${THIS_WEEK}`, 'calendar-numbers');
+  await restart(`result/${THIS_WEEK}`);
+  await stopAt('result without a line', 'numbers-purchase');
 });
 
 test('reading, finding and deleting', async () => {
