@@ -259,11 +259,13 @@ test('after three jumps through Find the way back is as short as after one', asy
 }) => {
   const days = await openShortDays(app, 4);
   const getDates = () => page.getByTestId('reader-date');
+  // An earlier Find lies beneath, with the same field and results.
+  const getInFront = (testID) => page.getByTestId(testID).and(page.locator(':not([inert] *)'));
 
   for (const { date } of days.slice(1)) {
     await getDates().last().tap();
-    await page.getByTestId('find-field').last().fill('short');
-    await page.getByTestId(`find-result-${date}`).last().tap();
+    await getInFront('find-field').fill('short');
+    await getInFront(`find-result-${date}`).tap();
     await expect(page).toHaveURL(new RegExp(`/read/${date}`));
     await expect(page.getByTestId('reader-stage')).toHaveCount(0);
     await expect(getDates()).toHaveCount(2);
