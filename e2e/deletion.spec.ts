@@ -100,3 +100,19 @@ test('with storage full a day is deleted, brought back and erased', async ({
   await expect(page.getByText('Recently removed is empty.')).toBeVisible();
   await expect.poll(() => countPhotos(page)).toBe(0);
 });
+
+test('deleting a day that was found from another week’s reader rests on that week', async ({
+  app,
+  page
+}) => {
+  const days = [{ date: '2026-12-08' }, { date: '2027-01-05' }];
+  await app.launch({ at: '2027-01-06T12:00', diary: { days }, path: '/read/2026-12-08' });
+  for (const testID of ['reader-date', 'find-month-2027-01']) await page.getByTestId(testID).tap();
+  const header = page.getByTestId('reader-header').last();
+  await expect(header).toContainText('Jan 5');
+  for (const testID of ['reader-menu', 'reader-delete', 'delete-confirm'])
+    await page.getByTestId(testID).last().tap();
+
+  await page.getByTestId('delete-undo').waitFor();
+  await expect(page.getByTestId('reader-header')).toContainText(['Dec 8', 'Dec 8']);
+});
