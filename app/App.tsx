@@ -1,8 +1,9 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import { device as realDevice, type TDevice } from '@/device/device';
 import useLaunch from '@/hooks/useLaunch';
+import useThemeFonts from '@/hooks/useThemeFonts';
 
 import { Shell } from './Shell';
 
@@ -11,8 +12,7 @@ void preventAutoHideAsync();
 /** Starts on the database before anything else, so that the interface's code loads as it opens. */
 const App = ({ device = realDevice }: { device?: TDevice }): ReactElement | null => {
   const launch = useLaunch(device);
-  const hasStarted = useDeferredValue(true, false);
-  return hasStarted ? <Shell device={device} launch={launch} /> : null;
+  return useThemeFonts(device) ? <Shell device={device} launch={launch} /> : null;
 };
 
 export default App;

@@ -2,11 +2,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { TDevice } from '@/device/device';
-import { logFailure } from '@/device/log';
-import { THEMES } from '@/lib/constants/themes';
 import { openDiaryOnce, sweepLeftovers } from '@/operations/launch';
 import type { IServices } from '@/operations/services';
-import { getSetting } from '@/storage/settingsStorage';
 import { getLocalDate, getWeekId } from '@/utils/dateUtils';
 
 import { getDiaryQuery } from './useDiaryQuery';
@@ -38,7 +35,7 @@ const createQueryClient = (): QueryClient =>
     }
   });
 
-/** Reads the week while the fonts load, so that the first screen is drawn once, and whole. */
+/** Reads the week too, so that the first screen is drawn once, and whole. */
 const openAtThisWeek = async (device: TDevice): Promise<IOpenDiary> => {
   const opening = openDiaryOnce(device);
   const queryClient = createQueryClient();
@@ -48,26 +45,16 @@ const openAtThisWeek = async (device: TDevice): Promise<IOpenDiary> => {
   return { services, queryClient };
 };
 
-const launch = async (device: TDevice): Promise<IOutcome> => {
-  const [outcome] = await Promise.all([
-    openAtThisWeek(device).then(
-      (diary) => ({ diary }),
-      (error) => ({ error })
-    ),
-    device.fonts
-      .prepare(THEMES[getSetting('theme')])
-      .catch((error) => logFailure('Loading fonts', error))
-  ]);
-  return outcome;
-};
-
-/** Opens the diary and loads the fonts, behind the splash screen. */
+/** Opens the diary, behind the splash screen. */
 const useLaunch = (device: TDevice): ILaunch => {
   const [outcome, setOutcome] = useState<IOutcome | null>(null);
 
   useEffect(() => {
     if (!outcome) {
-      void launch(device).then(setOutcome);
+      openAtThisWeek(device).then(
+        (diary) => setOutcome({ diary }),
+        (error) => setOutcome({ error })
+      );
       return;
     }
     const { diary } = outcome;

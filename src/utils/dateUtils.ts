@@ -1,5 +1,6 @@
 import { DateTime, FixedOffsetZone, IANAZone, SystemZone, type Zone } from 'luxon';
 
+import { ENGINE_ZONE } from '@/lib/constants/dates';
 import { DAYS_IN_WEEK } from '@/lib/constants/lottery';
 import type { IMoment } from '@/lib/types/IMoment';
 
@@ -9,10 +10,10 @@ const PLAIN = { locale: 'en-US', numberingSystem: 'latn' } as const;
 const PLAIN_UTC = { ...PLAIN, zone: FixedOffsetZone.utcInstance };
 
 /** Hermes rejects some zone names. The engine's own zone is then the best that is left. */
-export const getZone = (name: string): Zone => {
-  const zone = IANAZone.create(name);
-  return zone.isValid ? zone : SystemZone.instance;
-};
+export const getZone = (name: string): Zone =>
+  !name.startsWith(ENGINE_ZONE) && IANAZone.create(name).isValid
+    ? IANAZone.create(name)
+    : SystemZone.instance;
 
 /** A calendar day, free of any zone, so that arithmetic on it never meets a clock change. */
 export const getCalendarDay = (date: string, daysLater: number = 0): DateTime =>
@@ -35,6 +36,9 @@ export const getUtcStamp = (instant: number): string => new Date(instant).toISOS
 
 export const addDays = (date: string, days: number): string =>
   getDateOf(getCalendarDay(date, days));
+
+export const getDaysBetween = (from: string, to: string): number =>
+  (getCalendarDay(to).toMillis() - getCalendarDay(from).toMillis()) / DAY_MS;
 
 /** 0 is Sunday. */
 export const getWeekdayIndex = (date: string): number =>

@@ -1,9 +1,9 @@
-import { FIRST_DRAW_DATE, SALES_CLOSE_TIME } from '@/lib/constants/lottery';
+import { DAYS_IN_WEEK, FIRST_DRAW_DATE, SALES_CLOSE_TIME } from '@/lib/constants/lottery';
 import { WORDING } from '@/lib/constants/wording';
 import type { IDrawScore } from '@/lib/types/diary/IDrawResult';
 import type { IMoment } from '@/lib/types/IMoment';
 
-import { getCalendarDay, getSaturday } from './dateUtils';
+import { getDaysBetween, getSaturday } from './dateUtils';
 import { formatFullDate, formatLocalDayTime } from './formatUtils';
 
 const DRAW_AFTER_CLOSING_MS = 35 * 60_000;
@@ -11,7 +11,7 @@ const RANK_BY_MATCHES: Record<number, number> = { 6: 1, 5: 3, 4: 4, 3: 5 };
 
 /** There has been one draw every Saturday since the first. */
 export const getDrawNumber = (weekId: string): number =>
-  getCalendarDay(getSaturday(weekId)).diff(getCalendarDay(FIRST_DRAW_DATE), 'weeks').weeks + 1;
+  getDaysBetween(FIRST_DRAW_DATE, getSaturday(weekId)) / DAYS_IN_WEEK + 1;
 
 /** Draw 1258 · Jan 9, 2027 */
 export const formatDraw = (weekId: string): string =>

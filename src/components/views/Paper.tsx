@@ -1,7 +1,7 @@
 import grain from '@assets/grain.png';
 import { type ReactElement, useId } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg, { Path, Pattern, Rect } from 'react-native-svg';
+import { Path, Pattern, Rect, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/providers/ThemeContext';
 

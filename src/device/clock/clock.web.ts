@@ -1,15 +1,11 @@
+import { ENGINE_ZONE } from '@/lib/constants/dates';
+
 import type { IClock } from './IClock';
 
-let known = { offset: NaN, zone: '' };
-
 export const clock: IClock = {
-  getMoment: () => {
-    const now = new Date();
-    // Asking for the zone's name takes long enough to drop a frame; its offset is free.
-    if (now.getTimezoneOffset() !== known.offset) {
-      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-      known = { offset: now.getTimezoneOffset(), zone: timeZone };
-    }
-    return { instant: now.getTime(), zone: known.zone };
-  }
+  // A browser's own zone follows the device. With the offset, a change of zone is a change of name.
+  getMoment: () => ({
+    instant: Date.now(),
+    zone: `${ENGINE_ZONE} ${new Date().getTimezoneOffset()}`
+  })
 };
