@@ -89,7 +89,7 @@ const liftFocusedField = () => {
 
 /** Lays out and answers until the screen is still. Throws if its layout never comes to rest. */
 export const settle = async () => {
-  let [shown, rounds] = [undefined, 0];
+  let [shown, rounds, waits] = [undefined, 0, 0];
   for (let quiet = 0; quiet < 3;) {
     mount();
     const events = Object.values(takeEvents()).flat();
@@ -99,7 +99,8 @@ export const settle = async () => {
     const { field } = keyboard;
     await act(async () => {
       events.forEach((send) => send());
-      await new Promise((resolve) => setTimeout(resolve, 5));
+      // An animation would otherwise be laid out at every frame.
+      await new Promise((resolve) => setTimeout(resolve, ++waits < 10 ? 5 : 50));
     });
     // The keyboard sets off a frame after the focus.
     if (field && field === keyboard.field) liftFocusedField();

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { ICON_FONT } from '@/lib/constants/fonts';
 import { ICONS } from '@/lib/constants/icons';
 
-import { getField, setFieldText } from './fields';
+import { createFieldSetter, getField } from './fields';
 import { getFrame, getLayers, isClipping } from './frames';
 import { getKeyboardTop, keyboard } from './keyboard';
 import { layOut } from './layOut';
@@ -37,7 +37,7 @@ const drawLines = ({ lines, look, isCut }, inner, color = undefined) =>
 
 const drawField = ({ host, inner }) => {
   const { text } = getField(host);
-  const set = setFieldText(host, text || (host.props.placeholder ?? ''), inner.width);
+  const set = createFieldSetter(host, text || (host.props.placeholder ?? ''))(inner.width);
   const spare = inner.height - set.height;
   const atCaret = keyboard.field === host ? Math.min(spare, 0) : 0;
   const y = inner.y + (host.props.multiline ? atCaret : spare / 2);

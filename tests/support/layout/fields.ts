@@ -1,6 +1,6 @@
 import { Dimensions, Platform } from 'react-native';
 
-import { getLetters, getLook, setText } from './text';
+import { createSetter, getLook } from './text';
 
 // A native field, as React Native's sources describe it (BaseTextInputShadowNode.h):
 // - It holds its own text, and the text prop is written over that only when the prop, its style or
@@ -21,18 +21,13 @@ export const getField = (host) => {
   return field;
 };
 
-export const setFieldText = (host, text, room) => {
+export const createFieldSetter = (host, text) => {
   const look = getLook(host);
-  return setText(
-    getLetters(text, look),
-    look,
-    room,
-    host.props.multiline ? {} : { numberOfLines: 1 }
-  );
+  return createSetter([{ text, look }], look, host.props.multiline ? undefined : 1);
 };
 
-export const measureField = (host, room) => {
+export const createFieldMeasure = (host) => {
   const { text, wasGiven } = getField(host);
   const measured = Platform.OS === 'ios' && !wasGiven ? '' : text;
-  return setFieldText(host, measured || (host.props.placeholder ?? ' '), room);
+  return createFieldSetter(host, measured || (host.props.placeholder ?? ' '));
 };

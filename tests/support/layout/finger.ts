@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { settle } from './display';
 import { getName } from './faults';
-import { getField, setFieldText } from './fields';
+import { createFieldSetter, getField } from './fields';
 import { findTouched, getAncestors, getAxis, getFrame, getScroller } from './frames';
 import { getHost } from './hosts';
 import { getKeyboardTop, keyboard, moveFocus } from './keyboard';
 import { isScroller, layOut } from './layOut';
 
-const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 60_000;
 
 const getCentre = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
@@ -73,9 +73,10 @@ export const tap = async (target, index = 0) => {
       keyboard.field && box.host.type !== 'TextInput' && getAncestors(box).some(isTapEaten);
     return obstacle ?? (isForKeyboard && 'only puts the keyboard away');
   });
-  const { host } = getBox(target, index);
+  const element = query(target, index);
+  const host = getHost(element);
   await act(async () => {
-    if (host.type !== 'TextInput') fireEvent.press(query(target, index));
+    if (host.type !== 'TextInput') fireEvent.press(element);
     else if (!host.props.readOnly) moveFocus(host);
   });
   await settle();
@@ -86,7 +87,7 @@ export const findCaretObstacle = () => {
   const box = layOut().byHost.get(keyboard.field);
   if (!box) return undefined;
   const { host, inner } = box;
-  const { height, look } = setFieldText(host, getField(host).text, inner.width);
+  const { height, look } = createFieldSetter(host, getField(host).text)(inner.width);
   const isFollowed = host.props.scrollEnabled !== false;
   if (inner.height + 1 < (isFollowed ? look.leading : height))
     return 'is below the end of its field';

@@ -14,6 +14,7 @@ export const getHost = (elementOrRef) => {
 
 export const getRootHosts = () => screen.UNSAFE_root._fiber.return.stateNode.containerInfo.children;
 
+const { flatten } = StyleSheet;
 const flatStyles = new WeakMap();
 
 // Under Jest, Reanimated hands over an animation in place of its value.
@@ -29,7 +30,7 @@ export const getAnimatedStyle = ({ props: { jestAnimatedStyle } }) =>
 export const getStyle = (host) => {
   const { props } = host;
   if (!flatStyles.has(props))
-    flatStyles.set(props, mapValues(StyleSheet.flatten(props.style) ?? {}, getValue));
+    flatStyles.set(props, mapValues(flatten(props.style) ?? {}, getValue));
   return { ...flatStyles.get(props), ...getAnimatedStyle(host) };
 };
 

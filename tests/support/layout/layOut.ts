@@ -1,8 +1,8 @@
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 
-import { getField, measureField } from './fields';
+import { createFieldMeasure, getField } from './fields';
 import { getAnimatedStyle, getRootHosts, getStyle } from './hosts';
-import { getLook, getNestedLetters, setText } from './text';
+import { createSetter, getLook, getRuns } from './text';
 import { applyStyle } from './yogaStyle';
 
 const { yoga } = globalThis.layoutTools;
@@ -28,10 +28,10 @@ const getFullStyle = (host, parent) => {
   return /Switch$/.test(host.type) ? { ...SWITCH, ...style } : style;
 };
 
-const measureText = (host, room) =>
-  setText(getNestedLetters(host), getLook(host), room, host.props);
-
-const MEASURES = { Text: measureText, TextInput: measureField };
+const MEASURES = {
+  Text: (host) => createSetter(getRuns(host), getLook(host), host.props.numberOfLines),
+  TextInput: createFieldMeasure
+};
 
 /** A box for each native view, parents first. A modal is a window of its own, over the app's. */
 const createBoxes = () => {
@@ -42,10 +42,10 @@ const createBoxes = () => {
     if (host.type === 'Modal' && parent !== root) return void windows.push(host);
     const style = host.type === 'Modal' ? StyleSheet.absoluteFill : getFullStyle(host, parent);
     if (style.display === 'none') return;
-    const box = { host, parent, style, children: [] };
+    const box = { host, parent, style, measure: MEASURES[host.type]?.(host), children: [] };
     boxes.push(box);
     parent.children.push(box);
-    if (!MEASURES[host.type]) host.children.forEach((child) => add(child, box));
+    if (!box.measure) host.children.forEach((child) => add(child, box));
   };
   getRootHosts().forEach((host) => add(host, root));
   for (const host of windows) add(host, root);
@@ -59,10 +59,9 @@ const calculate = (boxes) => {
   const nodes = new Map();
   for (const box of boxes) {
     const node = yoga.default.Node.create(config);
-    const measure = MEASURES[box.host.type];
     applyStyle(node, box.style);
-    if (measure)
-      node.setMeasureFunc((room) => measure(box.host, Number.isNaN(room) ? Infinity : room));
+    if (box.measure)
+      node.setMeasureFunc((room) => box.measure(Number.isNaN(room) ? Infinity : room));
     const parent = nodes.get(box.parent);
     parent?.insertChild(node, parent.getChildCount());
     nodes.set(box, node);
@@ -71,12 +70,12 @@ const calculate = (boxes) => {
   for (const [box, node] of nodes) {
     const { left: x, top: y, width, height } = node.getComputedLayout();
     box.layout = { x, y, width, height };
-    if (!MEASURES[box.host.type]) continue;
+    if (!box.measure) continue;
     const [left, top, right, bottom] = [0, 1, 2, 3].map(
       (edge) => node.getComputedPadding(edge) + node.getComputedBorder(edge)
     );
     box.inner = { x: left, y: top, width: width - left - right, height: height - top - bottom };
-    if (box.host.type === 'Text') box.text = measureText(box.host, box.inner.width);
+    if (box.host.type === 'Text') box.text = box.measure(box.inner.width);
   }
   nodes.get(boxes[0]).freeRecursive();
   config.free();

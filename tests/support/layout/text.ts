@@ -1,9 +1,12 @@
 import { memoize, sumBy } from 'es-toolkit';
-import { Dimensions, Platform } from 'react-native';
+import * as ReactNative from 'react-native';
 
 import { getFontFamily } from '@/lib/constants/fonts';
 
 import { getStyle } from './hosts';
+
+// Taken once: each read of React Native's index goes through Jest's resolver.
+const { Dimensions, Platform } = ReactNative;
 
 // Widths are the bundled fonts' own, without kerning, so they are near a phone's and not exact.
 const SYSTEM_FONT = getFontFamily('Pretendard');
@@ -34,7 +37,7 @@ export const getLook = (host, outer = {}) => {
   return { style, scale, size, leading: style.lineHeight ? style.lineHeight * scale : size * 1.2 };
 };
 
-export const getLetters = (text, look) => {
+const getLetters = ({ text, look }) => {
   const getAdvance = getAdvances(look.style.fontFamily);
   const spacing = (look.style.letterSpacing ?? 0) * look.scale;
   // One for each UTF-16 unit, so that an index into the text is one into these.
@@ -44,11 +47,11 @@ export const getLetters = (text, look) => {
   ]);
 };
 
-/** The letters of a `Text` and of those nested in it. */
-export const getNestedLetters = (host, outer = undefined) => {
-  if (host.text !== undefined) return getLetters(host.text, outer);
+/** The strings of a `Text` and of those nested in it, each with its look. */
+export const getRuns = (host, outer = undefined) => {
+  if (host.text !== undefined) return [{ text: host.text, look: outer }];
   const look = getLook(host, outer);
-  return host.children.flatMap((child) => getNestedLetters(child, look));
+  return host.children.flatMap((child) => getRuns(child, look));
 };
 
 const getText = (letters) => letters.map(({ letter }) => letter).join('');
@@ -92,11 +95,10 @@ const breakLines = (letters, room) => {
   };
 };
 
-/** Sets letters in a width. Text that wraps takes all of that width, on both platforms. */
-export const setText = (letters, look, room, { numberOfLines = undefined } = {}) => {
-  const { lines, broken, isWrapped } = breakLines(letters, room);
+/** Text that wraps takes all of the width, on both platforms. */
+const setText = ({ runs, look, numberOfLines, scale }, room) => {
+  const { lines, broken, isWrapped } = breakLines(runs.flatMap(getLetters), room);
   const shown = lines.slice(0, numberOfLines || undefined);
-  const { scale } = Dimensions.get('window');
   const toPixels = (points) => Math.ceil(points * scale) / scale;
   return {
     look,
@@ -111,3 +113,11 @@ export const setText = (letters, look, room, { numberOfLines = undefined } = {})
     height: toPixels(shown.length * look.leading)
   };
 };
+
+const getSetter = memoize((text) => memoize((room) => setText(text, room)), {
+  getCacheKey: JSON.stringify
+});
+
+/** A function that sets runs in a width. It remembers, since every layout asks again. */
+export const createSetter = (runs, look, numberOfLines) =>
+  getSetter({ runs, look, numberOfLines, scale: Dimensions.get('window').scale });
