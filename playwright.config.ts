@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(3, availableParallelism()),
+  workers: Math.min(4, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
 import { chromium } from '@playwright/test';
+import { attempt } from 'es-toolkit/util';
 import { DateTime } from 'luxon';
 
 import { test as base } from './test';
@@ -31,12 +32,12 @@ export const test = base.extend({
       return page;
     };
 
-    /** Sends SIGKILL to the process group that `start` made, so that nothing gets to flush. */
+    /** Sends SIGKILL to each of the browser's processes, so that nothing gets to flush. */
     const kill = async () => {
       const session = await context.browser().newBrowserCDPSession();
       const { processInfo } = await session.send('SystemInfo.getProcessInfo');
       const closed = once(context, 'close');
-      process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+      for (const { id } of processInfo) attempt(() => process.kill(id, 'SIGKILL'));
       await closed;
     };
 
