@@ -139,7 +139,9 @@ test('adding all at once stops at a photo that will not load, and a full disk lo
 
   phone.isDiskFull = true;
   await pressWhenEnabled('crop-confirm');
-  await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/space/));
+  // The editor beneath may say so too, if it was about to save the first photo.
+  await waitFor(() => expect(screen.getAllByRole('alert').at(-1)).toHaveTextContent(/space/));
+  await waitFor(() => expect(screen.getByTestId('crop-whole')).toBeEnabled());
   phone.isDiskFull = false;
   const keepWhole = screen.getByTestId('crop-whole');
   await act(async () => [1, 2].forEach(() => fireEvent.press(keepWhole)));
