@@ -41,6 +41,8 @@ const createProject = (platform, testMatch) => ({
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/'
   ],
+  // A global is slow to reach from inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts']
 });
 
@@ -50,5 +52,6 @@ const RULES = '<rootDir>/tests/rules/**/*.test.ts';
 
 module.exports = {
   testTimeout: 240_000,
+  testSequencer: '<rootDir>/tests/support/sequencer.js',
   projects: [createProject('ios', [ON_BOTH, RULES]), createProject('android', [ON_BOTH])]
 };

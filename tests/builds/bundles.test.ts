@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
@@ -16,9 +15,7 @@ const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64';
 const output = createTemporaryFolder();
 
 before(() => {
-  // Left to itself, Metro takes only one of two cores.
-  const workers = Math.min(4, availableParallelism());
-  const options = `-p ios -p android --source-maps --dump-assetmap --max-workers ${workers}`;
+  const options = '-p ios -p android --source-maps --dump-assetmap --max-workers 2';
   runExpo([
     'export',
     ...options.split(' '),

@@ -32,7 +32,7 @@ const killBehindCamera = async (path) => {
   await photoLibrary.browse('Asia/Seoul');
   gallery.shots.push({ path, isKilled: true });
   void photoLibrary.takePhoto(clock.getMoment);
-  await waitFor(() => expect(gallery.shots).toEqual([]));
+  await waitFor(() => expect(gallery.shots).toEqual([]), { timeout: 20_000 });
   return services;
 };
 

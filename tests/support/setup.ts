@@ -1,11 +1,8 @@
-import './unmountAtOnce';
 import './worklets';
-import 'react-native-gesture-handler/jestSetup';
 
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 
-import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { resetPhone } from './phone';
@@ -18,14 +15,10 @@ for (const file of readdirSync(STAND_INS)) {
   );
 }
 
-require('react-native-reanimated').setUpTests();
-configure({ asyncUtilTimeout: 20_000 });
-fc.configureGlobal({ seed: 645 });
+// Only screens need React, which is slow to load.
+if (expect.getState().testPath.endsWith('.tsx')) require('./setUpScreens');
 
-// React Navigation's stack still imports a deprecated module.
-const reportWarning = console.warn;
-console.warn = (...parts) =>
-  String(parts[0]).startsWith('InteractionManager') || reportWarning(...parts);
+fc.configureGlobal({ seed: 645 });
 
 // Tests of failures assert on this.
 jest.mock('@/device/log');
