@@ -98,7 +98,11 @@ test('results keep their scroll behind the continuous reader, and a month turns 
   await expect(page.getByTestId('reader-photo-2026-04-05-0')).toBeInViewport();
 });
 
-test('hundreds of results can be scrolled to their end at one go', async ({ app, page }) => {
+test('a fling through hundreds of results runs on past the rows that were drawn', async ({
+  app,
+  page,
+  fingers
+}) => {
   const days = Array.from({ length: 200 }, (_, index) => ({
     date: addDays('2026-01-01', index),
     body: 'Rain.',
@@ -107,7 +111,15 @@ test('hundreds of results can be scrolled to their end at one go', async ({ app,
   await app.launch({ at: '2027-01-06T12:00', diary: { days }, path: '/find' });
   await page.getByTestId('find-field').fill('rain');
   await expect(page.getByTestId('find-status')).toHaveText('200 days');
-  await page.getByTestId('find-result-2026-07-19').hover();
-  await page.mouse.wheel(0, 50_000);
-  await expect(page.getByTestId('find-result-2026-01-01')).toBeInViewport();
+  const rows = page.getByTestId(/^find-result-/);
+  await rows.first().tap({ trial: true });
+  const lastDrawn = await rows.last().getAttribute('data-testid');
+
+  const fling = () => fingers.flick([195, 750], [195, 250], 48);
+  await fling();
+  await expect(page.getByTestId(lastDrawn)).toHaveCount(0);
+  await expect(async () => {
+    await fling();
+    await expect(page.getByTestId('find-result-2026-01-01')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
 });
