@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 const NOW = '2027-01-06T21:00';
 const DIARY = { days: [{ date: '2027-01-04', ball: 7, photos: [{}, {}] }] };
 // A little over what the build evaluates. Raise it only for something that This Week shows.
-const MOST_MODULES = 950;
+const MOST_MODULES = 940;
 
 /** Writes bytes into the database's file while the app is not running. With no position they replace it. */
 const writeDatabase = async (page, bytes, position) => {
