@@ -46,12 +46,15 @@ export const test = base.extend({
     /** Passes the first launch, imports `diary` (an ISampleDiary) if there is one, and opens `path`. */
     const launch = async ({ at = undefined, diary = undefined, path = '/' } = {}) => {
       if (at) await setTime(at);
-      await page.goto(diary ? '/settings' : path);
+      if (!diary) return page.goto(path).then(() => passWelcome(page));
+      // The import needs none of the 15 MB of fonts.
+      await page.route('**/*.ttf', (route) => route.abort());
+      await page.goto('/settings');
       await passWelcome(page);
-      if (!diary) return;
       const archive = testInfo.outputPath('diary.zip');
       await writeArchive(archive, diary);
       await importArchive(page, archive);
+      await page.unroute('**/*.ttf');
       await page.goto(path);
     };
 

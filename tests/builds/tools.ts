@@ -3,6 +3,8 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { memoize } from 'es-toolkit';
+
 export const ROOT = join(__dirname, '../..');
 
 export const readText = (...path) => readFileSync(join(...path), 'utf8');
@@ -27,11 +29,11 @@ export const run = (script, args, cwd = ROOT) =>
 export const runExpo = (args, cwd = ROOT) => run('scripts/expo.mjs', args, cwd);
 
 /** The native libraries that a build for the platform takes in, as its build scripts find them. */
-export const getLinkedLibraries = (platform) => {
+export const getLinkedLibraries = memoize((platform) => {
   const ask = (command) =>
     JSON.parse(run('node_modules/expo/bin/autolinking', [command, '-p', platform, '--json']));
   return [
     ...ask('resolve').modules.map(({ packageName }) => packageName),
     ...Object.keys(ask('react-native-config').dependencies)
   ];
-};
+});

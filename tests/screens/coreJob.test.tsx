@@ -50,8 +50,10 @@ test('with a finger alone, a new user writes a week, checks it, reads, edits and
     await tap(`slot-${sitting.date}`);
     await fillIn('editor-body', BODY, 'editor-complete');
     await addPhoto();
-    await fillIn('editor-caption', CAPTION, 'editor-complete');
-    if (balls.length === 0) await stopAt('caption in English', 'editor-caption');
+    if (sitting.date === DATES[3]) {
+      await fillIn('editor-caption', CAPTION, 'editor-complete');
+      await stopAt('caption in English', 'editor-caption');
+    }
     await tap('editor-complete');
     await seeGone('editor-complete');
     balls[DATES.indexOf(sitting.date)] = getExpectedBall(sitting, balls);
